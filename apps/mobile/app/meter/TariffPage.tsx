@@ -1,0 +1,3 @@
+export function TariffPage() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const statisticsTexts = {} as const;
