@@ -1,0 +1,3 @@
+export function LivePowerPage() {
+  return null;
+}

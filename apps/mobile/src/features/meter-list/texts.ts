@@ -1,0 +1,1 @@
+export const meterListTexts = {} as const;
