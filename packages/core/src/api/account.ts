@@ -1,0 +1,74 @@
+import * as z from 'zod';
+import { instantSchema, lineSchema } from './fields';
+
+export const OAUTH_CLIENT_ID = 'smart-meter-app';
+export const PHONE_REDIRECT_URI = 'smartmeter://auth';
+/** Where a server that serves the web build has it; also that build's redirect URI. */
+export const WEB_APP_PATH = '/app/';
+
+export const PASSWORD_MIN_LENGTH = 8;
+export const PASSWORD_MAX_LENGTH = 256;
+export const DISPLAY_NAME_MAX_LENGTH = 60;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'at most 254 characters')
+  .regex(/^[^\s@\p{C}]+@[^\s@\p{C}]+$/u, 'expected an email address');
+
+export const passwordSchema = z
+  .string()
+  .min(PASSWORD_MIN_LENGTH, `at least ${PASSWORD_MIN_LENGTH} characters`)
+  .max(PASSWORD_MAX_LENGTH, `at most ${PASSWORD_MAX_LENGTH} characters`);
+
+export const displayNameSchema = lineSchema(DISPLAY_NAME_MAX_LENGTH);
+
+export const userSchema = z.object({
+  id: z.string(),
+  authSubject: z.string(),
+  email: z.string(),
+  displayName: z.string().nullable(),
+  currency: z.string(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const userPatchSchema = z.strictObject({
+  displayName: displayNameSchema.nullable().optional(),
+  currency: z.string().trim().toUpperCase().length(3).optional(),
+});
+export type UserPatch = z.input<typeof userPatchSchema>;
+
+export const passwordChangeSchema = z.strictObject({
+  currentPassword: z.string().min(1, 'must not be empty').max(PASSWORD_MAX_LENGTH),
+  newPassword: passwordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+// OAuth bodies are not strict: RFC 6749 has the server ignore parameters that it does not know.
+const parameter = z.string().min(1).max(512);
+
+export const tokenRequestSchema = z.discriminatedUnion('grant_type', [
+  z.object({
+    grant_type: z.literal('authorization_code'),
+    client_id: parameter,
+    code: parameter,
+    code_verifier: parameter,
+    redirect_uri: parameter,
+  }),
+  z.object({ grant_type: z.literal('refresh_token'), refresh_token: parameter }),
+]);
+export type TokenRequest = z.infer<typeof tokenRequestSchema>;
+
+export const refreshRequestSchema = z.object({ refresh_token: parameter });
+export const revokeRequestSchema = z.object({ token: parameter });
+
+export const tokensSchema = z.object({
+  token_type: z.literal('Bearer'),
+  access_token: z.string(),
+  /** Seconds. */
+  expires_in: z.number(),
+  refresh_token: z.string(),
+});
+export type Tokens = z.infer<typeof tokensSchema>;

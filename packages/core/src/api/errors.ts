@@ -1,0 +1,40 @@
+import * as z from 'zod';
+
+/** Every error that the API gives, with its HTTP status. */
+export const ERROR_STATUS = {
+  invalid_input: 400,
+  invalid_grant: 400,
+  unauthorized: 401,
+  wrong_password: 403,
+  invalid_proof: 403,
+  not_found: 404,
+  invalid_code: 404,
+  conflict: 409,
+  email_taken: 409,
+  meter_owned: 409,
+  meter_reserved: 409,
+  already_yours: 409,
+  other_meter: 409,
+  too_large: 413,
+  unsupported_type: 415,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const errorBodySchema = z.object({
+  // A string, so that an older app can read the errors of a newer server.
+  code: z.string(),
+  message: z.string(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+/** Zod's issues as one line: `grid: expected 3 values; ts: expected a number`. */
+export function describeIssues(issues: readonly { path: PropertyKey[]; message: string }[]) {
+  return issues
+    .slice(0, 5)
+    .map(({ path, message }) => (path.length ? `${path.join('.')}: ${message}` : message))
+    .join('; ')
+    .slice(0, 500);
+}

@@ -1,0 +1,21 @@
+import * as z from 'zod';
+
+export const instantSchema = z.iso.datetime();
+
+/** An id in a path or a body. Any that is well-formed but unknown gives 404, not 400. */
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'expected an id');
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** One line of a user's text, counted in characters, so that an emoji is not two. */
+export const lineSchema = (maxCharacters: number) =>
+  z
+    .string()
+    .trim()
+    .min(1, 'must not be empty')
+    .refine((text) => [...text].length <= maxCharacters, `at most ${maxCharacters} characters`)
+    .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), 'must not hold control characters');
+
+/** An amount of money as an exact decimal string. JSON numbers are accepted too. */
+export const amountSchema = z
+  .union([z.string().trim(), z.number().transform(String)])
+  .pipe(z.string().regex(/^\d{1,12}(\.\d{1,6})?$/, 'expected an amount such as 12500 or 99.50'));

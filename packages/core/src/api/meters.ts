@@ -1,0 +1,101 @@
+import * as z from 'zod';
+import {
+  channelsSchema,
+  meterConfigSchema,
+  meterKindSchema,
+  nettingSchema,
+  serialSchema,
+} from '../meter';
+import { amountSchema, instantSchema, lineSchema } from './fields';
+
+export const METER_NAME_MAX_LENGTH = 40;
+export const meterNameSchema = lineSchema(METER_NAME_MAX_LENGTH);
+
+export const meterStateSchema = z.enum(['provisioning', 'live', 'offline']);
+export type MeterState = z.infer<typeof meterStateSchema>;
+
+/** The form of an IANA name. The server also checks that the zone exists. */
+export const timezoneSchema = z
+  .string()
+  .trim()
+  .regex(/^[A-Za-z][\w+/-]{0,63}$/, 'expected an IANA time zone, such as Europe/Berlin');
+
+export const co2FactorSchema = z.number().min(0).max(2000);
+
+export const meterSchema = z.object({
+  id: z.string(),
+  serial: z.string(),
+  ownerId: z.string(),
+  name: z.string(),
+  kind: meterKindSchema,
+  firmware: z.string(),
+  state: meterStateSchema,
+  lastSeenAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+  timezone: z.string(),
+  /** The last Bluetooth session whose Wi-Fi credentials reached the server. */
+  setupSession: z.string().nullable(),
+  ...meterConfigSchema.shape,
+  /** In the tariff's currency, like `savedBefore`. */
+  systemCost: z.string().nullable(),
+  savedBefore: z.string().nullable(),
+  co2GramsPerKWh: z.number().nullable(),
+  /** Whether the site has solar that this meter does not measure; null until the owner says. */
+  unmeteredSolar: z.boolean().nullable(),
+});
+export type Meter = z.infer<typeof meterSchema>;
+
+export const meterPatchSchema = z
+  .strictObject({
+    name: meterNameSchema,
+    timezone: timezoneSchema,
+    invert: meterConfigSchema.shape.invert,
+    netting: nettingSchema,
+    systemCost: amountSchema.nullable(),
+    savedBefore: amountSchema.nullable(),
+    co2GramsPerKWh: co2FactorSchema.nullable(),
+    unmeteredSolar: z.boolean().nullable(),
+  })
+  .partial();
+export type MeterPatch = z.input<typeof meterPatchSchema>;
+
+export const claimRequestSchema = z.strictObject({ serial: serialSchema });
+export const claimSchema = z.object({ nonce: z.string() });
+export type Claim = z.infer<typeof claimSchema>;
+
+export const setupSessionSchema = z.string().regex(/^[0-9a-f]{64}$/, 'expected 64 hex digits');
+
+// No field here takes free text, so none could carry a Wi-Fi password by mistake.
+export const addMeterSchema = z.strictObject({
+  serial: serialSchema,
+  nonce: z.string().regex(/^[0-9a-f]{1,128}$/, 'expected hex digits'),
+  session: setupSessionSchema,
+  channels: channelsSchema,
+  firmware: z.string().regex(/^[\w.+-]{1,32}$/, 'expected a version, such as 1.4.2'),
+  proof: z.string().regex(/^[0-9a-f]{1,128}$/, 'expected hex digits'),
+  timezone: timezoneSchema,
+});
+export type AddMeter = z.infer<typeof addMeterSchema>;
+
+export const addedMeterSchema = meterSchema.extend({ grant: z.string() });
+export type AddedMeter = z.infer<typeof addedMeterSchema>;
+
+/** Without 0, 1, I, L, O and U, which are misread or misheard. */
+export const TRANSFER_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
+export const TRANSFER_CODE_LENGTH = 8;
+
+/** Takes a code as people type or paste it: any letter case, with spaces or dashes. */
+export const transferCodeSchema = z
+  .string()
+  .max(64)
+  .overwrite((typed) => typed.replace(/[\s\u2010-\u2015\u2212-]/g, '').toUpperCase())
+  .regex(/^[A-Z0-9]{8}$/, `expected ${TRANSFER_CODE_LENGTH} letters and digits`);
+
+export const transferSchema = z.object({ code: z.string(), expiresAt: instantSchema });
+export type Transfer = z.infer<typeof transferSchema>;
+
+export const redeemSchema = z.strictObject({
+  code: transferCodeSchema,
+  serial: serialSchema.optional(),
+});
+export type Redeem = z.infer<typeof redeemSchema>;
