@@ -1,0 +1,42 @@
+import type { AlertEvent } from '@smart-meter/core/api/alerts';
+import type { Reading } from '@smart-meter/core/link/meter-link';
+
+export interface Arrival {
+  meterId: string;
+  /** When the reading reached its node, in Unix milliseconds. */
+  at: number;
+  reading: Reading;
+}
+
+/** Mean watts of one step, grid channels first. `step` counts from the Unix epoch. */
+export interface RecentStep {
+  step: number;
+  watts: number[];
+}
+
+/**
+ * Publish after the commit. The `…Changed` topics only say where to look: receivers read the
+ * database, and do so every 30 s anyway, because the bus may drop messages.
+ */
+export interface Topics {
+  /** Added, removed, handed over or reconfigured. */
+  meterChanged: { meterId: string; serial: string };
+  /** Some of this user's tokens were revoked, or the account is gone. */
+  accessChanged: { userId: string };
+  rulesChanged: { meterId: string };
+  stateChanged: { meterId: string; state: 'live' | 'offline' };
+  alert: { userId: string; event: AlertEvent };
+  linkOpened: { nodeId: string; serial: string; meterId: string | null; at: number };
+  /** Asks for these meters' readings, for a limited time. */
+  watch: { nodeId: string; meterIds: string[] };
+  /** Addressed to a node that sent `watch`. */
+  arrivals: Arrival[];
+  /** A node lost the bus for a while, and with it perhaps some messages. */
+  reconnected: null;
+}
+
+/** What every node answers from its own memory. */
+export interface Questions {
+  latest: { question: { meterIds: string[] }; answer: Arrival[] };
+  recent: { question: { meterId: string }; answer: RecentStep[] };
+}

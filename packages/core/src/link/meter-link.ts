@@ -1,0 +1,112 @@
+import * as z from 'zod';
+import { type Channels, meterConfigSchema } from '../meter';
+
+export const METER_LINK_PATH = '/ingest';
+export const SETUP_SESSION_HEADER = 'setup-session';
+export const MAX_LOG_ENTRIES = 1000;
+const MAX_CHANNEL_W = 100_000_000;
+
+export const METER_CLOSE = {
+  /** A newer connection of the same meter took over. */
+  replaced: 4409,
+  /** The key that opened this link no longer belongs to the serial. */
+  unauthorized: 4401,
+  tooFrequent: 4429,
+  /** The log could not be stored. The next `welcome` says where to resume. */
+  tryAgainLater: 1013,
+} as const;
+
+const registerWh = z.int().nonnegative();
+export const registersSchema = z.object({
+  epoch: z.int().nonnegative(),
+  importWh: registerWh,
+  exportWh: registerWh,
+  solarWh: registerWh,
+});
+export type Registers = z.infer<typeof registersSchema>;
+
+export const logEntrySchema = z.object({
+  seq: z.int().positive(),
+  ts: z.int(),
+  ...registersSchema.shape,
+});
+export type LogEntry = z.infer<typeof logEntrySchema>;
+
+const inSeqOrder = (entries: LogEntry[]) =>
+  entries.every((entry, index) => entry.seq > (entries[index - 1]?.seq ?? 0));
+
+export const logMessageSchema = z.object({
+  type: z.literal('log'),
+  entries: z
+    .array(z.unknown())
+    .min(1, 'expected at least 1 entry')
+    .max(MAX_LOG_ENTRIES, `expected at most ${MAX_LOG_ENTRIES} entries`)
+    .pipe(z.array(logEntrySchema).refine(inSeqOrder, 'expected ascending seq')),
+});
+export type LogMessage = z.infer<typeof logMessageSchema>;
+
+function readingSchemaOf(phases: number, solarChannels: number) {
+  const values = (count: number, value: z.ZodNumber) =>
+    z.array(value).length(count, {
+      error: ({ input }) =>
+        `expected ${count} value${count === 1 ? '' : 's'}, got ${(input as unknown[]).length}`,
+    });
+  const watts = z.number().min(-MAX_CHANNEL_W).max(MAX_CHANNEL_W);
+  const solar = values(solarChannels, watts);
+  const perPhase = values(phases, z.number()).optional();
+  return z.object({
+    type: z.literal('reading'),
+    ts: z.number(),
+    grid: values(phases, watts),
+    solar: solarChannels > 0 ? solar : solar.optional(),
+    volts: perPhase,
+    amps: perPhase,
+    pf: perPhase,
+    ...registersSchema.shape,
+  });
+}
+
+export interface Reading extends Registers {
+  type: 'reading';
+  /** The meter's own clock, which decides nothing. */
+  ts: number;
+  /** Watts per phase in R, Y, B order: + import, - export. */
+  grid: number[];
+  solar?: number[];
+  volts?: number[];
+  amps?: number[];
+  pf?: number[];
+}
+
+export const READING_SCHEMAS: Record<Channels, z.ZodType<Reading>> = {
+  1: readingSchemaOf(1, 0),
+  3: readingSchemaOf(3, 0),
+  6: readingSchemaOf(3, 3),
+};
+
+export type FromMeter = Reading | LogMessage;
+
+export const meterErrorCodeSchema = z.enum([
+  'invalid_json',
+  'unknown_type',
+  'invalid_reading',
+  'invalid_log',
+  'too_large',
+  'too_deep',
+  'rate_limited',
+  'unavailable',
+]);
+export type MeterErrorCode = z.infer<typeof meterErrorCodeSchema>;
+
+export const toMeterSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('welcome'),
+    now: z.int(),
+    logAfter: z.int().nonnegative(),
+    config: meterConfigSchema,
+  }),
+  z.object({ type: z.literal('config'), config: meterConfigSchema }),
+  z.object({ type: z.literal('ack'), upTo: z.int() }),
+  z.object({ type: z.literal('error'), code: meterErrorCodeSchema, message: z.string() }),
+]);
+export type ToMeter = z.infer<typeof toMeterSchema>;
