@@ -1,0 +1,128 @@
+import { connect, type Msg, type NatsConnection } from '@nats-io/transport-node';
+import { SECOND_MS } from '@smart-meter/core/clock';
+import type { Logger } from 'pino';
+import type { Answer, Bus, Question } from './bus';
+import { channelOf, createLocalBus } from './local-bus';
+import { natsOptions } from './nats-options';
+import { trackPeers } from './nats-peers';
+import type { Questions } from './topics';
+
+const ANSWER_TIMEOUT_MS = SECOND_MS;
+const CLOSE_TIMEOUT_MS = SECOND_MS;
+
+/**
+ * Joins several nodes over core NATS. A node's own messages never leave the process to come back,
+ * so it keeps serving its own meters and phones while NATS is down.
+ */
+export async function connectNatsBus(url: string, log: Logger): Promise<Bus> {
+  const nats = await connect(natsOptions(url));
+  const local = createLocalBus();
+  let connected = true;
+
+  // The client buffers without limit while it is disconnected.
+  function send(subject: string, message: unknown) {
+    if (!connected) return;
+    try {
+      nats.publish(subject, JSON.stringify(message));
+    } catch (err) {
+      log.warn({ err, subject }, 'could not publish on the bus');
+    }
+  }
+
+  function receive<Message>(subject: string, handler: (message: Message, raw: Msg) => void) {
+    const subscription = nats.subscribe(subject, {
+      callback(failure, raw) {
+        try {
+          if (failure) throw failure;
+          handler(raw.json(), raw);
+        } catch (err) {
+          log.warn({ err, subject }, 'dropped a message from the bus');
+        }
+      },
+    });
+    return () => subscription.unsubscribe();
+  }
+
+  const peers = trackPeers(
+    (greeting) => send(subjectOf('nodes'), greeting),
+    (handler) => receive(subjectOf('nodes'), handler),
+  );
+
+  const bus: Bus = {
+    publish(topic, message, address) {
+      local.publish(topic, message, address);
+      send(subjectOf(channelOf(topic, address)), message);
+    },
+    subscribe: (topic, handler, address) =>
+      both(
+        local.subscribe(topic, handler, address),
+        receive(subjectOf(channelOf(topic, address)), handler),
+      ),
+    async ask(name, question) {
+      const answers = await local.ask(name, question);
+      if (!connected || peers.count() === 0) return answers;
+      try {
+        for await (const answer of answersOf(nats, name, question, peers.count())) {
+          answers.push(answer);
+        }
+      } catch (err) {
+        log.warn({ err, name }, 'no answer from the other nodes');
+      }
+      return answers;
+    },
+    answer: <Name extends keyof Questions>(
+      name: Name,
+      responder: (question: Question<Name>) => Answer<Name>,
+    ) =>
+      both(
+        local.answer(name, responder),
+        receive<Question<Name>>(subjectOf(`ask.${name}`), (question, raw) =>
+          raw.respond(JSON.stringify(responder(question))),
+        ),
+      ),
+    async close() {
+      peers.leave();
+      await local.close();
+      const giveUp = setTimeout(() => void nats.close(), CLOSE_TIMEOUT_MS);
+      await Promise.race([nats.drain().catch(() => nats.close()), nats.closed()]);
+      clearTimeout(giveUp);
+    },
+  };
+
+  async function followStatus() {
+    for await (const { type } of nats.status()) {
+      if (type === 'disconnect') {
+        connected = false;
+        log.warn('lost the connection to NATS');
+      } else if (type === 'reconnect') {
+        connected = true;
+        log.info('reconnected to NATS');
+        peers.join();
+        bus.publish('reconnected', null);
+      }
+    }
+  }
+  void followStatus();
+  return bus;
+}
+
+const subjectOf = (channel: string) => `smart-meter.${channel}`;
+
+const both = (first: () => void, second: () => void) => () => {
+  first();
+  second();
+};
+
+async function* answersOf<Name extends keyof Questions>(
+  nats: NatsConnection,
+  name: Name,
+  question: Question<Name>,
+  expected: number,
+) {
+  const replies = await nats.requestMany(subjectOf(`ask.${name}`), JSON.stringify(question), {
+    strategy: 'count',
+    maxMessages: expected,
+    maxWait: ANSWER_TIMEOUT_MS,
+  });
+  for await (const reply of replies) yield reply.json<Answer<Name>>();
+}
