@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../clock';
+import { LIVE_WINDOW_MS } from '../link/phone-link';
 import { hasSolar, PHASES, phasesOf, type MeterKind, type Phase } from '../meter';
 import { isImpossibleLoad, NOISE_W, type PhasePower } from './figures';
-import { LIVE_FOR_MS } from './freshness';
 
 /** A fault is reported once every reading of this span shows it. */
 export const FAULT_PERSISTS_MS = 30 * SECOND_MS;
@@ -50,7 +50,7 @@ function suspect(row: PhasePower, sunny: boolean, site: Site): FaultKind | null 
 function lastSpan(samples: readonly PowerSample[]): PowerSample[] | null {
   const span: PowerSample[] = [];
   for (let index = samples.length - 1, sample; (sample = samples[index]); index--) {
-    if ((span.at(-1) ?? sample).atMs - sample.atMs > LIVE_FOR_MS) return null;
+    if ((span.at(-1) ?? sample).atMs - sample.atMs > LIVE_WINDOW_MS) return null;
     span.push(sample);
     if ((span[0] ?? sample).atMs - sample.atMs >= FAULT_PERSISTS_MS) return span;
   }
