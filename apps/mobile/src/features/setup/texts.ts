@@ -1,0 +1,1 @@
+export const setupTexts = { title: 'Add meter' } as const;

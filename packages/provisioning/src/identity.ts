@@ -1,0 +1,52 @@
+import { ed25519, x25519 } from '@noble/curves/ed25519.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import type { Channels } from '@smart-meter/core/meter';
+import { issueCertificate, type FactoryRoot } from './certificate';
+import type { RandomBytes } from './random';
+
+const KEY_BYTES = 32;
+
+/** What the factory writes into one meter. Keys and certificate are lower-case hex. */
+export interface MeterIdentity {
+  serial: string;
+  channels: Channels;
+  privateKey: string;
+  certificate: string;
+  ingestKey: string;
+  claimKey: string;
+}
+
+export const factoryRootFrom = (privateKey: Uint8Array): FactoryRoot => ({
+  privateKey: bytesToHex(privateKey),
+  publicKey: bytesToHex(ed25519.getPublicKey(privateKey)),
+});
+
+export const createFactoryRoot = (random: RandomBytes) => factoryRootFrom(random(KEY_BYTES));
+
+export function createMeterIdentity(
+  root: FactoryRoot,
+  { serial, channels }: Pick<MeterIdentity, 'serial' | 'channels'>,
+  random: RandomBytes,
+): MeterIdentity {
+  const privateKey = random(KEY_BYTES);
+  const certificate = issueCertificate(root, {
+    serial,
+    publicKey: x25519.getPublicKey(privateKey),
+  });
+  return {
+    serial,
+    channels,
+    privateKey: bytesToHex(privateKey),
+    certificate: bytesToHex(certificate),
+    ingestKey: bytesToHex(random(KEY_BYTES)),
+    claimKey: bytesToHex(random(KEY_BYTES)),
+  };
+}
+
+/** All that the server is told. With it, the server still cannot read a setup session. */
+export const enrollmentOf = ({ serial, channels, ingestKey, claimKey }: MeterIdentity) => ({
+  serial,
+  channels,
+  ingestKey,
+  claimKey,
+});
