@@ -1,0 +1,124 @@
+import { DAY_MS, HOUR_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { MAX_LOG_ENTRIES, type LogEntry, type Registers } from '@smart-meter/core/link/meter-link';
+import type { Netting } from '@smart-meter/core/meter';
+import { sum, type PowerSource } from '../sources/power-source';
+import type { Clamps } from './clamps';
+
+/** What a meter keeps in flash. Plain JSON, so that a simulation can be saved and resumed. */
+export interface Flash {
+  epoch: number;
+  /** Energy with its fractions, in watt-milliseconds. */
+  counted: { import: number; export: number; solar: number };
+  countedUpTo: number;
+  entries: LogEntry[];
+  /** The highest `seq` that has ever left the meter. */
+  sentUpTo: number;
+}
+
+export const blankFlash = (ts: number, epoch = 1): Flash => ({
+  epoch,
+  counted: { import: 0, export: 0, solar: 0 },
+  countedUpTo: ts,
+  entries: [],
+  sentUpTo: 0,
+});
+
+const RETENTION_MS = 90 * DAY_MS;
+
+/** The margin keeps a sum of decimal watts that falls a hair short of a whole Wh from losing it. */
+const wholeWh = (wattMs: number) => Math.floor(wattMs / HOUR_MS + 1e-6);
+
+/** The energy registers, and the log of their values on each quarter-hour. */
+export class RegisterLog {
+  private isDark = true;
+
+  constructor(readonly flash: Flash) {}
+
+  get registers(): Registers {
+    const { epoch, counted } = this.flash;
+    return {
+      epoch,
+      importWh: wholeWh(counted.import),
+      exportWh: wholeWh(counted.export),
+      solarWh: wholeWh(counted.solar),
+    };
+  }
+
+  get lastSeq() {
+    return this.flash.entries.at(-1)?.seq ?? this.flash.sentUpTo;
+  }
+
+  /** Counts the energy since the last call, with an entry at each boot and quarter-hour. */
+  countUpTo(ts: number, source: PowerSource, clamps: Clamps, netting: Netting) {
+    const { flash } = this;
+    const { counted } = flash;
+    for (;;) {
+      const from = flash.countedUpTo;
+      const { power, endsAt } = source.spanAt(from);
+      // An entry as the supply comes or goes, so that a recording is counted to its last row.
+      if (this.isDark === (power !== null) && !this.hasEntryAt(from)) this.addEntry();
+      this.isDark = power === null;
+      if (from >= ts) return;
+      if (!power) {
+        flash.countedUpTo = Math.min(ts, endsAt);
+        continue;
+      }
+
+      const nextQuarter = from - (from % QUARTER_HOUR_MS) + QUARTER_HOUR_MS;
+      flash.countedUpTo = Math.min(ts, endsAt, nextQuarter);
+      const durationMs = flash.countedUpTo - from;
+      const { grid, solar } = clamps.measure(power);
+      for (const watts of netting === 'net' ? [sum(grid)] : grid) {
+        counted[watts > 0 ? 'import' : 'export'] += Math.abs(watts) * durationMs;
+      }
+      counted.solar += Math.max(0, sum(solar)) * durationMs;
+      if (flash.countedUpTo === nextQuarter) this.addEntry();
+    }
+  }
+
+  /** Starts again at `ts` after a power cut, with nothing counted in between. */
+  bootAt(ts: number) {
+    this.flash.countedUpTo = ts;
+    this.isDark = true;
+  }
+
+  /** Logs the present registers, unless the site has no supply. */
+  logNow() {
+    if (!this.isDark) this.addEntry();
+  }
+
+  /** Moves what was never sent above the server's count, where that is ahead of the meter's. */
+  continueAbove(logAfter: number) {
+    const { flash } = this;
+    const shift = logAfter - flash.sentUpTo;
+    if (shift <= 0) return;
+    for (const entry of flash.entries) if (entry.seq > flash.sentUpTo) entry.seq += shift;
+    flash.sentUpTo = logAfter;
+  }
+
+  /** The next message's worth of entries. */
+  takeAfter(seq: number): LogEntry[] {
+    const { entries } = this.flash;
+    const first = entries.findLastIndex((entry) => entry.seq <= seq) + 1;
+    const batch = entries.slice(first, first + MAX_LOG_ENTRIES);
+    this.flash.sentUpTo = Math.max(this.flash.sentUpTo, batch.at(-1)?.seq ?? 0);
+    return batch;
+  }
+
+  /** Acknowledged entries stay for 90 days, for a server that is restored from a backup. */
+  eraseOld() {
+    const { entries, countedUpTo } = this.flash;
+    const firstKept = entries.findIndex((entry) => entry.ts >= countedUpTo - RETENTION_MS);
+    // The one before them tells where the oldest quarter-hour began.
+    entries.splice(0, firstKept - 1);
+  }
+
+  private hasEntryAt(ts: number) {
+    return this.flash.entries.at(-1)?.ts === ts;
+  }
+
+  private addEntry() {
+    const seq = Math.max(this.lastSeq, this.flash.sentUpTo) + 1;
+    this.flash.entries.push({ seq, ts: this.flash.countedUpTo, ...this.registers });
+  }
+}

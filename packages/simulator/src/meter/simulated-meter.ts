@@ -1,0 +1,223 @@
+import { EventEmitter } from 'node:events';
+import { MINUTE_MS, SECOND_MS, systemClock, type Clock } from '@smart-meter/core/clock';
+import type { LogEntry, ToMeter } from '@smart-meter/core/link/meter-link';
+import type { MeterConfig } from '@smart-meter/core/meter';
+import type { PowerSource } from '../sources/power-source';
+import type { WiringFault } from './clamps';
+import type { LinkIdentity } from './identity';
+import { Metrology, type MetrologyOptions } from './metrology';
+import type { Flash } from './register-log';
+import { ServerLink, type LinkOptions } from './server-link';
+
+export interface MeterOptions extends LinkOptions, Omit<MetrologyOptions, 'identity'> {
+  clock?: Clock;
+  /** False for a meter that waits for `joinNetwork`. */
+  hasNetwork?: boolean;
+}
+
+interface MeterEvents {
+  /** The server has welcomed the meter. */
+  online: [];
+  offline: [cause?: Error];
+  /** An attempt to connect has failed, and another will follow. */
+  unreachable: [cause: Error];
+  logged: [];
+  acknowledged: [upTo: number];
+  refused: [error: Extract<ToMeter, { type: 'error' }>];
+}
+
+/** A meter as its firmware behaves on the link to the server. */
+export class SimulatedMeter extends EventEmitter<MeterEvents> {
+  readonly identity: LinkIdentity;
+  isOnline = false;
+  private readonly clock: Clock;
+  private readonly metrology: Metrology;
+  private readonly link: ServerLink;
+  private hasNetwork: boolean;
+  private isPaused = false;
+  private clockOffsetMs = 0;
+  private dialledAt = 0;
+  private acknowledgedUpTo = 0;
+  private isAwaitingAck = false;
+  private stopTicking?: () => void;
+  private cancelLogDelay?: () => void;
+
+  constructor(options: MeterOptions) {
+    super();
+    this.identity = options.identity;
+    this.clock = options.clock ?? systemClock;
+    this.hasNetwork = options.hasNetwork ?? true;
+    this.metrology = new Metrology(options, this.clock.now());
+    this.link = new ServerLink(options, {
+      onDial: () => (this.dialledAt = this.clock.now()),
+      onMessage: (message) => this.receive(message),
+      onClose: (cause) => (this.isOnline ? this.goOffline(cause) : this.emit('unreachable', cause)),
+    });
+  }
+
+  /** The energy counted up to this instant: the truth that the server's totals must equal. */
+  get registers() {
+    this.count();
+    return this.metrology.log.registers;
+  }
+
+  get flash(): Flash {
+    return this.metrology.log.flash;
+  }
+
+  get log(): readonly LogEntry[] {
+    return this.flash.entries;
+  }
+
+  get config(): MeterConfig {
+    return this.metrology.config;
+  }
+
+  get unacknowledgedEntries() {
+    return this.log.length - 1 - this.log.findLastIndex(({ seq }) => seq <= this.acknowledgedUpTo);
+  }
+
+  powerOn() {
+    if (this.stopTicking) return;
+    this.metrology.powerOn(this.now());
+    this.stopTicking = this.clock.every(SECOND_MS, () =>
+      this.isPaused ? this.count() : this.sendReading(),
+    );
+    if (this.hasNetwork) this.link.open();
+  }
+
+  powerOff() {
+    this.count();
+    this.stopTicking?.();
+    this.cancelLogDelay?.();
+    this.stopTicking = this.cancelLogDelay = undefined;
+    this.disconnect();
+  }
+
+  /** Stops the readings. The link stays open, and the registers and their log go on. */
+  pause() {
+    this.isPaused = true;
+  }
+
+  resume() {
+    this.isPaused = false;
+    this.sendReading();
+  }
+
+  /** `setupSession` is for the first connection over newly given Wi-Fi credentials. */
+  joinNetwork({ setupSession }: { setupSession?: string } = {}) {
+    this.disconnect();
+    this.hasNetwork = true;
+    this.link.setupSession = setupSession;
+    if (this.stopTicking) this.link.open();
+  }
+
+  leaveNetwork() {
+    this.hasNetwork = false;
+    this.disconnect();
+  }
+
+  setSource(source: PowerSource) {
+    this.change(() => (this.metrology.source = source));
+  }
+
+  setFaults(faults: readonly WiringFault[]) {
+    this.change(() => this.metrology.rewire({ faults }));
+  }
+
+  /** Sends the present power at once, as the meter does by itself each second. */
+  sendReading() {
+    this.count();
+    const reading = this.isOnline && this.metrology.reading();
+    if (reading) this.link.sendReading(reading);
+  }
+
+  /** Sends the log without its random delay, and resolves once the server has all of it. */
+  synced() {
+    this.count();
+    this.sendLog();
+    return new Promise<void>((resolve) => {
+      const check = () => {
+        if (!this.isOnline || this.unacknowledgedEntries > 0) return;
+        this.off('online', check).off('acknowledged', check);
+        resolve();
+      };
+      this.on('online', check).on('acknowledged', check);
+      check();
+    });
+  }
+
+  private now() {
+    return this.clock.now() + this.clockOffsetMs;
+  }
+
+  private count() {
+    if (!this.stopTicking || !this.metrology.countUpTo(this.now())) return;
+    this.emit('logged');
+    // The whole fleet logs at the same instant, but must not send at it.
+    this.cancelLogDelay ??= this.clock.after(Math.random() * MINUTE_MS, () => {
+      this.cancelLogDelay = undefined;
+      this.sendLog();
+    });
+  }
+
+  /** The energy so far is counted the old way, and the next reading shows the new. */
+  private change(apply: () => void) {
+    this.count();
+    apply();
+    if (!this.isPaused) this.sendReading();
+  }
+
+  private receive(message: ToMeter) {
+    switch (message.type) {
+      case 'welcome':
+        this.setClock(message.now);
+        this.isOnline = true;
+        this.change(() => this.metrology.rewire({ config: message.config }));
+        this.metrology.log.continueAbove(message.logAfter);
+        this.metrology.log.logNow();
+        this.resumeLogAfter(message.logAfter);
+        return void this.emit('online');
+      case 'config':
+        return this.change(() => this.metrology.rewire({ config: message.config }));
+      case 'ack':
+        this.resumeLogAfter(message.upTo);
+        if (!this.isAwaitingAck) this.metrology.log.eraseOld();
+        return void this.emit('acknowledged', message.upTo);
+      case 'error':
+        return void this.emit('refused', message);
+    }
+  }
+
+  /** The welcome was written between dialling and now, so only a time outside that shows an error. */
+  private setClock(serverNow: number) {
+    const ownTime = serverNow - this.clockOffsetMs;
+    if (ownTime > this.dialledAt - SECOND_MS && ownTime < this.clock.now() + SECOND_MS) return;
+    this.count();
+    this.clockOffsetMs = serverNow - this.clock.now();
+    this.flash.countedUpTo = serverNow;
+  }
+
+  private resumeLogAfter(seq: number) {
+    this.acknowledgedUpTo = seq;
+    this.isAwaitingAck = false;
+    this.sendLog();
+  }
+
+  private sendLog() {
+    if (!this.isOnline || this.isAwaitingAck) return;
+    const entries = this.metrology.log.takeAfter(this.acknowledgedUpTo);
+    this.isAwaitingAck = entries.length > 0;
+    if (this.isAwaitingAck) this.link.sendLog(entries);
+  }
+
+  private disconnect() {
+    this.link.close();
+    if (this.isOnline) this.goOffline();
+  }
+
+  private goOffline(cause?: Error) {
+    this.isOnline = false;
+    this.emit('offline', cause);
+  }
+}

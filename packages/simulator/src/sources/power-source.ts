@@ -1,0 +1,46 @@
+/** One value per phase in R, Y, B order, or a total that is shared evenly among the phases. */
+export type Watts = number | readonly number[];
+
+/** What really flows at a site, before any clamp measures it. */
+export interface SitePower {
+  /** Positive is import, negative is export. */
+  gridW: Watts;
+  solarW?: Watts;
+}
+
+export interface PowerSpan {
+  /** Null while the site has no supply, so that its meter is dark. */
+  power: SitePower | null;
+  endsAt: number;
+}
+
+export interface PowerSource {
+  /** The power that the registers count from `ts` until the span ends. */
+  spanAt(ts: number): PowerSpan;
+  /** What a reading shows, where the source has finer detail than its spans. */
+  instantAt?(ts: number): SitePower;
+}
+
+export const sum = (values: readonly number[]) => values.reduce((total, each) => total + each, 0);
+
+/** Fits a source's watts to a meter's phases without changing their total. */
+export function perPhase(watts: Watts, phases: number): readonly number[] {
+  if (typeof watts !== 'number') {
+    return watts.length === phases ? watts : perPhase(sum(watts), phases);
+  }
+  const share = Math.round(watts / phases);
+  return Array.from({ length: phases }, (_, phase) =>
+    phase === 0 ? watts - share * (phases - 1) : share,
+  );
+}
+
+/** Index of the last item that starts at or before `ts`, or -1. */
+export function indexAt(items: readonly { startMs: number }[], ts: number) {
+  let [low, high] = [0, items.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((items[middle]?.startMs ?? Infinity) <= ts) low = middle + 1;
+    else high = middle;
+  }
+  return low - 1;
+}
