@@ -1,0 +1,121 @@
+import * as z from 'zod';
+import { instantSchema } from './fields';
+
+export const MAX_BUCKETS = 1000;
+
+/** A date in the meter's zone. */
+export const localDateSchema = z.iso
+  .date({ error: 'expected a date, such as 2026-10-25', abort: true })
+  .refine((date) => date >= '1970' && date < '2200', 'expected a year from 1970 to 2199');
+
+/** Exact and unrounded. Null without a tariff. */
+export const moneySchema = z.string().nullable();
+
+export const granularitySchema = z.enum(['quarter_hour', 'hour', 'day', 'month']);
+export type Granularity = z.infer<typeof granularitySchema>;
+
+/**
+ * `none`: no data. `partial`: some of the period has none. `estimated`: covered, in part by
+ * spreading a difference over a gap. `measured`: every quarter-hour was logged.
+ */
+export const coverageSchema = z.enum(['none', 'partial', 'estimated', 'measured']);
+export type Coverage = z.infer<typeof coverageSchema>;
+
+export const energySchema = z.object({
+  consumedWh: z.int(),
+  solarWh: z.int(),
+  importWh: z.int(),
+  exportWh: z.int(),
+});
+export type Energy = z.infer<typeof energySchema>;
+
+export const totalsSchema = energySchema.extend({
+  cost: moneySchema,
+  earnings: moneySchema,
+  /** Also null on meters without solar. */
+  savings: moneySchema,
+});
+export type Totals = z.infer<typeof totalsSchema>;
+
+/** What a client needs to show and pick periods without knowing any time zone. */
+export const meterCalendarSchema = z.object({
+  timezone: z.string(),
+  currency: z.string().nullable(),
+  today: z.iso.date(),
+  /** The first day of history; null until the first log entry. */
+  firstDate: z.iso.date().nullable(),
+});
+export type MeterCalendar = z.infer<typeof meterCalendarSchema>;
+
+const periodSchema = z.object({
+  from: z.iso.date(),
+  /** Exclusive. */
+  to: z.iso.date(),
+  /** Judged on the time that has passed, so a running period is not partial for its future. */
+  coverage: coverageSchema,
+  /** For the period's days from `firstDate` to today. Outside cost and savings. */
+  standingCharge: moneySchema,
+});
+
+const rangeQuery = { from: localDateSchema.optional(), to: localDateSchema.optional() };
+
+/**
+ * `GET /meters/:id/buckets`. Without `from`, the range is today (`quarter_hour`, `hour`), this
+ * month (`day`) or this year (`month`); without `to`, it ends with that day, month or year.
+ */
+export const bucketsQuerySchema = z.strictObject({ granularity: granularitySchema, ...rangeQuery });
+export type BucketsQuery = z.infer<typeof bucketsQuerySchema>;
+
+export const bucketSchema = z.object({
+  start: instantSchema,
+  end: instantSchema,
+  /** The local date on which it starts. */
+  date: z.iso.date(),
+  /**
+   * `14:15`, `14`, the day (`25`) or the month (`10`). A time that comes twice, when the clocks go
+   * back, ends in A and then B: `02A`, `02B`.
+   */
+  label: z.string(),
+  /** Of the whole bucket, so the one in progress is `partial` and those to come are `none`. */
+  coverage: coverageSchema,
+  ...totalsSchema.shape,
+});
+export type Bucket = z.infer<typeof bucketSchema>;
+
+export const bucketsSchema = z.object({
+  ...meterCalendarSchema.shape,
+  ...periodSchema.shape,
+  buckets: z.array(bucketSchema),
+  totals: totalsSchema,
+});
+export type Buckets = z.infer<typeof bucketsSchema>;
+
+/** Fields that need solar are null on meters without it. */
+export const periodSummarySchema = z.object({
+  ...periodSchema.shape,
+  ...totalsSchema.shape,
+  /** Solar − export, and never below 0. */
+  solarToHomeWh: z.int().nullable(),
+  /** The part of `savings` that is not `earnings`. */
+  solarUsedSavings: moneySchema,
+  /** Cost − earnings; negative when the export earned more. */
+  netCost: moneySchema,
+  /** Net cost + savings. */
+  costWithoutSolar: moneySchema,
+  /** From 0 to 1; null when there was no solar energy. */
+  selfConsumption: z.number().nullable(),
+  /** From 0 to 1; null when nothing was consumed. */
+  solarShare: z.number().nullable(),
+});
+export type PeriodSummary = z.infer<typeof periodSummarySchema>;
+
+/** `GET /meters/:id/summary`. `from` defaults to today, and `to` to tomorrow. */
+export const summaryQuerySchema = z.strictObject(rangeQuery);
+export type SummaryQuery = z.infer<typeof summaryQuerySchema>;
+
+export const summarySchema = periodSummarySchema.extend(meterCalendarSchema.shape);
+export type Summary = z.infer<typeof summarySchema>;
+
+/** `GET /meters/:id/export` answers with CSV. The range defaults, and is cut, to the history. */
+export const exportQuerySchema = bucketsQuerySchema;
+export type ExportQuery = z.infer<typeof exportQuerySchema>;
