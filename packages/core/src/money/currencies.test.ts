@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { currencySchema, minorDigitsOf, searchCurrencies } from './currencies';
+import { currencySchema, minorDigitsOf } from './currencies';
 
 test('a code in lower case or with spaces is not refused', () => {
   expect(currencySchema.parse(' eur ')).toBe('EUR');
@@ -15,14 +15,4 @@ test.each(['XOF', 'XAF', 'XPF', 'XCD', 'XCG'])('%s is not dropped with the metal
 
 test('not every currency has two digits', () => {
   expect(['EUR', 'JPY', 'KWD'].map(minorDigitsOf)).toEqual([2, 0, 3]);
-});
-
-test.each([
-  ['eur', 'EUR'],
-  ['sterling', 'GBP'],
-  ['germany', 'EUR'],
-  ['turkiye', 'TRY'],
-  [' INR ', 'INR'],
-])('searching for "%s" puts %s first', (query, code) => {
-  expect(searchCurrencies(query)[0]?.code).toBe(code);
 });

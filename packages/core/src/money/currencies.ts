@@ -46,22 +46,3 @@ export const currencySchema = z
   .trim()
   .toUpperCase()
   .refine((code) => byCode.has(code), 'expected an ISO 4217 currency code, such as EUR');
-
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
-/** Matches by code first, then by name, then by country. */
-export function searchCurrencies(query: string): Currency[] {
-  const wanted = fold(query.trim());
-  const matches = (text: string) => fold(text).includes(wanted);
-  return [
-    ...new Set([
-      ...CURRENCIES.filter(({ code }) => fold(code).startsWith(wanted)),
-      ...CURRENCIES.filter(({ name }) => matches(name)),
-      ...CURRENCIES.filter(({ countries }) => countries.some(matches)),
-    ]),
-  ];
-}
