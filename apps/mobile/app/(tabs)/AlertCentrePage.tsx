@@ -1,0 +1,3 @@
+export function AlertCentrePage() {
+  return null;
+}

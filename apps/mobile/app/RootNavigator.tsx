@@ -1,0 +1,52 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useTranslation } from 'react-i18next';
+import { LiveConnection } from '@/features/live/components/LiveConnection';
+import type { StackParams } from '@/lib/navigation';
+import { useColors } from '@/lib/theme';
+import { useAuthStore } from '@/stores/authStore';
+import { SignInPage } from './(auth)/SignInPage';
+import { TabNavigator } from './(tabs)/TabNavigator';
+import { linking } from './linking';
+import { InsightsPage } from './meter/InsightsPage';
+import { LivePowerPage } from './meter/LivePowerPage';
+import { MeterSettingsPage } from './meter/MeterSettingsPage';
+import { MeterSetupPage } from './meter/MeterSetupPage';
+import { PhasePage } from './meter/PhasePage';
+import { StatisticsPage } from './meter/StatisticsPage';
+import { TariffPage } from './meter/TariffPage';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const signedIn = useAuthStore((state) => state.status === 'signedIn');
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
+      documentTitle={{ formatter: () => t('appName') }}
+      onReady={SplashScreen.hide}
+    >
+      {signedIn && <LiveConnection />}
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {signedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Dashboard" component={LivePowerPage} />
+            <Stack.Screen name="Phase" component={PhasePage} />
+            <Stack.Screen name="Statistics" component={StatisticsPage} />
+            <Stack.Screen name="Insights" component={InsightsPage} />
+            <Stack.Screen name="Tariff" component={TariffPage} />
+            <Stack.Screen name="MeterSettings" component={MeterSettingsPage} />
+            <Stack.Screen name="Setup" component={MeterSetupPage} />
+          </>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInPage} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,47 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from '@/lib/queryClient';
+import { queryPersistence } from '@/lib/queryPersistence';
+import { palettes, SchemeContext } from '@/lib/theme';
+import { restoreSession } from '@/lib/tokens';
+import { watchConnection } from '@/lib/watchConnection';
+import { useAuthStore } from '@/stores/authStore';
+import { CrashBoundary } from './CrashBoundary';
+import { RootNavigator } from './RootNavigator';
+
+export function SmartMeterApp() {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const sessionRestored = useAuthStore((state) => state.status !== 'restoring');
+  const [cacheRestored, setCacheRestored] = useState(false);
+  const showApp = () => setCacheRestored(true);
+
+  useEffect(() => {
+    void restoreSession();
+    return watchConnection();
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].page }}>
+      <SchemeContext value={scheme}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <PersistQueryClientProvider
+              client={queryClient}
+              persistOptions={queryPersistence}
+              onSuccess={showApp}
+              onError={showApp}
+            >
+              <StatusBar style="auto" />
+              <CrashBoundary>{sessionRestored && cacheRestored && <RootNavigator />}</CrashBoundary>
+            </PersistQueryClientProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </SchemeContext>
+    </GestureHandlerRootView>
+  );
+}

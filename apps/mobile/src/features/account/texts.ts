@@ -1,0 +1,1 @@
+export const accountTexts = { title: '' } as const;

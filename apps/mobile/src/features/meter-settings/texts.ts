@@ -1,0 +1,1 @@
+export const meterSettingsTexts = { title: '' } as const;

@@ -1,0 +1,15 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/queryKeys';
+import { rememberMeter } from '../services/meterCache';
+import { metersService } from '../services/meters.service';
+
+export function useRestartHistory(meterId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => metersService.restartHistory(meterId),
+    onSuccess: (meter) => {
+      rememberMeter(meter);
+      void queryClient.resetQueries({ queryKey: queryKeys.meter(meterId) });
+    },
+  });
+}

@@ -1,0 +1,15 @@
+import type { Meter, MeterPatch, Redeem, Transfer } from '@smart-meter/core/api/meters';
+import { http } from '@/lib/http';
+import { routes } from '@/lib/routes';
+
+export const metersService = {
+  list: async (signal?: AbortSignal) => (await http.get<Meter[]>(routes.meters, { signal })).data,
+  get: async (id: string) => (await http.get<Meter>(routes.meter(id))).data,
+  update: async (id: string, patch: MeterPatch) =>
+    (await http.patch<Meter>(routes.meter(id), patch)).data,
+  remove: async (id: string) => void (await http.delete(routes.meter(id))),
+  restartHistory: async (id: string) =>
+    (await http.post<Meter>(routes.restartHistory(id), {})).data,
+  createTransfer: async (id: string) => (await http.post<Transfer>(routes.transfer(id), {})).data,
+  redeem: async (request: Redeem) => (await http.post<Meter>(routes.redeem, request)).data,
+};

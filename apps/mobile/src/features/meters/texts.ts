@@ -1,0 +1,19 @@
+export const metersTexts = {
+  name: {
+    label: 'Name',
+    invalid: 'Enter a name of 1 to {{max}} characters.',
+  },
+  redeem: {
+    title: 'Take over a meter',
+    intro:
+      'Enter the code from the installer or the previous owner. The meter comes with its name, tariff and history.',
+    label: 'Transfer code',
+    submit: 'Take over',
+    malformed: 'A transfer code has {{length}} letters and digits.',
+    refused: {
+      invalid_code: 'This code is wrong, used or expired. Check it, or ask for a new one.',
+      other_meter: 'This code is for another meter.',
+      already_yours: 'This meter is yours already. Give the code to its new owner.',
+    },
+  },
+} as const;

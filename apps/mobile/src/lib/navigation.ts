@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Phase } from '@smart-meter/core/meter';
+
+export type TabParams = { Meters: undefined; Alerts: undefined; Account: undefined };
+
+export type StackParams = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Dashboard: { meterId: string };
+  Phase: { meterId: string; phase: Phase };
+  Statistics: { meterId: string };
+  Insights: { meterId: string };
+  /** `confirm` asks a new owner to check the prices that came with the meter. */
+  Tariff: { meterId: string; confirm?: boolean };
+  MeterSettings: { meterId: string };
+  /** With `meterId`, gives that meter a new Wi-Fi network. */
+  Setup: { meterId?: string } | undefined;
+};
+
+export type PageProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,8 @@
+import { WEB_APP_PATH } from '@smart-meter/core/api/account';
+
+/** The web build talks to the server that serves it. */
+export const serverSettings = {
+  serverUrl: window.location.origin,
+  trustedRoots: [] as string[],
+  redirectUri: window.location.origin + WEB_APP_PATH,
+};

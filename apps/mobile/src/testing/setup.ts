@@ -1,0 +1,56 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot import */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import '@/lib/i18n';
+import { queryClient } from '@/lib/queryClient';
+import { refreshTokenVault } from '@/lib/refreshTokenVault';
+import { useAuthStore } from '@/stores/authStore';
+import { useConnectionStore } from '@/stores/connectionStore';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const phone = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: phone,
+    measureFirstChildLayout: phone,
+    measureItemLayout: () => ({ ...phone(), height: 80 }),
+  };
+});
+// The real one draws nothing until its font has loaded, after the test has looked.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { extra: { serverUrl: 'https://server.test', trustedRoots: [] } } },
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]),
+  getCalendars: jest.fn(() => [{ timeZone: 'Europe/Berlin' }]),
+}));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (name) => items.get(name) ?? null,
+    setItemAsync: async (name, value) => void items.set(name, value),
+    deleteItemAsync: async (name) => void items.delete(name),
+  };
+});
+
+beforeEach(async () => {
+  queryClient.clear();
+  useAuthStore.setState(useAuthStore.getInitialState());
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+  await Promise.all([AsyncStorage.clear(), refreshTokenVault.erase()]);
+});
