@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { currencySchema } from '../money/currencies';
 import { instantSchema, lineSchema } from './fields';
 
 export const OAUTH_CLIENT_ID = 'smart-meter-app';
@@ -36,7 +37,7 @@ export type User = z.infer<typeof userSchema>;
 
 export const userPatchSchema = z.strictObject({
   displayName: displayNameSchema.nullable().optional(),
-  currency: z.string().trim().toUpperCase().length(3).optional(),
+  currency: currencySchema.optional(),
 });
 export type UserPatch = z.input<typeof userPatchSchema>;
 

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { emailSchema, passwordSchema, type User } from '@smart-meter/core/api/account';
+import * as z from 'zod';
+import type { ServerContext } from '../context';
+import { lockRows, type Db } from '../db/database';
+import { ApiError, parseInput } from '../http/api-error';
+import { announceChange, presentMeters } from '../meters/meter-store';
+import { hashPassword } from './passwords';
+import type { UserRow } from './tables';
+
+export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
+
+export async function createUser(
+  { db, clock }: ServerContext,
+  credentials: z.input<typeof credentialsSchema>,
+): Promise<UserRow> {
+  const { email, password } = parseInput(credentialsSchema, credentials);
+  const user = await db
+    .insertInto('users')
+    .values({
+      id: randomUUID(),
+      email,
+      passwordHash: await hashPassword(password),
+      displayName: null,
+      currency: 'EUR',
+      createdAt: clock.now(),
+    })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!user) throw new ApiError('email_taken', `There is already an account for ${email}`);
+  return user;
+}
+
+export async function findUserByEmail(db: Db, typedEmail: string) {
+  const { data: email } = emailSchema.safeParse(typedEmail);
+  if (!email) return undefined;
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+/** Also signs out every device but `keptSessionId`: the old password may be known to someone. */
+export async function setPassword(
+  { db, bus }: ServerContext,
+  userId: string,
+  newPassword: string,
+  keptSessionId = '',
+) {
+  const { password } = parseInput(credentialsSchema.pick({ password: true }), {
+    password: newPassword,
+  });
+  const passwordHash = await hashPassword(password);
+  await db.transaction().execute(async (tx) => {
+    await tx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+    await tx.deleteFrom('authorizationCodes').where('userId', '=', userId).execute();
+    await tx
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('id', '!=', keptSessionId)
+      .execute();
+  });
+  bus.publish('accessChanged', { userId });
+}
+
+/** Foreign keys take every other row of the account with it, deleted meters' history included. */
+export async function deleteUser(context: ServerContext, userId: string) {
+  const meters = await context.db.transaction().execute(async (tx) => {
+    // In id order, as every transaction locks meters, so that none of them deadlock.
+    const all = presentMeters(tx).where('ownerId', '=', userId).orderBy('id');
+    const owned = await lockRows(tx, all).execute();
+    await tx.deleteFrom('users').where('id', '=', userId).execute();
+    return owned;
+  });
+  context.bus.publish('accessChanged', { userId });
+  for (const meter of meters) announceChange(context, meter);
+}
+
+export const toUser = ({ id, email, displayName, currency, createdAt }: UserRow): User => ({
+  id,
+  authSubject: id,
+  email,
+  displayName,
+  currency,
+  createdAt: new Date(createdAt).toISOString(),
+});

@@ -1,0 +1,56 @@
+import { Kysely, PostgresAdapter, sql, type SelectQueryBuilder } from 'kysely';
+import type { Settings } from '../settings';
+import { migrate, pendingMigrations } from './migrate';
+import { createPrivateFile, sqliteDialect, sqliteFileIn } from './sqlite';
+import type { Tables } from './tables';
+
+export type { Tables };
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;
+
+export const isPostgres = (db: Db) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Holds the selected rows until commit. On SQLite, a transaction holds the whole file already. */
+export function lockRows<Schema, From extends keyof Schema, Row>(
+  tx: Db,
+  query: SelectQueryBuilder<Schema, From, Row>,
+) {
+  return isPostgres(tx) ? query.forUpdate() : query;
+}
+
+/** Cuts a list into pieces that fit a statement, which takes at most 32,766 parameters. */
+export function* batchesOf<Item>(items: readonly Item[], size = 1000) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
+/** Opens the database, creating it or bringing it up to this version's format first. */
+export async function openDatabase(place: Pick<Settings, 'dataDir' | 'databaseUrl'>): Promise<Db> {
+  const file = sqliteFileIn(place.dataDir);
+  let db: Db | undefined;
+  try {
+    if (place.databaseUrl) {
+      const { postgresDialect } = await import('./postgres');
+      db = new Kysely({ dialect: postgresDialect(place.databaseUrl) });
+    } else {
+      createPrivateFile(file);
+      db = new Kysely({ dialect: sqliteDialect(file) });
+    }
+    // First, so that nothing is written to a database from a newer version.
+    const pending = await pendingMigrations(db);
+    if (!isPostgres(db)) await tuneSqlite(db);
+    if (pending.length > 0) await migrate(db, isPostgres(db));
+    return db;
+  } catch (cause) {
+    await db?.destroy();
+    const { message, code } = cause as NodeJS.ErrnoException;
+    const name = place.databaseUrl ? 'the database at DATABASE_URL' : file;
+    throw new Error(`cannot open ${name}: ${message || code}`, { cause });
+  }
+}
+
+async function tuneSqlite(db: Db) {
+  await sql`pragma journal_mode = wal`.execute(db);
+  // An acknowledged log entry must survive a power cut.
+  await sql`pragma synchronous = full`.execute(db);
+  await sql`pragma foreign_keys = on`.execute(db);
+}

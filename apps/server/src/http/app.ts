@@ -1,0 +1,125 @@
+import { readFileSync } from 'node:fs';
+import { createServer as createHttpServer, type RequestListener } from 'node:http';
+import { createServer as createHttpsServer } from 'node:https';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { SECOND_MS } from '@smart-meter/core/clock';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import type { ServerContext } from '../context';
+import type { Settings } from '../settings';
+import type { Api } from './api';
+import { ApiError, parseInput } from './api-error';
+import { sendError } from './errors';
+import { MAX_BODY_BYTES, MAX_BODY_DEPTH } from './limits';
+import { observeRequests } from './metrics';
+import { publishOpenApi } from './openapi';
+
+/** Is shown each reply with its schema. Production trusts the types, and spends no time on it. */
+export type ReplyCheck = (schema: z.ZodType, body: unknown) => void;
+
+export async function createApp(context: ServerContext, checkReply?: ReplyCheck): Promise<Api> {
+  const app = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    // Its own lines would hold query strings, and a child logger for each request is not free.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (log) => log,
+    serverFactory: (handler) => createListener(context.settings, handler),
+    bodyLimit: MAX_BODY_BYTES,
+    routerOptions: { maxParamLength: 512 },
+    frameworkErrors: sendError,
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    try {
+      return { value: parseInput(schema, input) };
+    } catch (error) {
+      return { error: error as Error };
+    }
+  });
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => (body) => {
+    checkReply?.(schema, body);
+    return JSON.stringify(body);
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'No such route');
+  });
+  acceptJson(app);
+  observeRequests(app, context);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    // On the web, sign-in runs in a pop-up, which reports to its opener.
+    crossOriginOpenerPolicy: false,
+  });
+  const webOrigins = context.settings.redirectUris
+    .filter((uri) => /^https?:/.test(uri))
+    .map((uri) => new URL(uri).origin);
+  if (webOrigins.length > 0) {
+    await app.register(cors, { origin: webOrigins, methods: 'GET,POST,PUT,PATCH,DELETE' });
+  }
+  await publishOpenApi(app);
+
+  app.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Answers 200 while the server can work',
+        security: [],
+        response: { 200: z.object({ status: z.literal('ok') }) },
+      },
+    },
+    async () => {
+      await context.db.selectFrom('migrations').select('name').limit(1).execute();
+      return { status: 'ok' as const };
+    },
+  );
+  return app;
+}
+
+function createListener({ tls }: Settings, handler: RequestListener) {
+  const limits = {
+    headersTimeout: 10 * SECOND_MS,
+    requestTimeout: 30 * SECOND_MS,
+    connectionsCheckingInterval: 2 * SECOND_MS,
+    // Longer than the 60 s for which proxies keep an idle connection.
+    keepAliveTimeout: 72 * SECOND_MS,
+  };
+  if (!tls) return createHttpServer(limits, handler);
+  try {
+    const [cert, key] = [tls.certFile, tls.keyFile].map((file) => readFileSync(file));
+    return createHttpsServer({ ...limits, cert, key, handshakeTimeout: 10 * SECOND_MS }, handler);
+  } catch (cause) {
+    throw new Error(`TLS_CERT_FILE, TLS_KEY_FILE: ${(cause as Error).message}`, { cause });
+  }
+}
+
+function acceptJson(app: Api) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => {
+      // Clients that always send this type also send it on calls that have no body.
+      if (text === '') return done(null, undefined);
+      return parseJson(request, text, (error, body) => {
+        if (!error && isDeeperThan(MAX_BODY_DEPTH, body)) {
+          const message = `A request body may nest at most ${MAX_BODY_DEPTH} levels deep`;
+          done(new ApiError('invalid_input', message));
+        } else done(error, body);
+      });
+    },
+  );
+}
+
+function isDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => isDeeperThan(levels - 1, inner));
+}

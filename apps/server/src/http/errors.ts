@@ -1,0 +1,38 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from './api-error';
+import { MAX_BODY_BYTES } from './limits';
+
+/** A full or busy disk, a lost connection, a restarting PostgreSQL, or a deadlock: worth a retry. */
+const PASSING_FAULT = /^(SQLITE_(BUSY|FULL|IOERR)|ECONN|EPIPE|ETIMEDOUT|(08|40|53|57)\w{3}$)/;
+
+export function toApiError(error: FastifyError | ApiError, request: FastifyRequest) {
+  if (error instanceof ApiError) return error;
+  const status = error.statusCode ?? 500;
+  if (status === 413) {
+    return new ApiError('too_large', `A request body may be at most ${MAX_BODY_BYTES} bytes`);
+  }
+  if (status === 415) return new ApiError('unsupported_type', 'Send the body as application/json');
+  if (status === 404) return new ApiError('not_found', 'No such route');
+  if (status < 500) return new ApiError('invalid_input', error.message.slice(0, 200));
+
+  request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  return PASSING_FAULT.test(error.code) || /^Connection terminated/.test(error.message)
+    ? new ApiError('unavailable', 'The server cannot use its database. Try again shortly.', 5)
+    : new ApiError('internal', 'The server failed to answer');
+}
+
+export function sendError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const { status, code, message, retryAfterSeconds } = toApiError(error, request);
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  if (status === 401) reply.header('www-authenticate', 'Bearer');
+  // OAuth clients look for the names of RFC 6749, section 5.2.
+  const oauth = request.url.startsWith('/auth/') && {
+    error: code === 'invalid_input' ? 'invalid_request' : code,
+    error_description: message,
+  };
+  void reply.code(status).send({ code, message, ...oauth });
+}

@@ -1,0 +1,25 @@
+import swagger from '@fastify/swagger';
+import { errorBodySchema } from '@smart-meter/core/api/errors';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { VERSION } from '../version';
+import type { Api } from './api';
+
+export async function publishOpenApi(app: Api) {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Smart Meter API', version: VERSION },
+      components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+      },
+      security: [{ bearer: [] }],
+    },
+    transform(route) {
+      const response = { ...(route.schema?.response ?? {}), default: errorBodySchema };
+      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+    },
+  });
+  app.get('/openapi.json', { schema: { summary: 'This document', security: [] } }, () =>
+    app.swagger(),
+  );
+}

@@ -1,0 +1,142 @@
+import { randomBytes } from 'node:crypto';
+import type { AddedMeter, AddMeter } from '@smart-meter/core/api/meters';
+import { MINUTE_MS } from '@smart-meter/core/clock';
+import { claimProof, macsMatch, setupGrant } from '@smart-meter/provisioning/claim';
+import type { ServerContext } from '../context';
+import { lockRows, type Db } from '../db/database';
+import { ApiError } from '../http/api-error';
+import { announceChange, changeMeter, presentMeters, toMeter } from './meter-store';
+import {
+  findEnrollment,
+  keptMeters,
+  lockMeterOf,
+  newMeterRow,
+  removeFound,
+  removeMeter,
+  reviseMeter,
+} from './ownership';
+import type { MeterRow } from './tables';
+
+export const NONCE_LIFETIME_MS = 2 * MINUTE_MS;
+export const RESERVATION_MS = 15 * MINUTE_MS;
+
+/** Stands in for an unknown serial's key, so that its refusal takes as long as any other. */
+const DECOY_KEY = randomBytes(32).toString('hex');
+
+/** Does not look the serial up: the answer must not tell which serials exist. */
+export async function issueNonce({ db, clock }: ServerContext, userId: string, serial: string) {
+  const nonce = randomBytes(16).toString('hex');
+  const expiresAt = clock.now() + NONCE_LIFETIME_MS;
+  await db.insertInto('claimNonces').values({ nonce, userId, serial, expiresAt }).execute();
+  return nonce;
+}
+
+export async function addMeter(
+  context: ServerContext,
+  userId: string,
+  claim: AddMeter,
+): Promise<AddedMeter> {
+  const { claimKey } = await checkProof(context, userId, claim);
+  const now = context.clock.now();
+
+  const { meter, before } = await context.db.transaction().execute(async (tx) => {
+    // The enrollment's lock puts rival claims in a row, though the meter has no row yet.
+    await findEnrollment(tx, claim.serial);
+    const before = await lockMeterOf(tx, claim.serial);
+    const lapsed = before?.reservedUntil != null && before.reservedUntil <= now;
+    if (lapsed) await removeMeter(tx, before, now);
+
+    const present = lapsed ? undefined : before;
+    if (present && present.ownerId !== userId) {
+      const message = 'This meter belongs to another account; ask for a transfer code';
+      throw new ApiError('meter_owned', message);
+    }
+    if (present && present.state !== 'provisioning') return { meter: present, before };
+    return { meter: await reserve(tx, userId, claim, now, present), before };
+  });
+
+  if (meter.id !== before?.id) {
+    if (before) announceChange(context, before);
+    announceChange(context, meter);
+  }
+  return { ...toMeter(meter), grant: setupGrant(claimKey, claim) };
+}
+
+/** Uses the nonce up whatever the outcome, and gives one answer for every kind of failure. */
+async function checkProof({ db, clock }: ServerContext, userId: string, claim: AddMeter) {
+  const { nonce, serial } = claim;
+  const issued = await db
+    .deleteFrom('claimNonces')
+    .where((row) => row.and({ nonce, userId }))
+    .returningAll()
+    .executeTakeFirst();
+  const enrollment = await findEnrollment(db, serial);
+  const isProven = macsMatch(claimProof(enrollment?.claimKey ?? DECOY_KEY, claim), claim.proof);
+  const isFresh = issued?.serial === serial && issued.expiresAt > clock.now();
+  if (!isProven || !isFresh || enrollment?.channels !== claim.channels) {
+    throw new ApiError('invalid_proof', 'The meter could not be verified');
+  }
+  return enrollment;
+}
+
+/** A new session renews `reserved`, so that a slow setup does not lose its meter halfway. */
+async function reserve(tx: Db, ownerId: string, claim: AddMeter, now: number, reserved?: MeterRow) {
+  const { serial, session, firmware, timezone } = claim;
+  const reservedUntil = now + RESERVATION_MS;
+  const reservation = { state: 'provisioning', firmware, reservedUntil, deletedAt: null } as const;
+  const kept = keptMeters(tx, now).where((row) => row.and({ ownerId, serial }));
+  const earlier = reserved ?? (await lockRows(tx, kept).executeTakeFirst());
+
+  let meter: MeterRow;
+  if (earlier) {
+    meter = await reviseMeter(tx, earlier, { ...reservation, ...(!reserved && { timezone }) }, now);
+  } else {
+    meter = { ...newMeterRow(claim, { ownerId, timezone, createdAt: now }), ...reservation };
+    await tx.insertInto('meters').values(meter).execute();
+  }
+  await tx
+    .insertInto('grantedSessions')
+    .values({ meterId: meter.id, session })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return meter;
+}
+
+/** Records a meter's `Setup-Session`. A reservation is confirmed only by a session it granted. */
+export async function confirmSession(context: ServerContext, serial: string, session: string) {
+  const now = context.clock.now();
+  const confirmed = await context.db.transaction().execute(async (tx) => {
+    const meter = await lockMeterOf(tx, serial);
+    if (!meter) return undefined;
+    if (meter.reservedUntil === null) {
+      await changeMeter(tx, meter.id, { setupSession: session });
+      return undefined;
+    }
+    const granted = await tx
+      .selectFrom('grantedSessions')
+      .select('session')
+      .where((row) => row.and({ meterId: meter.id, session }))
+      .executeTakeFirst();
+    if (!granted || meter.reservedUntil <= now) return undefined;
+    await tx.deleteFrom('grantedSessions').where('meterId', '=', meter.id).execute();
+    return changeMeter(tx, meter.id, {
+      setupSession: session,
+      state: 'live',
+      lastSeenAt: now,
+      reservedUntil: null,
+      purgeAt: null,
+    });
+  });
+  if (!confirmed) return;
+  announceChange(context, confirmed);
+  context.bus.publish('stateChanged', { meterId: confirmed.id });
+}
+
+export async function undoLapsedReservations(context: ServerContext) {
+  const lapsed = (db: Db) => presentMeters(db).where('reservedUntil', '<=', context.clock.now());
+  for (const { id } of await lapsed(context.db).execute()) {
+    await removeFound(context, (tx) =>
+      lockRows(tx, lapsed(tx).where('id', '=', id)).executeTakeFirst(),
+    );
+  }
+}

@@ -1,0 +1,128 @@
+import { emailSchema } from '@smart-meter/core/api/account';
+import { describeIssues } from '@smart-meter/core/api/errors';
+import { MINUTE_MS } from '@smart-meter/core/clock';
+import { channelsSchema, serialSchema } from '@smart-meter/core/meter';
+import * as z from 'zod';
+import type { ServerContext } from '../context';
+import { batchesOf, lockRows, type Db } from '../db/database';
+import { hashIngestKey } from './link-access';
+import { announceChange, presentMeters } from './meter-store';
+import { keptMeters, newMeterRow, reviseMeter } from './ownership';
+import type { MeterRow } from './tables';
+import { knownTimezoneSchema } from './timezone';
+
+const keySchema = z
+  .string()
+  .toLowerCase()
+  .regex(/^[0-9a-f]{64}$/, 'expected 64 hex digits');
+
+const lineSchema = z
+  .strictObject({
+    serial: serialSchema,
+    channels: channelsSchema,
+    ingestKey: keySchema,
+    claimKey: keySchema,
+    owner: emailSchema.nullish(),
+    timezone: knownTimezoneSchema.nullish(),
+    since: z.iso
+      .datetime({ offset: true, error: 'expected an instant such as 2026-07-01T00:00:00Z' })
+      .transform(Date.parse)
+      .nullish(),
+  })
+  .refine((line) => line.owner || (!line.timezone && line.since == null), {
+    error: 'timezone and since need an owner',
+  });
+
+export type EnrollLine = z.input<typeof lineSchema>;
+type Line = z.output<typeof lineSchema> & { number: number };
+
+const refuse = (number: number, reason: string) =>
+  new Error(`line ${number}: ${reason}. Nothing was enrolled.`);
+
+/**
+ * Enrolls all lines or none. A line that is already in effect changes nothing, so a file can be
+ * run again. `undefined` stands for a blank line, which keeps the line numbers in errors right.
+ */
+export async function enrollMeters(context: ServerContext, input: readonly unknown[]) {
+  const now = context.clock.now();
+  const lines = checkLines(input, now);
+  const assigned: MeterRow[] = [];
+  let enrolled = 0;
+  await context.db.transaction().execute(async (tx) => {
+    for (const batch of batchesOf(lines)) {
+      enrolled += await storeKeys(tx, batch);
+      assigned.push(...(await assignOwners(tx, batch, now)));
+    }
+  });
+  for (const meter of assigned) announceChange(context, meter);
+  return { enrolled, known: lines.length - enrolled, assigned: assigned.length };
+}
+
+function checkLines(input: readonly unknown[], now: number) {
+  const bySerial = new Map<string, Line>();
+  input.forEach((value, index) => {
+    if (value === undefined) return;
+    const number = index + 1;
+    const { data: line, error } = lineSchema.safeParse(value);
+    if (error) throw refuse(number, describeIssues(error.issues));
+    const twin = bySerial.get(line.serial);
+    if (twin) throw refuse(number, `${line.serial} is also on line ${twin.number}`);
+    if ((line.since ?? now) > now + 5 * MINUTE_MS) throw refuse(number, 'since is in the future');
+    bySerial.set(line.serial, { ...line, number });
+  });
+  return [...bySerial.values()];
+}
+
+async function storeKeys(tx: Db, lines: Line[]) {
+  const serials = lines.map(({ serial }) => serial);
+  const query = tx.selectFrom('enrollments').selectAll().where('serial', 'in', serials);
+  const known = new Map((await lockRows(tx, query).execute()).map((row) => [row.serial, row]));
+
+  const added = lines.flatMap(({ serial, channels, claimKey, ingestKey, number }) => {
+    const ingestKeyHash = hashIngestKey(ingestKey);
+    const row = known.get(serial);
+    if (!row) return [{ serial, channels, claimKey, ingestKeyHash }];
+    const isSame =
+      row.channels === channels && row.claimKey === claimKey && row.ingestKeyHash === ingestKeyHash;
+    if (!isSame) throw refuse(number, `${serial} is already enrolled with other keys or channels`);
+    return [];
+  });
+  if (added.length > 0) await tx.insertInto('enrollments').values(added).execute();
+  return added.length;
+}
+
+async function assignOwners(tx: Db, batch: Line[], now: number) {
+  const lines = batch.flatMap(({ owner, ...line }) => (owner ? [{ ...line, owner }] : []));
+  if (lines.length === 0) return [];
+  const serials = lines.map(({ serial }) => serial);
+  const emails = [...new Set(lines.map(({ owner }) => owner))];
+  const users = await tx.selectFrom('users').selectAll().where('email', 'in', emails).execute();
+  const idByEmail = new Map(users.map(({ email, id }) => [email, id]));
+  const present = await presentMeters(tx).where('serial', 'in', serials).execute();
+  const ownerBySerial = new Map(present.map(({ serial, ownerId }) => [serial, ownerId]));
+  const kept = await keptMeters(tx, now).where('serial', 'in', serials).execute();
+
+  const added: MeterRow[] = [];
+  const revived: MeterRow[] = [];
+  for (const line of lines) {
+    const ownerId = idByEmail.get(line.owner);
+    if (!ownerId) throw refuse(line.number, `there is no account for ${line.owner}`);
+    const presentOwner = ownerBySerial.get(line.serial);
+    if (presentOwner === ownerId) continue;
+    if (presentOwner) {
+      throw refuse(line.number, `${line.serial} belongs to another account; release it first`);
+    }
+    const earlier = kept.find((row) => row.serial === line.serial && row.ownerId === ownerId);
+    if (earlier) {
+      const timezone = line.timezone ?? earlier.timezone;
+      revived.push(
+        await reviseMeter(tx, earlier, { timezone, deletedAt: null, purgeAt: null }, now),
+      );
+    } else {
+      const timezone = line.timezone ?? 'UTC';
+      added.push(newMeterRow(line, { ownerId, timezone, createdAt: line.since ?? now }));
+    }
+  }
+  if (added.length > 0) await tx.insertInto('meters').values(added).execute();
+  return [...added, ...revived];
+}

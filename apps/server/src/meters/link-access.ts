@@ -1,0 +1,22 @@
+import { setupSessionSchema } from '@smart-meter/core/api/meters';
+import { serialSchema } from '@smart-meter/core/meter';
+import { digestOf } from '../accounts/secrets';
+import type { ServerContext } from '../context';
+import type { Db } from '../db/database';
+import { confirmSession } from './claims';
+import { findEnrollment } from './ownership';
+
+/** Compare the result with an enrollment's `ingestKeyHash`. Timing tells nothing of a digest. */
+export const hashIngestKey = (ingestKey: string) => digestOf(ingestKey.toLowerCase());
+
+export async function authenticateMeter(db: Db, serial: string, ingestKey: string) {
+  if (!serialSchema.safeParse(serial).success) return undefined;
+  const enrollment = await findEnrollment(db, serial);
+  return enrollment?.ingestKeyHash === hashIngestKey(ingestKey) ? enrollment : undefined;
+}
+
+/** Takes the `Setup-Session` header of an authenticated meter; a malformed one is ignored. */
+export async function confirmSetupSession(context: ServerContext, serial: string, header: unknown) {
+  const { data: session } = setupSessionSchema.safeParse(header);
+  if (session) await confirmSession(context, serial, session);
+}

@@ -1,0 +1,54 @@
+import type { Meter } from '@smart-meter/core/api/meters';
+import type { MeterConfig } from '@smart-meter/core/meter';
+import type { ServerContext } from '../context';
+import { lockRows, type Db } from '../db/database';
+import { ApiError } from '../http/api-error';
+import type { MeterRow } from './tables';
+
+/** Every meter but the deleted ones. */
+export const presentMeters = (db: Db) =>
+  db.selectFrom('meters').selectAll().where('deletedAt', 'is', null);
+
+/** The guard of every per-meter route. Inside a transaction, it also holds the row. */
+export async function ownedMeter(db: Db, userId: string, meterId: string): Promise<MeterRow> {
+  const query = presentMeters(db).where('id', '=', meterId).where('ownerId', '=', userId);
+  const meter = await (db.isTransaction ? lockRows(db, query) : query).executeTakeFirst();
+  if (!meter) throw new ApiError('not_found', 'No such meter');
+  return meter;
+}
+
+export const changeMeter = (db: Db, meterId: string, changes: Partial<MeterRow>) =>
+  db
+    .updateTable('meters')
+    .set(changes)
+    .where('id', '=', meterId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** Call after the commit. */
+export const announceChange = ({ bus }: ServerContext, meter: Pick<MeterRow, 'id' | 'serial'>) =>
+  bus.publish('meterChanged', { meterId: meter.id, serial: meter.serial });
+
+export const configOf = (row: Pick<MeterRow, 'invert' | 'netting'>): MeterConfig => ({
+  invert: JSON.parse(row.invert) as boolean[],
+  netting: row.netting,
+});
+
+export const toMeter = (row: MeterRow): Meter => ({
+  id: row.id,
+  serial: row.serial,
+  ownerId: row.ownerId,
+  name: row.name,
+  kind: row.kind,
+  firmware: row.firmware,
+  state: row.state,
+  lastSeenAt: row.lastSeenAt === null ? null : new Date(row.lastSeenAt).toISOString(),
+  createdAt: new Date(row.createdAt).toISOString(),
+  timezone: row.timezone,
+  setupSession: row.setupSession,
+  ...configOf(row),
+  systemCost: row.systemCost,
+  savedBefore: row.savedBefore,
+  co2GramsPerKWh: row.co2GramsPerKWh,
+  unmeteredSolar: row.unmeteredSolar === null ? null : row.unmeteredSolar === 1,
+});

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@smart-meter/core/clock';
+import { defaultMeterConfig, KIND_BY_CHANNELS } from '@smart-meter/core/meter';
+import type { ServerContext } from '../context';
+import { lockRows, type Db } from '../db/database';
+import { ApiError } from '../http/api-error';
+import { runHooks } from './hooks';
+import { announceChange, changeMeter, ownedMeter, presentMeters } from './meter-store';
+import type { EnrollmentRow, MeterRow } from './tables';
+
+export const HISTORY_KEPT_MS = 30 * DAY_MS;
+
+export function newMeterRow(
+  { serial, channels }: Pick<EnrollmentRow, 'serial' | 'channels'>,
+  given: Pick<MeterRow, 'ownerId' | 'timezone' | 'createdAt'>,
+): MeterRow {
+  const { invert, netting } = defaultMeterConfig(channels);
+  return {
+    id: randomUUID(),
+    serial,
+    name: serial,
+    kind: KIND_BY_CHANNELS[channels],
+    firmware: 'unknown',
+    state: 'offline',
+    lastSeenAt: null,
+    invert: JSON.stringify(invert),
+    netting,
+    systemCost: null,
+    savedBefore: null,
+    co2GramsPerKWh: null,
+    unmeteredSolar: null,
+    setupSession: null,
+    reservedUntil: null,
+    deletedAt: null,
+    purgeAt: null,
+    ...given,
+  };
+}
+
+export const lockMeterOf = (tx: Db, serial: string) =>
+  lockRows(tx, presentMeters(tx).where('serial', '=', serial)).executeTakeFirst();
+
+/** Deleted meters whose history their owner can still get back, the latest first. */
+export const keptMeters = (tx: Db, now: number) =>
+  tx
+    .selectFrom('meters')
+    .selectAll()
+    .where('deletedAt', 'is not', null)
+    .where('purgeAt', '>', now)
+    .orderBy('purgeAt', 'desc');
+
+/** Applies `changes`, with the hooks that they call for. */
+export async function reviseMeter(
+  tx: Db,
+  meter: MeterRow,
+  changes: Partial<MeterRow>,
+  now: number,
+) {
+  if (Object.keys(changes).length === 0) return meter;
+  const revised = await changeMeter(tx, meter.id, changes);
+  if (meter.deletedAt !== null) await runHooks('restored', tx, revised, now);
+  if (revised.timezone !== meter.timezone) await runHooks('timezoneChanged', tx, revised, now);
+  return revised;
+}
+
+/** Frees the serial. A reservation leaves nothing, except the history that it had brought back. */
+export async function removeMeter(tx: Db, meter: MeterRow, now: number) {
+  if (meter.state === 'provisioning' && meter.purgeAt === null) {
+    await tx.deleteFrom('meters').where('id', '=', meter.id).execute();
+    return;
+  }
+  await tx.deleteFrom('transferCodes').where('meterId', '=', meter.id).execute();
+  await tx.deleteFrom('grantedSessions').where('meterId', '=', meter.id).execute();
+  const deleted = await changeMeter(tx, meter.id, {
+    state: 'offline',
+    reservedUntil: null,
+    deletedAt: now,
+    purgeAt: meter.purgeAt ?? now + HISTORY_KEPT_MS,
+  });
+  await runHooks('deleted', tx, deleted, now);
+}
+
+/** Removes the meter that `find` locks and gives, if any, and tells every node. */
+export async function removeFound(
+  context: ServerContext,
+  find: (tx: Db) => Promise<MeterRow | undefined>,
+) {
+  const removed = await context.db.transaction().execute(async (tx) => {
+    const meter = await find(tx);
+    if (meter) await removeMeter(tx, meter, context.clock.now());
+    return meter;
+  });
+  if (removed) announceChange(context, removed);
+  return removed;
+}
+
+export const deleteMeter = (context: ServerContext, userId: string, meterId: string) =>
+  removeFound(context, (tx) => ownedMeter(tx, userId, meterId));
+
+/** Support's way to free a serial. Gives the meter as it was, or undefined if it had no owner. */
+export const releaseMeter = (context: ServerContext, serial: string) =>
+  removeFound(context, async (tx) => {
+    if (!(await findEnrollment(tx, serial))) {
+      throw new ApiError('not_found', `${serial} is not enrolled`);
+    }
+    return lockMeterOf(tx, serial);
+  });
+
+export function findEnrollment(db: Db, serial: string) {
+  const query = db.selectFrom('enrollments').selectAll().where('serial', '=', serial);
+  return (db.isTransaction ? lockRows(db, query) : query).executeTakeFirst();
+}

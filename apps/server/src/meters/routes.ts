@@ -1,0 +1,147 @@
+import { idParamsSchema as params } from '@smart-meter/core/api/fields';
+import {
+  addedMeterSchema,
+  addMeterSchema,
+  claimRequestSchema,
+  claimSchema,
+  meterPatchSchema,
+  meterSchema,
+  redeemSchema,
+  transferSchema,
+} from '@smart-meter/core/api/meters';
+import { CHANNELS_BY_KIND } from '@smart-meter/core/meter';
+import * as z from 'zod';
+import type { ServerContext } from '../context';
+import type { Api } from '../http/api';
+import { ApiError } from '../http/api-error';
+import type { Limits } from '../http/limits';
+import { addMeter, issueNonce } from './claims';
+import { runHooks } from './hooks';
+import { announceChange, changeMeter, ownedMeter, presentMeters, toMeter } from './meter-store';
+import { deleteMeter, reviseMeter } from './ownership';
+import { knownTimezoneSchema } from './timezone';
+import { offerTransfer, redeemTransfer } from './transfers';
+
+const response = { 200: meterSchema };
+
+export function registerMeterRoutes(api: Api, context: ServerContext, limits: Limits) {
+  const { db, clock } = context;
+
+  api.get(
+    '/meters',
+    { schema: { summary: 'List your meters', response: { 200: z.array(meterSchema) } } },
+    async ({ userId }) => {
+      const owned = presentMeters(db).where('ownerId', '=', userId);
+      return (await owned.orderBy('createdAt').orderBy('serial').execute()).map(toMeter);
+    },
+  );
+
+  api.get(
+    '/meters/:id',
+    { schema: { summary: 'Read a meter', params, response } },
+    async (request) => toMeter(await ownedMeter(db, request.userId, request.params.id)),
+  );
+
+  const patchSchema = meterPatchSchema.extend({ timezone: knownTimezoneSchema.optional() });
+  api.patch(
+    '/meters/:id',
+    { schema: { summary: 'Change a meter', params, body: patchSchema, response } },
+    async (request) => {
+      const { invert, unmeteredSolar, ...asStored } = request.body;
+      const changed = await db.transaction().execute(async (tx) => {
+        const meter = await ownedMeter(tx, request.userId, request.params.id);
+        const channels = CHANNELS_BY_KIND[meter.kind];
+        if (invert && invert.length !== channels) {
+          const message = `invert: expected ${channels} flags, got ${invert.length}`;
+          throw new ApiError('invalid_input', message);
+        }
+        return reviseMeter(
+          tx,
+          meter,
+          {
+            ...asStored,
+            ...(invert && { invert: JSON.stringify(invert) }),
+            ...(unmeteredSolar !== undefined && { unmeteredSolar: toFlag(unmeteredSolar) }),
+          },
+          clock.now(),
+        );
+      });
+      announceChange(context, changed);
+      return toMeter(changed);
+    },
+  );
+
+  api.delete(
+    '/meters/:id',
+    { schema: { summary: 'Delete a meter', params, response: { 204: z.null() } } },
+    async (request, reply) => {
+      await deleteMeter(context, request.userId, request.params.id);
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.post(
+    '/meters/:id/history/restart',
+    { schema: { summary: 'Erase the history and start it again from now', params, response } },
+    async (request) => {
+      const restarted = await db.transaction().execute(async (tx) => {
+        const { id } = await ownedMeter(tx, request.userId, request.params.id);
+        const meter = await changeMeter(tx, id, { createdAt: clock.now() });
+        await runHooks('historyRestarted', tx, meter, meter.createdAt);
+        return meter;
+      });
+      announceChange(context, restarted);
+      return toMeter(restarted);
+    },
+  );
+
+  registerOwnershipRoutes(api, context, limits);
+}
+
+function registerOwnershipRoutes(api: Api, context: ServerContext, limits: Limits) {
+  api.post(
+    '/claims',
+    {
+      schema: {
+        summary: 'Get a nonce for a meter to prove over Bluetooth',
+        body: claimRequestSchema,
+        response: { 200: claimSchema },
+      },
+    },
+    async ({ userId, body }) => {
+      limits.claimsByAccount.require(userId, 'Too many claims');
+      return { nonce: await issueNonce(context, userId, body.serial) };
+    },
+  );
+
+  api.post(
+    '/meters',
+    {
+      schema: {
+        summary: 'Add a meter by its proof, and get the grant that unlocks its Wi-Fi setup',
+        body: addMeterSchema.extend({ timezone: knownTimezoneSchema }),
+        response: { 200: addedMeterSchema },
+      },
+    },
+    ({ userId, body }) => addMeter(context, userId, body),
+  );
+
+  api.post(
+    '/meters/:id/transfer',
+    { schema: { summary: 'Make a transfer code', params, response: { 200: transferSchema } } },
+    (request) => offerTransfer(context, request.userId, request.params.id),
+  );
+
+  api.post(
+    '/transfer/redeem',
+    { schema: { summary: 'Take a meter over with its code', body: redeemSchema, response } },
+    async ({ userId, body }) => {
+      limits.wrongCodesByAccount.require(userId, 'Too many wrong codes');
+      const meter = await redeemTransfer(context, userId, body);
+      limits.wrongCodesByAccount.refund(userId);
+      return toMeter(meter);
+    },
+  );
+}
+
+const toFlag = (answer: boolean | null) => (answer === null ? null : answer ? 1 : 0);

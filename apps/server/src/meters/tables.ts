@@ -1,0 +1,48 @@
+import type { MeterState } from '@smart-meter/core/api/meters';
+import type { Channels, MeterKind, Netting } from '@smart-meter/core/meter';
+
+/** A manufactured meter, whoever owns it. */
+export interface EnrollmentRow {
+  serial: string;
+  channels: Channels;
+  ingestKeyHash: string;
+  claimKey: string;
+}
+
+/** A meter in an account. A serial has at most one such row whose `deletedAt` is null. */
+export interface MeterRow {
+  id: string;
+  serial: string;
+  ownerId: string;
+  name: string;
+  kind: MeterKind;
+  firmware: string;
+  state: MeterState;
+  lastSeenAt: number | null;
+  /** History starts here. */
+  createdAt: number;
+  timezone: string;
+  /** A JSON array of flags. */
+  invert: string;
+  netting: Netting;
+  systemCost: string | null;
+  savedBefore: string | null;
+  co2GramsPerKWh: number | null;
+  unmeteredSolar: 0 | 1 | null;
+  setupSession: string | null;
+  /** Set while the state is `provisioning`. */
+  reservedUntil: number | null;
+  deletedAt: number | null;
+  /** Set by a delete, and cleared only once the meter, added again, has come online. */
+  purgeAt: number | null;
+}
+
+export interface MeterTables {
+  enrollments: EnrollmentRow;
+  meters: MeterRow;
+  claimNonces: { nonce: string; userId: string; serial: string; expiresAt: number };
+  /** The Bluetooth sessions that may confirm a reservation. */
+  grantedSessions: { meterId: string; session: string };
+  /** A used or voided code is deleted. */
+  transferCodes: { meterId: string; codeHash: string; expiresAt: number };
+}

@@ -1,0 +1,52 @@
+import { HOUR_MS, SECOND_MS } from '@smart-meter/core/clock';
+import type { ServerContext } from '../context';
+import { undoLapsedReservations } from '../meters/claims';
+
+const RESERVATION_CHECK_MS = 15 * SECOND_MS;
+const EXPIRING = ['authorizationCodes', 'sessions', 'claimNonces', 'transferCodes'] as const;
+
+/** Nothing depends on when this runs: whatever has lapsed is refused where it is read. */
+export async function purgeLapsed({ db, clock }: ServerContext) {
+  const now = clock.now();
+  for (const table of EXPIRING) await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+
+  // One meter a turn, since each takes years of history with it.
+  const due = db.selectFrom('meters').select('id').where('deletedAt', 'is not', null);
+  for (;;) {
+    const next = due.where('purgeAt', '<=', now).limit(1);
+    const { numDeletedRows } = await db
+      .deleteFrom('meters')
+      .where('id', 'in', next)
+      .where('deletedAt', 'is not', null)
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows === 0n) return;
+    await new Promise(setImmediate);
+  }
+}
+
+/** Every node may run this at once. Returns the function that stops it. */
+export function startRetention(context: ServerContext) {
+  const stops = [
+    repeat(context, RESERVATION_CHECK_MS, undoLapsedReservations),
+    repeat(context, HOUR_MS, purgeLapsed),
+  ];
+  return () => Promise.all(stops.map((stop) => stop()));
+}
+
+function repeat(
+  context: ServerContext,
+  intervalMs: number,
+  job: (context: ServerContext) => Promise<void>,
+) {
+  let latest = Promise.resolve();
+  const run = () =>
+    (latest = latest
+      .then(() => job(context))
+      .catch((err: unknown) => context.log.error({ err }, 'clean-up failed')));
+  void run();
+  const stop = context.clock.every(intervalMs, run);
+  return () => {
+    stop();
+    return latest;
+  };
+}

@@ -1,0 +1,83 @@
+import type { AddressInfo } from 'node:net';
+import { SECOND_MS } from '@smart-meter/core/clock';
+import { openAccessTokens } from './accounts/access-tokens';
+import { registerAccountRoutes } from './accounts/routes';
+import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
+import type { Api } from './http/api';
+import { createApp, type ReplyCheck } from './http/app';
+import { requireBearer } from './http/bearer';
+import { createLimits } from './http/limits';
+import { serveMetrics } from './http/metrics';
+import { serveWebApp } from './http/web-app';
+import { registerMeterRoutes } from './meters/routes';
+import { startRetention } from './retention/retention';
+import { refuseCleartext } from './settings';
+
+/** How long requests in progress may take once the server is stopping. */
+const DRAIN_MS = 5 * SECOND_MS;
+
+export interface ServerOptions extends ContextOptions {
+  /** A web build of the app, to serve under /app/. */
+  webAppDir?: string;
+  checkReply?: ReplyCheck;
+}
+
+export interface RunningServer {
+  /** Where it listens, which behind a proxy is not PUBLIC_URL. */
+  url: string;
+  metricsPort: number | undefined;
+  context: ServerContext;
+  close(): Promise<void>;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { settings, webAppDir } = options;
+  refuseCleartext(settings);
+  const context = await openContext(options);
+
+  // Run last to first: sockets end, then requests drain, then their writes land.
+  const stops: (() => unknown)[] = [() => closeContext(context)];
+  let closing: Promise<void> | undefined;
+  const close = () =>
+    (closing ??= (async () => {
+      for (const stop of stops.reverse()) await stop();
+    })());
+
+  try {
+    const app = await createApp(context, options.checkReply);
+    const accessTokens = await openAccessTokens(context);
+    const limits = createLimits(context);
+    stops.push(startRetention(context));
+    stops.push(() => drain(app));
+
+    await app.register(async (api: Api) => {
+      requireBearer(api, accessTokens, limits);
+      registerAccountRoutes(api, context, limits);
+      registerMeterRoutes(api, context, limits);
+    });
+    if (webAppDir) await serveWebApp(app, webAppDir);
+
+    const metrics = await serveMetrics(context);
+    stops.push(() => metrics?.close());
+    // A deep backlog, for a fleet that reconnects at once.
+    await app.listen({ host: settings.host, port: settings.port, backlog: 8192 });
+    return { url: urlOf(app, context), metricsPort: metrics?.port, context, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+function urlOf(app: Api, { settings }: ServerContext) {
+  const { address, family, port } = app.server.address() as AddressInfo;
+  const host = family === 'IPv6' ? `[${address}]` : address;
+  return `${settings.tls ? 'https' : 'http'}://${host}:${port}`;
+}
+
+async function drain(app: Api) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}

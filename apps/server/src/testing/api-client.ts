@@ -1,0 +1,33 @@
+export interface Answer {
+  status: number;
+  headers: Headers;
+  /** Parsed if it is JSON, else the text. */
+  body: any;
+}
+
+export async function readAnswer(response: Response): Promise<Answer> {
+  const { status, headers } = response;
+  const text = await response.text();
+  const isJson = text && headers.get('content-type')?.includes('json');
+  return { status, headers, body: isJson ? JSON.parse(text) : text };
+}
+
+export type ApiClient = ReturnType<typeof apiClient>;
+
+export function apiClient(url: () => string, token?: string) {
+  async function call(method: string, path: string, body?: unknown) {
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
+    };
+    return readAnswer(await fetch(url() + path, { method, headers, body: JSON.stringify(body) }));
+  }
+  return {
+    call,
+    get: (path: string) => call('GET', path),
+    post: (path: string, body?: unknown) => call('POST', path, body),
+    put: (path: string, body?: unknown) => call('PUT', path, body),
+    patch: (path: string, body?: unknown) => call('PATCH', path, body),
+    delete: (path: string) => call('DELETE', path),
+  };
+}
