@@ -1,7 +1,11 @@
 import { VERSION } from '@smart-meter/server/version';
 import { Command } from 'commander';
+import { registerDemo } from './commands/demo';
 import { registerFactory } from './commands/factory';
+import { registerMeter } from './commands/meter';
 import { registerServe } from './commands/serve';
+import { registerSimulate } from './commands/simulate';
+import { registerUser } from './commands/user';
 
 const program = new Command('smart-meter')
   .description('Live solar and grid monitor for smart energy meters')
@@ -9,8 +13,12 @@ const program = new Command('smart-meter')
   .showHelpAfterError('(add --help for usage)');
 
 // Each command imports what it needs when it runs, so that the others start quickly.
+registerDemo(program);
 registerServe(program);
+registerUser(program);
+registerMeter(program);
 registerFactory(program);
+registerSimulate(program);
 
 try {
   await program.parseAsync();

@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { SECOND_MS } from '@smart-meter/core/clock';
 import { openAccessTokens } from './accounts/access-tokens';
+import { registerAuth } from './accounts/auth';
 import { registerAccountRoutes } from './accounts/routes';
 import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
 import type { Api } from './http/api';
@@ -50,6 +51,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     stops.push(startRetention(context));
     stops.push(() => drain(app));
 
+    await registerAuth(app, { context, accessTokens, limits, servesWebApp: Boolean(webAppDir) });
     await app.register(async (api: Api) => {
       requireBearer(api, accessTokens, limits);
       registerAccountRoutes(api, context, limits);

@@ -75,6 +75,7 @@ export async function endSession({ db, bus }: ServerContext, sessionId: string) 
     .returning('userId')
     .executeTakeFirst();
   if (ended) bus.publish('accessChanged', ended);
+  return ended !== undefined;
 }
 
 /** For scripts and support: an access token in a session of its own, with no refresh token. */

@@ -3,7 +3,6 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@smart-meter/core/clock';
 import type { Channels } from '@smart-meter/core/meter';
 import { ManualClock } from '@smart-meter/core/testing/manual-clock';
-import { onTestFinished } from 'vitest';
 import { issueAccessToken } from '../accounts/sessions';
 import { createUser } from '../accounts/users';
 import type { ReplyCheck } from '../http/app';
@@ -161,6 +160,8 @@ export async function startSharedTestServer(options: TestServerOptions = {}) {
 
 /** A real server on a free port and an empty database, which closes when the test ends. */
 export async function startTestServer(options?: TestServerOptions) {
+  // Loaded here, because the browser tests use the rest of this file without vitest.
+  const { onTestFinished } = await import('vitest');
   const server = await startSharedTestServer(options);
   onTestFinished(() => server.close());
   return server;

@@ -1,0 +1,61 @@
+import { MINUTE_MS } from '@smart-meter/core/clock';
+import type { ServerContext } from '@smart-meter/server/context';
+import { InvalidArgumentError, type Command } from 'commander';
+import { readPassword } from '../read-password';
+import { withContext } from '../with-context';
+
+const MAX_TOKEN_MINUTES = 30 * 24 * 60;
+
+const users = () => import('@smart-meter/server/accounts/users');
+
+async function accountOf({ db }: ServerContext, email: string) {
+  const user = await (await users()).findUserByEmail(db, email);
+  if (!user) throw new Error(`there is no account for ${email}`);
+  return user;
+}
+
+function parseMinutes(text: string) {
+  const minutes = Number(text);
+  if (Number.isInteger(minutes) && minutes >= 1 && minutes <= MAX_TOKEN_MINUTES) return minutes;
+  throw new InvalidArgumentError(`Expected a whole number from 1 to ${MAX_TOKEN_MINUTES}.`);
+}
+
+export function registerUser(program: Command) {
+  const user = program.command('user').description('manage accounts, with or without a server');
+
+  user
+    .command('add <email>')
+    .description('create an account; the password comes from standard input')
+    .action(async (email: string) => {
+      const password = await readPassword('Password: ');
+      await withContext(async (context) => {
+        const created = await (await users()).createUser(context, { email, password });
+        console.log(`Created ${created.email}.`);
+      });
+    });
+
+  user
+    .command('token <email>')
+    .description('print an access token for an account')
+    .option('--minutes <count>', 'how long it is valid', parseMinutes, 60)
+    .action((email: string, { minutes }: { minutes: number }) =>
+      withContext(async (context) => {
+        const { issueAccessToken } = await import('@smart-meter/server/accounts/sessions');
+        const { id } = await accountOf(context, email);
+        console.log(await issueAccessToken(context, id, minutes * MINUTE_MS));
+      }),
+    );
+
+  user
+    .command('reset-password <email>')
+    .description('set a new password from standard input, and sign out every device')
+    .action((email: string) =>
+      withContext(async (context) => {
+        const account = await accountOf(context, email);
+        await (
+          await users()
+        ).setPassword(context, account.id, await readPassword('New password: '));
+        console.log(`Changed the password of ${account.email} and signed out its devices.`);
+      }),
+    );
+}

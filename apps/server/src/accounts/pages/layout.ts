@@ -1,0 +1,76 @@
+import { createHash } from 'node:crypto';
+import { STYLE } from './style';
+import { TEXTS } from './texts';
+
+/** Markup that is already safe. Anything else that goes into `html` is escaped. */
+class Markup {
+  constructor(readonly text: string) {}
+}
+
+const escaped = (part: Markup | string | false | undefined) =>
+  part instanceof Markup
+    ? part.text
+    : (part || '').replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+
+export const html = (literals: TemplateStringsArray, ...parts: Parameters<typeof escaped>[0][]) =>
+  new Markup(String.raw({ raw: literals }, ...parts.map(escaped)));
+
+// The pages work without it: it only adds the button that shows the password.
+const SCRIPT = `
+const reveal = document.getElementById('reveal');
+if (reveal) {
+  const field = document.getElementById('password');
+  reveal.hidden = false;
+  reveal.onclick = () => {
+    const show = field.type === 'password';
+    field.type = show ? 'text' : 'password';
+    reveal.textContent = show ? '${TEXTS.hide}' : '${TEXTS.show}';
+    field.focus();
+  };
+}`;
+
+const hashSource = (text: string) =>
+  `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
+
+const BASE_POLICY = [
+  "default-src 'none'",
+  `style-src ${hashSource(STYLE)}`,
+  `script-src ${hashSource(SCRIPT)}`,
+  'img-src data:',
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+/** Browsers apply `form-action` to the redirect after a form too, so the app must be listed. */
+export function pagePolicy(redirectUris: string[]) {
+  const targets = redirectUris
+    .map((uri) => new URL(uri))
+    .map(({ origin, protocol }) => (origin === 'null' ? protocol : origin));
+  return `${BASE_POLICY}; form-action 'self' ${targets.join(' ')}`;
+}
+
+const LOGO = html`<svg viewBox="0 0 44 44" aria-hidden="true"></svg>`;
+
+export const page = (title: string, lead: string, content: Markup) =>
+  html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title} · ${TEXTS.product}</title>
+        <link rel="icon" href="data:," />
+        ${new Markup(`<style>${STYLE}</style>`)}
+      </head>
+      <body>
+        <main>
+          <p class="brand">${LOGO} ${TEXTS.product}</p>
+          <h1>${title}</h1>
+          <p class="lead">${lead}</p>
+          ${content}
+        </main>
+        ${new Markup(`<script>${SCRIPT}</script>`)}
+      </body>
+    </html>`.text;
+
+export const noticePage = (cause: string) =>
+  page(TEXTS.cannotStart, TEXTS.startAgain, html`<p class="banner" role="alert">${cause}</p>`);

@@ -1,0 +1,28 @@
+import { ApiError } from '../http/api-error';
+import type { AuthParts } from './auth';
+import { passwordMatches } from './passwords';
+import { createUser, findUserByEmail } from './users';
+
+export interface Attempt {
+  email: string;
+  password: string;
+  address: string;
+}
+
+export async function signIn({ context, limits }: AuthParts, attempt: Attempt) {
+  const { email, password, address } = attempt;
+  limits.wrongPasswordsByAddress.require(address, 'Too many attempts from this network');
+  limits.wrongPasswordsByEmail.require(email, 'Too many attempts for this account');
+  const user = await findUserByEmail(context.db, email);
+  if (!(await passwordMatches(user?.passwordHash, password)) || !user) {
+    throw new ApiError('wrong_password', 'The email or the password is wrong.');
+  }
+  limits.wrongPasswordsByAddress.refund(address);
+  limits.wrongPasswordsByEmail.refund(email);
+  return user;
+}
+
+export function signUp({ context, limits }: AuthParts, { address, ...credentials }: Attempt) {
+  limits.signUpsByAddress.require(address, 'Too many new accounts from this network');
+  return createUser(context, credentials);
+}
