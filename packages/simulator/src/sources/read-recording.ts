@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { PHASES, type Channels } from '@smart-meter/core/meter';
 import { parse, type Info } from 'csv-parse/sync';
 import type { RecordedRow, Recording } from './recording';
-import { instantReader, readWatts } from './recording-values';
+import { instantReader, wattsReader } from './recording-values';
 
 export const MAX_RECORDING_BYTES = 200_000_000;
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -72,6 +72,10 @@ export function parseRecording(text: string, timezone?: string): Recording {
     skip_records_with_empty_values: true,
   }) as unknown as { record: string[]; info: Info }[];
 
+  const wattColumns = [...gridColumns, ...solarColumns];
+  const readWatts = wattsReader(
+    records.flatMap(({ record }) => wattColumns.map((column) => record[column] ?? '')),
+  );
   const rows = inTimeOrder(
     records.map(({ record, info: { lines: line } }) => {
       try {

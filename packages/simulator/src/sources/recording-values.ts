@@ -35,23 +35,35 @@ export const instantReader = (timezone?: string) => (text: string) => {
   return ms;
 };
 
-/** Reads `1234.5`, `1234,5`, `1 234,5`, `1,234.5`, `1.234,5` and `1234 W`. */
-export function readWatts(text: string) {
-  const compact = text.replace('−', '-').replace(/[\s'’]|W$/gi, '');
-  if (/^[+-]?[1-9]\d{0,2}[.,]\d{3}$/.test(compact)) {
-    throw new Error(
-      `"${text}" could be thousands or decimals. Write it without grouping, or with another number of decimals`,
-    );
-  }
-  const grouped = /^[+-]?[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/.exec(compact);
-  const plain = compact.replaceAll(grouped?.[1] ?? ' ', '').replace(',', '.');
-  if (!/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(plain)) {
-    throw new Error(
-      text
-        ? `"${text}" is not a number of watts`
-        : 'a value is missing. Fill it in or remove the row',
-    );
-  }
-  if (Math.abs(Number(plain)) > MAX_WATTS) throw new Error(`"${text}" is more than 5 MW`);
-  return Number(plain);
+const MAYBE_GROUPED = /^[+-]?[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
+const NUMBER = {
+  '.': /^[+-]?(?=.*\d)(\d{1,3}(,\d{3})+|\d*)(\.\d*)?(e[+-]?\d+)?$/i,
+  ',': /^[+-]?(?=.*\d)(\d{1,3}(\.\d{3})+|\d*)(,\d*)?(e[+-]?\d+)?$/i,
+};
+
+const compact = (text: string) => text.replace('−', '-').replace(/[\s'’]|W$/gi, '');
+
+/** Reads `1234.5`, `1 234,5` or `1,234.5 W`. The file's other values tell what `1,234` means. */
+export function wattsReader(everyValue: string[]) {
+  const telling = everyValue.find(
+    (text) => /[.,]/.test(text) && !MAYBE_GROUPED.test(compact(text)),
+  );
+  const decimalMark = telling && (telling.lastIndexOf(',') > telling.lastIndexOf('.') ? ',' : '.');
+
+  return (text: string) => {
+    const digits = compact(text);
+    if (!digits) throw new Error('a value is missing. Fill it in, or remove the row');
+    if (!decimalMark && MAYBE_GROUPED.test(digits)) {
+      throw new Error(
+        `"${text}" could have thousands or decimals. Save the file without grouping, or with one decimal`,
+      );
+    }
+    if (!NUMBER[decimalMark || '.'].test(digits)) {
+      const example = telling && telling !== text ? `, as "${telling}" is` : '';
+      throw new Error(`"${text}" is not a number of watts${example}`);
+    }
+    const watts = Number(digits.replaceAll(decimalMark === ',' ? '.' : ',', '').replace(',', '.'));
+    if (!(Math.abs(watts) <= MAX_WATTS)) throw new Error(`"${text}" is more than 5 MW`);
+    return watts;
+  };
 }

@@ -19,9 +19,9 @@ export const solarTime = (ts: number, { longitude }: Place) => ts + (longitude /
 /** 1 at the June solstice and -1 at the December one, which falls 10 days before the year ends. */
 const northernSummer = (ts: number) => -Math.cos((2 * Math.PI * (ts / DAY_MS + 10)) / YEAR_DAYS);
 
-/** 0 at midsummer, 1 at midwinter. */
+/** 0 at midsummer and 1 at midwinter, with less between them towards the equator. */
 export const winterAt = (ts: number, { latitude }: Place) =>
-  (1 - northernSummer(ts) * Math.sign(latitude)) / 2;
+  (1 - northernSummer(ts) * Math.max(-1, Math.min(1, latitude / 45))) / 2;
 
 /** Share of the direct sunlight that the clouds let through. */
 function clearness(seed: number, ts: number, place: Place) {
