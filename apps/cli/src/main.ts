@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { VERSION } from '@smart-meter/server/version';
 import { Command } from 'commander';
 import { registerDemo } from './commands/demo';
