@@ -4,15 +4,20 @@ import { openAccessTokens } from './accounts/access-tokens';
 import { registerAuth } from './accounts/auth';
 import { registerAccountRoutes } from './accounts/routes';
 import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
+import { createLogWriter } from './energy/log-writer';
+import { registerEnergyRoutes } from './energy/routes';
 import type { Api } from './http/api';
 import { createApp, type ReplyCheck } from './http/app';
 import { requireBearer } from './http/bearer';
 import { createLimits } from './http/limits';
 import { serveMetrics } from './http/metrics';
 import { serveWebApp } from './http/web-app';
+import { registerInsightRoutes } from './insights/routes';
+import { Feeds } from './live/feeds';
 import { registerMeterRoutes } from './meters/routes';
 import { startRetention } from './retention/retention';
 import { refuseCleartext } from './settings';
+import { registerTariffRoutes } from './tariffs/routes';
 
 /** How long requests in progress may take once the server is stopping. */
 const DRAIN_MS = 5 * SECOND_MS;
@@ -48,6 +53,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const app = await createApp(context, options.checkReply);
     const accessTokens = await openAccessTokens(context);
     const limits = createLimits(context);
+    const feeds = new Feeds(context.bus);
+    const logWriter = createLogWriter(context);
+    stops.push(() => logWriter.idle());
     stops.push(startRetention(context));
     stops.push(() => drain(app));
 
@@ -56,6 +64,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       requireBearer(api, accessTokens, limits);
       registerAccountRoutes(api, context, limits);
       registerMeterRoutes(api, context, limits);
+      registerEnergyRoutes(api, context, feeds);
+      registerTariffRoutes(api, context, feeds);
+      registerInsightRoutes(api, context, feeds);
     });
     if (webAppDir) await serveWebApp(app, webAppDir);
 

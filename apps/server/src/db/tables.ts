@@ -1,5 +1,10 @@
 import type { AccountTables } from '../accounts/tables';
+import type { EnergyTables } from '../energy/tables';
 import type { MeterTables } from '../meters/tables';
+import type { TariffTables } from '../tariffs/tables';
 
 /** Times are Unix milliseconds, and flags are 0 or 1, on both databases. */
-export type Tables = { migrations: { name: string } } & AccountTables & MeterTables;
+export type Tables = { migrations: { name: string } } & AccountTables &
+  MeterTables &
+  EnergyTables &
+  TariffTables;

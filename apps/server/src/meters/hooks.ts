@@ -1,4 +1,6 @@
 import type { Db } from '../db/database';
+import { energyHooks } from '../energy/hooks';
+import { tariffHooks } from '../tariffs/hooks';
 import type { MeterRow } from './tables';
 
 type Hook = (tx: Db, meter: MeterRow, nowMs: number) => Promise<unknown>;
@@ -14,7 +16,7 @@ export interface MeterHooks {
   historyRestarted?: Hook;
 }
 
-const domains: MeterHooks[] = [];
+const domains: MeterHooks[] = [energyHooks, tariffHooks];
 
 export async function runHooks(change: keyof MeterHooks, tx: Db, meter: MeterRow, nowMs: number) {
   for (const hooks of domains) await hooks[change]?.(tx, meter, nowMs);

@@ -1,9 +1,13 @@
 import type { Kysely } from 'kysely';
 import * as accounts from './001-accounts';
 import * as meters from './002-meters';
+import * as energy from './004-energy';
+import * as tariffs from './005-tariffs';
 
 /** In order. A released migration is never edited: a change of format is a new one. */
 export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void> }> = {
   '001-accounts': accounts,
   '002-meters': meters,
+  '004-energy': energy,
+  '005-tariffs': tariffs,
 };

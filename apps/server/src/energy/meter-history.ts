@@ -1,0 +1,181 @@
+import type { MeterCalendar } from '@smart-meter/core/api/energy';
+import { MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { hasSolar } from '@smart-meter/core/meter';
+import type { ServerContext } from '../context';
+import type { MeterRow } from '../meters/tables';
+import { type Amount, formatAmount } from '../tariffs/amounts';
+import type { PriceHistory } from '../tariffs/price-history';
+import { readPriceHistory } from '../tariffs/tariff-store';
+import { type DayRange, isoDateOf, monthsIn, overlapOf, quarterAt } from './calendar/dates';
+import { calendarOf, type ZoneCalendar } from './calendar/zone-calendar';
+import { DayTotals } from './day-totals';
+import type { TimedRegisters } from './ledger/fewest-faults';
+import { boundsOf, headOf, type Ledger, parseLedger, quartersWithReading } from './ledger/ledger';
+import { QuarterSeries } from './ledger/quarter-series';
+import { MonthRollup } from './month-rollup';
+import { readQuarters } from './quarter-store';
+import { settledRollups } from './rollup-store';
+import type { Tally } from './tally';
+
+/** A meter sends the entry that closes a quarter-hour within a minute. */
+const LOG_DELAY_MS = 2 * MINUTE_MS;
+
+export interface LiveReadings {
+  /** The last reading of an earlier quarter-hour, if there is one, and then the latest. */
+  recentRegisters(meterId: string): Promise<TimedRegisters[]>;
+}
+
+interface Stored {
+  ledger: Ledger | undefined;
+  resumedAt: number;
+  prices: PriceHistory;
+}
+
+/** One meter's energy and prices, as one request sees them. */
+export class MeterHistory {
+  readonly calendar: ZoneCalendar;
+  readonly prices: PriceHistory;
+  readonly hasSolar: boolean;
+  readonly today: number;
+  /** From the first entry's day through today; empty without an entry. */
+  readonly lifetime: DayRange;
+  private readonly now: number;
+  private inProgress: Promise<QuarterSeries | undefined> | undefined;
+
+  private constructor(
+    private readonly context: ServerContext,
+    readonly meter: MeterRow,
+    private readonly stored: Stored,
+    private readonly live: LiveReadings | undefined,
+  ) {
+    this.calendar = calendarOf(meter.timezone);
+    this.prices = stored.prices;
+    this.hasSolar = hasSolar(meter.kind);
+    this.now = context.clock.now();
+    this.today = this.calendar.dayAt(this.now);
+    const to = this.today + 1;
+    const from = stored.ledger ? this.calendar.dayAt(stored.ledger.startedAt) : to;
+    this.lifetime = { from, to };
+  }
+
+  static async open(context: ServerContext, meter: MeterRow, live?: LiveReadings) {
+    const { db } = context;
+    const [row, prices] = await Promise.all([
+      db.selectFrom('energyLedgers').selectAll().where('meterId', '=', meter.id).executeTakeFirst(),
+      readPriceHistory(db, meter.id),
+    ]);
+    const stored = { ledger: parseLedger(row?.ledger), resumedAt: row?.resumedAt ?? 0, prices };
+    return new MeterHistory(context, meter, stored, live);
+  }
+
+  /** Makes the roll-ups that are missing or stale now, so that no later request has to. */
+  static async rollUp(context: ServerContext, meter: MeterRow, sinceMs?: number) {
+    try {
+      const history = await MeterHistory.open(context, meter);
+      const { calendar, lifetime } = history;
+      const from = sinceMs === undefined ? lifetime.from : calendar.dayAt(sinceMs);
+      await history.settledRollups(monthsIn({ from, to: lifetime.to }));
+    } catch (err) {
+      context.log.warn({ err, meterId: meter.id }, 'could not roll up the history');
+    }
+  }
+
+  /** The same energy at other prices. */
+  withPrices(prices: PriceHistory) {
+    const other = new MeterHistory(this.context, this.meter, { ...this.stored, prices }, this.live);
+    other.inProgress = this.quartersInProgress();
+    return other;
+  }
+
+  /** The quarter-hours of some local days, the one in progress included. */
+  async quarters({ from, to }: DayRange) {
+    const { ledger } = this.stored;
+    if (!ledger) return new QuarterSeries(0, 0);
+    const start = Math.max(this.calendar.startOf(from), quarterAt(ledger.startedAt));
+    const end = Math.min(this.calendar.startOf(to), quarterAt(headOf(ledger).ts) + 1);
+    const [series, inProgress] = await Promise.all([
+      readQuarters(this.context.db, this.meter.id, start, end),
+      end > quarterAt(ledger.anchor.ts) ? this.quartersInProgress() : undefined,
+    ]);
+    if (inProgress) series.overwriteWith(inProgress);
+    return series;
+  }
+
+  /** Settled months come from their roll-ups, and the rest from quarter-hours. */
+  async days(range: DayRange) {
+    const { calendar, prices, stored } = this;
+    const to = stored.ledger ? calendar.dayAt(headOf(stored.ledger).ts) + 1 : -Infinity;
+    const months = monthsIn(overlapOf(range, { from: this.lifetime.from, to }));
+    const settled = await this.settledRollups(months);
+    const rollups: MonthRollup[] = [];
+    for (const month of months) {
+      const days = calendar.month(month);
+      rollups.push(
+        settled.get(month) ??
+          MonthRollup.of(days, await this.quarters(overlapOf(range, days)), calendar, prices),
+      );
+    }
+    return new DayTotals(rollups, prices);
+  }
+
+  /** Judged on the quarter-hours whose entries are due, and for a lifetime only from its start. */
+  coverageSoFar(tally: Tally, { from, to }: DayRange, sinceFirstEntry = false) {
+    const { ledger } = this.stored;
+    if (!ledger) return 'none';
+    const due = quarterAt(Math.max(this.now - LOG_DELAY_MS, headOf(ledger).ts));
+    const earliest = sinceFirstEntry ? Math.ceil(ledger.startedAt / QUARTER_HOUR_MS) : -Infinity;
+    const start = Math.max(this.calendar.startOf(from), earliest);
+    return tally.coverage(Math.min(this.calendar.startOf(to), due) - start);
+  }
+
+  standingCharge(range: DayRange) {
+    return this.prices.standingChargeFor(overlapOf(range, this.lifetime));
+  }
+
+  money(amount: Amount) {
+    return this.prices.currency === null ? null : formatAmount(amount);
+  }
+
+  solarMoney(amount: Amount) {
+    return this.hasSolar ? this.money(amount) : null;
+  }
+
+  describeCalendar(): MeterCalendar {
+    return {
+      timezone: this.meter.timezone,
+      currency: this.prices.currency,
+      today: isoDateOf(this.today),
+      firstDate: this.stored.ledger ? isoDateOf(Math.min(this.lifetime.from, this.today)) : null,
+    };
+  }
+
+  private async settledRollups(months: number[]) {
+    const { calendar, prices, meter } = this;
+    const { ledger } = this.stored;
+    if (!ledger) return new Map<number, MonthRollup>();
+    const firstOpen = quarterAt(ledger.anchor.ts);
+    return settledRollups(
+      this.context,
+      { meterId: meter.id, historyStartedAt: ledger.startedAt, calendar, prices },
+      months.filter((month) => calendar.month(month).end <= firstOpen),
+    );
+  }
+
+  private quartersInProgress() {
+    return (this.inProgress ??= this.readQuartersInProgress());
+  }
+
+  /** A quarter-hour stays in progress until the entry that closes it has arrived. */
+  private async readQuartersInProgress() {
+    const { ledger, resumedAt } = this.stored;
+    if (!ledger || !this.live) return undefined;
+    const quarter = quarterAt(headOf(ledger).ts);
+    if (quarter < quarterAt(this.now - LOG_DELAY_MS)) return undefined;
+    const readings = await this.live.recentRegisters(this.meter.id);
+    const reading = readings.findLast(({ ts }) => quarterAt(ts) === quarter);
+    if (!reading) return undefined;
+    const solarWh = this.hasSolar ? reading.solarWh : 0;
+    const bounds = boundsOf(this.meter.createdAt, resumedAt, this.now);
+    return quartersWithReading(ledger, { ...reading, solarWh }, bounds);
+  }
+}

@@ -1,0 +1,45 @@
+import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import type { Db } from '../db/database';
+import { quarterAt, QUARTERS_PER_DAY, utcDayOf } from './calendar/dates';
+import { QuarterSeries } from './ledger/quarter-series';
+import type { EnergyTables } from './tables';
+import { Tally } from './tally';
+
+const seriesOfDay = (day: number, bytes?: Buffer) =>
+  new QuarterSeries(day * QUARTERS_PER_DAY, (day + 1) * QUARTERS_PER_DAY, bytes);
+
+/** The stored quarter-hours from `start` up to `end`. */
+export async function readQuarters(db: Db, meterId: string, start: number, end: number) {
+  const series = new QuarterSeries(start, end);
+  if (start >= end) return series;
+  const rows = await db
+    .selectFrom('energyDays')
+    .select(['day', 'quarters'])
+    .where('meterId', '=', meterId)
+    .where('day', '>=', utcDayOf(start))
+    .where('day', '<=', utcDayOf(end - 1))
+    .execute();
+  for (const { day, quarters } of rows) series.overwriteWith(seriesOfDay(day, quarters));
+  return series;
+}
+
+/** Every quarter-hour between two instants, those without data included. */
+export async function readQuarterHours(db: Db, meterId: string, fromMs: number, toMs: number) {
+  const series = await readQuarters(db, meterId, quarterAt(fromMs), quarterAt(toMs));
+  return Array.from({ length: series.end - series.start }, (_, index) => {
+    const quarter = series.start + index;
+    const tally = new Tally().addQuarter(series, quarter);
+    return { startMs: quarter * QUARTER_HOUR_MS, ...tally.energy, coverage: tally.coverage(1) };
+  });
+}
+
+/** The rows that store `series`. `storedFirstDay` keeps what came before it on its first day. */
+export function toDayRows(meterId: string, series: QuarterSeries, storedFirstDay: Buffer | null) {
+  const rows: EnergyTables['energyDays'][] = [];
+  for (let day = utcDayOf(series.start); day <= utcDayOf(series.end - 1); day++) {
+    const packed = seriesOfDay(day, (rows.length === 0 && storedFirstDay) || undefined);
+    packed.overwriteWith(series);
+    rows.push({ meterId, day, quarters: packed.bytes });
+  }
+  return rows;
+}

@@ -1,0 +1,92 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { ServerContext } from '../context';
+import { batchesOf } from '../db/database';
+import type { PriceHistory } from '../tariffs/price-history';
+import type { ZoneCalendar } from './calendar/zone-calendar';
+import { MonthRollup } from './month-rollup';
+import { readQuarters } from './quarter-store';
+import type { EnergyTables } from './tables';
+
+/** Live frames flow between two steps of a long roll-up. */
+const MONTHS_PER_STEP = 6;
+
+/** Everything besides the quarter-hours that a roll-up depends on. */
+export interface RollupSource {
+  meterId: string;
+  historyStartedAt: number;
+  calendar: ZoneCalendar;
+  prices: PriceHistory;
+}
+
+/**
+ * The roll-ups of consecutive months whose quarter-hours can no longer change.
+ *
+ * Each row names the history, calendar and price bands that it was made with, and is made again
+ * when they differ. So no change of zone, zone rules or tariff can leave a stale one in use, and
+ * nodes need no lock to write them.
+ */
+export async function settledRollups(
+  context: ServerContext,
+  source: RollupSource,
+  months: number[],
+) {
+  const rollups = new Map<number, MonthRollup>();
+  if (months.length === 0) return rollups;
+
+  const rows = await context.db
+    .selectFrom('energyMonths')
+    .select(['month', 'basis', 'days'])
+    .where('meterId', '=', source.meterId)
+    .where('month', '>=', Math.min(...months))
+    .where('month', '<=', Math.max(...months))
+    .execute();
+  for (const { month, basis, days } of rows) {
+    if (basis !== basisOf(source, month)) continue;
+    rollups.set(month, new MonthRollup(source.calendar.month(month), days));
+  }
+
+  const stale = months.filter((month) => !rollups.has(month));
+  for (const step of batchesOf(stale, MONTHS_PER_STEP)) {
+    const fresh: EnergyTables['energyMonths'][] = [];
+    for (const month of step) {
+      const rollup = await sumMonth(context, source, month);
+      rollups.set(month, rollup);
+      fresh.push({
+        meterId: source.meterId,
+        month,
+        basis: basisOf(source, month),
+        days: rollup.bytes,
+      });
+    }
+    await save(context, fresh);
+    await nextTurn();
+  }
+  return rollups;
+}
+
+function basisOf({ historyStartedAt, calendar, prices }: RollupSource, month: number) {
+  const local = calendar.month(month);
+  return `${historyStartedAt};${local.signature}${prices.layoutOf(local)}`;
+}
+
+async function sumMonth({ db }: ServerContext, source: RollupSource, month: number) {
+  const { meterId, calendar, prices } = source;
+  const local = calendar.month(month);
+  const series = await readQuarters(db, meterId, calendar.startOf(local.from), local.end);
+  return MonthRollup.of(local, series, calendar, prices);
+}
+
+/** A roll-up that cannot be saved, say on a full disk, still answers the request that made it. */
+async function save({ db, log }: ServerContext, rows: EnergyTables['energyMonths'][]) {
+  await db
+    .insertInto('energyMonths')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['meterId', 'month']).doUpdateSet((row) => ({
+        basis: row.ref('excluded.basis'),
+        days: row.ref('excluded.days'),
+      })),
+    )
+    .execute()
+    .catch((err: unknown) => log.warn({ err }, 'could not save a roll-up'));
+}

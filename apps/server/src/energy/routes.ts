@@ -1,0 +1,111 @@
+import { Readable } from 'node:stream';
+import {
+  bucketsQuerySchema,
+  bucketsSchema,
+  exportQuerySchema,
+  type Granularity,
+  type SummaryQuery,
+  summaryQuerySchema,
+  summarySchema,
+} from '@smart-meter/core/api/energy';
+import { idParamsSchema as params } from '@smart-meter/core/api/fields';
+import * as z from 'zod';
+import type { ServerContext } from '../context';
+import type { Api } from '../http/api';
+import { ApiError } from '../http/api-error';
+import { ownedMeter } from '../meters/meter-store';
+import { readBuckets } from './buckets';
+import {
+  dayOf,
+  type DayRange,
+  daysOfMonths,
+  januaryOf,
+  monthOf,
+  overlapOf,
+} from './calendar/dates';
+import { csvFileNameOf, csvOf } from './csv-export';
+import { type LiveReadings, MeterHistory } from './meter-history';
+import { summarise } from './summary';
+
+/** The history of the meter that a request names, if it is the caller's. */
+export async function ownedHistory(
+  context: ServerContext,
+  live: LiveReadings,
+  request: { userId: string; params: { id: string } },
+) {
+  const meter = await ownedMeter(context.db, request.userId, request.params.id);
+  return MeterHistory.open(context, meter, live);
+}
+
+export function registerEnergyRoutes(api: Api, context: ServerContext, live: LiveReadings) {
+  api.get(
+    '/meters/:id/buckets',
+    {
+      schema: {
+        summary: 'Energy and money by quarter-hour, hour, day or month of the meter’s zone',
+        params,
+        querystring: bucketsQuerySchema,
+        response: { 200: bucketsSchema },
+      },
+    },
+    async (request) => {
+      const history = await ownedHistory(context, live, request);
+      const { granularity, from } = request.query;
+      const usual = usualRangeAround(from ? dayOf(from) : history.today, granularity);
+      return readBuckets(history, granularity, rangeOf(request.query, usual));
+    },
+  );
+
+  api.get(
+    '/meters/:id/summary',
+    {
+      schema: {
+        summary: 'Energy, money and shares between two dates',
+        params,
+        querystring: summaryQuerySchema,
+        response: { 200: summarySchema },
+      },
+    },
+    async (request) => {
+      const history = await ownedHistory(context, live, request);
+      const range = rangeOf(request.query, { from: history.today, to: history.today + 1 });
+      const tally = (await history.days(range)).tally(range);
+      return { ...history.describeCalendar(), ...summarise(history, range, tally) };
+    },
+  );
+
+  api.get(
+    '/meters/:id/export',
+    {
+      schema: {
+        summary: 'Buckets of any range as CSV',
+        params,
+        querystring: exportQuerySchema,
+        response: { 200: { content: { 'text/csv': { schema: z.any() } } } },
+      },
+    },
+    async (request, reply) => {
+      const history = await ownedHistory(context, live, request);
+      const { granularity } = request.query;
+      const asked = rangeOf(request.query, { from: -Infinity, to: Infinity });
+      const range = overlapOf(asked, history.lifetime);
+      const fileName = csvFileNameOf(history, granularity, range);
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${fileName}"`)
+        .send(Readable.from(csvOf(history, granularity, range), { objectMode: false }));
+    },
+  );
+}
+
+function rangeOf({ from, to }: SummaryQuery, usual: DayRange): DayRange {
+  const range = { from: from ? dayOf(from) : usual.from, to: to ? dayOf(to) : usual.to };
+  if (range.to < range.from) throw new ApiError('invalid_input', 'to: must not be before from');
+  return range;
+}
+
+/** The day, month or year that a chart of this granularity shows. */
+function usualRangeAround(day: number, granularity: Granularity): DayRange {
+  if (granularity === 'month') return daysOfMonths(januaryOf(monthOf(day)), 12);
+  return granularity === 'day' ? daysOfMonths(monthOf(day)) : { from: day, to: day + 1 };
+}

@@ -1,0 +1,40 @@
+import type { Cumulative } from '@smart-meter/core/api/insights';
+import { type DayRange, firstDayOf, isoDateOf, monthOf } from '../energy/calendar/dates';
+import type { DayTotals } from '../energy/day-totals';
+import type { MeterHistory } from '../energy/meter-history';
+import { Tally } from '../energy/tally';
+
+const MAX_POINTS = 120;
+
+function stepFor({ from, to }: DayRange): Cumulative['step'] {
+  if (to - from <= MAX_POINTS) return 'day';
+  return monthOf(to - 1) - monthOf(from) < MAX_POINTS ? 'month' : 'quarter';
+}
+
+function endOfStep(step: Cumulative['step'], day: number) {
+  if (step === 'day') return day + 1;
+  const month = monthOf(day);
+  return firstDayOf(step === 'month' ? month + 1 : month - (month % 3) + 3);
+}
+
+export function cumulativeOf(history: MeterHistory, totals: DayTotals): Cumulative {
+  const { lifetime } = history;
+  const step = stepFor(lifetime);
+  const points: Cumulative['points'] = [];
+  const soFar = new Tally();
+  for (let from = lifetime.from; from < lifetime.to;) {
+    const days = { from, to: Math.min(lifetime.to, endOfStep(step, from)) };
+    const tally = totals.tally(days);
+    soFar.add(tally);
+    points.push({
+      date: isoDateOf(days.to - 1),
+      coverage: history.coverageSoFar(tally, days, true),
+      solarWh: soFar.solarWh,
+      savings: history.money(soFar.savings),
+      solarUsedSavings: history.money(soFar.solarUsedSavings),
+      earnings: history.money(soFar.earnings),
+    });
+    from = days.to;
+  }
+  return { step, points };
+}

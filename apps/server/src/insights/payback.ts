@@ -1,0 +1,78 @@
+import type { Payback } from '@smart-meter/core/api/insights';
+import { daysOfMonths, isoDateOf, monthOf, monthsIn } from '../energy/calendar/dates';
+import type { DayTotals } from '../energy/day-totals';
+import type { MeterHistory } from '../energy/meter-history';
+import { type Amount, formatAmount, parseAmount } from '../tariffs/amounts';
+
+const HORIZON_MONTHS = 50 * 12;
+/** How much of a month must be covered for it to stand for its season. */
+const MIN_COVERED_SHARE = 2 / 3;
+
+export function paybackOf(
+  history: MeterHistory,
+  totals: DayTotals,
+  savings: Amount,
+): Payback | null {
+  const { systemCost, savedBefore } = history.meter;
+  if (systemCost === null || history.prices.currency === null) return null;
+
+  const cost = parseAmount(systemCost);
+  const recovered = parseAmount(savedBefore ?? '0') + savings;
+  const remaining = recovered < cost ? cost - recovered : 0n;
+  const seasons = savingsBySeason(history, totals);
+  const monthsMissing = 12 - seasons.size;
+  const canProject = remaining > 0n && monthsMissing === 0;
+  const day = canProject ? dayOfPayback(remaining, history.today, seasons) : undefined;
+
+  let status: Payback['status'] = day === undefined ? 'out_of_reach' : 'projected';
+  if (!canProject) status = remaining === 0n ? 'paid_back' : 'needs_history';
+  const yearly = [...seasons.values()].reduce((sum, amount) => sum + amount, 0n);
+  return {
+    systemCost,
+    savedBefore: savedBefore ?? '0',
+    recovered: formatAmount(recovered),
+    remaining: formatAmount(remaining),
+    progress: remaining === 0n ? 1 : Math.max(0, Number(recovered) / Number(cost)),
+    status,
+    projectedDate: day === undefined ? null : isoDateOf(day),
+    monthsMissing,
+    yearlySavings: monthsMissing === 0 ? formatAmount(yearly) : null,
+  };
+}
+
+/** For each calendar month, the savings of its latest well-covered instance, scaled to its length. */
+function savingsBySeason({ calendar, lifetime, today }: MeterHistory, totals: DayTotals) {
+  const seasons = new Map<number, Amount>();
+  const thisMonth = monthOf(today);
+  // The running month comes last, so that a whole month of the year before is preferred to it.
+  const months = [
+    ...monthsIn(lifetime)
+      .filter((month) => month < thisMonth)
+      .reverse(),
+    thisMonth,
+  ];
+  for (const month of months) {
+    if (seasons.has(month % 12)) continue;
+    const local = calendar.month(month);
+    const quarters = local.end - calendar.startOf(local.from);
+    const { savings, fullQuarters } = totals.tally(local);
+    if (fullQuarters < quarters * MIN_COVERED_SHARE) continue;
+    seasons.set(month % 12, (savings * BigInt(quarters)) / BigInt(fullQuarters));
+  }
+  return seasons;
+}
+
+/** Repeats the seasons from tomorrow on, evenly within each month. */
+function dayOfPayback(remaining: Amount, today: number, seasons: Map<number, Amount>) {
+  const firstMonth = monthOf(today + 1);
+  for (let month = firstMonth; month < firstMonth + HORIZON_MONTHS; month++) {
+    const { from, to } = daysOfMonths(month);
+    const firstDay = Math.max(from, today + 1);
+    const savings = seasons.get(month % 12) ?? 0n;
+    const length = BigInt(to - from);
+    const expected = (savings * BigInt(to - firstDay)) / length;
+    if (expected >= remaining) return firstDay + Number((remaining * length - 1n) / savings);
+    remaining -= expected;
+  }
+  return undefined;
+}

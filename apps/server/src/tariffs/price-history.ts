@@ -1,0 +1,82 @@
+import { dayOf, type DayRange } from '../energy/calendar/dates';
+import type { Amount } from './amounts';
+import { type DayPrices, dayPricesOf, NO_PRICES } from './day-prices';
+import type { TariffRow } from './tables';
+
+interface Entry {
+  row: TariffRow;
+  fromDay: number;
+  prices?: DayPrices;
+}
+
+const firstDayOf = ({ effectiveFrom }: TariffRow) =>
+  effectiveFrom === 'start' ? -Infinity : dayOf(effectiveFrom);
+
+/** A meter's dated tariffs. Each holds until the next, and the first also covers all before it. */
+export class PriceHistory {
+  /** Null without a tariff; all energy is then priced at 0, in one band. */
+  readonly currency: string | null;
+  private readonly entries: Entry[];
+
+  constructor(rows: readonly TariffRow[]) {
+    this.entries = rows
+      .map((row) => ({ row, fromDay: firstDayOf(row) }))
+      .sort((one, other) => one.fromDay - other.fromDay);
+    this.currency = rows[0]?.currency ?? null;
+  }
+
+  /** Oldest first. */
+  get rows() {
+    return this.entries.map(({ row }) => row);
+  }
+
+  /** The position in `rows` of the tariff in force. */
+  indexOn(day: number) {
+    return Math.max(
+      0,
+      this.entries.findLastIndex(({ fromDay }) => fromDay <= day),
+    );
+  }
+
+  rowOn(day: number) {
+    return this.entries[this.indexOn(day)]?.row;
+  }
+
+  on(day: number) {
+    return this.pricesAt(this.indexOn(day));
+  }
+
+  /** Cuts a range of days wherever the tariff changes. */
+  spansOf(range: DayRange) {
+    const spans: (DayRange & { prices: DayPrices })[] = [];
+    for (let from = range.from, index = this.indexOn(from); from < range.to; index++) {
+      const to = Math.min(range.to, this.entries[index + 1]?.fromDay ?? Infinity);
+      spans.push({ from, to, prices: this.pricesAt(index) });
+      from = to;
+    }
+    return spans;
+  }
+
+  /** Equal for price histories that cut these days into the same bands. */
+  layoutOf(range: DayRange) {
+    let signature = '';
+    let previous = '';
+    for (const { from, prices } of this.spansOf(range)) {
+      if (prices.layout !== previous) signature += `;${from}:${prices.layout}`;
+      previous = prices.layout;
+    }
+    return signature;
+  }
+
+  standingChargeFor(range: DayRange): Amount {
+    return this.spansOf(range).reduce(
+      (sum, { from, to, prices }) => sum + prices.standingCharge * BigInt(to - from),
+      0n,
+    );
+  }
+
+  private pricesAt(index: number) {
+    const entry = this.entries[index];
+    return entry ? (entry.prices ??= dayPricesOf(entry.row)) : NO_PRICES;
+  }
+}
