@@ -69,6 +69,7 @@ export function parseRecording(text: string, timezone?: string): Recording {
     info: true,
     trim: true,
     relax_column_count: true,
+    relax_quotes: true,
     skip_records_with_empty_values: true,
   }) as unknown as { record: string[]; info: Info }[];
 

@@ -59,8 +59,7 @@ export function wattsReader(everyValue: string[]) {
       );
     }
     if (!NUMBER[decimalMark || '.'].test(digits)) {
-      const example = telling && telling !== text ? `, as "${telling}" is` : '';
-      throw new Error(`"${text}" is not a number of watts${example}`);
+      throw new Error(`"${text}" is not a number of watts like 1234${decimalMark || '.'}5`);
     }
     const watts = Number(digits.replaceAll(decimalMark === ',' ? '.' : ',', '').replace(',', '.'));
     if (!(Math.abs(watts) <= MAX_WATTS)) throw new Error(`"${text}" is more than 5 MW`);

@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { hasMeasuredData, measuredLog, measuredTotals } from '../testing/measured-data';
+import { channelsFor, parseRecording } from './read-recording';
+import { recordedPower, replayed } from './recording';
+
+const NOON = Date.parse('2026-06-01T12:00:00Z');
+const CLEAN = `start,solar_w,grid_w
+2026-06-01T12:00:00Z,4212,-1200.5
+2026-06-01T12:15:00Z,0,310
+`;
+
+test.each([
+  ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
+  ['semicolons and decimal commas', CLEAN.replaceAll(',', ';').replace('.5', ',5')],
+  ['tabs', CLEAN.replaceAll(',', '\t')],
+  ['a title and empty rows', `Site "A", June\n\n${CLEAN.replaceAll('\n', '\n,,\n\n')}`],
+  ['typed column names', CLEAN.replace('start,solar_w,grid_w', ' Start ,"Solar (W)",GRID W')],
+  [
+    'other columns and order',
+    'grid_w,note,start,solar_w\n310,,2026-06-01T12:15Z,0\n-1200.5,x,2026-06-01T12:00Z,4212',
+  ],
+  ['grouped thousands', CLEAN.replace('4212,-1200.5', '"4,212","−1,200.5 W"')],
+  ['offsets', CLEAN.replaceAll('T12', ' 14').replaceAll('Z', '+02:00')],
+  ['a repeated row', `${CLEAN}2026-06-01T12:15:00Z,0,310`],
+  ['Unix seconds', 'start,solar_w,grid_w\n1780315200,4212,-1200.5\n1780316100,0,310'],
+])('a file with %s is not read differently', (_, text) => {
+  expect(parseRecording(text).rows).toEqual([
+    { startMs: NOON, solarW: [4212], gridW: [-1200.5] },
+    { startMs: NOON + 900_000, solarW: [0], gridW: [310] },
+  ]);
+});
+
+test.each([
+  [CLEAN.replaceAll('Z', ''), /line 2: .* has no offset.*--timezone/],
+  [CLEAN.replace('2026-06-01T12:15:00Z', '01/06/2026 12:15'), /line 3: .* is not a time like/],
+  [CLEAN.replace('06-01T12:15', '06-31T12:15'), /line 3: /],
+  [CLEAN.replace('4212,-1200.5', '4.212,0'), /line 2: "4.212" could have thousands or decimals/],
+  [CLEAN.replace('310', '310,5'), /line 3: 4 values under 3 columns/],
+  [CLEAN.replace('310', ''), /line 3: a value is missing/],
+  [CLEAN.replace('310', 'n/a'), /line 3: "n\/a" is not a number/],
+  [CLEAN.replace('310', '9e9'), /more than 5 MW/],
+  [CLEAN.replace('12:15', '12:00'), /lines 2 and 3 have the same start/],
+  [CLEAN.replace('solar_w', 'solar_kw'), /unexpected solar columns/],
+  ['start,grid_w\n', /at least two rows/],
+  ['', /no header/],
+])('a doubtful file is not guessed at (%#)', (text, message) => {
+  expect(() => parseRecording(text)).toThrow(message);
+});
+
+test('a local time is read in the given zone, unless it happens twice there', () => {
+  const local = CLEAN.replaceAll('T12', ' 14').replaceAll('Z', '');
+  expect(parseRecording(local, 'Europe/Berlin').startMs).toBe(NOON);
+  const repeated = local.replaceAll('06-01 14', '10-25 02');
+  expect(() => parseRecording(repeated, 'Europe/Berlin')).toThrow('not one definite time');
+});
+
+test('no way of writing numbers changes them silently', () => {
+  const tenths = fc.integer({ min: -9_999_999, max: 9_999_999 }).map((n) => n / 10 + 0.05);
+  const locale = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'sv-SE');
+  fc.assert(
+    fc.property(tenths, fc.integer({ min: 0, max: 4_000_000 }), locale, (fraction, whole, tag) => {
+      const written = (watts: number) => watts.toLocaleString(tag, { maximumFractionDigits: 2 });
+      const text = `start;grid_w\n1780315200;${written(whole)}\n1780315260;${written(fraction)}`;
+      const read = parseRecording(text).rows.map(({ gridW: [watts] }) => watts);
+      expect(read).toEqual([whole, Number(fraction.toFixed(2))]);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('the meter is no smaller than the recording needs', () => {
+  const kindOf = (header: string, values: string) =>
+    channelsFor(parseRecording(`start,${header}\n1780315200,${values}\n1780315260,${values}`));
+  expect(kindOf('grid_w', '1')).toBe(1);
+  expect(kindOf('grid_r_w,grid_y_w,grid_b_w', '1,2,3')).toBe(3);
+  expect(kindOf('grid_w,solar_w', '1,2')).toBe(6);
+});
+
+test('missing rows are not filled in, at any speed of replay', () => {
+  const source = recordedPower(parseRecording(`${CLEAN}2026-06-01T14:00:00Z,0,500`));
+  const fast = replayed(source, { sourceStartMs: NOON, startMs: 0, speed: 60 });
+  const gridAt = (seconds: number) => fast.spanAt(seconds * 1000).power?.gridW;
+  expect([0, 29, 30, 119, 120, 135].map(gridAt)).toEqual([
+    [-1200.5],
+    [310],
+    undefined,
+    undefined,
+    [500],
+    undefined,
+  ]);
+});
+
+describe.skipIf(!hasMeasuredData)('measured data', () => {
+  test('a year of registers does not drift from the rows', async () => {
+    const { file, solarWh, importWh, exportWh } = measuredTotals().find(
+      ({ from }) => from === '2011-07-01',
+    )!;
+    expect((await measuredLog(file)).at(-1)).toMatchObject({ solarWh, importWh, exportWh });
+  });
+});
