@@ -12,7 +12,10 @@ export const transport = create({ baseURL: buildConfig.serverUrl, timeout: TIMEO
 
 transport.interceptors.response.use(
   (response) => {
-    reportServerReachable(true);
+    // No route answers with a page, so this one is from a Wi-Fi network's captive portal.
+    const intercepted = String(response.headers['content-type']).includes('text/html');
+    reportServerReachable(!intercepted);
+    if (intercepted) throw new RequestFailure('unreachable');
     return response;
   },
   (error: unknown) => {

@@ -1,0 +1,10 @@
+import type { PasswordChange, User, UserPatch } from '@smart-meter/core/api/account';
+import { http } from '@/lib/http';
+import { routes } from '@/lib/routes';
+
+export const meService = {
+  get: async () => (await http.get<User>(routes.me)).data,
+  update: async (patch: UserPatch) => (await http.patch<User>(routes.me, patch)).data,
+  changePassword: async (change: PasswordChange) => void (await http.post(routes.password, change)),
+  remove: async () => void (await http.delete(routes.me)),
+};
