@@ -1,3 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MeterList } from '@/features/meter-list/components/MeterList';
+import { RedeemCodeSheet } from '@/features/meters/components/RedeemCodeSheet';
+import { useMeters } from '@/features/meters/hooks/useMeters';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { ErrorState } from '@/shared/components/ErrorState';
+import { IconButton } from '@/shared/components/IconButton';
+import { LoadingCards } from '@/shared/components/LoadingCards';
+import { Page } from '@/shared/components/Page';
+
 export function MeterListPage() {
-  return null;
+  const { t } = useTranslation('meterList');
+  const navigation = useNavigation();
+  const { data: meters, error, refetch } = useMeters();
+  const [redeeming, setRedeeming] = useState(false);
+  const add = () => navigation.navigate('Setup');
+  const redeem = () => setRedeeming(true);
+  return (
+    <>
+      <Page
+        tab
+        title={t('title')}
+        scroll={!meters?.length}
+        onRefresh={refetch}
+        action={
+          <>
+            <IconButton icon="key-outline" label={t('redeem')} onPress={redeem} />
+            <IconButton filled icon="add" label={t('add')} onPress={add} />
+          </>
+        }
+      >
+        {!meters ? (
+          error ? (
+            <ErrorState error={error} onRetry={refetch} />
+          ) : (
+            <LoadingCards />
+          )
+        ) : meters.length > 0 ? (
+          <MeterList meters={meters} onRefresh={refetch} />
+        ) : (
+          <EmptyState
+            icon="speedometer-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ label: t('empty.add'), icon: 'add', onPress: add }}
+          >
+            <Button variant="plain" label={t('empty.redeem')} onPress={redeem} />
+          </EmptyState>
+        )}
+      </Page>
+      <RedeemCodeSheet visible={redeeming} onClose={() => setRedeeming(false)} />
+    </>
+  );
 }

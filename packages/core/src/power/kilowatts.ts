@@ -5,6 +5,12 @@ export const DISPLAY_STEP_W = 10;
 export const roundForDisplay = (watts: number) =>
   Math.sign(watts) * Math.round(Math.abs(watts) / DISPLAY_STEP_W) * DISPLAY_STEP_W || 0;
 
+/** With a true minus sign, and never "−0.00". */
+export function formatFixed(value: number, decimals: number, decimalMark = '.') {
+  const digits = Math.abs(value).toFixed(decimals);
+  return (value < 0 && Number(digits) > 0 ? '−' : '') + digits.replace('.', decimalMark);
+}
+
 export interface KwFormat {
   /** Puts a plus sign on positive values. Negative ones always have their minus sign. */
   signed?: boolean;
@@ -12,11 +18,10 @@ export interface KwFormat {
 }
 
 /** The digits of a power in kW, without the unit; a dash for a power that is not known. */
-export function formatKw(watts: number | null, { signed, decimalMark = '.' }: KwFormat = {}) {
+export function formatKw(watts: number | null, { signed, decimalMark }: KwFormat = {}) {
   if (watts === null) return '—';
   const rounded = roundForDisplay(watts);
-  const sign = rounded < 0 ? '−' : rounded > 0 && signed ? '+' : '';
-  return sign + (Math.abs(rounded) / 1000).toFixed(2).replace('.', decimalMark);
+  return (signed && rounded > 0 ? '+' : '') + formatFixed(rounded / 1000, 2, decimalMark);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { RECENT_SPAN_MS, RECENT_STEP_MS, RECENT_STEPS, type RecentPower } from '../api/recent';
 import { PHASES } from '../meter';
-import type { PhasePower } from './figures';
+import { NOISE_W, type PhasePower } from './figures';
 import type { PowerSample } from './wiring';
 
 /** The mean of the frames in one step of the recent chart. `atMs` is where the step begins. */
@@ -35,6 +35,16 @@ export function extendTrail(trail: Trail, { atMs, phases }: PowerSample): Trail 
   if (last?.atMs === startMs) return [...trail.slice(0, -1), averageIn(last, phases)];
   const kept = trail.filter((step) => step.atMs < startMs && step.atMs > startMs - RECENT_SPAN_MS);
   return [...kept, { atMs: startMs, phases, frames: 1 }];
+}
+
+/** Whether `next`, which extends `drawn`, has a new step or has visibly moved its last one. */
+export function looksDifferent(drawn: Trail, next: Trail) {
+  const [before, after] = [drawn.at(-1), next.at(-1)];
+  if (!before || before.atMs !== after?.atMs) return true;
+  return after.phases.some(({ gridW, solarW = 0 }, index) => {
+    const was = before.phases[index];
+    return Math.abs(gridW - (was?.gridW ?? 0)) + Math.abs(solarW - (was?.solarW ?? 0)) > NOISE_W;
+  });
 }
 
 /** Fills the steps that the phone missed from the server's memory. */

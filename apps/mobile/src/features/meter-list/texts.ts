@@ -1,1 +1,16 @@
-export const meterListTexts = {} as const;
+export const meterListTexts = {
+  title: 'Meters',
+  add: 'Add a meter',
+  redeem: 'Redeem a transfer code',
+  empty: {
+    title: 'No meters yet',
+    message: 'Stand near your meter and add it over Bluetooth to see its power live.',
+    add: 'Add meter',
+    redeem: 'I have a transfer code',
+  },
+  search: 'Search by name or serial',
+  filter: { label: 'Show', all: 'All ({{count}})', offline: 'Offline ({{count}})' },
+  allLive: { title: 'No meter is offline', message: 'Every meter here is sending readings.' },
+  details: '{{kind}} · {{serial}}',
+  settingUp: 'Setup not finished',
+} as const;

@@ -1,0 +1,94 @@
+import type { Energy, Summary } from '@smart-meter/core/api/energy';
+import type { Meter } from '@smart-meter/core/api/meters';
+import { hasSolar } from '@smart-meter/core/meter';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CoverageNote } from '@/features/energy/components/CoverageNote';
+import { Divider } from '@/features/energy/components/Divider';
+import { Figure } from '@/features/energy/components/Figure';
+import { kWhText } from '@/features/energy/figures';
+import { useTodayTotals } from '@/features/energy/hooks/useTodayTotals';
+import { formatMoment } from '@/lib/locale';
+import { space, type ColorName } from '@/lib/theme';
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import { ErrorState } from '@/shared/components/ErrorState';
+import { Skeleton } from '@/shared/components/Skeleton';
+import { useRoom } from '../hooks/useRoom';
+import { TodayMoney } from './TodayMoney';
+
+const MARKS: Record<keyof Energy, ColorName> = {
+  solarWh: 'solar',
+  consumedWh: 'home',
+  importWh: 'import',
+  exportWh: 'export',
+};
+
+export function TodayStrip({ meter }: { meter: Meter }) {
+  const { t } = useTranslation('dashboard');
+  const { data, error, refetch } = useTodayTotals(meter.id);
+  return (
+    <Card
+      testID="today-strip"
+      title={t('today.title')}
+      action={error && data && <AsOf meterId={meter.id} />}
+    >
+      {data ? (
+        <TodayFigures meter={meter} today={data} />
+      ) : error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <Skeleton height={hasSolar(meter.kind) ? 172 : 116} />
+      )}
+    </Card>
+  );
+}
+
+/** Totals that could not be refreshed may be from another day, so they carry their time. */
+function AsOf({ meterId }: { meterId: string }) {
+  const { t } = useTranslation('dashboard');
+  const { dataUpdatedAt } = useTodayTotals(meterId);
+  return (
+    <AppText variant="caption" color="muted">
+      {t('today.asOf', { time: formatMoment(dataUpdatedAt) })}
+    </AppText>
+  );
+}
+
+function TodayFigures({ meter, today }: { meter: Meter; today: Summary }) {
+  const { t } = useTranslation('dashboard');
+  const { isStacked, isTight } = useRoom();
+  const withSolar = hasSolar(meter.kind);
+  const shown = (['solarWh', 'consumedWh', 'importWh', 'exportWh'] as const).filter(
+    (name) => withSolar || (name !== 'solarWh' && (name !== 'exportWh' || today.exportWh > 0)),
+  );
+  const known = today.coverage !== 'none';
+  return (
+    <>
+      <View style={styles.figures}>
+        {shown.map((name) => (
+          <View key={name} style={isStacked ? styles.whole : styles.half}>
+            <Figure
+              testID={`today-${name}`}
+              size={isTight ? 'heading' : 'figure'}
+              mark={MARKS[name]}
+              label={t(
+                `today.${name === 'consumedWh' && meter.unmeteredSolar ? 'gridPartConsumed' : name}`,
+              )}
+              value={kWhText(known ? today[name] : null)}
+            />
+          </View>
+        ))}
+      </View>
+      <Divider />
+      <TodayMoney meter={meter} today={today} />
+      <CoverageNote coverage={today.coverage} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
+  half: { width: '50%', paddingRight: space.sm },
+  whole: { width: '100%' },
+});

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { numberText } from '@/features/energy/figures';
+import { kwText } from '@/features/live/powerText';
+import { radius } from '@/lib/theme';
+import { AppText } from '@/shared/components/AppText';
+import type { Tick } from '@/shared/components/charts/axis';
+import { ChartFrame } from '@/shared/components/charts/ChartFrame';
+import { ChartLegend } from '@/shared/components/charts/ChartLegend';
+import { extentOf } from '@/shared/components/charts/curvePaths';
+import { Curves } from '@/shared/components/charts/Curves';
+import { Skeleton } from '@/shared/components/Skeleton';
+import type { PowerLine } from './powerLines';
+
+/** Of the whole chart, so that nothing moves when it replaces its skeleton. */
+const HEIGHT = 228;
+/** A few watts of standby do not fill the chart. */
+const SMALLEST_RANGE_W = 200;
+
+interface Props {
+  label: string;
+  lines: readonly PowerLine[];
+  ticks: readonly Tick[];
+  titleOf: (slot: number) => string;
+  estimated?: readonly boolean[];
+  loading: boolean;
+  emptyText: string;
+  testID: string;
+}
+
+export function PowerPlot(props: Props) {
+  const { label, lines, ticks, titleOf, estimated, loading, emptyText, testID } = props;
+  const { t } = useTranslation(['dashboard', 'energy']);
+  if (loading) return <Skeleton height={HEIGHT} radius={radius.control} />;
+  if (lines.every(({ values }) => values.every((watts) => watts === null))) {
+    return (
+      <View style={styles.empty}>
+        <AppText center color="muted">
+          {emptyText}
+        </AppText>
+      </View>
+    );
+  }
+
+  const describe = (slot: number) => {
+    const rows = lines.map(({ label, color, quantity, values }) => ({
+      label,
+      color,
+      value: kwText(values[slot] ?? null, quantity === 'gridW'),
+    }));
+    const isGap = lines.every(({ values }) => values[slot] === null);
+    const note = estimated?.[slot] ? t('energy:coverage.estimated') : undefined;
+    return {
+      title: titleOf(slot),
+      ...(isGap ? { rows: [], note: t('chart.gap') } : { rows, note }),
+    };
+  };
+  const { min, max } = extentOf(lines);
+  const legend = lines.map(({ label, color }) => ({ label, color }));
+  return (
+    <>
+      <ChartFrame
+        testID={testID}
+        label={label}
+        slots={lines[0]?.values.length ?? 0}
+        min={min}
+        max={Math.max(max, min + SMALLEST_RANGE_W)}
+        formatValue={axisText}
+        ticks={ticks}
+        describe={describe}
+      >
+        {(plot) => <Curves plot={plot} curves={lines} pale={estimated} />}
+      </ChartFrame>
+      <ChartLegend
+        entries={
+          estimated?.includes(true)
+            ? [...legend, { label: t('energy:coverage.estimated'), color: 'outline', look: 'pale' }]
+            : legend
+        }
+      />
+    </>
+  );
+}
+
+const axisText = (watts: number) => numberText(watts / 1000).replace('-', '−');
+
+const styles = StyleSheet.create({ empty: { minHeight: HEIGHT / 2, justifyContent: 'center' } });

@@ -1,0 +1,63 @@
+import type { Meter } from '@smart-meter/core/api/meters';
+import type { Figures } from '@smart-meter/core/power/figures';
+import { situationOf, solarSharePercent } from '@smart-meter/core/power/flows';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFigure, useSpokenFigures } from '@/features/live/hooks/useFigure';
+import { useIsLive } from '@/features/live/hooks/useLive';
+import { kwText, percentText } from '@/features/live/powerText';
+import { i18n } from '@/lib/i18n';
+import { typography } from '@/lib/theme';
+import { AppText } from '@/shared/components/AppText';
+import { useIsOffline } from '@/stores/connectionStore';
+import { useRoom } from '../../hooks/useRoom';
+
+function sentenceFor(meter: Meter, figures: Figures) {
+  const situation = situationOf(figures);
+  const explained = situation === 'unexplainedExport' && meter.unmeteredSolar;
+  return i18n.t(`dashboard:situation.${explained ? 'unmeteredExport' : situation}`, {
+    grid: kwText(Math.abs(figures.gridW)),
+    share: percentText(solarSharePercent(figures) ?? 0),
+  });
+}
+
+/** Says in words what the diagram shows, or why it stands still. */
+export function FlowSentence({ meter }: { meter: Meter }) {
+  const { t } = useTranslation('dashboard');
+  const { textScale } = useRoom();
+  const isLive = useIsLive(meter.id);
+  const spoken = useSpokenFigures(meter.id);
+  const culprit = useIsOffline() ? 'phone' : 'meter';
+  const staleText = t(spoken ? `stale.${culprit}` : `stale.${culprit}Unheard`);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={isLive && spoken ? sentenceFor(meter, spoken) : staleText}
+      // Room for two lines, so that the page does not jump when the sentence changes.
+      style={[styles.box, { minHeight: 2 * typography.strong.lineHeight * textScale }]}
+    >
+      {isLive ? (
+        <LiveSentence meter={meter} />
+      ) : (
+        <AppText aria-hidden center testID="flow-sentence" color="muted">
+          {staleText}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function LiveSentence({ meter }: { meter: Meter }) {
+  const sentence = useFigure(meter.id, (figures) => sentenceFor(meter, figures));
+  return (
+    <AppText aria-hidden center testID="flow-sentence" variant="strong" style={styles.sentence}>
+      {sentence}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
+  sentence: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,57 @@
+import type { Meter } from '@smart-meter/core/api/meters';
+import type { Phase } from '@smart-meter/core/meter';
+import { StyleSheet, View } from 'react-native';
+import { GridWord } from '@/features/live/components/GridWord';
+import { LivePower } from '@/features/live/components/LivePower';
+import { space } from '@/lib/theme';
+import { AppText } from '@/shared/components/AppText';
+import { useRoom } from '../../hooks/useRoom';
+import { quantitiesOf, quantityName } from '../../quantities';
+import { PhaseBar } from './PhaseBar';
+import { phaseColumns } from './phaseColumns';
+
+/** The figures of one phase with their bars, or without a phase the totals. */
+export function PhaseCells({ meter, phase }: { meter: Meter; phase?: Phase }) {
+  const { isTight, isStacked } = useRoom();
+  return (
+    <View aria-hidden style={isStacked ? phaseColumns.stackedCells : phaseColumns.cells}>
+      {quantitiesOf(meter).map((quantity) => (
+        <View key={quantity} style={[styles.cell, !isStacked && phaseColumns[quantity]]}>
+          <View style={[styles.line, (isTight || isStacked) && styles.wrapping]}>
+            {isStacked && (
+              <AppText variant="caption" color="muted">
+                {quantityName(meter, quantity)}
+              </AppText>
+            )}
+            {quantity === 'gridW' && (
+              <GridWord meterId={meter.id} phase={phase} numberOfLines={1} style={styles.word} />
+            )}
+            <LivePower
+              testID={`${phase ?? 'total'}-${quantity.slice(0, -1)}`}
+              variant={isTight && !isStacked ? 'label' : 'strong'}
+              meterId={meter.id}
+              phase={phase}
+              quantity={quantity}
+              style={[styles.figure, !phase && styles.total]}
+            />
+          </View>
+          {phase && <PhaseBar meterId={meter.id} phase={phase} quantity={quantity} />}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { gap: space.xs, justifyContent: 'flex-end' },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: space.xs,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  word: { flexShrink: 1, fontSize: 12 },
+  figure: { flexGrow: 1, flexShrink: 0, textAlign: 'right' },
+  total: { fontWeight: '800' },
+});

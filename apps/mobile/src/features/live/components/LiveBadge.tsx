@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { radius } from '@/lib/theme';
+import { Badge } from '@/shared/components/Badge';
+import { Skeleton } from '@/shared/components/Skeleton';
+import { useAwaitsFrame } from '../hooks/useAwaitsFrame';
+import { useIsLive } from '../hooks/useLive';
+
+export function LiveBadge({ meterId }: { meterId: string }) {
+  const { t } = useTranslation('live');
+  const isLive = useIsLive(meterId);
+  if (useAwaitsFrame(meterId)) return <Skeleton width={60} height={26} radius={radius.pill} />;
+  return (
+    <Badge
+      dot
+      testID="live-badge"
+      tone={isLive ? 'good' : 'neutral'}
+      label={t(isLive ? 'live' : 'offline')}
+    />
+  );
+}

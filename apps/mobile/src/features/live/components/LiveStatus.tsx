@@ -1,0 +1,53 @@
+import type { Meter } from '@smart-meter/core/api/meters';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatMoment } from '@/lib/locale';
+import { space } from '@/lib/theme';
+import { AppText } from '@/shared/components/AppText';
+import { useAwaitsFrame } from '../hooks/useAwaitsFrame';
+import { useIsLive, useLive } from '../hooks/useLive';
+import { clockText } from '../powerText';
+import { LiveBadge } from './LiveBadge';
+
+/** The badge and the last update time. Screen readers hear of a change of status only. */
+export function LiveStatus({ meter }: { meter: Meter }) {
+  const awaitsFrame = useAwaitsFrame(meter.id);
+  return (
+    <View style={styles.status}>
+      <View role="status" aria-live="polite">
+        <LiveBadge meterId={meter.id} />
+      </View>
+      {!awaitsFrame && <LastUpdate meter={meter} />}
+    </View>
+  );
+}
+
+function LastUpdate({ meter }: { meter: Meter }) {
+  const { t } = useTranslation('live');
+  const isLive = useIsLive(meter.id);
+  const at = useLive(meter.id, ({ frame }) => frame?.ts) ?? meter.lastSeenAt;
+  return (
+    <AppText
+      testID="last-update"
+      aria-hidden={isLive}
+      variant="caption"
+      color="muted"
+      style={styles.time}
+    >
+      {at === null
+        ? t('noUpdate')
+        : t('lastUpdate', { time: isLive ? clockText(Date.parse(at)) : formatMoment(at) })}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  time: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Meter } from '@smart-meter/core/api/meters';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRoom } from '@/features/dashboard/hooks/useRoom';
+import { GridWord } from '@/features/live/components/GridWord';
+import { LiveBadge } from '@/features/live/components/LiveBadge';
+import { LivePower } from '@/features/live/components/LivePower';
+import { useSpokenFigures } from '@/features/live/hooks/useFigure';
+import { useIsLive } from '@/features/live/hooks/useLive';
+import { spokenGrid } from '@/features/live/powerText';
+import { space } from '@/lib/theme';
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import { Icon } from '@/shared/components/Icon';
+import { IconTile } from '@/shared/components/IconTile';
+import { Touchable } from '@/shared/components/Touchable';
+
+const LOOKS = {
+  single_phase: { name: 'flash', color: 'importText', tint: 'importTint' },
+  three_phase: { name: 'git-network', color: 'home', tint: 'homeTint' },
+  solar_6ch: { name: 'sunny', color: 'solarText', tint: 'solarTint' },
+} as const;
+
+export function MeterCard({ meter }: { meter: Meter }) {
+  const { t } = useTranslation(['meterList', 'common', 'live']);
+  const navigation = useNavigation();
+  const { isStacked } = useRoom();
+  const isLive = useIsLive(meter.id);
+  const spoken = useSpokenFigures(meter.id);
+
+  const kind = t(`common:kinds.${meter.kind}`);
+  const unfinished = meter.state === 'provisioning' && !isLive;
+  const status = t(isLive ? 'live:live' : 'live:offline');
+  const power = isLive && spoken && spokenGrid(spoken.gridW);
+  return (
+    <Touchable
+      testID="meter-card"
+      aria-label={[meter.name, kind, status, power].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Dashboard', { meterId: meter.id })}
+      style={styles.target}
+    >
+      <Card aria-hidden style={styles.card}>
+        {!isStacked && <IconTile size={48} {...LOOKS[meter.kind]} />}
+        <View style={styles.texts}>
+          <AppText variant="heading" numberOfLines={2}>
+            {meter.name}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={isStacked ? 2 : 1}>
+            {unfinished ? t('settingUp') : t('details', { kind, serial: meter.serial })}
+          </AppText>
+          <View style={styles.reading}>
+            <View style={styles.power}>
+              <LivePower
+                withUnit
+                variant="strong"
+                meterId={meter.id}
+                quantity="gridW"
+                style={styles.figure}
+              />
+              <GridWord meterId={meter.id} />
+            </View>
+            <LiveBadge meterId={meter.id} />
+          </View>
+        </View>
+        <Icon name="chevron-forward" size={16} color="muted" />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { marginBottom: space.md },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, gap: 2 },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    marginTop: 2,
+  },
+  power: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
+  figure: { fontWeight: '800' },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import { useColors } from '@/lib/theme';
+import type { Plot } from './ChartFrame';
+import { curvePaths, splitPale, type Curve } from './curvePaths';
+import { PALE_OPACITY } from './Swatch';
+
+const STROKE = 2;
+const FILL_OPACITY = { soft: 0.16, solid: 1 };
+
+interface Props {
+  plot: Plot;
+  /** Drawn in order, so a later one lies on top. */
+  curves: readonly Curve[];
+  /** One flag per slot, for estimated stretches. */
+  pale?: readonly boolean[];
+}
+
+/** Lines and areas for the inside of a `ChartFrame`. */
+export function Curves({ plot, curves, pale }: Props) {
+  const colors = useColors();
+  const draw = ({ color, fill }: Curve, values: Curve['values'], opacity?: number) => {
+    const { line, area } = curvePaths(values, plot);
+    return (
+      <>
+        {fill && (
+          <Path d={area} fill={colors[color]} opacity={FILL_OPACITY[fill] * (opacity ?? 1)} />
+        )}
+        <Path d={line} fill="none" stroke={colors[color]} opacity={opacity} />
+      </>
+    );
+  };
+
+  // The canvas is a stroke larger than the plot, or a line along its edge would be cut in half.
+  const [width, height] = [plot.width + 2 * STROKE, plot.height + 2 * STROKE];
+  return (
+    <Svg
+      width={width}
+      height={height}
+      viewBox={`${-STROKE} ${-STROKE} ${width} ${height}`}
+      style={styles.canvas}
+    >
+      {curves.map((curve, index) => {
+        const parts = pale?.includes(true) && splitPale(curve.values, pale);
+        return (
+          <G key={index} strokeWidth={STROKE} strokeLinejoin="round" strokeLinecap="round">
+            {parts && draw(curve, parts.pale, PALE_OPACITY)}
+            {draw(curve, parts ? parts.firm : curve.values)}
+          </G>
+        );
+      })}
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', top: -STROKE, left: -STROKE },
+});

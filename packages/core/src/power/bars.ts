@@ -1,0 +1,17 @@
+import type { Phase } from '../meter';
+import type { Figures, MeterFigures } from './figures';
+
+const SMALLEST_SCALE_W = 500;
+
+/**
+ * A bar's signed length, in whole percent. All bars share one scale, which only doubles or halves,
+ * so a steady phase keeps its length while another one wavers.
+ */
+export function barPercent({ phases }: MeterFigures, phase: Phase, quantity: keyof Figures) {
+  let scaleW = SMALLEST_SCALE_W;
+  for (const { solarW, gridW, loadW } of phases) {
+    while (scaleW < Math.max(Math.abs(solarW), Math.abs(gridW), loadW ?? 0)) scaleW *= 2;
+  }
+  const watts = phases.find((row) => row.phase === phase)?.[quantity] ?? 0;
+  return Math.sign(watts) * Math.ceil((100 * Math.abs(watts)) / scaleW);
+}
