@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { idSchema } from './fields';
 
 export const ALERT_KINDS = [
   'meter_offline',
@@ -22,8 +23,6 @@ export const THRESHOLD_USE = {
 export const MAX_THRESHOLD_W = 100_000_000;
 export const MAX_RULES_PER_METER = 50;
 export const MAX_LISTED_EVENTS = 1000;
-
-const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'expected an id');
 
 export const thresholdWSchema = z
   .number()

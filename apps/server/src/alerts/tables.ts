@@ -1,0 +1,36 @@
+import type { AlertKind, DeviceToken } from '@smart-meter/core/api/alerts';
+
+export interface AlertRuleRow {
+  id: string;
+  meterId: string;
+  kind: AlertKind;
+  thresholdW: number | null;
+  enabled: 0 | 1;
+  createdAt: number;
+  /** `waiting`: the meter went offline or online during the rule's silence, and still is. */
+  episode: 'none' | 'waiting' | 'announced';
+  /** The rule may not fire before this. */
+  silentUntil: number;
+  /** When a `solar_below_expected` rule is next looked at; null on the other kinds. */
+  judgeAt: number | null;
+}
+
+export interface AlertEventRow {
+  id: string;
+  userId: string;
+  meterId: string;
+  ruleId: string;
+  ts: number;
+  kind: AlertKind;
+  meterName: string;
+  thresholdW: number | null;
+  valueW: number | null;
+  read: 0 | 1;
+}
+
+export interface AlertTables {
+  /** Written only while the meter's row is held: see `withAlerts`. */
+  alertRules: AlertRuleRow;
+  alertEvents: AlertEventRow;
+  deviceTokens: DeviceToken & { userId: string; updatedAt: number };
+}
