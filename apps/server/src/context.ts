@@ -28,7 +28,7 @@ export async function openContext(options: ContextOptions): Promise<ServerContex
   const log = pino({ level: settings.logLevel, serializers: { err: withoutPayload } }, logTo);
   const db = await openDatabase(settings);
   try {
-    const bus = await openBus(settings.natsUrl, log);
+    const bus = await openBus(settings.natsUrl, db, log);
     return { db, bus, clock, log, settings, metrics: new Registry() };
   } catch (error) {
     await db.destroy();

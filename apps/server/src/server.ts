@@ -3,6 +3,7 @@ import { SECOND_MS } from '@smart-meter/core/clock';
 import { openAccessTokens } from './accounts/access-tokens';
 import { registerAuth } from './accounts/auth';
 import { registerAccountRoutes } from './accounts/routes';
+import { registerAlertRoutes } from './alerts/routes';
 import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
 import { createLogWriter } from './energy/log-writer';
 import { registerEnergyRoutes } from './energy/routes';
@@ -14,7 +15,9 @@ import { serveMetrics } from './http/metrics';
 import { serveWebApp } from './http/web-app';
 import { registerInsightRoutes } from './insights/routes';
 import { Feeds } from './live/feeds';
+import { registerRecentRoute } from './live/recent-route';
 import { registerMeterRoutes } from './meters/routes';
+import { startRealtime } from './realtime';
 import { startRetention } from './retention/retention';
 import { refuseCleartext } from './settings';
 import { registerTariffRoutes } from './tariffs/routes';
@@ -58,12 +61,17 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     stops.push(() => logWriter.idle());
     stops.push(startRetention(context));
     stops.push(() => drain(app));
+    stops.push(
+      startRealtime(context, { server: app.server, feeds, logWriter, accessTokens, limits }),
+    );
 
     await registerAuth(app, { context, accessTokens, limits, servesWebApp: Boolean(webAppDir) });
     await app.register(async (api: Api) => {
       requireBearer(api, accessTokens, limits);
       registerAccountRoutes(api, context, limits);
       registerMeterRoutes(api, context, limits);
+      registerRecentRoute(api, context, feeds);
+      registerAlertRoutes(api, context);
       registerEnergyRoutes(api, context, feeds);
       registerTariffRoutes(api, context, feeds);
       registerInsightRoutes(api, context, feeds);

@@ -1,4 +1,4 @@
-import { connect, type Msg, type NatsConnection } from '@nats-io/transport-node';
+import { connect, type Msg } from '@nats-io/transport-node';
 import { SECOND_MS } from '@smart-meter/core/clock';
 import type { Logger } from 'pino';
 import type { Answer, Bus, Question } from './bus';
@@ -14,9 +14,10 @@ const CLOSE_TIMEOUT_MS = SECOND_MS;
  * Joins several nodes over core NATS. A node's own messages never leave the process to come back,
  * so it keeps serving its own meters and phones while NATS is down.
  */
-export async function connectNatsBus(url: string, log: Logger): Promise<Bus> {
+export async function connectNatsBus(url: string, fleet: string, log: Logger): Promise<Bus> {
   const nats = await connect(natsOptions(url));
   const local = createLocalBus();
+  const subjectOf = (channel: string) => `smart-meter.${fleet}.${channel}`;
   let connected = true;
 
   // The client buffers without limit while it is disconnected.
@@ -62,9 +63,12 @@ export async function connectNatsBus(url: string, log: Logger): Promise<Bus> {
       const answers = await local.ask(name, question);
       if (!connected || peers.count() === 0) return answers;
       try {
-        for await (const answer of answersOf(nats, name, question, peers.count())) {
-          answers.push(answer);
-        }
+        const replies = await nats.requestMany(subjectOf(`ask.${name}`), JSON.stringify(question), {
+          strategy: 'count',
+          maxMessages: peers.count(),
+          maxWait: ANSWER_TIMEOUT_MS,
+        });
+        for await (const reply of replies) answers.push(reply.json());
       } catch (err) {
         log.warn({ err, name }, 'no answer from the other nodes');
       }
@@ -98,7 +102,7 @@ export async function connectNatsBus(url: string, log: Logger): Promise<Bus> {
         connected = true;
         log.info('reconnected to NATS');
         peers.join();
-        bus.publish('reconnected', null);
+        bus.publish('nodeJoined', null);
       }
     }
   }
@@ -106,23 +110,7 @@ export async function connectNatsBus(url: string, log: Logger): Promise<Bus> {
   return bus;
 }
 
-const subjectOf = (channel: string) => `smart-meter.${channel}`;
-
 const both = (first: () => void, second: () => void) => () => {
   first();
   second();
 };
-
-async function* answersOf<Name extends keyof Questions>(
-  nats: NatsConnection,
-  name: Name,
-  question: Question<Name>,
-  expected: number,
-) {
-  const replies = await nats.requestMany(subjectOf(`ask.${name}`), JSON.stringify(question), {
-    strategy: 'count',
-    maxMessages: expected,
-    maxWait: ANSWER_TIMEOUT_MS,
-  });
-  for await (const reply of replies) yield reply.json<Answer<Name>>();
-}

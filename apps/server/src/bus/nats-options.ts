@@ -3,7 +3,7 @@ import { SECOND_MS } from '@smart-meter/core/clock';
 
 /** The client reads only host and port from an address, so credentials and TLS are passed apart. */
 export function natsOptions(address: string): NodeConnectionOptions {
-  const url = new URL(address);
+  const url = new URL(address.includes('://') ? address : `nats://${address}`);
   const user = decodeURIComponent(url.username);
   const pass = decodeURIComponent(url.password);
   return {

@@ -1,12 +1,16 @@
 import type { AlertEvent } from '@smart-meter/core/api/alerts';
-import type { Reading } from '@smart-meter/core/link/meter-link';
+import type { ChannelValues } from '@smart-meter/core/frame';
+import type { Registers } from '@smart-meter/core/link/meter-link';
 
 export interface Arrival {
   meterId: string;
   /** When the reading reached its node, in Unix milliseconds. */
   at: number;
-  reading: Reading;
+  reading: ChannelValues;
 }
+
+/** `ts` is the arrival time. */
+export type ArrivedRegisters = Registers & { ts: number };
 
 /** Mean watts of one step, grid channels first. `step` counts from the Unix epoch. */
 export interface RecentStep {
@@ -24,19 +28,20 @@ export interface Topics {
   /** Some of this user's tokens were revoked, or the account is gone. */
   accessChanged: { userId: string };
   rulesChanged: { meterId: string };
-  stateChanged: { meterId: string; state: 'live' | 'offline' };
+  stateChanged: { meterId: string };
   alert: { userId: string; event: AlertEvent };
-  linkOpened: { nodeId: string; serial: string; meterId: string | null; at: number };
+  linkOpened: { nodeId: string; serial: string; at: number };
   /** Asks for these meters' readings, for a limited time. */
   watch: { nodeId: string; meterIds: string[] };
   /** Addressed to a node that sent `watch`. */
-  arrivals: Arrival[];
-  /** A node lost the bus for a while, and with it perhaps some messages. */
-  reconnected: null;
+  arrival: Arrival;
+  /** A node has started, or is back after losing the bus, and has missed earlier messages. */
+  nodeJoined: null;
 }
 
 /** What every node answers from its own memory. */
 export interface Questions {
   latest: { question: { meterIds: string[] }; answer: Arrival[] };
+  registers: { question: { meterId: string }; answer: ArrivedRegisters[] };
   recent: { question: { meterId: string }; answer: RecentStep[] };
 }

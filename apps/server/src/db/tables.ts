@@ -1,4 +1,5 @@
 import type { AccountTables } from '../accounts/tables';
+import type { AlertTables } from '../alerts/tables';
 import type { EnergyTables } from '../energy/tables';
 import type { MeterTables } from '../meters/tables';
 import type { TariffTables } from '../tariffs/tables';
@@ -7,4 +8,5 @@ import type { TariffTables } from '../tariffs/tables';
 export type Tables = { migrations: { name: string } } & AccountTables &
   MeterTables &
   EnergyTables &
-  TariffTables;
+  TariffTables &
+  AlertTables;

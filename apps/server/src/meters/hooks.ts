@@ -1,3 +1,4 @@
+import { alertHooks } from '../alerts/hooks';
 import type { Db } from '../db/database';
 import { energyHooks } from '../energy/hooks';
 import { tariffHooks } from '../tariffs/hooks';
@@ -16,7 +17,7 @@ export interface MeterHooks {
   historyRestarted?: Hook;
 }
 
-const domains: MeterHooks[] = [energyHooks, tariffHooks];
+const domains: MeterHooks[] = [alertHooks, energyHooks, tariffHooks];
 
 export async function runHooks(change: keyof MeterHooks, tx: Db, meter: MeterRow, nowMs: number) {
   for (const hooks of domains) await hooks[change]?.(tx, meter, nowMs);

@@ -12,7 +12,7 @@ export const METER_CLOSE = {
   /** The key that opened this link no longer belongs to the serial. */
   unauthorized: 4401,
   tooFrequent: 4429,
-  /** The log could not be stored. The next `welcome` says where to resume. */
+  /** The server cannot read its database. */
   tryAgainLater: 1013,
 } as const;
 

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import * as accounts from './001-accounts';
 import * as meters from './002-meters';
+import * as alerts from './003-alerts';
 import * as energy from './004-energy';
 import * as tariffs from './005-tariffs';
 
@@ -8,6 +9,7 @@ import * as tariffs from './005-tariffs';
 export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void> }> = {
   '001-accounts': accounts,
   '002-meters': meters,
+  '003-alerts': alerts,
   '004-energy': energy,
   '005-tariffs': tariffs,
 };

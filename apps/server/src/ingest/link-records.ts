@@ -1,0 +1,41 @@
+import { defaultMeterConfig, type MeterConfig } from '@smart-meter/core/meter';
+import { loadPowerRules, type PowerRule } from '../alerts/power-alerts';
+import type { Db } from '../db/database';
+import { configOf } from '../meters/meter-store';
+
+/** What the database says about a connected meter. */
+export interface LinkRecord {
+  ingestKeyHash: string;
+  /** Absent for a meter without an owner. */
+  meterId: string | undefined;
+  config: MeterConfig;
+  logAfter: number;
+  rules: readonly PowerRule[];
+}
+
+export async function loadLinkRecords(db: Db, serials: string[]) {
+  const rows = await db
+    .selectFrom('enrollments')
+    .leftJoin('meters', (join) =>
+      join.onRef('meters.serial', '=', 'enrollments.serial').on('meters.deletedAt', 'is', null),
+    )
+    .leftJoin('meterLogs', 'meterLogs.serial', 'enrollments.serial')
+    .select(['enrollments.serial', 'enrollments.channels', 'enrollments.ingestKeyHash'])
+    .select(['meters.id', 'meters.invert', 'meters.netting', 'meterLogs.lastSeq'])
+    .where('enrollments.serial', 'in', serials)
+    .execute();
+  const meterIds = rows.flatMap(({ id }) => id ?? []);
+  const rules = await loadPowerRules(db, meterIds);
+
+  const records = new Map<string, LinkRecord>();
+  for (const { serial, channels, ingestKeyHash, id, invert, netting, lastSeq } of rows) {
+    records.set(serial, {
+      ingestKeyHash,
+      meterId: id ?? undefined,
+      config: invert && netting ? configOf({ invert, netting }) : defaultMeterConfig(channels),
+      logAfter: lastSeq ?? 0,
+      rules: rules.get(id ?? '') ?? [],
+    });
+  }
+  return records;
+}

@@ -1,0 +1,178 @@
+import { describeIssues } from '@smart-meter/core/api/errors';
+import {
+  logMessageSchema,
+  METER_CLOSE,
+  type MeterErrorCode,
+  type Reading,
+  READING_SCHEMAS,
+  type ToMeter,
+} from '@smart-meter/core/link/meter-link';
+import { LIVE_WINDOW_MS } from '@smart-meter/core/link/phone-link';
+import type { Channels } from '@smart-meter/core/meter';
+import type { WebSocket } from 'ws';
+import * as z from 'zod';
+import { carryOver, type PowerAlerts, type PowerRule } from '../alerts/power-alerts';
+import type { ServerContext } from '../context';
+import type { LogWriter } from '../energy/log-writer';
+import type { Feed } from '../live/feed';
+import type { Feeds } from '../live/feeds';
+import type { FrameRelay } from '../live/frame-relay';
+import type { EnrollmentRow } from '../meters/tables';
+import { Allowance, describeRate, type Rate } from '../sockets/allowance';
+import { parseMessage, Unreadable } from '../sockets/json-message';
+import { closeSocket } from '../sockets/upgrades';
+import { LOG_RATE, MAX_UNREAD_BYTES, MESSAGE_RATE } from './limits';
+import type { LinkRecord } from './link-records';
+import { LogIntake } from './log-intake';
+import type { IngestCounts } from './metrics';
+import type { Presence } from './presence';
+
+const LOG_SCHEMA = z.compile(logMessageSchema);
+const COMPILED_READINGS = {
+  1: z.compile(READING_SCHEMAS[1]),
+  3: z.compile(READING_SCHEMAS[3]),
+  6: z.compile(READING_SCHEMAS[6]),
+};
+
+export interface LinkServices {
+  context: ServerContext;
+  feeds: Feeds;
+  relay: FrameRelay;
+  presence: Presence;
+  powerAlerts: PowerAlerts;
+  logWriter: LogWriter;
+  counts: IngestCounts;
+}
+
+/** One meter's connection. A reading costs it no promise, timer or database access. */
+export class MeterLink {
+  readonly serial: string;
+  readonly channels: Channels;
+  readonly ingestKeyHash: string;
+  readonly openedAt: number;
+  /** Absent while the meter has no owner. */
+  feed: Feed | undefined;
+  wasWelcomed = false;
+  private welcomeIsDue = true;
+  private sentConfig = '';
+  private rules: readonly PowerRule[] = [];
+  private cancelWelcome: (() => void) | undefined;
+  private readonly messages = new Allowance(MESSAGE_RATE);
+  private readonly logs = new Allowance(LOG_RATE);
+  private readonly intake = new LogIntake(this);
+
+  constructor(
+    readonly ws: WebSocket,
+    enrollment: EnrollmentRow,
+    readonly services: LinkServices,
+    private readonly reload: (link: MeterLink) => void,
+  ) {
+    this.serial = enrollment.serial;
+    this.channels = enrollment.channels;
+    this.ingestKeyHash = enrollment.ingestKeyHash;
+    this.openedAt = services.context.clock.now();
+    const countControlFrame = () => this.spend(this.messages, MESSAGE_RATE, 1);
+    ws.on('message', (data: Buffer) => this.receive(data));
+    ws.on('ping', countControlFrame).on('pong', countControlFrame);
+    // Until `apply`, nothing is known of the owner.
+    ws.pause();
+  }
+
+  get isOpen() {
+    return this.ws.readyState === this.ws.OPEN;
+  }
+
+  /** Brings the link in line with the database. */
+  apply({ meterId, config, logAfter, rules }: LinkRecord) {
+    if (meterId !== this.feed?.meterId) {
+      if (this.feed) this.services.feeds.forget(this.feed.meterId);
+      this.feed = meterId === undefined ? undefined : this.services.feeds.open(meterId);
+      this.welcomeIsDue ||= meterId !== undefined;
+    }
+    if (this.feed) this.feed.link = this;
+    this.rules = carryOver(this.rules, rules);
+
+    const configText = JSON.stringify(config);
+    if (this.welcomeIsDue) {
+      this.send({ type: 'welcome', now: this.services.context.clock.now(), logAfter, config });
+      this.intake.welcomed();
+    } else if (configText !== this.sentConfig) {
+      this.send({ type: 'config', config });
+    }
+    if (!this.wasWelcomed) this.ws.resume();
+    this.sentConfig = configText;
+    this.welcomeIsDue = false;
+    this.wasWelcomed = true;
+  }
+
+  welcomeAgainIn(delayMs: number) {
+    if (!this.isOpen) return;
+    this.cancelWelcome?.();
+    this.cancelWelcome = this.services.context.clock.after(delayMs, () => {
+      this.welcomeIsDue = true;
+      this.reload(this);
+    });
+  }
+
+  send(message: ToMeter) {
+    if (this.ws.bufferedAmount > MAX_UNREAD_BYTES) this.ws.terminate();
+    else if (this.isOpen) this.ws.send(JSON.stringify(message));
+  }
+
+  refuse(code: MeterErrorCode, message: string) {
+    this.services.counts.refused.inc({ code });
+    this.send({ type: 'error', code, message });
+  }
+
+  close(code: number, reason: string) {
+    closeSocket(this.ws, code, reason);
+  }
+
+  closed() {
+    this.cancelWelcome?.();
+    if (this.feed?.link === this) this.feed.link = undefined;
+  }
+
+  private receive(data: Buffer) {
+    if (!this.isOpen) return;
+    const message = parseMessage(data);
+    if (message instanceof Unreadable) return this.reject(data, message.code, message.message);
+
+    if (message.type === 'reading') {
+      const parsed = COMPILED_READINGS[this.channels].safeParse(message);
+      if (!parsed.success)
+        this.reject(data, 'invalid_reading', describeIssues(parsed.error.issues));
+      else if (this.spend(this.messages, MESSAGE_RATE, data.length)) this.observe(parsed.data);
+    } else if (message.type === 'log') {
+      const parsed = LOG_SCHEMA.safeParse(message);
+      if (!parsed.success) this.reject(data, 'invalid_log', describeIssues(parsed.error.issues));
+      else if (this.spend(this.logs, LOG_RATE, data.length)) this.intake.take(parsed.data.entries);
+    } else {
+      this.reject(data, 'unknown_type', 'type: expected "reading" or "log"');
+    }
+  }
+
+  private observe(reading: Reading) {
+    const { feed, services } = this;
+    services.counts.readings++;
+    if (!feed) return;
+    const at = services.context.clock.now();
+    const afterGap = at - feed.at > LIVE_WINDOW_MS;
+    feed.record(at, reading);
+    services.relay.pass(feed.meterId, at, reading);
+    if (afterGap) services.presence.saveSoon(feed);
+    services.powerAlerts.observe(this.rules, at, reading.grid, afterGap);
+  }
+
+  private reject(data: Buffer, code: MeterErrorCode, message: string) {
+    if (this.spend(this.messages, MESSAGE_RATE, data.length)) this.refuse(code, message);
+  }
+
+  private spend(allowance: Allowance, rate: Rate, bytes: number) {
+    if (allowance.take(this.services.context.clock.now(), bytes)) return true;
+    if (!this.isOpen) return false;
+    this.refuse('rate_limited', `too many messages; the limit is ${describeRate(rate)}`);
+    this.close(METER_CLOSE.tooFrequent, 'too many messages');
+    return false;
+  }
+}
