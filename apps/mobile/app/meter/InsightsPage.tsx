@@ -1,3 +1,40 @@
-export function InsightsPage() {
-  return null;
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ExportButton } from '@/features/energy/components/ExportButton';
+import { PendingPage } from '@/features/energy/components/PendingPage';
+import { InsightsReport } from '@/features/insights/components/InsightsReport';
+import { useInsights } from '@/features/insights/hooks/useInsights';
+import { useMeter } from '@/features/meters/hooks/useMeter';
+import type { PageProps } from '@/lib/navigation';
+import { queryKeys } from '@/lib/queryKeys';
+import { Page } from '@/shared/components/Page';
+
+export function InsightsPage({ route }: PageProps<'Insights'>) {
+  const { t } = useTranslation('insights');
+  const { meterId } = route.params;
+  const queryClient = useQueryClient();
+  const meter = useMeter(meterId);
+  const insights = useInsights(meterId);
+  const header = { title: t('title'), subtitle: meter.data?.name };
+  if (!meter.data || !insights.data) return <PendingPage {...header} queries={[meter, insights]} />;
+
+  const { firstDate, today } = insights.data;
+  return (
+    <Page
+      {...header}
+      onRefresh={() => queryClient.invalidateQueries({ queryKey: queryKeys.meter(meterId) })}
+      action={
+        firstDate && (
+          <ExportButton
+            meter={meter.data}
+            today={today}
+            span={{ first: firstDate, last: today }}
+            granularity="day"
+          />
+        )
+      }
+    >
+      <InsightsReport meter={meter.data} insights={insights.data} />
+    </Page>
+  );
 }

@@ -1,1 +1,27 @@
-export const energyTexts = {} as const;
+export const energyTexts = {
+  kWh: '{{value}}\u00a0kWh',
+  inCredit: '{{amount}} credit',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  setTariff: 'Set a tariff',
+  gridCost: 'Grid cost',
+  earnings: 'Export earnings',
+  standingCharge: 'Standing charge',
+  standingChargeOnTop: 'Standing charge, on top',
+  consumedFromGrid: 'Consumed from the grid',
+  noReadings: 'No readings for this period',
+  gridPartOnly:
+    'This meter does not measure the solar at this site, so consumption is only the part that came from the grid.',
+  coverage: { none: 'No readings', partial: 'Partial', estimated: 'Estimated' },
+  coverageNotes: {
+    partial: 'Partial: some of this period has no readings.',
+    estimated: 'Partly estimated: energy from a gap in the readings is spread evenly over it.',
+  },
+  csv: {
+    title: 'Export as CSV',
+    rows: 'One row for each',
+    steps: { quarter_hour: '15 min', hour: 'Hour', day: 'Day', month: 'Month' },
+    about: 'Energy and money for a spreadsheet, in the meter’s time zone ({{timezone}}).',
+    action: 'Export file',
+  },
+} as const;

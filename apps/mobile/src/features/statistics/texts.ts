@@ -1,1 +1,15 @@
-export const statisticsTexts = {} as const;
+export const statisticsTexts = {
+  title: 'Statistics',
+  view: 'View',
+  views: { consumption: 'Consumption', solar: 'Solar', import: 'Import', export: 'Export' },
+  period: 'Period',
+  units: { day: 'Day', month: 'Month', year: 'Year' },
+  date: 'Date',
+  previous: { day: 'Previous day', month: 'Previous month', year: 'Previous year' },
+  next: { day: 'Next day', month: 'Next month', year: 'Next year' },
+  energy: { consumption: 'Consumed', solar: 'Generated', import: 'Imported', export: 'Exported' },
+  money: { cost: 'Grid cost', savings: 'Savings', earnings: 'Earnings' },
+  chart: '{{view}} in kWh',
+  hourBefore: '{{time}}, before the clocks went back',
+  hourAfter: '{{time}}, after the clocks went back',
+} as const;

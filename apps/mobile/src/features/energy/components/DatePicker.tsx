@@ -1,0 +1,69 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { SchemeContext, useColors } from '@/lib/theme';
+import { Button } from '@/shared/components/Button';
+import { Sheet } from '@/shared/components/Sheet';
+import { Touchable } from '@/shared/components/Touchable';
+import { dateText } from '../dates';
+import type { DatePickerProps } from './DatePicker.types';
+
+// The system's calendar works in the phone's zone, so a date goes in and out as that zone's noon.
+const atLocalTime = (date: string, time = '12:00') => new Date(`${date}T${time}`);
+const localDateOf = (moment: Date) =>
+  new Date(Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate()))
+    .toISOString()
+    .slice(0, 10);
+
+export function DatePicker({ label, value, min, max, onChange, style, children }: DatePickerProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const scheme = use(SchemeContext);
+  const [draft, setDraft] = useState<string | null>(null);
+  const close = () => setDraft(null);
+  const choose = (date: string) => {
+    close();
+    onChange(date);
+  };
+  const calendar = {
+    testID: 'calendar',
+    value: atLocalTime(draft ?? value),
+    minimumDate: min ? atLocalTime(min, '00:00') : undefined,
+    maximumDate: max ? atLocalTime(max, '23:59') : undefined,
+  };
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}: ${dateText(value)}`}
+        onPress={() => setDraft(value)}
+        style={style}
+      >
+        {children}
+      </Touchable>
+      {draft !== null && Platform.OS === 'android' && (
+        <DateTimePicker
+          {...calendar}
+          onValueChange={(_, moment) => choose(localDateOf(moment))}
+          onDismiss={close}
+        />
+      )}
+      {draft !== null && Platform.OS === 'ios' && (
+        <Sheet visible title={label} onClose={close}>
+          <DateTimePicker
+            {...calendar}
+            display="inline"
+            accentColor={colors.primary}
+            themeVariant={scheme}
+            onValueChange={(_, moment) => setDraft(localDateOf(moment))}
+            style={styles.calendar}
+          />
+          <Button label={t('done')} onPress={() => choose(draft)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

@@ -1,0 +1,99 @@
+import type { Coverage } from '@smart-meter/core/api/energy';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+// The package's index would bring every other kind of chart into the bundle.
+import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
+import { useColors, type ColorName } from '@/lib/theme';
+import { ChartFrame, type ChartFrameProps } from '@/shared/components/charts/ChartFrame';
+import { PALE_OPACITY } from '@/shared/components/charts/Swatch';
+import { numberText } from '../figures';
+
+const MAX_BAR_WIDTH = 28;
+/** A measured zero still shows, which tells it from a gap. */
+const MIN_BAR_HEIGHT = 2;
+
+export interface EnergyBar {
+  energyWh: number;
+  coverage: Coverage;
+  color: ColorName;
+}
+
+interface Props extends Pick<
+  ChartFrameProps,
+  'label' | 'ticks' | 'describe' | 'height' | 'testID'
+> {
+  /** The bars that stand side by side in each slot. */
+  groups: readonly (readonly EnergyBar[])[];
+}
+
+/** Bars in kWh: solid when measured, pale when estimated, hollow when partial. */
+export function EnergyBars({ groups, ...frame }: Props) {
+  const colors = useColors();
+  const highestWh = Math.max(0, ...groups.flat().map(({ energyWh }) => energyWh));
+
+  return (
+    <ChartFrame
+      {...frame}
+      slots={groups.length}
+      max={highestWh / 1000}
+      formatValue={(kWh) => numberText(kWh)}
+    >
+      {({ width, height, ceiling }) => {
+        const slotWidth = width / groups.length;
+        const perGroup = groups[0]?.length ?? 1;
+        const barWidth = Math.min((slotWidth * 0.72) / perGroup, MAX_BAR_WIDTH);
+        const gap = slotWidth - barWidth * perGroup;
+        const corner = Math.min(barWidth / 2, 5);
+        const data = groups.flatMap((bars) =>
+          bars.map(({ energyWh, coverage, color }, index) => ({
+            value:
+              coverage === 'none'
+                ? 0
+                : Math.max(energyWh / 1000, (ceiling * MIN_BAR_HEIGHT) / height),
+            spacing: index === perGroup - 1 ? gap : 0,
+            barInnerComponent: () => (
+              <View
+                testID={`bar-${coverage}`}
+                style={[
+                  styles.bar,
+                  { borderTopLeftRadius: corner, borderTopRightRadius: corner },
+                  paintOf(coverage, colors[color]),
+                ]}
+              />
+            ),
+          })),
+        );
+        return (
+          <View style={styles.chart}>
+            <BarChart
+              data={data}
+              width={width}
+              height={height}
+              maxValue={ceiling}
+              barWidth={barWidth}
+              initialSpacing={gap / 2}
+              endSpacing={0}
+              frontColor="transparent"
+              hideAxesAndRules
+              xAxisThickness={0}
+              yAxisThickness={0}
+              yAxisLabelWidth={0}
+              yAxisExtraHeight={0}
+              disablePress
+              disableScroll
+            />
+          </View>
+        );
+      }}
+    </ChartFrame>
+  );
+}
+
+function paintOf(coverage: Coverage, paint: string): ViewStyle {
+  if (coverage === 'partial') return { borderColor: paint, borderWidth: 1.5 };
+  return { backgroundColor: paint, opacity: coverage === 'estimated' ? PALE_OPACITY : 1 };
+}
+
+const styles = StyleSheet.create({
+  chart: { position: 'absolute', top: 0, left: 0, right: 0 },
+  bar: { width: '100%', height: '100%' },
+});

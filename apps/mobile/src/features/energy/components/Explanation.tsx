@@ -1,0 +1,10 @@
+import { AppText } from '@/shared/components/AppText';
+
+/** The quiet line that says how a figure is worked out. */
+export function Explanation({ children }: { children: string }) {
+  return (
+    <AppText variant="caption" color="muted">
+      {children}
+    </AppText>
+  );
+}

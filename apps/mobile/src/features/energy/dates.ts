@@ -1,0 +1,66 @@
+import { phoneLocale } from '@/lib/locale';
+
+// Dates here are the meter's own, written 2026-10-25. They are counted and shown in UTC, where
+// every day has 24 hours, so the phone's zone never moves one.
+
+export type DateUnit = 'day' | 'month' | 'year';
+
+export function startOf(unit: DateUnit, date: string) {
+  if (unit === 'day') return date;
+  return unit === 'month' ? `${date.slice(0, 7)}-01` : `${date.slice(0, 4)}-01-01`;
+}
+
+/** The first day of the day, month or year that lies `count` after the one that holds `date`. */
+export function shiftDate(date: string, unit: DateUnit, count: number) {
+  const moved = new Date(startOf(unit, date));
+  if (unit === 'day') moved.setUTCDate(moved.getUTCDate() + count);
+  else moved.setUTCMonth(moved.getUTCMonth() + count * (unit === 'year' ? 12 : 1));
+  return moved.toISOString().slice(0, 10);
+}
+
+const DATE_STYLES = {
+  day: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+  year: { year: 'numeric' },
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  monthName: { month: 'long' },
+  shortMonth: { month: 'short' },
+  shortMonthAndYear: { month: 'short', year: 'numeric' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+export type DateStyle = keyof typeof DATE_STYLES;
+
+const formatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+
+export function dateText(date: string, style: DateStyle = 'date') {
+  // The server's months are Gregorian, whatever calendar the locale prefers.
+  formatters[style] ??= new Intl.DateTimeFormat(phoneLocale(), {
+    ...DATE_STYLES[style],
+    calendar: 'gregory',
+    timeZone: 'UTC',
+  });
+  return formatters[style].format(new Date(date));
+}
+
+/** 1 is Monday, as 2024 began on one. */
+export const weekdayText = (day: number, style: 'weekday' | 'shortWeekday' = 'shortWeekday') =>
+  dateText(`2024-01-0${day}`, style);
+
+/** Both days are included, as on a bill. */
+export interface DateSpan {
+  first: string;
+  last: string;
+}
+
+export const toApiRange = ({ first, last }: DateSpan) => ({
+  from: first,
+  to: shiftDate(last, 'day', 1),
+});
+
+/** The day, month or year that holds `date`, cut off at `today`. */
+export function spanOf(unit: DateUnit, date: string, today: string): DateSpan {
+  const last = shiftDate(shiftDate(date, unit, 1), 'day', -1);
+  return { first: startOf(unit, date), last: last < today ? last : today };
+}

@@ -1,0 +1,38 @@
+import {
+  formatDecimal,
+  formatKWh,
+  formatMoney,
+  formatPrice,
+  formatShare,
+} from '@smart-meter/core/money/format';
+import { i18n } from '@/lib/i18n';
+import { phoneLocale } from '@/lib/locale';
+
+/** Stands for a figure that is not known, which is never the same as 0. */
+export const UNKNOWN = '—';
+
+export const numberText = (value: number | string, maxDigits?: number) =>
+  formatDecimal(value, phoneLocale(), maxDigits);
+
+export const kWhNumberText = (energyWh: number) => formatKWh(energyWh, phoneLocale());
+
+export const kWhText = (energyWh: number | null) =>
+  energyWh === null ? UNKNOWN : i18n.t('energy:kWh', { value: kWhNumberText(energyWh) });
+
+export const moneyText = (amount: string | null, currency: string | null) =>
+  amount === null || currency === null ? UNKNOWN : formatMoney(amount, currency, phoneLocale());
+
+export const priceText = (price: string, currency: string) =>
+  formatPrice(price, currency, phoneLocale());
+
+export const shareText = (fraction: number | null) =>
+  fraction === null ? UNKNOWN : formatShare(fraction, phoneLocale());
+
+export const isCredit = (balance: string) => balance.startsWith('-');
+export const sizeOf = (balance: string) => balance.replace('-', '');
+
+/** What a bill comes to. A minus sign is easy to miss, so a negative one is "in credit". */
+export const balanceText = (balance: string, currency: string) =>
+  isCredit(balance)
+    ? i18n.t('energy:inCredit', { amount: moneyText(sizeOf(balance), currency) })
+    : moneyText(balance, currency);

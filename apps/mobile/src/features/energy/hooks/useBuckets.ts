@@ -1,0 +1,15 @@
+import type { BucketsQuery } from '@smart-meter/core/api/energy';
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/queryKeys';
+import { energyService } from '../services/energy.service';
+import { useRefreshInterval } from './useRefreshInterval';
+
+/** A query without dates is the running period, and refreshes itself. */
+export function useBuckets(meterId: string, query: BucketsQuery, refreshMs?: number) {
+  const interval = useRefreshInterval(refreshMs);
+  return useQuery({
+    queryKey: [...queryKeys.meter(meterId), 'buckets', query],
+    queryFn: () => energyService.buckets(meterId, query),
+    refetchInterval: query.from === undefined && interval,
+  });
+}

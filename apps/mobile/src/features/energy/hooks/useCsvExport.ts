@@ -1,0 +1,16 @@
+import type { Granularity } from '@smart-meter/core/api/energy';
+import type { Meter } from '@smart-meter/core/api/meters';
+import { useMutation } from '@tanstack/react-query';
+import { toApiRange, type DateSpan } from '../dates';
+import { energyService } from '../services/energy.service';
+import { shareCsv } from '../services/shareCsv';
+
+export function useCsvExport(meter: Meter) {
+  return useMutation({
+    mutationFn: async ({ span, granularity }: { span: DateSpan; granularity: Granularity }) => {
+      const content = await energyService.csv(meter.id, { granularity, ...toApiRange(span) });
+      // The serial, unlike the meter's name, is safe in a file name.
+      await shareCsv(`${meter.serial}_${span.first}_${span.last}_${granularity}.csv`, content);
+    },
+  });
+}

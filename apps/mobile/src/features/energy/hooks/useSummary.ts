@@ -1,0 +1,14 @@
+import type { SummaryQuery } from '@smart-meter/core/api/energy';
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/queryKeys';
+import { energyService } from '../services/energy.service';
+import { useRefreshInterval } from './useRefreshInterval';
+
+/** Without dates: today in the meter's zone, which also tells what that date is. */
+export function useSummary(meterId: string, range: SummaryQuery = {}, refreshMs?: number) {
+  return useQuery({
+    queryKey: [...queryKeys.meter(meterId), 'summary', range],
+    queryFn: () => energyService.summary(meterId, range),
+    refetchInterval: useRefreshInterval(refreshMs),
+  });
+}

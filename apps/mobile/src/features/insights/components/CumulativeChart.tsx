@@ -1,0 +1,76 @@
+import type { Cumulative } from '@smart-meter/core/api/insights';
+import { useTranslation } from 'react-i18next';
+import { coverageText } from '@/features/energy/coverage';
+import { dateText } from '@/features/energy/dates';
+import { kWhText, moneyText, numberText } from '@/features/energy/figures';
+import { ChartFrame } from '@/shared/components/charts/ChartFrame';
+import type { TooltipContent } from '@/shared/components/charts/ChartTooltip';
+import { extentOf, type Curve } from '@/shared/components/charts/curvePaths';
+import { Curves } from '@/shared/components/charts/Curves';
+
+export type CumulativeMeasure = 'savings' | 'solar';
+
+interface Props {
+  cumulative: Cumulative;
+  measure: CumulativeMeasure;
+  currency: string | null;
+}
+
+const TICK_STYLES = { day: 'dayAndMonth', month: 'shortMonthAndYear', quarter: 'year' } as const;
+
+export function CumulativeChart({ cumulative: { step, points }, measure, currency }: Props) {
+  const { t } = useTranslation('insights');
+  const curves: Curve[] =
+    measure === 'savings'
+      ? [
+          { color: 'export', fill: 'soft', values: points.map(({ savings }) => Number(savings)) },
+          {
+            color: 'solar',
+            fill: 'soft',
+            values: points.map(({ solarUsedSavings }) => Number(solarUsedSavings)),
+          },
+        ]
+      : [{ color: 'solar', fill: 'soft', values: points.map(({ solarWh }) => solarWh / 1000) }];
+
+  // Formatting a date is slow on a phone, and only a few labels fit anyway.
+  const stride = step === 'quarter' ? 4 : Math.ceil(points.length / 12);
+  const ticks = points.flatMap(({ date }, slot) =>
+    slot % stride === 0 ? { slot, label: dateText(date, TICK_STYLES[step]) } : [],
+  );
+
+  const describe = (slot: number): TooltipContent | null => {
+    const point = points[slot];
+    if (!point) return null;
+    const money = [
+      { label: t('saved'), value: moneyText(point.savings, currency) },
+      { label: t('solarUsed'), value: moneyText(point.solarUsedSavings, currency), color: 'solar' },
+      { label: t('exportEarned'), value: moneyText(point.earnings, currency), color: 'export' },
+    ] as const;
+    return {
+      title: t('lifetime.upTo', { date: dateText(point.date) }),
+      rows:
+        measure === 'savings' ? money : [{ label: t('solarMade'), value: kWhText(point.solarWh) }],
+      note: coverageText(point.coverage),
+    };
+  };
+
+  return (
+    <ChartFrame
+      {...extentOf(curves)}
+      label={t(`lifetime.charts.${measure}`)}
+      slots={points.length}
+      height={150}
+      formatValue={(value) => numberText(value)}
+      ticks={ticks}
+      describe={describe}
+    >
+      {(plot) => (
+        <Curves
+          plot={plot}
+          curves={curves}
+          pale={points.map(({ coverage }) => coverage !== 'measured')}
+        />
+      )}
+    </ChartFrame>
+  );
+}

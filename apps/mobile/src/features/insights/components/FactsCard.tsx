@@ -1,0 +1,90 @@
+import { hasSolar } from '@smart-meter/core/meter';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from '@/features/energy/components/Divider';
+import { dateText } from '@/features/energy/dates';
+import { kWhText, moneyText, numberText } from '@/features/energy/figures';
+import { Card } from '@/shared/components/Card';
+import type { InsightProps } from '../types';
+import { Co2Sheet } from './Co2Sheet';
+import { Fact } from './Fact';
+
+export function FactsCard(props: InsightProps) {
+  return (
+    <Card>
+      <AlwaysOnFact {...props} />
+      {hasSolar(props.meter.kind) && (
+        <>
+          <Divider />
+          <BestDayFact {...props} />
+          <Divider />
+          <Co2Fact {...props} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function AlwaysOnFact({ insights: { alwaysOn, currency } }: InsightProps) {
+  const { t } = useTranslation('insights');
+  const yearly =
+    alwaysOn &&
+    t(currency ? 'alwaysOn.yearlyCost' : 'alwaysOn.yearlyEnergy', {
+      energy: kWhText(alwaysOn.yearlyWh),
+      cost: moneyText(alwaysOn.yearlyCost, currency),
+    });
+  return (
+    <Fact
+      testID="always-on"
+      icon="moon"
+      tone="home"
+      label={t('alwaysOn.title')}
+      value={alwaysOn && t('alwaysOn.watts', { value: numberText(alwaysOn.loadW) })}
+      explanation={`${yearly} ${t('alwaysOn.how', { count: alwaysOn?.days ?? 0 })}`}
+      prompt={t('alwaysOn.empty')}
+    />
+  );
+}
+
+function BestDayFact({ insights: { bestDay } }: InsightProps) {
+  const { t } = useTranslation('insights');
+  const how = bestDay?.coverage === 'estimated' ? 'bestDay.howEstimated' : 'bestDay.how';
+  return (
+    <Fact
+      testID="best-day"
+      icon="trophy"
+      tone="solar"
+      label={t('bestDay.title')}
+      value={bestDay && kWhText(bestDay.solarWh)}
+      explanation={bestDay ? t(how, { date: dateText(bestDay.date) }) : undefined}
+      prompt={t('bestDay.empty')}
+    />
+  );
+}
+
+function Co2Fact({ meter, insights: { co2AvoidedGrams, lifetime } }: InsightProps) {
+  const { t } = useTranslation('insights');
+  const [editing, setEditing] = useState(false);
+  const massText = (grams: number) =>
+    grams < 1e6
+      ? t('co2.kilograms', { value: numberText(grams / 1000, 1) })
+      : t('co2.tonnes', { value: numberText(grams / 1e6, 2) });
+  return (
+    <>
+      <Fact
+        testID="co2"
+        icon="leaf"
+        tone="export"
+        label={t('co2.title')}
+        value={co2AvoidedGrams === null ? null : massText(co2AvoidedGrams)}
+        explanation={t('co2.how', {
+          solar: kWhText(lifetime.solarWh),
+          factor: numberText(meter.co2GramsPerKWh ?? 0),
+        })}
+        prompt={t('co2.prompt')}
+        edit={{ label: t('co2.edit'), onPress: () => setEditing(true) }}
+      />
+      {editing && <Co2Sheet meter={meter} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

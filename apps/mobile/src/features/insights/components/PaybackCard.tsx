@@ -1,0 +1,69 @@
+import type { Payback } from '@smart-meter/core/api/insights';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Explanation } from '@/features/energy/components/Explanation';
+import { FigureLine } from '@/features/energy/components/FigureLine';
+import { dateText } from '@/features/energy/dates';
+import { moneyText, shareText } from '@/features/energy/figures';
+import { Card } from '@/shared/components/Card';
+import type { InsightProps } from '../types';
+import { AmountBar } from './AmountBar';
+import { Fact } from './Fact';
+import { PaybackSheet } from './PaybackSheet';
+
+export function PaybackCard({ meter, insights: { payback, currency } }: InsightProps) {
+  const { t } = useTranslation('insights');
+  const [editing, setEditing] = useState(false);
+  if (!currency) return null;
+  return (
+    <Card testID="payback">
+      <Fact
+        icon="trending-up"
+        tone="export"
+        label={t('payback.title')}
+        // Rounded down, so that 100 % is only said of a system that has paid for itself.
+        value={
+          payback &&
+          t('payback.progress', {
+            share: shareText(Math.floor(payback.progress * 100 + 1e-9) / 100),
+          })
+        }
+        prompt={t('payback.prompt')}
+        edit={{ label: t('payback.edit'), onPress: () => setEditing(true) }}
+      />
+      {payback && <PaybackProgress payback={payback} currency={currency} />}
+      {editing && (
+        <PaybackSheet meter={meter} currency={currency} onClose={() => setEditing(false)} />
+      )}
+    </Card>
+  );
+}
+
+function PaybackProgress({ payback, currency }: { payback: Payback; currency: string }) {
+  const { t } = useTranslation('insights');
+  const money = (amount: string | null) => moneyText(amount, currency);
+  const recovered = t(
+    Number(payback.savedBefore) > 0 ? 'payback.recoveredWithEarlier' : 'payback.recovered',
+    {
+      recovered: money(payback.recovered),
+      cost: money(payback.systemCost),
+      earlier: money(payback.savedBefore),
+    },
+  );
+  const outlook = t(`payback.outlook.${payback.status}`, {
+    count: payback.monthsMissing,
+    yearly: money(payback.yearlySavings),
+  });
+  return (
+    <>
+      <AmountBar fraction={payback.progress} color="export" />
+      {payback.projectedDate && (
+        <FigureLine
+          label={t('payback.projected')}
+          value={dateText(payback.projectedDate, 'month')}
+        />
+      )}
+      <Explanation>{`${recovered} ${outlook}`}</Explanation>
+    </>
+  );
+}

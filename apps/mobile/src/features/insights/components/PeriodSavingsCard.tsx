@@ -1,0 +1,54 @@
+import type { PeriodSummary } from '@smart-meter/core/api/energy';
+import { useTranslation } from 'react-i18next';
+import { CoverageNote } from '@/features/energy/components/CoverageNote';
+import { Explanation } from '@/features/energy/components/Explanation';
+import { Figure } from '@/features/energy/components/Figure';
+import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
+import { balanceText, moneyText } from '@/features/energy/figures';
+import { Card } from '@/shared/components/Card';
+import type { Period } from '../types';
+import { BarLines } from './BarLines';
+
+interface Props {
+  period: Period;
+  summary: PeriodSummary;
+  currency: string;
+}
+
+export function PeriodSavingsCard({ period, summary, currency }: Props) {
+  const { t } = useTranslation('insights');
+  const money = (amount: string | null) => moneyText(amount, currency);
+  return (
+    <Card testID="period-savings">
+      <Figure
+        testID="savings"
+        label={t(`period.saved.${period}`)}
+        value={money(summary.savings)}
+        color="exportText"
+        explanation={t('period.savedHow', {
+          used: money(summary.solarUsedSavings),
+          earned: money(summary.earnings),
+        })}
+      />
+      <BarLines
+        lines={[
+          {
+            label: t('period.withoutSolar'),
+            text: money(summary.costWithoutSolar),
+            amount: Number(summary.costWithoutSolar),
+            color: 'outline',
+          },
+          {
+            label: t('period.withSolar'),
+            text: balanceText(summary.netCost ?? '0', currency),
+            amount: Number(summary.netCost),
+            color: 'import',
+          },
+        ]}
+      />
+      <Explanation>{t('period.costHow', { cost: money(summary.cost) })}</Explanation>
+      <StandingChargeLine amount={summary.standingCharge} currency={currency} />
+      <CoverageNote coverage={summary.coverage} />
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+import { useRefreshInterval } from '@/features/energy/hooks/useRefreshInterval';
+import { queryKeys } from '@/lib/queryKeys';
+import { insightsService } from '../services/insights.service';
+
+export function useInsights(meterId: string) {
+  return useQuery({
+    queryKey: [...queryKeys.meter(meterId), 'insights'],
+    queryFn: () => insightsService.read(meterId),
+    refetchInterval: useRefreshInterval(),
+  });
+}

@@ -1,0 +1,66 @@
+import type { Meter } from '@smart-meter/core/api/meters';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ExportButton } from '@/features/energy/components/ExportButton';
+import { PendingPage } from '@/features/energy/components/PendingPage';
+import { spanOf } from '@/features/energy/dates';
+import { radius, space } from '@/lib/theme';
+import { ErrorState } from '@/shared/components/ErrorState';
+import { Page } from '@/shared/components/Page';
+import { Segments } from '@/shared/components/Segments';
+import { Skeleton } from '@/shared/components/Skeleton';
+import { GRANULARITY_OF } from '../bucketLabels';
+import { useStatisticsPeriod } from '../hooks/useStatisticsPeriod';
+import { viewsOf, type StatisticsView } from '../views';
+import { PeriodStepper } from './PeriodStepper';
+import { StatisticsCard } from './StatisticsCard';
+
+const UNITS = ['day', 'month', 'year'] as const;
+
+export function StatisticsBrowser({ meter }: { meter: Meter }) {
+  const { t } = useTranslation('statistics');
+  const [view, setView] = useState<StatisticsView>('consumption');
+  const { unit, setUnit, date, setDate, opening, buckets } = useStatisticsPeriod(meter.id);
+  const header = { title: t('title'), subtitle: meter.name };
+  if (!opening.data || !date) return <PendingPage {...header} queries={[opening]} />;
+
+  const { today } = opening.data;
+  return (
+    <Page
+      {...header}
+      onRefresh={buckets.refetch}
+      action={
+        <ExportButton
+          meter={meter}
+          today={today}
+          span={spanOf(unit, date, today)}
+          granularity={GRANULARITY_OF[unit]}
+        />
+      }
+    >
+      <View style={styles.controls}>
+        <Segments
+          label={t('view')}
+          options={viewsOf(meter.kind).map((value) => ({ value, label: t(`views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+        <Segments
+          label={t('period')}
+          options={UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+          value={unit}
+          onChange={setUnit}
+        />
+      </View>
+      <PeriodStepper unit={unit} date={date} today={today} onChange={setDate} />
+      {buckets.data && <StatisticsCard meter={meter} data={buckets.data} view={view} unit={unit} />}
+      {!buckets.data && buckets.isError && (
+        <ErrorState error={buckets.error} onRetry={buckets.refetch} />
+      )}
+      {buckets.isPending && <Skeleton height={344} radius={radius.sheet} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: space.sm } });

@@ -1,0 +1,41 @@
+import type { Tariff } from '@smart-meter/core/api/tariffs';
+import { dateText, shiftDate } from '@/features/energy/dates';
+import { priceText } from '@/features/energy/figures';
+import { i18n } from '@/lib/i18n';
+
+export const currentTariff = (history: readonly Tariff[] | undefined) =>
+  history?.find(({ status }) => status === 'current');
+
+/** The oldest entry also covers everything before its own date, so it shows no start. */
+export function periodText({ effectiveFrom, effectiveTo }: Tariff, isOldest: boolean) {
+  const last = effectiveTo && dateText(shiftDate(effectiveTo, 'day', -1));
+  if (isOldest) {
+    return last ? i18n.t('tariffs:history.until', { last }) : i18n.t('tariffs:history.always');
+  }
+  const first = dateText(effectiveFrom);
+  return last
+    ? i18n.t('tariffs:history.between', { first, last })
+    : i18n.t('tariffs:history.from', { first });
+}
+
+export const pricePairText = (
+  prices: Pick<Tariff, 'importPrice' | 'exportPrice'>,
+  currency: string,
+) =>
+  i18n.t('tariffs:pricePair', {
+    importPrice: priceText(prices.importPrice, currency),
+    exportPrice: priceText(prices.exportPrice, currency),
+  });
+
+/** Such as "2 time windows · €0.45 a day"; empty for a simple tariff. */
+export function extrasText(windowCount: number, standingChargePerDay: string, currency: string) {
+  return [
+    windowCount > 0 && i18n.t('tariffs:more.windows', { count: windowCount }),
+    Number(standingChargePerDay) > 0 &&
+      i18n.t('tariffs:number.echo.dailyCharge', {
+        value: priceText(standingChargePerDay, currency),
+      }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,0 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/queryKeys';
+import { tariffService } from '../services/tariff.service';
+
+/** Every dated tariff of a meter, oldest first. */
+export function usePriceHistory(meterId: string) {
+  return useQuery({
+    queryKey: [...queryKeys.meter(meterId), 'tariffs'],
+    queryFn: () => tariffService.history(meterId),
+  });
+}

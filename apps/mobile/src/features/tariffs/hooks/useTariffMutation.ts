@@ -1,0 +1,18 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/queryKeys';
+
+/** A write to the price history. It reprices everything that is cached about the meter. */
+export function useTariffMutation<Input = void>(
+  meterId: string,
+  write: (meterId: string, input: Input) => Promise<unknown>,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input: Input) => write(meterId, input),
+    onSuccess: () => {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.meter(meterId) });
+      // A new currency clears the meter's system cost.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.meters });
+    },
+  });
+}

@@ -1,0 +1,14 @@
+import type { TariffInput } from '@smart-meter/core/api/tariffs';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/queryKeys';
+import { tariffService } from '../services/tariff.service';
+
+export function useTariffPreview(meterId: string, input: TariffInput) {
+  return useQuery({
+    queryKey: [...queryKeys.meter(meterId), 'tariffPreview', input],
+    queryFn: () => tariffService.preview(meterId, input),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}

@@ -1,0 +1,97 @@
+import { amountSchema } from '@smart-meter/core/api/fields';
+import { co2FactorSchema } from '@smart-meter/core/api/meters';
+import {
+  readTypedAmount,
+  readTypedDailyCharge,
+  readTypedPrice,
+} from '@smart-meter/core/money/typed-money';
+import {
+  readTypedNumber,
+  toTypedText,
+  type TypedNumber,
+} from '@smart-meter/core/money/typed-number';
+import { priceSchema } from '@smart-meter/core/tariff/price';
+import * as z from 'zod';
+import { numberText, priceText } from '@/features/energy/figures';
+import { i18n } from '@/lib/i18n';
+import { phoneLocale } from '@/lib/locale';
+
+/** A number field's state. `settled` is a stored value or an answer, and is not asked about again. */
+export const numberEntrySchema = z.object({
+  text: z.string(),
+  settled: z.object({ value: z.string(), currency: z.string() }).optional(),
+});
+export type NumberEntry = z.infer<typeof numberEntrySchema>;
+
+export const entryOf = (value: string | null | undefined, currency = ''): NumberEntry =>
+  value ? { text: toTypedText(value, phoneLocale()), settled: { value, currency } } : { text: '' };
+
+const NUMBER_KINDS = {
+  price: { read: readTypedPrice, limits: priceSchema, show: priceText },
+  dailyCharge: { read: readTypedDailyCharge, limits: priceSchema, show: priceText },
+  amount: { read: readTypedAmount, limits: amountSchema, show: priceText },
+  co2Factor: {
+    read: (text: string, _currency: string, locale: string): TypedNumber => {
+      const typed = readTypedNumber(text, locale);
+      // Factors are often published in kg, and no grid is as clean as 2 g.
+      const inKg = typed.kind === 'number' && Number(typed.value) > 0 && Number(typed.value) < 2;
+      if (!inKg) return typed;
+      return { kind: 'ambiguous', choices: [String(Number(`${typed.value}e3`)), typed.value] };
+    },
+    limits: z.string().transform(Number).pipe(co2FactorSchema),
+    show: (value: string) => numberText(value),
+  },
+};
+export type NumberKind = keyof typeof NUMBER_KINDS;
+
+export function readEntry(
+  { text, settled }: NumberEntry,
+  kind: NumberKind,
+  currency: string,
+): TypedNumber {
+  return settled?.currency === currency
+    ? { kind: 'number', value: settled.value }
+    : NUMBER_KINDS[kind].read(text, currency, phoneLocale());
+}
+
+/** Null while the field holds no clear number. */
+export function decimalOf(entry: NumberEntry, kind: NumberKind, currency: string) {
+  const typed = readEntry(entry, kind, currency);
+  return typed.kind === 'number' ? typed.value : null;
+}
+
+export const shownOf = (value: string, kind: NumberKind, currency: string) =>
+  NUMBER_KINDS[kind].show(value, currency);
+
+/** The number as the app understood it, with its unit. */
+export const echoOf = (value: string, kind: NumberKind, currency: string) =>
+  i18n.t(`tariffs:number.echo.${kind}`, { value: shownOf(value, kind, currency) });
+
+function problemOf(typed: TypedNumber, kind: NumberKind, currency: string) {
+  if (typed.kind === 'invalid') {
+    const example = toTypedText(i18n.t(`tariffs:number.examples.${kind}`), phoneLocale());
+    return i18n.t(`tariffs:number.${typed.problem}`, { example });
+  }
+  if (typed.kind === 'ambiguous') {
+    return i18n.t('tariffs:number.ambiguous', { value: echoOf(typed.choices[0], kind, currency) });
+  }
+  const fits = NUMBER_KINDS[kind].limits.safeParse(typed.value).success;
+  return fits ? null : i18n.t(`tariffs:number.limits.${kind}`);
+}
+
+/** For a form's transform: gives each field's decimal, or reports its problem at that field. */
+export function entryReader<Name extends string>(
+  entries: Record<Name, NumberEntry>,
+  currency: string,
+  context: z.RefinementCtx,
+) {
+  const required = (name: Name, kind: NumberKind) => {
+    const typed = readEntry(entries[name], kind, currency);
+    const message = problemOf(typed, kind, currency);
+    if (message) context.addIssue({ code: 'custom', path: [name], message });
+    return typed.kind === 'number' ? typed.value : '';
+  };
+  const optional = (name: Name, kind: NumberKind) =>
+    entries[name].text.trim() === '' ? null : required(name, kind);
+  return { required, optional };
+}

@@ -1,0 +1,17 @@
+import type { Tariff, TariffInput, TariffPreview } from '@smart-meter/core/api/tariffs';
+import { http } from '@/lib/http';
+import { routes } from '@/lib/routes';
+
+export const tariffService = {
+  history: async (meterId: string) => (await http.get<Tariff[]>(routes.tariffs(meterId))).data,
+
+  preview: async (meterId: string, input: TariffInput) =>
+    (await http.post<TariffPreview>(routes.tariffPreview(meterId), input)).data,
+
+  save: (meterId: string, input: TariffInput) => http.put(routes.tariff(meterId), input),
+
+  confirm: (meterId: string) => http.post(routes.tariffConfirm(meterId)),
+
+  remove: (meterId: string, effectiveFrom: string) =>
+    http.delete(routes.datedTariff(meterId, effectiveFrom)),
+};
