@@ -8,12 +8,11 @@ import {
 } from '@smart-meter/simulator/testing/measured-data';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import {
-  BUILT_COMMAND,
   runCommand,
   startBuiltServer,
+  startCommand,
   type BuiltServer,
 } from '../../../../bench/support/built-server';
-import { Program } from '../../../../bench/support/program';
 
 let server: BuiltServer;
 beforeAll(async () => void (server = await startBuiltServer()));
@@ -75,12 +74,11 @@ test.skipIf(!hasMeasuredData)(
 test('a fleet comes online with its history, and Ctrl-C leaves nothing running', async () => {
   const owner = await addOwner();
   const options = ['--count', '4', '--kind', 'three_phase', '--history', '3', '--timezone', 'UTC'];
-  const fleet = await new Program({
-    command: process.execPath,
-    args: [BUILT_COMMAND, 'simulate', '--owner', owner.email, ...options],
-    env: server.env,
-    isReady: (output) => output.includes('4 online'),
-  }).start();
+  const fleet = await startCommand(
+    ['simulate', '--owner', owner.email, ...options],
+    server.env,
+    '4 online',
+  );
   onTestFinished(async () => void (await fleet.stop('SIGKILL')));
 
   const meters = await vi.waitFor(async () => {
