@@ -1,5 +1,14 @@
-import { View } from 'react-native';
+import { RerunSetup } from '@/features/setup/components/RerunSetup';
+import { SetupFlow } from '@/features/setup/components/SetupFlow';
+import type { PageProps } from '@/lib/navigation';
 
-export function MeterSetupPage() {
-  return <View />;
+export function MeterSetupPage({ route, navigation }: PageProps<'Setup'>) {
+  const rerunId = route.params?.meterId;
+  const leave = () => navigation.goBack();
+  if (rerunId) return <RerunSetup meterId={rerunId} onClosed={leave} />;
+  return (
+    <SetupFlow
+      onClosed={(meterId) => (meterId ? navigation.replace('Dashboard', { meterId }) : leave())}
+    />
+  );
 }

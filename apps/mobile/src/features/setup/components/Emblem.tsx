@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { space, useColors } from '@/lib/theme';
+import type { IconName } from '@/shared/components/Icon';
+import { IconTile } from '@/shared/components/IconTile';
+
+const tones = {
+  info: { color: 'importText', tint: 'importTint' },
+  warning: { color: 'warningText', tint: 'warningTint' },
+  danger: { color: 'dangerText', tint: 'dangerTint' },
+} as const;
+
+/** The picture of a step that has no list or form: an icon sending out rings. */
+export function Emblem({ icon, tone }: { icon: IconName; tone: keyof typeof tones }) {
+  const ring = { borderColor: useColors()[tones[tone].tint] };
+  return (
+    <View aria-hidden style={[styles.ring, styles.outer, ring]}>
+      <View style={[styles.ring, styles.inner, ring]}>
+        <IconTile name={icon} size={84} {...tones[tone]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignSelf: 'center', padding: 14 },
+  outer: { borderWidth: 1.5, borderRadius: 58, marginVertical: space.sm },
+  inner: { borderWidth: 3, borderRadius: 43 },
+});

@@ -1,0 +1,69 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { space } from '@/lib/theme';
+import { AppText } from '@/shared/components/AppText';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { IconButton } from '@/shared/components/IconButton';
+import { Page } from '@/shared/components/Page';
+import { useWizard } from '../hooks/useWizard';
+import { StepProgress, type StepNumber } from './StepProgress';
+
+interface Props {
+  number: StepNumber;
+  title: string;
+  message?: string;
+  /** Something has been typed, so leaving asks first. */
+  dirty?: boolean;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The frame of every step. The system's back button and gesture go back one step, as ours does. */
+export function StepPage({ number, title, message, dirty, footer, children }: Props) {
+  const { t } = useTranslation(['setup', 'common']);
+  const wizard = useWizard();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<{ go: () => void }>();
+
+  const leave = (go: () => void) => (dirty ? setLeaving({ go }) : go());
+  const back = () => leave(() => wizard.act({ type: 'back' }));
+  const cancel = () => leave(() => wizard.act({ type: 'cancel' }));
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') back();
+    else leave(() => navigation.dispatch(action));
+  });
+  // Steps change by themselves, with no navigation for a screen reader to notice.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <Page
+      title={t(wizard.onlySerial ? 'rerunTitle' : 'title')}
+      onBack={back}
+      action={<IconButton icon="close" label={t('common:cancel')} onPress={cancel} />}
+      footer={footer}
+    >
+      <View style={styles.heading}>
+        <StepProgress number={number} />
+        <AppText variant="title" heading={2}>
+          {title}
+        </AppText>
+        {!!message && <AppText color="muted">{message}</AppText>}
+      </View>
+      {children}
+      <ConfirmSheet
+        danger
+        visible={!!leaving}
+        title={t('common:discard.title')}
+        message={t('common:discard.message')}
+        confirmLabel={t('common:discard.confirm')}
+        cancelLabel={t('common:discard.keep')}
+        onConfirm={() => leaving?.go()}
+        onClose={() => setLeaving(undefined)}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: space.xs, marginBottom: space.xs } });

@@ -1,0 +1,78 @@
+import { METER_NAME_MAX_LENGTH } from '@smart-meter/core/api/meters';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LiveReading } from '@/features/dashboard/components/LiveReading';
+import { useMeter } from '@/features/meters/hooks/useMeter';
+import { SimpleTariffFields } from '@/features/tariffs/components/SimpleTariffFields';
+import { WiringCheck } from '@/features/wiring/components/WiringCheck';
+import { AppText } from '@/shared/components/AppText';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { FailureBanner } from '@/shared/components/FailureBanner';
+import { FormTextField } from '@/shared/components/FormTextField';
+import { TimeZoneField } from '@/shared/components/TimeZoneField';
+import { useMeterDetails } from '../../hooks/useMeterDetails';
+import { useWizard } from '../../hooks/useWizard';
+import type { StateOf } from '../../machine/state';
+import { StepPage } from '../StepPage';
+
+export function DetailsStep({ site }: StateOf<'online'>) {
+  const { t } = useTranslation('setup');
+  const { act } = useWizard();
+  // The wiring check can flip a clamp, so it needs the meter as it is now.
+  const meter = useMeter(site.meter.id).data ?? site.meter;
+  const { control, tariff, ...form } = useMeterDetails(site.meter, () => act({ type: 'finish' }));
+  const cameWithPrices = tariff.fields.currencyLocked;
+
+  return (
+    <StepPage
+      number={7}
+      title={t('details.title')}
+      message={t('details.message')}
+      dirty={form.isDirty}
+      footer={
+        <>
+          <FailureBanner error={form.error} />
+          <Button label={t('details.finish')} loading={form.isSaving} onPress={form.save} />
+        </>
+      }
+    >
+      <LiveReading meter={meter} />
+      <WiringCheck meter={meter} />
+      <Card title={t('details.about')}>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('details.name')}
+          invalidText={t('details.nameInvalid', { max: METER_NAME_MAX_LENGTH })}
+          selectTextOnFocus
+        />
+        <Controller
+          control={control}
+          name="timezone"
+          render={({ field }) => (
+            <TimeZoneField
+              value={field.value}
+              onChange={field.onChange}
+              hint={t('details.zoneHint')}
+            />
+          )}
+        />
+      </Card>
+      <Card title={t('details.tariff')}>
+        <AppText color="muted">
+          {t(cameWithPrices ? 'details.tariffKept' : 'details.tariffHint')}
+        </AppText>
+        <SimpleTariffFields {...tariff.fields} />
+        {(tariff.isDirty || cameWithPrices) && (
+          <Button
+            variant="plain"
+            label={t('details.skipTariff')}
+            disabled={form.isSaving}
+            onPress={form.saveWithoutTariff}
+          />
+        )}
+      </Card>
+    </StepPage>
+  );
+}

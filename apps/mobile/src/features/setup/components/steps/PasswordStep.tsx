@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { nameOfSsid } from '@smart-meter/provisioning/wifi';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/shared/components/Banner';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { FormTextField } from '@/shared/components/FormTextField';
+import { useWizard } from '../../hooks/useWizard';
+import { lacks5GHz, type StateOf } from '../../machine/state';
+import { wifiFormSchema } from '../../schemas/wifi.schema';
+import { NetworkCard } from '../NetworkCard';
+import { Note } from '../Note';
+import { StepPage } from '../StepPage';
+
+/** No keyboard corrects it, and no password manager keeps it. */
+const verbatim = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  importantForAutofill: 'no',
+  smartInsertDelete: false,
+  spellCheck: false,
+  textContentType: 'none',
+} as const;
+
+export function PasswordStep({ site, choice, rejection }: StateOf<'password'>) {
+  const { t } = useTranslation('setup');
+  const wizard = useWizard();
+  const isTyped = choice === 'other';
+  const isOpen = !isTyped && choice.security === 'open';
+  const [defaultValues] = useState(() => {
+    const { ssid = '', password = '' } = wizard.submitted() ?? {};
+    return { name: nameOfSsid(ssid), password };
+  });
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(wifiFormSchema(choice)),
+    defaultValues,
+  });
+  const typed = useWatch({ control });
+  const submit = handleSubmit((credentials) => wizard.submit(credentials));
+
+  useEffect(() => {
+    if (rejection === 'auth_failed') setError('password', { message: t('password.wrong') });
+  }, [rejection, setError, t]);
+
+  const form = isTyped ? 'other' : isOpen ? 'open' : 'locked';
+  return (
+    <StepPage
+      number={5}
+      title={t(`password.${form}.title`)}
+      message={t(`password.${form}.message`)}
+      dirty={typed.name !== defaultValues.name || typed.password !== defaultValues.password}
+      footer={<Button label={t('password.connect')} onPress={submit} />}
+    >
+      {rejection === 'not_found' && (
+        <Banner
+          tone="danger"
+          title={t('password.notFound', { name: defaultValues.name })}
+          message={`${t('password.notFoundHint')} ${lacks5GHz(site) ? t('networks.band') : ''}`}
+        />
+      )}
+      {rejection === 'auth_failed' && isOpen && (
+        <Banner tone="danger" message={t('password.turnedAway')} />
+      )}
+      {!isTyped && <NetworkCard network={choice} />}
+      {!isOpen && (
+        <>
+          <Card>
+            {isTyped && (
+              <FormTextField
+                {...verbatim}
+                control={control}
+                name="name"
+                label={t('password.name')}
+                autoFocus={!rejection}
+                enterKeyHint="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => setFocus('password')}
+              />
+            )}
+            <FormTextField
+              {...verbatim}
+              secret
+              control={control}
+              name="password"
+              label={t('password.label')}
+              hint={isTyped ? t('password.optional') : undefined}
+              autoFocus={!isTyped}
+              enterKeyHint="go"
+              onSubmitEditing={() => submit()}
+            />
+          </Card>
+          <Note icon="shield-checkmark-outline">{t('password.privacy')}</Note>
+        </>
+      )}
+    </StepPage>
+  );
+}

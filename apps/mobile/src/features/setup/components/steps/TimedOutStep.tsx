@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/components/Button';
+import { useWizard } from '../../hooks/useWizard';
+import type { StateOf } from '../../machine/state';
+import { Emblem } from '../Emblem';
+import { Note } from '../Note';
+import { StepPage } from '../StepPage';
+
+export function TimedOutStep({ site, cause }: StateOf<'timedOut'>) {
+  const { t } = useTranslation(['setup', 'common']);
+  const { act } = useWizard();
+  return (
+    <StepPage
+      number={6}
+      title={t('timedOut.title')}
+      message={t(`timedOut.${cause}`)}
+      footer={
+        <>
+          <Button label={t('common:retry')} onPress={() => act({ type: 'retry' })} />
+          <Button
+            variant="secondary"
+            label={t('common:back')}
+            onPress={() => act({ type: 'back' })}
+          />
+        </>
+      }
+    >
+      <Emblem icon="cloud-offline" tone="warning" />
+      <Note icon="time-outline">{t('timedOut.stillTrying')}</Note>
+      {site.meter.state !== 'provisioning' && (
+        <Note icon="arrow-undo-outline">{t('timedOut.fallsBack')}</Note>
+      )}
+    </StepPage>
+  );
+}

@@ -1,0 +1,36 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Meter } from '@smart-meter/core/api/meters';
+import { useForm } from 'react-hook-form';
+import { useUpdateMeter } from '@/features/meters/hooks/useUpdateMeter';
+import { useSimpleTariff } from '@/features/tariffs/hooks/useSimpleTariff';
+import { meterDetailsSchema } from '../schemas/details.schema';
+
+/** The last step's two forms, saved by one button. A tariff that was left alone is skipped. */
+export function useMeterDetails(meter: Meter, onSaved: () => void) {
+  const update = useUpdateMeter(meter.id);
+  const tariff = useSimpleTariff(meter);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(meterDetailsSchema),
+    defaultValues: { name: meter.name, timezone: meter.timezone },
+  });
+
+  const save = (withTariff: boolean) =>
+    handleSubmit((details) =>
+      // The zone goes first: it decides which day the tariff starts on.
+      update.mutate(details, {
+        onSuccess: async () => {
+          if (!withTariff || (await tariff.save())) onSaved();
+        },
+      }),
+    )();
+
+  return {
+    control,
+    tariff,
+    isDirty: formState.isDirty || tariff.isDirty,
+    isSaving: update.isPending || tariff.isSaving,
+    error: update.error ?? tariff.error,
+    save: () => save(true),
+    saveWithoutTariff: () => save(false),
+  };
+}

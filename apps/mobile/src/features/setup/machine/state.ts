@@ -1,0 +1,92 @@
+import type { Meter } from '@smart-meter/core/api/meters';
+import type { MeterKind } from '@smart-meter/core/meter';
+import type { JoinStatus } from '@smart-meter/provisioning/messages';
+import type { AccessPoint } from '@smart-meter/provisioning/wifi';
+import type { Advertisement, BluetoothProblem } from '../bluetooth/port';
+
+// No state and no event holds the Wi-Fi password: they are rendered, and may be inspected.
+
+/** Something that holds a step up. The step goes on by itself once it is gone. */
+export type Obstacle = BluetoothProblem | 'out_of_reach' | 'no_network';
+
+export type RefusalReason =
+  | 'unsupported_version'
+  | 'unsupported_channels'
+  | 'not_genuine'
+  | 'wrong_serial'
+  | 'not_registered'
+  | 'unexpected';
+
+export type Target = Pick<Advertisement, 'id' | 'serial'>;
+
+/** A meter that has proved itself, and that the server lets this user set up. */
+export interface Site {
+  target: Target;
+  meter: Meter;
+  bands: string[];
+  networks: AccessPoint[];
+}
+
+/** A listed network, or one whose name is typed. */
+export type NetworkChoice = AccessPoint | 'other';
+
+export const JOIN_STAGES = ['sent', 'wifi', 'server', 'reading'] as const;
+export type JoinStage = (typeof JOIN_STAGES)[number];
+
+export type JoinRejection = Extract<JoinStatus, 'auth_failed' | 'not_found'>;
+export type TimeoutCause = 'silence' | 'no_ip' | 'no_server' | 'phone_offline';
+
+interface Joining {
+  site: Site;
+  choice: NetworkChoice;
+  ssid: string;
+}
+
+export type Step =
+  | { step: 'access'; prompt: 'checking' | 'explaining' | 'asking' }
+  | { step: 'meters'; nearby: Advertisement[]; needsHelp: boolean }
+  | { step: 'connecting'; target: Target; kind?: MeterKind }
+  | { step: 'refused'; target: Target; reason: RefusalReason }
+  | { step: 'owned'; target: Target; kind?: MeterKind }
+  | { step: 'networks'; site: Site; isScanning: boolean }
+  | { step: 'password'; site: Site; choice: NetworkChoice; rejection?: JoinRejection }
+  | ({ step: 'joining'; awaiting: JoinStage; deadlineMs?: number } & Joining)
+  | ({ step: 'timedOut'; cause: TimeoutCause } & Joining)
+  | { step: 'online'; site: Site }
+  | { step: 'closed'; showMeterId?: string };
+
+export type WizardState = Step & { obstacle?: Obstacle };
+export type StateOf<Name extends Step['step']> = Extract<WizardState, { step: Name }>;
+
+/** What the user does. */
+export type Action =
+  | { type: 'back' | 'cancel' | 'allow' | 'retry' | 'rescan' | 'keepWifi' | 'finish' }
+  | { type: 'pickMeter'; target: Target }
+  | { type: 'pickNetwork'; choice: NetworkChoice };
+
+/** What happens. */
+export type WizardEvent =
+  | Action
+  | { type: 'obstacle'; obstacle: Obstacle | undefined }
+  | { type: 'needsConsent' | 'bluetoothReady' }
+  | { type: 'sighted'; nearby: Advertisement[]; needsHelp: boolean }
+  | { type: 'described'; kind: MeterKind }
+  | { type: 'authorized'; meter: Meter; bands: string[] }
+  | { type: 'ownedByAnother' }
+  | { type: 'refused'; reason: RefusalReason }
+  | { type: 'scanned'; networks: AccessPoint[] }
+  | { type: 'submitted'; ssid: string }
+  | { type: 'countdown'; deadlineMs: number }
+  | { type: 'progressed'; awaiting: JoinStage }
+  | { type: 'rejected'; rejection: JoinRejection }
+  | { type: 'timedOut'; cause: TimeoutCause }
+  | { type: 'cameOnline'; meter: Meter };
+
+export const INITIAL_STATE: WizardState = { step: 'access', prompt: 'checking' };
+
+export function targetOf(state: WizardState): Target | undefined {
+  if ('site' in state) return state.site.target;
+  return 'target' in state ? state.target : undefined;
+}
+
+export const lacks5GHz = (site: Site) => !site.bands.includes('5');
