@@ -3,6 +3,7 @@ import { VERSION } from '@smart-meter/server/version';
 import { Command } from 'commander';
 import { registerDemo } from './commands/demo';
 import { registerFactory } from './commands/factory';
+import { registerData } from './commands/data';
 import { registerMeter } from './commands/meter';
 import { registerServe } from './commands/serve';
 import { registerSimulate } from './commands/simulate';
@@ -18,6 +19,7 @@ registerDemo(program);
 registerServe(program);
 registerUser(program);
 registerMeter(program);
+registerData(program);
 registerFactory(program);
 registerSimulate(program);
 

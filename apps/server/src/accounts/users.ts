@@ -4,11 +4,13 @@ import * as z from 'zod';
 import type { ServerContext } from '../context';
 import { lockRows, type Db } from '../db/database';
 import { ApiError, parseInput } from '../http/api-error';
-import { announceChange, presentMeters } from '../meters/meter-store';
+import { announceChange } from '../meters/meter-store';
 import { hashPassword } from './passwords';
 import type { UserRow } from './tables';
 
-export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
+const METERS_A_TURN = 20;
+
+const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
 
 export async function createUser(
   { db, clock }: ServerContext,
@@ -63,15 +65,22 @@ export async function setPassword(
 
 /** Foreign keys take every other row of the account with it, deleted meters' history included. */
 export async function deleteUser(context: ServerContext, userId: string) {
-  const meters = await context.db.transaction().execute(async (tx) => {
-    // In id order, as every transaction locks meters, so that none of them deadlock.
-    const all = presentMeters(tx).where('ownerId', '=', userId).orderBy('id');
-    const owned = await lockRows(tx, all).execute();
-    await tx.deleteFrom('users').where('id', '=', userId).execute();
-    return owned;
-  });
-  context.bus.publish('accessChanged', { userId });
-  for (const meter of meters) announceChange(context, meter);
+  const { db, bus } = context;
+  // A few meters a turn: a fleet's history in one statement would stall everybody's live frames.
+  for (let isGone = false; !isGone; await new Promise(setImmediate)) {
+    const meters = await db.transaction().execute(async (tx) => {
+      const owned = tx.selectFrom('meters').select(['id', 'serial']).where('ownerId', '=', userId);
+      // In id order, as every transaction locks meters, so that none of them deadlock.
+      const some = await lockRows(tx, owned.orderBy('id').limit(METERS_A_TURN)).execute();
+      const ids = some.map(({ id }) => id);
+      isGone = some.length < METERS_A_TURN;
+      if (isGone) await tx.deleteFrom('users').where('id', '=', userId).execute();
+      else await tx.deleteFrom('meters').where('id', 'in', ids).execute();
+      return some;
+    });
+    for (const meter of meters) announceChange(context, meter);
+  }
+  bus.publish('accessChanged', { userId });
 }
 
 export const toUser = ({ id, email, displayName, currency, createdAt }: UserRow): User => ({

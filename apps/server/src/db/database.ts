@@ -1,5 +1,4 @@
 import { Kysely, PostgresAdapter, sql, type SelectQueryBuilder } from 'kysely';
-import type { Settings } from '../settings';
 import { migrate, pendingMigrations } from './migrate';
 import { createPrivateFile, sqliteDialect, sqliteFileIn } from './sqlite';
 import type { Tables } from './tables';
@@ -7,6 +6,12 @@ import type { Tables } from './tables';
 export type { Tables };
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
+
+/** PostgreSQL if there is a URL, and else the SQLite file in the folder. */
+export interface DatabasePlace {
+  dataDir: string;
+  databaseUrl?: string;
+}
 
 export const isPostgres = (db: Db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -24,7 +29,7 @@ export function* batchesOf<Item>(items: readonly Item[], size = 1000) {
 }
 
 /** Opens the database, creating it or bringing it up to this version's format first. */
-export async function openDatabase(place: Pick<Settings, 'dataDir' | 'databaseUrl'>): Promise<Db> {
+export async function openDatabase(place: DatabasePlace): Promise<Db> {
   const file = sqliteFileIn(place.dataDir);
   let db: Db | undefined;
   try {
@@ -53,4 +58,6 @@ async function tuneSqlite(db: Db) {
   // An acknowledged log entry must survive a power cut.
   await sql`pragma synchronous = full`.execute(db);
   await sql`pragma foreign_keys = on`.execute(db);
+  // A deleted account must not stay readable in the file's free pages.
+  await sql`pragma secure_delete = on`.execute(db);
 }

@@ -76,7 +76,11 @@ export async function createApp(context: ServerContext, checkReply?: ReplyCheck)
       },
     },
     async () => {
-      await context.db.selectFrom('migrations').select('name').limit(1).execute();
+      const probe = context.db.selectFrom('migrations').select('name').limit(1);
+      await probe.execute().catch((err: unknown) => {
+        context.log.error({ err }, 'the health check failed');
+        throw new ApiError('unavailable', 'The server cannot use its database');
+      });
       return { status: 'ok' as const };
     },
   );

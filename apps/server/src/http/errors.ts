@@ -4,6 +4,8 @@ import { MAX_BODY_BYTES } from './limits';
 
 /** A full or busy disk, a lost connection, a restarting PostgreSQL, or a deadlock: worth a retry. */
 const PASSING_FAULT = /^(SQLITE_(BUSY|FULL|IOERR)|ECONN|EPIPE|ETIMEDOUT|(08|40|53|57)\w{3}$)/;
+/** The pg driver gives these no code. */
+const LOST_CONNECTION = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 
 export function toApiError(error: FastifyError | ApiError, request: FastifyRequest) {
   if (error instanceof ApiError) return error;
@@ -14,9 +16,12 @@ export function toApiError(error: FastifyError | ApiError, request: FastifyReque
   if (status === 415) return new ApiError('unsupported_type', 'Send the body as application/json');
   if (status === 404) return new ApiError('not_found', 'No such route');
   if (status < 500) return new ApiError('invalid_input', error.message.slice(0, 200));
+  if (['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'].includes(error.code)) {
+    return new ApiError('conflict', 'The meter or the account was deleted meanwhile');
+  }
 
   request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-  return PASSING_FAULT.test(error.code) || /^Connection terminated/.test(error.message)
+  return PASSING_FAULT.test(error.code) || LOST_CONNECTION.test(error.message)
     ? new ApiError('unavailable', 'The server cannot use its database. Try again shortly.', 5)
     : new ApiError('internal', 'The server failed to answer');
 }

@@ -13,9 +13,8 @@ import {
   newMeterRow,
   removeFound,
   removeMeter,
-  reviseMeter,
+  restoreMeter,
 } from './ownership';
-import type { MeterRow } from './tables';
 
 export const NONCE_LIFETIME_MS = 2 * MINUTE_MS;
 export const RESERVATION_MS = 15 * MINUTE_MS;
@@ -52,7 +51,17 @@ export async function addMeter(
       throw new ApiError('meter_owned', message);
     }
     if (present && present.state !== 'provisioning') return { meter: present, before };
-    return { meter: await reserve(tx, userId, claim, now, present), before };
+
+    // A new session renews a reservation, so that a slow setup does not lose its meter halfway.
+    const meter = present
+      ? await changeMeter(tx, present.id, { reservedUntil: now + RESERVATION_MS })
+      : await reserve(tx, userId, claim, now);
+    await tx
+      .insertInto('grantedSessions')
+      .values({ meterId: meter.id, session: claim.session })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return { meter, before };
   });
 
   if (meter.id !== before?.id) {
@@ -79,26 +88,16 @@ async function checkProof({ db, clock }: ServerContext, userId: string, claim: A
   return enrollment;
 }
 
-/** A new session renews `reserved`, so that a slow setup does not lose its meter halfway. */
-async function reserve(tx: Db, ownerId: string, claim: AddMeter, now: number, reserved?: MeterRow) {
-  const { serial, session, firmware, timezone } = claim;
+async function reserve(tx: Db, ownerId: string, claim: AddMeter, now: number) {
+  const { serial, firmware, timezone } = claim;
   const reservedUntil = now + RESERVATION_MS;
-  const reservation = { state: 'provisioning', firmware, reservedUntil, deletedAt: null } as const;
+  const reservation = { state: 'provisioning', firmware, timezone, reservedUntil } as const;
   const kept = keptMeters(tx, now).where((row) => row.and({ ownerId, serial }));
-  const earlier = reserved ?? (await lockRows(tx, kept).executeTakeFirst());
+  const earlier = await lockRows(tx, kept).executeTakeFirst();
+  if (earlier) return restoreMeter(tx, earlier.id, reservation, now);
 
-  let meter: MeterRow;
-  if (earlier) {
-    meter = await reviseMeter(tx, earlier, { ...reservation, ...(!reserved && { timezone }) }, now);
-  } else {
-    meter = { ...newMeterRow(claim, { ownerId, timezone, createdAt: now }), ...reservation };
-    await tx.insertInto('meters').values(meter).execute();
-  }
-  await tx
-    .insertInto('grantedSessions')
-    .values({ meterId: meter.id, session })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const meter = { ...newMeterRow(claim, { ownerId, timezone, createdAt: now }), ...reservation };
+  await tx.insertInto('meters').values(meter).execute();
   return meter;
 }
 

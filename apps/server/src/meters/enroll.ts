@@ -7,7 +7,7 @@ import type { ServerContext } from '../context';
 import { batchesOf, lockRows, type Db } from '../db/database';
 import { hashIngestKey } from './link-access';
 import { announceChange, presentMeters } from './meter-store';
-import { keptMeters, newMeterRow, reviseMeter } from './ownership';
+import { keptMeters, newMeterRow, restoreMeter } from './ownership';
 import type { MeterRow } from './tables';
 import { knownTimezoneSchema } from './timezone';
 
@@ -103,7 +103,7 @@ async function assignOwners(tx: Db, batch: Line[], now: number) {
   const kept = await keptMeters(tx, now).where('serial', 'in', serials).execute();
 
   const added: MeterRow[] = [];
-  const revived: MeterRow[] = [];
+  const restored: MeterRow[] = [];
   for (const line of lines) {
     const ownerId = idByEmail.get(line.owner);
     if (!ownerId) throw refuse(line.number, `there is no account for ${line.owner}`);
@@ -115,14 +115,12 @@ async function assignOwners(tx: Db, batch: Line[], now: number) {
     const earlier = kept.find((row) => row.serial === line.serial && row.ownerId === ownerId);
     if (earlier) {
       const timezone = line.timezone ?? earlier.timezone;
-      revived.push(
-        await reviseMeter(tx, earlier, { timezone, deletedAt: null, purgeAt: null }, now),
-      );
+      restored.push(await restoreMeter(tx, earlier.id, { timezone, purgeAt: null }, now));
     } else {
       const timezone = line.timezone ?? 'UTC';
       added.push(newMeterRow(line, { ownerId, timezone, createdAt: line.since ?? now }));
     }
   }
   if (added.length > 0) await tx.insertInto('meters').values(added).execute();
-  return [...added, ...revived];
+  return [...added, ...restored];
 }

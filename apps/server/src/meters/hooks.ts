@@ -12,7 +12,6 @@ export interface MeterHooks {
   /** The row stays for 30 days, and comes back with the same id if its owner adds it again. */
   deleted?: Hook;
   restored?: Hook;
-  timezoneChanged?: Hook;
   /** `createdAt` has moved to now. */
   historyRestarted?: Hook;
 }

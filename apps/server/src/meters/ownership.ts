@@ -49,18 +49,11 @@ export const keptMeters = (tx: Db, now: number) =>
     .where('purgeAt', '>', now)
     .orderBy('purgeAt', 'desc');
 
-/** Applies `changes`, with the hooks that they call for. */
-export async function reviseMeter(
-  tx: Db,
-  meter: MeterRow,
-  changes: Partial<MeterRow>,
-  now: number,
-) {
-  if (Object.keys(changes).length === 0) return meter;
-  const revised = await changeMeter(tx, meter.id, changes);
-  if (meter.deletedAt !== null) await runHooks('restored', tx, revised, now);
-  if (revised.timezone !== meter.timezone) await runHooks('timezoneChanged', tx, revised, now);
-  return revised;
+/** Brings a deleted meter back to its owner, with its id, `createdAt` and history. */
+export async function restoreMeter(tx: Db, id: string, changes: Partial<MeterRow>, now: number) {
+  const restored = await changeMeter(tx, id, { ...changes, deletedAt: null });
+  await runHooks('restored', tx, restored, now);
+  return restored;
 }
 
 /** Frees the serial. A reservation leaves nothing, except the history that it had brought back. */

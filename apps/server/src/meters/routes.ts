@@ -18,7 +18,7 @@ import type { Limits } from '../http/limits';
 import { addMeter, issueNonce } from './claims';
 import { runHooks } from './hooks';
 import { announceChange, changeMeter, ownedMeter, presentMeters, toMeter } from './meter-store';
-import { deleteMeter, reviseMeter } from './ownership';
+import { deleteMeter } from './ownership';
 import { knownTimezoneSchema } from './timezone';
 import { offerTransfer, redeemTransfer } from './transfers';
 
@@ -55,16 +55,12 @@ export function registerMeterRoutes(api: Api, context: ServerContext, limits: Li
           const message = `invert: expected ${channels} flags, got ${invert.length}`;
           throw new ApiError('invalid_input', message);
         }
-        return reviseMeter(
-          tx,
-          meter,
-          {
-            ...asStored,
-            ...(invert && { invert: JSON.stringify(invert) }),
-            ...(unmeteredSolar !== undefined && { unmeteredSolar: toFlag(unmeteredSolar) }),
-          },
-          clock.now(),
-        );
+        if (Object.keys(request.body).length === 0) return meter;
+        return changeMeter(tx, meter.id, {
+          ...asStored,
+          ...(invert && { invert: JSON.stringify(invert) }),
+          ...(unmeteredSolar !== undefined && { unmeteredSolar: toFlag(unmeteredSolar) }),
+        });
       });
       announceChange(context, changed);
       return toMeter(changed);

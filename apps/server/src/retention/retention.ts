@@ -1,4 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@smart-meter/core/clock';
+import { repeat } from '../background/repeat';
 import type { ServerContext } from '../context';
 import { undoLapsedReservations } from '../meters/claims';
 
@@ -31,22 +32,4 @@ export function startRetention(context: ServerContext) {
     repeat(context, HOUR_MS, purgeLapsed),
   ];
   return () => Promise.all(stops.map((stop) => stop()));
-}
-
-function repeat(
-  context: ServerContext,
-  intervalMs: number,
-  job: (context: ServerContext) => Promise<void>,
-) {
-  let latest = Promise.resolve();
-  const run = () =>
-    (latest = latest
-      .then(() => job(context))
-      .catch((err: unknown) => context.log.error({ err }, 'clean-up failed')));
-  void run();
-  const stop = context.clock.every(intervalMs, run);
-  return () => {
-    stop();
-    return latest;
-  };
 }

@@ -1,5 +1,6 @@
 import { deepStrictEqual } from 'node:assert';
 import { randomBytes } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { DAY_MS } from '@smart-meter/core/clock';
 import type { Channels } from '@smart-meter/core/meter';
 import { ManualClock } from '@smart-meter/core/testing/manual-clock';
@@ -126,8 +127,10 @@ export class TestServer {
     return this;
   }
 
-  stop() {
-    return this.running.close();
+  async stop() {
+    await this.running.close();
+    // Lets fetch see that its pooled connections have closed, before it picks one.
+    await setTimeout(10);
   }
 
   async restart() {

@@ -49,7 +49,20 @@ export function pagePolicy(redirectUris: string[]) {
   return `${BASE_POLICY}; form-action 'self' ${targets.join(' ')}`;
 }
 
-const LOGO = html`<svg viewBox="0 0 44 44" aria-hidden="true"></svg>`;
+const LOGO = html`<svg
+  viewBox="-50 -52 100 100"
+  fill="none"
+  stroke-width="8"
+  stroke-linecap="round"
+  stroke-linejoin="round"
+  aria-hidden="true"
+>
+  <rect x="-50" y="-52" width="100" height="100" rx="26" />
+  <path d="M-20.1 22.3A30 30 0 0 1-27.4-12.2" stroke="#4da3ff" />
+  <path d="M-20.8-21.6A30 30 0 0 1 20.8-21.6" stroke="#ffb703" />
+  <path d="M27.4-12.2A30 30 0 0 1 20.1 22.3" stroke="#34c759" />
+  <path d="M3-14-9 3H-1L-3 16 9-1H1Z" fill="#fff" stroke="#fff" stroke-width="2.5" />
+</svg>`;
 
 export const page = (title: string, lead: string, content: Markup) =>
   html`<!doctype html>

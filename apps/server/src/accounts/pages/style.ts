@@ -19,6 +19,7 @@ body {
 main { max-width: 440px; margin: 0 auto; padding: clamp(24px, 7vh, 96px) 20px 32px; }
 .brand { display: flex; align-items: center; gap: 12px; font-weight: 700; margin-bottom: 28px; }
 .brand svg { width: 44px; height: 44px; flex: none; }
+.brand rect { fill: #1a1a1c; stroke: var(--well); stroke-width: 2; }
 h1 { font-size: 1.875rem; font-weight: 800; line-height: 1.15; letter-spacing: -0.02em; }
 .lead { color: var(--muted); margin: 8px 0 24px; }
 .card {

@@ -33,7 +33,7 @@ export async function up({ schema }: Kysely<unknown>) {
     .addColumn('deletedAt', 'bigint')
     .addColumn('purgeAt', 'bigint')
     .execute();
-  await schema.createIndex('metersByOwner').on('meters').columns(['ownerId', 'serial']).execute();
+  await schema.createIndex('metersByOwner').on('meters').columns(['ownerId', 'id']).execute();
   await schema
     .createIndex('oneOwnerPerSerial')
     .on('meters')
@@ -41,6 +41,7 @@ export async function up({ schema }: Kysely<unknown>) {
     .column('serial')
     .where(sql.ref('deletedAt'), 'is', null)
     .execute();
+  await schema.createIndex('metersBySerial').on('meters').column('serial').execute();
   for (const deadline of ['reservedUntil', 'purgeAt']) {
     await schema
       .createIndex(`metersBy_${deadline}`)

@@ -1,0 +1,51 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from 'vitest';
+import { sqliteFileIn } from '../db/sqlite';
+import { claim } from '../testing/claiming';
+import { dumpTables, furnishAccount } from '../testing/furnished';
+import { startTestServer } from '../testing/test-server';
+
+/** About the hardware and the server, not about any account. */
+const IMPERSONAL = ['migrations', 'secrets', 'enrollments', 'meterLogs'];
+
+test('a deleted account leaves no row in any table, and takes none of a neighbour', async () => {
+  const server = await startTestServer();
+  await furnishAccount(server);
+  const before = await dumpTables(server.db);
+  const { user, meter, tokens } = await furnishAccount(server, 'leaver@example.com');
+  for (let count = 0; count < 45; count++) await server.addMeter({ owner: user });
+  const furnished = await dumpTables(server.db);
+
+  expect((await user.delete('/me')).status).toBe(204);
+  const after = await dumpTables(server.db);
+  for (const table of Object.keys(after).filter((name) => !IMPERSONAL.includes(name))) {
+    expect(furnished[table]!.length, `${table} is tried`).toBeGreaterThan(before[table]!.length);
+    expect(after[table], table).toEqual(before[table]);
+  }
+  expect((await user.get('/me')).status).toBe(401);
+  expect((await server.client().post('/auth/refresh', tokens)).status).toBe(400);
+
+  const successor = await server.addUser('leaver@example.com');
+  expect((await claim(successor, meter)).body.name).toBe(meter.serial);
+});
+
+test("a deleted account cannot be read from the SQLite file's free pages", async () => {
+  const server = await startTestServer({ env: { DATABASE_URL: undefined } });
+  const { user, meter } = await furnishAccount(server);
+  await user.delete('/me');
+  await server.stop();
+
+  const file = await readFile(sqliteFileIn(server.env.DATA_DIR!), 'latin1');
+  expect(file.includes(meter.serial)).toBe(true);
+  expect([user.email, user.id, 'Barn'].filter((text) => file.includes(text))).toEqual([]);
+});
+
+test('the profile takes a currency in any case, and refuses one that does not exist', async () => {
+  const user = await (await startTestServer()).addUser();
+  await user.patch('/me', { displayName: ' Sam ', currency: 'inr' });
+  const refused = await user.patch('/me', { displayName: 'Other', currency: 'ABC' });
+
+  expect(refused.body.message).toMatch(/^currency: /);
+  expect((await user.patch('/me', {})).body).toMatchObject({ displayName: 'Sam', currency: 'INR' });
+  expect((await user.patch('/me', { displayName: null })).body.displayName).toBeNull();
+});

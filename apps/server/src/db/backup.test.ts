@@ -1,0 +1,106 @@
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { expect, onTestFinished, test } from 'vitest';
+import { readSettings } from '../settings';
+import { dumpTables, furnishAccount, HISTORY_WH, lifetimeSolarWh } from '../testing/furnished';
+import { startTestServer } from '../testing/test-server';
+import { createTestStorage, TEST_DATABASE_URL } from '../testing/test-storage';
+import { backUp, moveToPostgres, restore } from './backup';
+import { sqliteFileIn } from './sqlite';
+
+const onSqlite = { env: { DATABASE_URL: undefined } };
+const NOW = new Date('2027-01-06T12:00:00Z');
+
+async function backedUp(options = {}) {
+  const server = await startTestServer(options);
+  const account = await furnishAccount(server);
+  const { settings } = server.context;
+  const file = join(settings.dataDir, '..', 'backups', 'nightly.db');
+  await backUp(settings, file);
+  return { server, settings, file, ...account, dump: await dumpTables(server.db) };
+}
+
+async function emptyStorage(onPostgres?: boolean) {
+  const storage = await createTestStorage(onPostgres);
+  onTestFinished(storage.remove);
+  return storage.env;
+}
+
+test('a backup of a running server restores every row, and its users stay signed in', async () => {
+  const { file, dump, user, meter } = await backedUp();
+  expect(Object.keys(dump).filter((table) => dump[table]!.length === 0)).toEqual([]);
+  expect((await stat(file)).mode & 0o777).toBe(0o600);
+  expect(await readdir(join(file, '..'))).toEqual(['nightly.db']);
+
+  const env = await emptyStorage();
+  await restore(readSettings(env), file, NOW);
+  const restored = await startTestServer({ env });
+  expect(await dumpTables(restored.db)).toEqual(dump);
+  expect(await lifetimeSolarWh({ ...user, ...restored.client(user.token) }, meter.id)).toBe(
+    HISTORY_WH,
+  );
+});
+
+test('a backup overwrites nothing, and is not made of a mistyped folder', async () => {
+  const { settings, file } = await backedUp();
+  await expect(backUp(settings, file)).rejects.toThrow('already exists');
+  const mistyped = { dataDir: `${settings.dataDir}-typo` };
+  await expect(backUp(mistyped, `${file}2`)).rejects.toThrow('check DATA_DIR');
+});
+
+test('a restore waits for the server to stop, and keeps the database that it replaces', async () => {
+  const { server, settings, file, dump } = await backedUp(onSqlite);
+  await server.addUser('later@example.com');
+  await expect(restore(settings, file, NOW)).rejects.toThrow('stop the server first');
+
+  await server.stop();
+  const kept = await restore(settings, file, NOW);
+  await server.start();
+  expect(await dumpTables(server.db)).toEqual(dump);
+  expect((await readFile(kept!)).includes('later@example.com')).toBe(true);
+});
+
+test('a damaged database does not block its own restore', async () => {
+  const { server, settings, file, dump } = await backedUp(onSqlite);
+  await server.stop();
+  await writeFile(sqliteFileIn(settings.dataDir), 'x'.repeat(8192));
+  await restore(settings, file, NOW);
+  expect(await dumpTables((await server.start()).db)).toEqual(dump);
+});
+
+test('a cut, empty or newer backup replaces nothing', async () => {
+  const { server, settings, file, dump } = await backedUp(onSqlite);
+  await server.stop();
+  const whole = await readFile(file);
+  for (const content of [whole.subarray(0, whole.length / 2), '', 'not a database']) {
+    await writeFile(file, content);
+    await expect(restore(settings, file, NOW)).rejects.toThrow(/nightly\.db is damaged/);
+  }
+  await writeFile(file, whole);
+  new Sqlite(file).exec("insert into migrations values ('999-future')").close();
+  await expect(restore(settings, file, NOW)).rejects.toThrow('newer version');
+
+  expect(await readdir(settings.dataDir)).toEqual(['smart-meter.db']);
+  expect(await dumpTables((await server.start()).db)).toEqual(dump);
+});
+
+test.skipIf(!TEST_DATABASE_URL)(
+  'the move to PostgreSQL loses no row and mixes no data',
+  async () => {
+    const { server, settings, dump, user, meter } = await backedUp(onSqlite);
+    const insights = (await user.get(`/meters/${meter.id}/insights`)).body;
+    const env = await emptyStorage(true);
+    const place = { ...settings, databaseUrl: env.DATABASE_URL };
+    await expect(moveToPostgres(place)).rejects.toThrow('stop the server first');
+
+    await server.stop();
+    await moveToPostgres(place);
+    await expect(moveToPostgres(place)).rejects.toThrow('already holds data');
+    const moved = await startTestServer({ env });
+    expect(await dumpTables(moved.db)).toEqual(dump);
+    expect((await moved.client(user.token).get(`/meters/${meter.id}/insights`)).body).toEqual(
+      insights,
+    );
+  },
+);

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { sql } from 'kysely';
+import { isPostgres, type Db } from '../db/database';
+import { createLogWriter } from '../energy/log-writer';
+import { openSignIn, signInAs } from './browser-sign-in';
+import { claim } from './claiming';
+import type { TestMeter, TestServer, TestUser } from './test-server';
+
+/** The solar energy of a furnished account's meter: a week at 800 W. */
+export const HISTORY_WH = 134_400;
+export const TARIFF = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08' };
+
+/** Logs a steady 400 W of import and 800 W of solar, of which 200 W is exported, up to `toMs`. */
+export async function logSteadily(
+  server: TestServer,
+  meter: TestMeter,
+  fromMs: number,
+  toMs: number,
+) {
+  const entries = [];
+  for (let ts = fromMs; ts <= toMs; ts += QUARTER_HOUR_MS) {
+    const seq = Math.floor(ts / QUARTER_HOUR_MS);
+    entries.push({
+      seq,
+      ts,
+      epoch: 1,
+      importWh: seq * 100,
+      exportWh: seq * 50,
+      solarWh: seq * 200,
+    });
+  }
+  await createLogWriter(server.context).append(meter.serial, entries);
+}
+
+export const lifetimeSolarWh = async (user: TestUser, meterId: string) =>
+  (await user.get(`/meters/${meterId}/insights`)).body.lifetime.solarWh;
+
+/** An account that has used every feature, so that every table holds a row of it. */
+export async function furnishAccount(server: TestServer, email?: string) {
+  const user = await server.addUser(email);
+  const now = server.clock.now();
+  const since = now - 7 * DAY_MS;
+  const meter = await server.addMeter({ owner: user, since, timezone: 'Europe/Berlin' });
+  await logSteadily(server, meter, since, now);
+  await user.patch(`/meters/${meter.id}`, { name: 'Barn ☀️', co2GramsPerKWh: 380.5 });
+  await user.put(`/meters/${meter.id}/tariff`, { ...TARIFF, effectiveFrom: '2026-01-01' });
+
+  const newRule = { meterId: meter.id, kind: 'import_above', thresholdW: 5000, enabled: true };
+  const rule = (await user.post('/alert-rules', newRule)).body;
+  const eventId = randomUUID();
+  const { meterId, kind, thresholdW } = rule;
+  const event = { id: eventId, userId: user.id, ruleId: rule.id, meterId, kind, thresholdW };
+  await server.db
+    .insertInto('alertEvents')
+    .values({ ...event, ts: now, meterName: 'Barn', valueW: 6000, read: 0 })
+    .execute();
+  const deviceToken = randomUUID();
+  await user.put('/device-tokens', { token: deviceToken, platform: 'ios' });
+
+  const deleted = await server.addMeter({ owner: user, since });
+  await logSteadily(server, deleted, since, now);
+  await user.delete(`/meters/${deleted.id}`);
+  const reserved = (await claim(user, await server.addMeter())).body;
+  await user.post('/claims', { serial: meter.serial });
+  const { code } = (await user.post(`/meters/${meter.id}/transfer`)).body;
+  const tokens = await signInAs(server, user);
+  await (await openSignIn(server)).submit(user);
+
+  return { user, meter, deleted, reserved, rule, eventId, deviceToken, code, tokens };
+}
+
+/** Every row of every table, in a form that compares equal across both databases. */
+export async function dumpTables(db: Db) {
+  const { rows: tables } = await (
+    isPostgres(db)
+      ? sql<{
+          name: string;
+        }>`select tablename as name from pg_tables where schemaname = current_schema()`
+      : sql<{ name: string }>`select name from sqlite_schema where type = 'table'`
+  ).execute(db);
+  const dump: Record<string, string[]> = {};
+  for (const { name } of tables) {
+    const { rows } = await sql`select * from ${sql.id(name)}`.execute(db);
+    dump[name] = rows.map((row) => JSON.stringify(row)).sort();
+  }
+  return dump;
+}
