@@ -16,7 +16,7 @@ export function coverageLegend(bars: readonly { coverage: Coverage }[], color: C
   return looks
     .filter(([wanted]) => bars.some(({ coverage }) => coverage === wanted))
     .map<LegendEntry>(([coverage, look]) => ({
-      label: i18n.t(`energy:coverage.${coverage}`),
+      label: i18n.t(`energy:coverageLegend.${coverage}`),
       color,
       look,
     }));

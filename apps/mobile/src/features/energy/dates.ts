@@ -29,6 +29,7 @@ const DATE_STYLES = {
   shortMonthAndYear: { month: 'short', year: 'numeric' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 export type DateStyle = keyof typeof DATE_STYLES;
 
@@ -45,7 +46,7 @@ export function dateText(date: string, style: DateStyle = 'date') {
 }
 
 /** 1 is Monday, as 2024 began on one. */
-export const weekdayText = (day: number, style: 'weekday' | 'shortWeekday' = 'shortWeekday') =>
+export const weekdayText = (day: number, style: DateStyle = 'shortWeekday') =>
   dateText(`2024-01-0${day}`, style);
 
 /** Both days are included, as on a bill. */

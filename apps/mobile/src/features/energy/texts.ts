@@ -4,8 +4,6 @@ export const energyTexts = {
   firstDay: 'First day',
   lastDay: 'Last day',
   setTariff: 'Set a tariff',
-  gridCost: 'Grid cost',
-  earnings: 'Export earnings',
   standingCharge: 'Standing charge',
   standingChargeOnTop: 'Standing charge, on top',
   consumedFromGrid: 'Consumed from the grid',
@@ -13,7 +11,10 @@ export const energyTexts = {
   gridPartOnly:
     'This meter does not measure the solar at this site, so consumption is only the part that came from the grid.',
   coverage: { none: 'No readings', partial: 'Partial', estimated: 'Estimated' },
+  coverageLegend: { partial: 'Partial or in progress', estimated: 'Estimated' },
   coverageNotes: {
+    beganEarlier:
+      'Partial: the history starts on {{date}}, so some of this period has no readings.',
     partial: 'Partial: some of this period has no readings.',
     estimated: 'Partly estimated: energy from a gap in the readings is spread evenly over it.',
   },

@@ -13,6 +13,8 @@ export const insightsTexts = {
     title: 'No readings yet',
     message: 'The first figures appear within a quarter of an hour of the meter coming online.',
   },
+  rounding:
+    'Amounts are worked out for each quarter-hour at its own prices, and rounded only to be shown. Parts can therefore differ from their total in the last digit.',
   sections: { period: 'By period', trends: 'Trends', facts: 'Worth knowing' },
   lifetime: {
     title: 'Saved since {{date}}',
@@ -24,13 +26,14 @@ export const insightsTexts = {
     measure: 'Running total',
     measures: { savings: 'Savings, {{currency}}', solar: 'Solar, kWh' },
     charts: { savings: 'Running total of savings', solar: 'Running total of solar in kWh' },
+    pale: 'Estimated or missing readings',
     upTo: 'Up to {{date}}',
   },
   payback: {
     title: 'Payback',
     prompt: 'Enter what your system cost, and see when it pays for itself.',
     edit: 'Edit system cost',
-    progress: '{{share}} paid back',
+    paidBack: 'Paid back so far',
     projected: 'Pays for itself by',
     recovered: '{{recovered}} saved of the {{cost}} that it cost.',
     recoveredWithEarlier:
@@ -106,11 +109,11 @@ export const insightsTexts = {
     same: '{{share}} change',
     allOf: 'All of {{month}}: {{energy}}.',
     measuredOf: 'The measured part of {{month}}: {{energy}}.',
-    days_one: 'day {{first}}',
-    days_other: 'days {{first}}–{{last}}',
-    how: 'Compares the same hours of {{days}} in both months.',
+    days_one: '{{month}} {{first}}',
+    days_other: '{{month}} {{first}}–{{last}}',
+    how: 'Compares the same days and hours of both months.',
     howWithGaps:
-      'Compares the same hours of {{days}} in both months. Gaps in either are left out of both.',
+      'Compares the same days and hours of both months. A gap in either is left out of both.',
     empty: 'The comparison starts once both months have readings for the same days.',
   },
   byMonth: {

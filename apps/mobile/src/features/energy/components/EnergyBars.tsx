@@ -1,5 +1,5 @@
 import type { Coverage } from '@smart-meter/core/api/energy';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 // The package's index would bring every other kind of chart into the bundle.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { useColors, type ColorName } from '@/lib/theme';
@@ -7,9 +7,13 @@ import { ChartFrame, type ChartFrameProps } from '@/shared/components/charts/Cha
 import { PALE_OPACITY } from '@/shared/components/charts/Swatch';
 import { numberText } from '../figures';
 
+const FAINT_ALPHA = '1F';
 const MAX_BAR_WIDTH = 28;
 /** A measured zero still shows, which tells it from a gap. */
 const MIN_BAR_HEIGHT = 2;
+
+/** The library's own press target would be a stop without a name for a keyboard. */
+const unfocusable = Platform.select<object>({ web: { inert: true } });
 
 export interface EnergyBar {
   energyWh: number;
@@ -28,7 +32,8 @@ interface Props extends Pick<
 /** Bars in kWh: solid when measured, pale when estimated, hollow when partial. */
 export function EnergyBars({ groups, ...frame }: Props) {
   const colors = useColors();
-  const highestWh = Math.max(0, ...groups.flat().map(({ energyWh }) => energyWh));
+  const bars = groups.flat();
+  const highestWh = Math.max(0, ...bars.map(({ energyWh }) => energyWh));
 
   return (
     <ChartFrame
@@ -43,36 +48,39 @@ export function EnergyBars({ groups, ...frame }: Props) {
         const barWidth = Math.min((slotWidth * 0.72) / perGroup, MAX_BAR_WIDTH);
         const gap = slotWidth - barWidth * perGroup;
         const corner = Math.min(barWidth / 2, 5);
-        const data = groups.flatMap((bars) =>
-          bars.map(({ energyWh, coverage, color }, index) => ({
+        const data = groups.flatMap((group) =>
+          group.map(({ energyWh, coverage }, index) => ({
             value:
               coverage === 'none'
                 ? 0
                 : Math.max(energyWh / 1000, (ceiling * MIN_BAR_HEIGHT) / height),
             spacing: index === perGroup - 1 ? gap : 0,
-            barInnerComponent: () => (
-              <View
-                testID={`bar-${coverage}`}
-                style={[
-                  styles.bar,
-                  { borderTopLeftRadius: corner, borderTopRightRadius: corner },
-                  paintOf(coverage, colors[color]),
-                ]}
-              />
-            ),
           })),
         );
+        const corners = { borderTopLeftRadius: corner, borderTopRightRadius: corner };
+        const drawBar = (_: unknown, index = 0) => {
+          const bar = bars[index];
+          return (
+            bar && (
+              <View
+                testID={`bar-${bar.coverage}`}
+                style={[styles.bar, corners, paintOf(bar.coverage, colors[bar.color])]}
+              />
+            )
+          );
+        };
         return (
-          <View style={styles.chart}>
+          <View style={[styles.chart, { left: gap / 2 }]} {...unfocusable}>
             <BarChart
               data={data}
               width={width}
               height={height}
               maxValue={ceiling}
               barWidth={barWidth}
-              initialSpacing={gap / 2}
+              initialSpacing={0}
               endSpacing={0}
               frontColor="transparent"
+              barInnerComponent={drawBar}
               hideAxesAndRules
               xAxisThickness={0}
               yAxisThickness={0}
@@ -89,11 +97,12 @@ export function EnergyBars({ groups, ...frame }: Props) {
 }
 
 function paintOf(coverage: Coverage, paint: string): ViewStyle {
-  if (coverage === 'partial') return { borderColor: paint, borderWidth: 1.5 };
+  if (coverage === 'partial')
+    return { backgroundColor: paint + FAINT_ALPHA, borderColor: paint, borderWidth: 1.5 };
   return { backgroundColor: paint, opacity: coverage === 'estimated' ? PALE_OPACITY : 1 };
 }
 
 const styles = StyleSheet.create({
-  chart: { position: 'absolute', top: 0, left: 0, right: 0 },
+  chart: { position: 'absolute', top: 0, right: 0 },
   bar: { width: '100%', height: '100%' },
 });

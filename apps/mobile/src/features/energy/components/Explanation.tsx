@@ -1,9 +1,9 @@
 import { AppText } from '@/shared/components/AppText';
 
 /** The quiet line that says how a figure is worked out. */
-export function Explanation({ children }: { children: string }) {
+export function Explanation({ center, children }: { center?: boolean; children: string }) {
   return (
-    <AppText variant="caption" color="muted">
+    <AppText variant="caption" color="muted" center={center}>
       {children}
     </AppText>
   );

@@ -1,7 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Swatch } from '@/shared/components/charts/Swatch';
+
+/** A long figure shrinks on a phone. A browser cannot do that and would cut it off, so it wraps. */
+const fitted = Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 interface Props {
   label: string;
@@ -24,7 +27,7 @@ export function Figure({ label, value, size = 'figure', color, mark, explanation
           {label}
         </AppText>
       </View>
-      <AppText testID={testID} variant={size} color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText testID={testID} variant={size} color={color} {...fitted}>
         {value}
       </AppText>
       {!!explanation && (

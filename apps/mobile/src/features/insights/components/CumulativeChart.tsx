@@ -1,9 +1,13 @@
 import type { Cumulative } from '@smart-meter/core/api/insights';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { coverageText } from '@/features/energy/coverage';
 import { dateText } from '@/features/energy/dates';
 import { kWhText, moneyText, numberText } from '@/features/energy/figures';
+import { space } from '@/lib/theme';
+import { AppText } from '@/shared/components/AppText';
 import { ChartFrame } from '@/shared/components/charts/ChartFrame';
+import { ChartLegend } from '@/shared/components/charts/ChartLegend';
 import type { TooltipContent } from '@/shared/components/charts/ChartTooltip';
 import { extentOf, type Curve } from '@/shared/components/charts/curvePaths';
 import { Curves } from '@/shared/components/charts/Curves';
@@ -20,15 +24,14 @@ const TICK_STYLES = { day: 'dayAndMonth', month: 'shortMonthAndYear', quarter: '
 
 export function CumulativeChart({ cumulative: { step, points }, measure, currency }: Props) {
   const { t } = useTranslation('insights');
+  const solarUsed = points.map(({ solarUsedSavings }) => Number(solarUsedSavings));
   const curves: Curve[] =
     measure === 'savings'
       ? [
           { color: 'export', fill: 'soft', values: points.map(({ savings }) => Number(savings)) },
-          {
-            color: 'solar',
-            fill: 'soft',
-            values: points.map(({ solarUsedSavings }) => Number(solarUsedSavings)),
-          },
+          // Blanks the green under the lower band, so that the two tints do not mix.
+          { color: 'card', fill: 'solid', values: solarUsed },
+          { color: 'solar', fill: 'soft', values: solarUsed },
         ]
       : [{ color: 'solar', fill: 'soft', values: points.map(({ solarWh }) => solarWh / 1000) }];
 
@@ -54,23 +57,29 @@ export function CumulativeChart({ cumulative: { step, points }, measure, currenc
     };
   };
 
+  const label = t(`lifetime.charts.${measure}`);
+  const pale = points.map(({ coverage }) => coverage !== 'measured');
   return (
-    <ChartFrame
-      {...extentOf(curves)}
-      label={t(`lifetime.charts.${measure}`)}
-      slots={points.length}
-      height={150}
-      formatValue={(value) => numberText(value)}
-      ticks={ticks}
-      describe={describe}
-    >
-      {(plot) => (
-        <Curves
-          plot={plot}
-          curves={curves}
-          pale={points.map(({ coverage }) => coverage !== 'measured')}
-        />
+    <View style={styles.chart}>
+      <AppText variant="label" color="muted">
+        {label}
+      </AppText>
+      <ChartFrame
+        {...extentOf(curves)}
+        label={label}
+        slots={points.length}
+        height={140}
+        formatValue={(value) => numberText(value)}
+        ticks={ticks}
+        describe={describe}
+      >
+        {(plot) => <Curves plot={plot} curves={curves} pale={pale} />}
+      </ChartFrame>
+      {pale.includes(true) && (
+        <ChartLegend entries={[{ label: t('lifetime.pale'), color: 'solar', look: 'pale' }]} />
       )}
-    </ChartFrame>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ chart: { gap: space.sm } });

@@ -1,5 +1,4 @@
 import type { PeriodSummary } from '@smart-meter/core/api/energy';
-import type { Meter } from '@smart-meter/core/api/meters';
 import { useTranslation } from 'react-i18next';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
 import { Divider } from '@/features/energy/components/Divider';
@@ -9,18 +8,17 @@ import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
 import { kWhText, moneyText } from '@/features/energy/figures';
 import { Card } from '@/shared/components/Card';
-import type { Period } from '../types';
+import type { InsightProps, Period } from '../types';
 
-interface Props {
-  meter: Meter;
+interface Props extends InsightProps {
   period: Period;
   summary: PeriodSummary;
-  currency: string | null;
 }
 
 /** The headline of a meter that measures no solar. */
-export function GridCostCard({ meter, period, summary, currency }: Props) {
+export function GridCostCard({ meter, insights, period, summary }: Props) {
   const { t } = useTranslation('insights');
+  const { currency, firstDate } = insights;
   const exports = meter.unmeteredSolar || summary.exportWh > 0;
   return (
     <Card large testID="grid-cost">
@@ -40,7 +38,7 @@ export function GridCostCard({ meter, period, summary, currency }: Props) {
         <FigureLine label={t('exportEarned')} value={moneyText(summary.earnings, currency)} />
       )}
       <StandingChargeLine amount={summary.standingCharge} currency={currency} />
-      <CoverageNote coverage={summary.coverage} />
+      <CoverageNote {...summary} firstDate={firstDate} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { hasSolar } from '@smart-meter/core/meter';
 import { useTranslation } from 'react-i18next';
+import { Explanation } from '@/features/energy/components/Explanation';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { Banner } from '@/shared/components/Banner';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -46,6 +47,7 @@ export function InsightsReport(props: InsightProps) {
       </Section>
       <Section title={t('sections.facts')}>
         <FactsCard {...props} />
+        {!!insights.currency && <Explanation center>{t('rounding')}</Explanation>}
       </Section>
     </>
   );

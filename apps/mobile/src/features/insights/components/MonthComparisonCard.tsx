@@ -1,3 +1,5 @@
+import type { Energy } from '@smart-meter/core/api/energy';
+import type { MonthComparison } from '@smart-meter/core/api/insights';
 import { hasSolar } from '@smart-meter/core/meter';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +9,14 @@ import { Divider } from '@/features/energy/components/Divider';
 import { Explanation } from '@/features/energy/components/Explanation';
 import { dateText, shiftDate } from '@/features/energy/dates';
 import { kWhText, shareText } from '@/features/energy/figures';
-import { space } from '@/lib/theme';
+import { space, type ColorName } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import type { InsightProps } from '../types';
 import { BarLines } from './BarLines';
 
+type Span = NonNullable<MonthComparison['span']>;
 type Direction = 'import' | 'export';
 
 export function MonthComparisonCard({ meter, insights }: InsightProps) {
@@ -25,50 +28,43 @@ export function MonthComparisonCard({ meter, insights }: InsightProps) {
     hasSolar(meter.kind) || lastMonthTotal.exportWh + insights.monthToDate.exportWh > 0;
   const directions: Direction[] = exports ? ['import', 'export'] : ['import'];
 
+  const bars = (compared: Span, direction: Direction) => {
+    const { firstDay: first, lastDay: last } = compared;
+    const line = (month: string, energy: Energy, color: ColorName) => ({
+      label: t('comparison.days', { month, first, last, count: last - first + 1 }),
+      amount: energy[`${direction}Wh`],
+      text: kWhText(energy[`${direction}Wh`]),
+      color,
+    });
+    return [
+      line(thisMonth, compared.thisMonth, direction),
+      line(lastMonth, compared.lastMonth, 'outline'),
+    ];
+  };
   const wholeMonth = (direction: Direction) =>
     t(lastMonthTotal.coverage === 'partial' ? 'comparison.measuredOf' : 'comparison.allOf', {
       month: lastMonth,
       energy: kWhText(lastMonthTotal[`${direction}Wh`]),
     });
+  const how = span?.coverage === 'partial' ? 'comparison.howWithGaps' : 'comparison.how';
 
   return (
     <Card title={t('comparison.title')} testID="month-comparison">
-      {directions.map((direction) => {
-        const energy = `${direction}Wh` as const;
-        const thisWh = (span?.thisMonth ?? insights.monthToDate)[energy];
-        const lines = [{ label: thisMonth, amount: thisWh, color: direction } as const];
-        const before = span
-          ? [{ label: lastMonth, amount: span.lastMonth[energy], color: 'outline' } as const]
-          : [];
-        return (
+      <Explanation>{t(span ? how : 'comparison.empty')}</Explanation>
+      {lastMonthTotal.coverage !== 'none' &&
+        directions.map((direction) => (
           <Fragment key={direction}>
+            <Divider />
             <View style={styles.heading}>
               <AppText variant="strong" heading={3}>
                 {t(`comparison.${direction}`)}
               </AppText>
               <ChangeBadge direction={direction} change={span?.[`${direction}Change`] ?? null} />
             </View>
-            <BarLines
-              lines={[...lines, ...before].map((line) => ({ ...line, text: kWhText(line.amount) }))}
-            />
-            {lastMonthTotal.coverage !== 'none' && (
-              <Explanation>{wholeMonth(direction)}</Explanation>
-            )}
-            <Divider />
+            {span && <BarLines lines={bars(span, direction)} />}
+            <Explanation>{wholeMonth(direction)}</Explanation>
           </Fragment>
-        );
-      })}
-      <Explanation>
-        {span
-          ? t(span.coverage === 'partial' ? 'comparison.howWithGaps' : 'comparison.how', {
-              days: t('comparison.days', {
-                count: span.lastDay - span.firstDay + 1,
-                first: span.firstDay,
-                last: span.lastDay,
-              }),
-            })
-          : t('comparison.empty')}
-      </Explanation>
+        ))}
       {span?.coverage === 'estimated' && <CoverageNote coverage="estimated" />}
     </Card>
   );

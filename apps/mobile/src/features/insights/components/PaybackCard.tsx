@@ -20,14 +20,9 @@ export function PaybackCard({ meter, insights: { payback, currency } }: InsightP
       <Fact
         icon="trending-up"
         tone="export"
-        label={t('payback.title')}
+        label={t(payback ? 'payback.paidBack' : 'payback.title')}
         // Rounded down, so that 100 % is only said of a system that has paid for itself.
-        value={
-          payback &&
-          t('payback.progress', {
-            share: shareText(Math.floor(payback.progress * 100 + 1e-9) / 100),
-          })
-        }
+        value={payback && shareText(Math.floor(payback.progress * 100 + 1e-9) / 100)}
         prompt={t('payback.prompt')}
         edit={{ label: t('payback.edit'), onPress: () => setEditing(true) }}
       />

@@ -4,7 +4,7 @@ import { CoverageNote } from '@/features/energy/components/CoverageNote';
 import { Explanation } from '@/features/energy/components/Explanation';
 import { Figure } from '@/features/energy/components/Figure';
 import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
-import { balanceText, moneyText } from '@/features/energy/figures';
+import { balanceText, isCredit, moneyText } from '@/features/energy/figures';
 import { Card } from '@/shared/components/Card';
 import type { Period } from '../types';
 import { BarLines } from './BarLines';
@@ -13,11 +13,13 @@ interface Props {
   period: Period;
   summary: PeriodSummary;
   currency: string;
+  firstDate: string | null;
 }
 
-export function PeriodSavingsCard({ period, summary, currency }: Props) {
+export function PeriodSavingsCard({ period, summary, currency, firstDate }: Props) {
   const { t } = useTranslation('insights');
   const money = (amount: string | null) => moneyText(amount, currency);
+  const netCost = summary.netCost ?? '0';
   return (
     <Card testID="period-savings">
       <Figure
@@ -40,15 +42,15 @@ export function PeriodSavingsCard({ period, summary, currency }: Props) {
           },
           {
             label: t('period.withSolar'),
-            text: balanceText(summary.netCost ?? '0', currency),
-            amount: Number(summary.netCost),
-            color: 'import',
+            text: balanceText(netCost, currency),
+            amount: Math.abs(Number(netCost)),
+            color: isCredit(netCost) ? 'export' : 'import',
           },
         ]}
       />
       <Explanation>{t('period.costHow', { cost: money(summary.cost) })}</Explanation>
       <StandingChargeLine amount={summary.standingCharge} currency={currency} />
-      <CoverageNote coverage={summary.coverage} />
+      <CoverageNote {...summary} firstDate={firstDate} />
     </Card>
   );
 }

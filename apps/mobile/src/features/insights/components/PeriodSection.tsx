@@ -60,12 +60,9 @@ function BetweenDates({ span, ...props }: InsightProps & { span: DateSpan }) {
   );
 }
 
-function PeriodCards({
-  meter,
-  insights: { currency },
-  period,
-  summary,
-}: InsightProps & { period: Period; summary: PeriodSummary }) {
+function PeriodCards(props: InsightProps & { period: Period; summary: PeriodSummary }) {
+  const { meter, period, summary } = props;
+  const { currency, firstDate } = props.insights;
   const { t } = useTranslation(['insights', 'energy']);
   if (summary.coverage === 'none') {
     return (
@@ -78,11 +75,17 @@ function PeriodCards({
       </Card>
     );
   }
-  if (!hasSolar(meter.kind))
-    return <GridCostCard meter={meter} period={period} summary={summary} currency={currency} />;
+  if (!hasSolar(meter.kind)) return <GridCostCard {...props} />;
   return (
     <>
-      {!!currency && <PeriodSavingsCard period={period} summary={summary} currency={currency} />}
+      {!!currency && (
+        <PeriodSavingsCard
+          period={period}
+          summary={summary}
+          currency={currency}
+          firstDate={firstDate}
+        />
+      )}
       <EnergyFlowsCard summary={summary} notesCoverage={!currency} />
     </>
   );

@@ -17,6 +17,7 @@ interface Props {
 
 export function PeriodStepper({ unit, date, today, onChange }: Props) {
   const { t } = useTranslation('statistics');
+  const next = shiftDate(date, unit, 1);
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -39,8 +40,8 @@ export function PeriodStepper({ unit, date, today, onChange }: Props) {
       <IconButton
         icon="chevron-forward"
         label={t(`next.${unit}`)}
-        disabled={date >= startOf(unit, today)}
-        onPress={() => onChange(shiftDate(date, unit, 1))}
+        disabled={next > today}
+        onPress={() => onChange(next === startOf(unit, today) ? today : next)}
       />
     </View>
   );

@@ -58,7 +58,7 @@ export function StatisticsBrowser({ meter }: { meter: Meter }) {
       {!buckets.data && buckets.isError && (
         <ErrorState error={buckets.error} onRetry={buckets.refetch} />
       )}
-      {buckets.isPending && <Skeleton height={344} radius={radius.sheet} />}
+      {buckets.isPending && <Skeleton height={364} radius={radius.sheet} />}
     </Page>
   );
 }

@@ -10,6 +10,7 @@ import { StandingChargeLine } from '@/features/energy/components/StandingChargeL
 import { coverageLegend, coverageText } from '@/features/energy/coverage';
 import type { DateUnit } from '@/features/energy/dates';
 import { kWhText, moneyText } from '@/features/energy/figures';
+import { space, themedStyles } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { ChartLegend } from '@/shared/components/charts/ChartLegend';
@@ -27,6 +28,7 @@ interface Props {
 
 export function StatisticsCard({ meter, data, view, unit }: Props) {
   const { t } = useTranslation(['statistics', 'energy']);
+  const styles = useStyles();
   const { buckets, currency, coverage, standingCharge } = data;
   const { energy, money, color } = VIEWS[view];
   const gridPartOnly = view === 'consumption' && meter.unmeteredSolar;
@@ -51,7 +53,7 @@ export function StatisticsCard({ meter, data, view, unit }: Props) {
       <View>
         <EnergyBars
           label={t('chart', { view: t(`views.${view}`) })}
-          height={220}
+          height={240}
           groups={buckets.map((bucket) => [
             { energyWh: bucket[energy], coverage: bucket.coverage, color },
           ])}
@@ -60,14 +62,14 @@ export function StatisticsCard({ meter, data, view, unit }: Props) {
         />
         {coverage === 'none' && (
           <View style={styles.empty}>
-            <AppText variant="strong" color="muted" center>
+            <AppText variant="strong" color="muted" center style={styles.emptyText}>
               {t('energy:noReadings')}
             </AppText>
           </View>
         )}
       </View>
       <ChartLegend entries={coverageLegend(buckets, color)} />
-      <CoverageNote coverage={coverage} />
+      <CoverageNote coverage={coverage} from={data.from} firstDate={data.firstDate} />
       {money === 'cost' && <StandingChargeLine amount={standingCharge} currency={currency} />}
       {gridPartOnly && <Explanation>{t('energy:gridPartOnly')}</Explanation>}
       {!currency && <SetTariffButton meterId={meter.id} />}
@@ -75,11 +77,14 @@ export function StatisticsCard({ meter, data, view, unit }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   empty: {
     ...StyleSheet.absoluteFill,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingLeft: 32,
+    paddingLeft: space.xxxl,
+    paddingBottom: space.lg,
     pointerEvents: 'none',
   },
-});
+  emptyText: { padding: space.sm, backgroundColor: colors.card },
+}));

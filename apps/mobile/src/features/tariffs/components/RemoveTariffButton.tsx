@@ -17,6 +17,10 @@ export function RemoveTariffButton({ entry, history, onRemoved }: Props) {
   const [asking, setAsking] = useState(false);
   const removal = useTariffMutation(entry.meterId, tariffService.remove);
   const place = history.length === 1 ? 'Only' : entry === history[0] ? 'Oldest' : 'Later';
+  const finish = () => {
+    setAsking(false);
+    onRemoved();
+  };
   return (
     <>
       <Button
@@ -34,7 +38,7 @@ export function RemoveTariffButton({ entry, history, onRemoved }: Props) {
           confirmLabel={t('history.removeConfirm')}
           loading={removal.isPending}
           error={removal.error}
-          onConfirm={() => removal.mutate(entry.effectiveFrom, { onSuccess: onRemoved })}
+          onConfirm={() => removal.mutate(entry.effectiveFrom, { onSuccess: finish })}
           onClose={() => setAsking(false)}
         />
       )}

@@ -33,7 +33,7 @@ export function TariffEditor({ meter, history, correcting, newOwner }: Props) {
   const { t } = useTranslation('tariffs');
   const navigation = useNavigation();
   const tariff = correcting ?? currentTariff(history);
-  const { control, handleSubmit, formState } = useTariffForm(meter, tariff);
+  const { control, handleSubmit, isDirty } = useTariffForm(meter, tariff);
   const [reviewing, setReviewing] = useState<TariffPrices | null>(null);
   const [finished, setFinished] = useState(false);
   const save = useTariffMutation(meter.id, tariffService.save);
@@ -52,7 +52,7 @@ export function TariffEditor({ meter, history, correcting, newOwner }: Props) {
   });
   const unconfirmed = !correcting && !!tariff && (newOwner || tariff.needsConfirmation);
   const footer =
-    unconfirmed && !formState.isDirty ? (
+    unconfirmed && !isDirty ? (
       <>
         <FailureBanner error={confirm.error} />
         <Button
@@ -92,7 +92,7 @@ export function TariffEditor({ meter, history, correcting, newOwner }: Props) {
           onClose={() => setReviewing(null)}
         />
       )}
-      <DiscardGuard when={formState.isDirty && !finished} />
+      <DiscardGuard when={isDirty && !finished} />
     </Page>
   );
 }

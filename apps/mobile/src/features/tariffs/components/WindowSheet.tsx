@@ -63,7 +63,7 @@ export function WindowSheet({ draft, currency, others, onKeep, onRemove, onClose
           {WEEKDAYS.map((day) => (
             <Chip
               key={day}
-              label={weekdayText(day)}
+              label={weekdayText(day, 'narrowWeekday')}
               accessibilityLabel={weekdayText(day, 'weekday')}
               selected={days.value.includes(day)}
               onPress={() => toggle(day)}
@@ -94,6 +94,6 @@ export function WindowSheet({ draft, currency, others, onKeep, onRemove, onClose
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   buttons: { gap: space.sm },
 });

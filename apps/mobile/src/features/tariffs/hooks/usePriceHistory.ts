@@ -7,5 +7,7 @@ export function usePriceHistory(meterId: string) {
   return useQuery({
     queryKey: [...queryKeys.meter(meterId), 'tariffs'],
     queryFn: () => tariffService.history(meterId),
+    // Prices are edited from this, so it is checked each time that a form opens.
+    staleTime: 0,
   });
 }

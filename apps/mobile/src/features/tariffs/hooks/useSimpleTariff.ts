@@ -1,4 +1,5 @@
 import type { Meter } from '@smart-meter/core/api/meters';
+import { useWatch } from 'react-hook-form';
 import { currentTariff } from '../history';
 import { tariffService } from '../services/tariff.service';
 import type { TariffPrices } from '../schemas/tariff.schema';
@@ -9,8 +10,8 @@ import { useTariffMutation } from './useTariffMutation';
 /** The tariff step of a meter that is being added. It may have come with prices already. */
 export function useSimpleTariff(meter: Meter) {
   const current = currentTariff(usePriceHistory(meter.id).data);
-  const form = useTariffForm(meter, current);
-  const { isDirty } = form.formState;
+  const { control, handleSubmit, isDirty } = useTariffForm(meter, current);
+  const currency = useWatch({ control, name: 'currency' });
   const write = useTariffMutation(meter.id, (id, prices: TariffPrices) =>
     isDirty ? tariffService.save(id, prices) : tariffService.confirm(id),
   );
@@ -20,14 +21,14 @@ export function useSimpleTariff(meter: Meter) {
     new Promise<boolean>((resolve) => {
       if (!isDirty && !current) return resolve(true);
       const fail = () => resolve(false);
-      void form.handleSubmit(
+      void handleSubmit(
         (prices) => write.mutate(prices, { onSuccess: () => resolve(true), onError: fail }),
         fail,
       )();
     });
 
   return {
-    fields: { control: form.control, currencyLocked: current !== undefined },
+    fields: { control, currencyLocked: currency === current?.currency },
     isDirty,
     isSaving: write.isPending,
     error: write.error,

@@ -1,0 +1,59 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { fakeBackend } from '@/testing/fakeBackend';
+import { renderInApp } from '@/testing/render';
+import { energyService } from '../services/energy.service';
+import { ExportButton } from './ExportButton';
+
+const mockFiles = new Map<string, Uint8Array>();
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function (folder: string, name: string) {
+    const uri = `${folder}/${name}`;
+    return { uri, create() {}, write: (content: Uint8Array) => mockFiles.set(uri, content) };
+  },
+}));
+
+async function openSheet() {
+  const backend = await fakeBackend();
+  const meter = backend.addMeter({ serial: 'SM-7', name: '../Barn' });
+  const span = { first: '2026-06-01', last: '2026-06-10' };
+  renderInApp(<ExportButton meter={meter} today="2026-06-18" span={span} granularity="day" />);
+  fireEvent.press(screen.getByLabelText('Export as CSV'));
+  return { backend, meter };
+}
+
+afterEach(() => jest.clearAllMocks());
+
+test('the shared file holds the picked days, under a name that the meter’s cannot bend', async () => {
+  const content = Uint8Array.of(0xef, 0xbb, 0xbf, 77);
+  const csv = jest.spyOn(energyService, 'csv').mockResolvedValueOnce(content);
+  const { meter } = await openSheet();
+
+  fireEvent.press(screen.getByLabelText(/^First day/));
+  fireEvent(screen.getByTestId('calendar'), 'valueChange', {}, new Date(2026, 5, 12, 23, 30));
+  fireEvent.press(screen.getByText('Done'));
+  fireEvent.press(screen.getByText('Export file'));
+
+  const uri = 'file:///cache/SM-7_2026-06-12_2026-06-12_day.csv';
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(uri, expect.objectContaining({ mimeType: 'text/csv' })),
+  );
+  expect(csv).toHaveBeenCalledWith(meter.id, {
+    granularity: 'day',
+    from: '2026-06-12',
+    to: '2026-06-13',
+  });
+  expect(mockFiles.get(uri)).toBe(content);
+  await waitFor(() => expect(screen.queryByText('Export file')).toBeNull());
+});
+
+test('a failed download is shown, and nothing is shared', async () => {
+  const { backend } = await openSheet();
+  backend.reachable = false;
+  fireEvent.press(screen.getByText('Export file'));
+
+  expect(await screen.findByText(/could not be reached/)).toBeOnTheScreen();
+  expect(shareAsync).not.toHaveBeenCalled();
+});
