@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
 import { expect, test } from '../support/fixtures';
 import { choose, EUROS, pickCurrency, press, TIME_OF_USE, touchChart } from '../support/money';
@@ -79,6 +79,17 @@ test('insights with little to go on', async ({ page, site, openApp, account, clo
     await unroll(page);
     await shot(`insights-${name}`);
   }
+});
+
+test('insights that have not arrived', async ({ page, site, openApp, shot }) => {
+  const meter = await site.addMeter({ channels: 6, name: 'Home' });
+  const request = new Promise<Route>((hold) => void page.route(/\d\/meters\/.*\/insights/, hold));
+  await openApp(`meters/${meter.id}/insights`);
+  await page.getByText('Home').last().waitFor();
+  await shot('insights-loading');
+  await (await request).abort();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await shot('insights-error');
 });
 
 test('statistics', async ({ page, site, openApp, clock, shot, context }) => {

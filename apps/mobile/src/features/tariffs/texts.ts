@@ -55,7 +55,7 @@ export const tariffsTexts = {
     standingCharge: 'Standing charge',
     standingChargeHint: 'A fixed fee for each day. It is shown apart from cost and savings.',
   },
-  pricePair: 'Import\u00a0{{importPrice}} · Export\u00a0{{exportPrice}}',
+  pricePair: 'Import {{importPrice}} · Export {{exportPrice}}',
   window: {
     add: 'Add a time window',
     addTitle: 'New time window',

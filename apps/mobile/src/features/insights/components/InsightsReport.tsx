@@ -1,4 +1,5 @@
 import { hasSolar } from '@smart-meter/core/meter';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Explanation } from '@/features/energy/components/Explanation';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
@@ -17,6 +18,8 @@ import { TypicalDayCard } from './TypicalDayCard';
 export function InsightsReport(props: InsightProps) {
   const { t } = useTranslation('insights');
   const { meter, insights } = props;
+  // The headline is drawn first. What lies below it follows in slices that hold up no touch.
+  const showsRest = useDeferredValue(true, false);
   if (insights.lifetime.coverage === 'none') {
     return (
       <EmptyState icon="hourglass-outline" title={t('empty.title')} message={t('empty.message')}>
@@ -30,9 +33,11 @@ export function InsightsReport(props: InsightProps) {
         <>
           <LifetimeCard {...props} />
           <PaybackCard {...props} />
-          <Section title={t('sections.period')}>
-            <PeriodSection {...props} />
-          </Section>
+          {showsRest && (
+            <Section title={t('sections.period')}>
+              <PeriodSection {...props} />
+            </Section>
+          )}
         </>
       ) : (
         <>
@@ -40,6 +45,16 @@ export function InsightsReport(props: InsightProps) {
           <PeriodSection {...props} />
         </>
       )}
+      {showsRest && <LowerSections {...props} />}
+    </>
+  );
+}
+
+function LowerSections(props: InsightProps) {
+  const { t } = useTranslation('insights');
+  const { insights } = props;
+  return (
+    <>
       <Section title={t('sections.trends')}>
         <TypicalDayCard {...props} />
         <MonthComparisonCard {...props} />

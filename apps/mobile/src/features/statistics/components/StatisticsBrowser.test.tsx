@@ -19,8 +19,11 @@ async function open(answer: Buckets, given: Partial<Meter> = {}) {
   return { backend, meter, navigation };
 }
 
-const touch = (locationX: number) =>
-  fireEvent(screen.getByRole('slider'), 'responderRelease', { nativeEvent: { locationX } });
+function touch(locationX: number) {
+  const event = { nativeEvent: { locationX, pageX: locationX + 60 } };
+  fireEvent(screen.getByRole('slider'), 'responderGrant', event);
+  fireEvent(screen.getByRole('slider'), 'responderRelease', event);
+}
 const hidden = { includeHiddenElements: true };
 
 test('a gap is not shown as a zero, nor an estimate as a measurement', async () => {

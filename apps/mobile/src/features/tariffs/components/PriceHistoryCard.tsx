@@ -4,11 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Explanation } from '@/features/energy/components/Explanation';
 import type { PageProps } from '@/lib/navigation';
-import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
-import { ListRow } from '@/shared/components/ListRow';
-import { extrasText, periodText, pricePairText } from '../history';
+import { PriceHistoryRow } from './PriceHistoryRow';
 
 const PAGE_SIZE = 12;
 
@@ -22,26 +20,16 @@ export function PriceHistoryCard({ history }: { history: readonly Tariff[] }) {
       {history
         .slice(-shown)
         .reverse()
-        .map((entry) => {
-          const { meterId, effectiveFrom, status, currency } = entry;
-          const extras = extrasText(entry.windows.length, entry.standingChargePerDay, currency);
-          return (
-            <ListRow
-              key={effectiveFrom}
-              title={periodText(entry, entry === history[0])}
-              subtitle={[pricePairText(entry, currency), extras].filter(Boolean).join('\n')}
-              right={
-                status === 'past' ? undefined : (
-                  <Badge
-                    label={t(`history.${status}`)}
-                    tone={status === 'current' ? 'good' : 'info'}
-                  />
-                )
-              }
-              onPress={() => navigation.push('Tariff', { meterId, correct: effectiveFrom })}
-            />
-          );
-        })}
+        .map((entry) => (
+          <PriceHistoryRow
+            key={entry.effectiveFrom}
+            entry={entry}
+            isOldest={entry === history[0]}
+            onPress={() =>
+              navigation.push('Tariff', { meterId: entry.meterId, correct: entry.effectiveFrom })
+            }
+          />
+        ))}
       {shown < history.length && (
         <Button
           compact

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { themedStyles } from '@/lib/theme';
 import { ChartTooltip, speakTooltip, type TooltipContent } from './ChartTooltip';
@@ -31,8 +31,14 @@ export function ChartScrubber({ label, slots, describe, width }: ScrubProps & { 
   const pick = (wanted: number, released?: boolean) =>
     setPicked({ slot: Math.max(0, Math.min(slots - 1, wanted)), released });
   const step = (by: number) => pick(slot === null ? (by > 0 ? 0 : slots - 1) : slot + by);
-  const touch = (released: boolean) => (event: GestureResponderEvent) =>
-    pick(Math.floor((event.nativeEvent.locationX / width) * slots), released);
+  // Once a finger has left the chart, Android measures `locationX` from whatever lies under it.
+  const leftEdge = useRef(0);
+  const follow = ({ nativeEvent }: GestureResponderEvent, released?: boolean) =>
+    pick(Math.floor(((nativeEvent.pageX - leftEdge.current) / width) * slots), released);
+  const begin = (event: GestureResponderEvent) => {
+    leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    follow(event);
+  };
   const keyboard = Platform.OS === 'web' && {
     tabIndex: 0 as const,
     onKeyDown: ({ key }: { key: string }) => KEY_STEPS[key] && step(KEY_STEPS[key]),
@@ -56,9 +62,9 @@ export function ChartScrubber({ label, slots, describe, width }: ScrubProps & { 
           step(nativeEvent.actionName === 'increment' ? 1 : -1)
         }
         onStartShouldSetResponder={() => true}
-        onResponderGrant={touch(false)}
-        onResponderMove={touch(false)}
-        onResponderRelease={touch(true)}
+        onResponderGrant={begin}
+        onResponderMove={(event) => follow(event)}
+        onResponderRelease={(event) => follow(event, true)}
         onResponderTerminate={() => setPicked(null)}
         style={StyleSheet.absoluteFill}
         {...keyboard}
