@@ -3,6 +3,7 @@ import type { ToPhone } from '@smart-meter/core/link/phone-link';
 import { pushGateway } from '@/features/alerts/services/pushGateway';
 import { forgetMeter, metersQuery } from '@/features/meters/services/meterCache';
 import { queryClient } from '@/lib/queryClient';
+import { queryKeys } from '@/lib/queryKeys';
 import { reportServerReachable } from '@/stores/connectionStore';
 import { forgetFrames, takeFrame } from '@/stores/liveStore';
 import { RECENT_KEY } from './recent.service';
@@ -22,7 +23,8 @@ export function handleLiveMessage(message: ToPhone, nowMs: number) {
       return forgetMeter(message.meterId);
     case 'ready':
       reportServerReachable(true);
-      // The server remembers the power that the phone missed while it was away.
+      // The server remembers the alerts and the power that the phone missed while it was away.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.alertEvents });
       return void queryClient.invalidateQueries({
         predicate: ({ queryKey }) => queryKey[2] === RECENT_KEY,
       });

@@ -17,7 +17,7 @@ interface Props {
 export function FaultBanner({ fault, busy, onFlip, onAnswer, onSeeClamps, onDismiss }: Props) {
   const { t } = useTranslation('wiring');
   const count = fault.phases.length;
-  const [first, second, third] = fault.phases;
+  const [first = '', second = '', third = ''] = fault.phases;
   const phases = second
     ? t(third ? 'phases.three' : 'phases.two', { first, second, third })
     : first;
