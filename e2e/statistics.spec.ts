@@ -86,7 +86,7 @@ test('bars outlive a restart without the server', async ({ page, site, openApp, 
   await page.reload();
   await press(page, 'Previous day');
 
-  await expect(page.getByText('No connection')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('No connection')).toBeVisible();
   await expect(page.getByTestId('total-energy')).toHaveText('12 kWh');
   await expect(page.getByTestId('bar-measured')).toHaveCount(24);
 });

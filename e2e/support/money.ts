@@ -38,3 +38,13 @@ export async function touchChart(page: Page, name: string, slot: number, slots: 
   await chart.tap({ position: { x: ((slot + 0.5) / slots) * width, y: 60 } });
   return page.getByTestId('chart-tooltip').last();
 }
+
+/** Makes the phone as tall as the page, so that one picture holds all of it. */
+export async function unroll(page: Page, width = 390) {
+  await page.setViewportSize({ width, height: 600 });
+  await page.waitForTimeout(300);
+  const hidden = await page.evaluate<number>(
+    `Math.max(...[...document.querySelectorAll('[role=main] div')].map((box) => box.scrollHeight - box.clientHeight))`,
+  );
+  await page.setViewportSize({ width, height: Math.max(844, 600 + hidden) });
+}

@@ -18,7 +18,7 @@ function formatter(locale: string, options: Intl.NumberFormatOptions) {
 const rounded = (value: Big.BigSource, digits: number) =>
   new Big(value).round(digits, Big.roundHalfUp).toNumber() + 0;
 
-export const decimalPlacesOf = (value: Big.BigSource) =>
+const decimalPlacesOf = (value: Big.BigSource) =>
   new Big(value).toFixed().split('.')[1]?.length ?? 0;
 
 function inCurrency(amount: Big.BigSource, currency: string, locale: string, digits: number) {

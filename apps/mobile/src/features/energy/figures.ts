@@ -14,7 +14,7 @@ export const UNKNOWN = '—';
 export const numberText = (value: number | string, maxDigits?: number) =>
   formatDecimal(value, phoneLocale(), maxDigits);
 
-export const kWhNumberText = (energyWh: number) => formatKWh(energyWh, phoneLocale());
+const kWhNumberText = (energyWh: number) => formatKWh(energyWh, phoneLocale());
 
 export const kWhText = (energyWh: number | null) =>
   energyWh === null ? UNKNOWN : i18n.t('energy:kWh', { value: kWhNumberText(energyWh) });

@@ -6,6 +6,7 @@ export const insightsTexts = {
   exportEarned: 'Export earned',
   imported: 'Imported',
   exported: 'Exported',
+  editTariff: 'Edit the tariff',
   clear: 'Remove',
   unmeteredSolar:
     'This meter does not measure the solar at this site. Savings cannot be worked out, and load is only the part that came from the grid.',

@@ -4,9 +4,11 @@ import { Button, type ButtonProps } from '@/shared/components/Button';
 
 export function SetTariffButton({
   meterId,
+  label,
   variant = 'secondary',
 }: {
   meterId: string;
+  label?: string;
   variant?: ButtonProps['variant'];
 }) {
   const { t } = useTranslation('energy');
@@ -16,7 +18,7 @@ export function SetTariffButton({
       compact
       variant={variant}
       icon="pricetag-outline"
-      label={t('setTariff')}
+      label={label ?? t('setTariff')}
       onPress={() => navigation.navigate('Tariff', { meterId })}
     />
   );

@@ -52,7 +52,7 @@ export function InsightsReport(props: InsightProps) {
 
 function LowerSections(props: InsightProps) {
   const { t } = useTranslation('insights');
-  const { insights } = props;
+  const { meter, insights } = props;
   return (
     <>
       <Section title={t('sections.trends')}>
@@ -62,8 +62,13 @@ function LowerSections(props: InsightProps) {
       </Section>
       <Section title={t('sections.facts')}>
         <FactsCard {...props} />
-        {!!insights.currency && <Explanation center>{t('rounding')}</Explanation>}
       </Section>
+      {!!insights.currency && (
+        <>
+          <Explanation center>{t('rounding')}</Explanation>
+          <SetTariffButton meterId={meter.id} label={t('editTariff')} />
+        </>
+      )}
     </>
   );
 }

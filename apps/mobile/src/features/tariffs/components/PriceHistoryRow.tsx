@@ -37,7 +37,13 @@ export function PriceHistoryRow({ entry, isOldest, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TAP_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: {
+    minHeight: TAP_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+  },
   texts: { flex: 1, gap: 2 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

@@ -1,0 +1,56 @@
+import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
+import { test } from '../support/fixtures';
+import { choose, press, TIME_OF_USE, touchChart } from '../support/money';
+
+test.use({ startAt: '2026-06-18T14:20:00Z' });
+
+test('statistics', async ({ page, site, openApp, clock, shot, context }) => {
+  const historyFrom = clock.now() - 130 * DAY_MS;
+  const meter = await site.addMeter({
+    channels: 6,
+    name: 'Home',
+    serial: 'SM-000123',
+    historyFrom,
+    tariff: TIME_OF_USE,
+  });
+  await openApp(`meters/${meter.id}/statistics`);
+  await touchChart(page, 'Consumption in kWh', 7, 24);
+  await shot('statistics-day');
+  await choose(page, 'Solar');
+  await choose(page, 'Month');
+  await page.getByRole('slider').waitFor();
+  await shot('statistics-month');
+  await choose(page, 'Export');
+  await choose(page, 'Year');
+  await page.getByRole('slider').waitFor();
+  await shot('statistics-year');
+  await press(page, 'Previous year');
+  await page.getByText('No readings for this period').waitFor();
+  await shot('statistics-empty');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await press(page, 'Next year');
+  await choose(page, 'Import');
+  await shot('statistics-320');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await context.setOffline(true);
+  await shot('statistics-offline');
+  await choose(page, 'Month');
+  await press(page, 'Previous month');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await shot('statistics-error');
+});
+
+test('statistics after a power cut', async ({ page, site, openApp, clock, shot }) => {
+  const meter = await site.addMeter({
+    channels: 1,
+    name: 'Flat',
+    historyFrom: clock.now() - 2 * DAY_MS,
+  });
+  meter.powerOff();
+  await clock.jump(3 * HOUR_MS);
+  meter.powerOn();
+  await meter.synced();
+  await openApp(`meters/${meter.id}/statistics`);
+  await page.getByTestId('coverage-note').waitFor();
+  await shot('statistics-estimated-no-tariff');
+});
