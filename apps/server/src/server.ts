@@ -81,12 +81,21 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const metrics = await serveMetrics(context);
     stops.push(() => metrics?.close());
     // A deep backlog, for a fleet that reconnects at once.
-    await app.listen({ host: settings.host, port: settings.port, backlog: 8192 });
+    await app
+      .listen({ host: settings.host, port: settings.port, backlog: 8192 })
+      .catch(explainListenFailure);
     return { url: urlOf(app, context), metricsPort: metrics?.port, context, close };
   } catch (error) {
     await close();
     throw error;
   }
+}
+
+function explainListenFailure(cause: NodeJS.ErrnoException): never {
+  if (!['listen', 'getaddrinfo'].includes(cause.syscall ?? '')) throw cause;
+  const hint =
+    cause.code === 'EADDRINUSE' ? 'stop what uses it, or set PORT' : 'check HOST and PORT';
+  throw Object.assign(new Error(`${cause.message}; ${hint}`, { cause }), { code: cause.code });
 }
 
 function urlOf(app: Api, { settings }: ServerContext) {

@@ -57,12 +57,14 @@ export function registerSignInRoutes(auth: Api, parts: AuthParts) {
   const redirect_uri = z
     .string()
     .refine((uri) => codeGrant.redirectUris().includes(uri), 'not registered with this server');
-  const schema = { security: [], querystring: querySchema.extend({ redirect_uri }) };
+  const page = { content: { 'text/html': { schema: z.string() } } };
+  const response = { 200: page, 303: z.undefined(), '4xx': page };
+  const schema = { security: [], querystring: querySchema.extend({ redirect_uri }), response };
 
   auth.get(
     '/auth/authorize',
     { ...route, schema: { ...schema, summary: 'The sign-in or sign-up page' } },
-    ({ query }, reply) => sendForm(reply, query),
+    async ({ query }, reply) => sendForm(reply, query),
   );
 
   auth.post(

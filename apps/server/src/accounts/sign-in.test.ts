@@ -70,6 +70,13 @@ test('signing up again does not take over an account', async () => {
   await signInAs(server, user);
 });
 
+test('a double tap on "Create account" does not end in an error', async () => {
+  const browser = await openSignIn(server, signUp);
+  const user = { email: 'eager@example.com', password: 'a few words' };
+  const answers = await Promise.all([browser.submit(user), browser.submit(user)]);
+  expect(answers.map(({ status }) => status)).toEqual([303, 303]);
+});
+
 test('bad input is answered at its field, and typed markup stays text', async () => {
   const browser = await openSignIn(server, signUp);
   const { status, body } = await browser.submit({ email: '"><b>', password: 'short' });

@@ -22,7 +22,13 @@ export async function signIn({ context, limits }: AuthParts, attempt: Attempt) {
   return user;
 }
 
-export function signUp({ context, limits }: AuthParts, { address, ...credentials }: Attempt) {
-  limits.signUpsByAddress.require(address, 'Too many new accounts from this network');
-  return createUser(context, credentials);
+export async function signUp(parts: AuthParts, attempt: Attempt) {
+  parts.limits.signUpsByAddress.require(attempt.address, 'Too many new accounts from this network');
+  try {
+    return await createUser(parts.context, attempt);
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.code !== 'email_taken') throw error;
+    // After a double tap or a lost reply, the account is the caller's own.
+    return signIn(parts, attempt).catch(() => Promise.reject(error));
+  }
 }

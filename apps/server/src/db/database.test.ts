@@ -1,5 +1,6 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../settings';
 import { dumpTables } from '../testing/furnished';
@@ -58,6 +59,24 @@ test('a migration that fails halfway leaves the database as it was', async () =>
 
   await expect(openDatabase(place)).rejects.toThrow('the disk is full');
   expect(await dumpTables(db)).toEqual(before);
+});
+
+test('a write waits for that of a command, without holding up the event loop', async () => {
+  const place = await newPlace();
+  const [server, command] = await Promise.all([open(place), open(place)]);
+  const add = (db: typeof server, name: string) =>
+    db.insertInto('secrets').values({ name, value: '' }).execute();
+
+  const long = await command.startTransaction().execute();
+  await add(long, 'command');
+  const waiting = server.transaction().execute(async (tx) => {
+    await tx.selectFrom('secrets').selectAll().execute();
+    await add(tx, 'server');
+  });
+  await setTimeout(20);
+  await long.commit().execute();
+  await waiting;
+  expect(await server.selectFrom('secrets').selectAll().execute()).toHaveLength(2);
 });
 
 test('a query outside a transaction never sees or joins its uncommitted rows', async () => {

@@ -1,17 +1,20 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
+  type SqliteStatement,
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 /** How long a write waits for another process, such as the CLI, to finish its own. */
-const BUSY_TIMEOUT_MS = 10_000;
+const BUSY_TIMEOUT_MS = 15_000;
+const BUSY_RETRY_MS = 5;
 const CACHED_SQL_CHARACTERS = 256 * 1024;
 
 export const sqliteFileIn = (dataDir: string) => join(dataDir, 'smart-meter.db');
@@ -29,7 +32,27 @@ export function createPrivateFile(file: string) {
   }
 }
 
+/** SQLite's own wait for a lock would block the event loop, and with it every live frame. */
+function waitingWhileBusy(connection: DatabaseConnection): DatabaseConnection {
+  return {
+    streamQuery: connection.streamQuery.bind(connection),
+    async executeQuery<Row>(query: CompiledQuery) {
+      for (let waitedMs = 0; ; waitedMs += BUSY_RETRY_MS) {
+        try {
+          return await connection.executeQuery<Row>(query);
+        } catch (error) {
+          const { code = '' } = error as NodeJS.ErrnoException;
+          const isPassing = code === 'SQLITE_BUSY' || code === 'SQLITE_BUSY_RECOVERY';
+          if (!isPassing || waitedMs >= BUSY_TIMEOUT_MS) throw error;
+          await setTimeout(BUSY_RETRY_MS);
+        }
+      }
+    },
+  };
+}
+
 class SharedFileDriver extends SqliteDriver {
+  private connection: DatabaseConnection | undefined;
   private lastInLine = Promise.resolve();
   private admitNext = () => {};
 
@@ -40,7 +63,8 @@ class SharedFileDriver extends SqliteDriver {
     this.lastInLine = new Promise((resolve) => (admitNext = resolve));
     await ahead;
     this.admitNext = admitNext;
-    return super.acquireConnection();
+    const connection = await super.acquireConnection();
+    return (this.connection ??= waitingWhileBusy(connection));
   }
 
   override async releaseConnection() {
@@ -55,13 +79,39 @@ class SharedFileDriver extends SqliteDriver {
   }
 }
 
+/** Building row objects here takes half the time that the native module needs for it. */
+function withFastRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  statement.raw();
+  let names: string[] = [];
+  let blank = {};
+  function toRow(values: unknown[]) {
+    // At the first row, and again if a migration has changed the table.
+    if (names.length !== values.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row: Record<string, unknown> = { ...blank };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  }
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => (statement.all(parameters) as unknown[][]).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values as unknown[]);
+    },
+  };
+}
+
 export function sqliteDialect(file: string) {
-  const sqlite = new Sqlite(file, { fileMustExist: true, timeout: BUSY_TIMEOUT_MS });
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const sqlite = new Sqlite(file, { fileMustExist: true, timeout: 0 });
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     maxSize: CACHED_SQL_CHARACTERS,
     sizeCalculation: (_statement, sql) => sql.length,
-    memoMethod: (sql) => sqlite.prepare(sql),
+    memoMethod: (sql) => withFastRows(sqlite.prepare(sql)),
   });
   const database = {
     prepare: (sql: string) => statements.memo(sql),

@@ -11,7 +11,7 @@ import type { ServerContext } from '../context';
 import type { Settings } from '../settings';
 import type { Api } from './api';
 import { ApiError, parseInput } from './api-error';
-import { sendError } from './errors';
+import { refuseConnection, sendError } from './errors';
 import { MAX_BODY_BYTES, MAX_BODY_DEPTH } from './limits';
 import { observeRequests } from './metrics';
 import { publishOpenApi } from './openapi';
@@ -29,6 +29,7 @@ export async function createApp(context: ServerContext, checkReply?: ReplyCheck)
     bodyLimit: MAX_BODY_BYTES,
     routerOptions: { maxParamLength: 512 },
     frameworkErrors: sendError,
+    clientErrorHandler: refuseConnection,
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 

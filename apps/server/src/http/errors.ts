@@ -1,4 +1,7 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { maxHeaderSize, STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+import type { ErrorCode } from '@smart-meter/core/api/errors';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
 import { MAX_BODY_BYTES } from './limits';
 
@@ -40,4 +43,33 @@ export function sendError(
     error_description: message,
   };
   void reply.code(status).send({ code, message, ...oauth });
+}
+
+const CONNECTION_FAULTS: Record<string, [ErrorCode, string]> = {
+  ERR_HTTP_REQUEST_TIMEOUT: ['too_slow', 'The request did not arrive in time'],
+  HPE_HEADER_OVERFLOW: [
+    'headers_too_large',
+    `URL and headers may be at most ${maxHeaderSize} bytes`,
+  ],
+};
+
+/** For what never became a request. */
+export function refuseConnection(error: ConnectionError, socket: Socket) {
+  const [code, message] = CONNECTION_FAULTS[error.code] ?? ['invalid_input', 'Expected HTTP/1.1'];
+  if (socket.writable) socket.write(rawRefusal(new ApiError(code, message)));
+  socket.destroy();
+}
+
+/** A whole HTTP reply, for a socket that Fastify does not answer. Only meters get a 401 there. */
+export function rawRefusal({ status, code, message, retryAfterSeconds }: ApiError) {
+  const body = JSON.stringify({ code, message });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+    ...(status === 401 ? ['WWW-Authenticate: Basic realm="meters"'] : []),
+    ...(retryAfterSeconds ? [`Retry-After: ${retryAfterSeconds}`] : []),
+  ];
+  return `${head.join('\r\n')}\r\n\r\n${body}`;
 }

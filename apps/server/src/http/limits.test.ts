@@ -73,6 +73,11 @@ test('no value in any field or id makes the server fail', async () => {
   }
 });
 
+test('oversized headers are refused with the limit', async () => {
+  const { status, body } = await (await startTestServer()).client('x'.repeat(20_000)).get('/me');
+  expect([status, body.message]).toEqual([431, expect.stringContaining('at most 16384 bytes')]);
+});
+
 test('a call without a body is not refused for naming a content type', async () => {
   const { server, user, send } = await prepare();
   const { id } = await server.addMeter({ owner: user });

@@ -19,7 +19,10 @@ export function observeRequests(app: Api, { metrics, log }: ServerContext) {
     const labels = { method, route: routeOptions.url ?? 'unknown', status: reply.statusCode };
     seconds.observe(labels, reply.elapsedTime / SECOND_MS);
     const isChange = method !== 'GET' && labels.status < 400;
-    log[isChange ? 'info' : 'debug']({ ...labels, userId, ms: reply.elapsedTime }, 'request');
+    log[isChange ? 'info' : 'debug'](
+      { ...labels, userId, ms: Math.round(reply.elapsedTime) },
+      'request',
+    );
     done();
   });
 }

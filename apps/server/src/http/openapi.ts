@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
 import { errorBodySchema } from '@smart-meter/core/api/errors';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 import { VERSION } from '../version';
 import type { Api } from './api';
 
@@ -19,7 +20,6 @@ export async function publishOpenApi(app: Api) {
       return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
     },
   });
-  app.get('/openapi.json', { schema: { summary: 'This document', security: [] } }, () =>
-    app.swagger(),
-  );
+  const schema = { summary: 'This document', security: [], response: { 200: z.unknown() } };
+  app.get('/openapi.json', { schema }, () => app.swagger());
 }

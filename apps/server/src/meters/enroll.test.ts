@@ -22,7 +22,7 @@ async function prepare() {
 
 test('a line with an owner is assigned at once, named after its serial', async () => {
   const { owner, enroll } = await prepare();
-  const since = '2026-07-01T02:00:00+02:00';
+  const since = '2026-07-01 02:00:00+0200';
   await enroll(line('SM-1', { owner: 'Owner@Example.com', timezone: 'Europe/Zurich', since }));
   expect((await owner.get('/meters')).body).toMatchObject([
     { name: 'SM-1', timezone: 'Europe/Zurich', createdAt: '2026-07-01T00:00:00.000Z' },
@@ -31,7 +31,7 @@ test('a line with an owner is assigned at once, named after its serial', async (
 
 test('a file saved on Windows, with blank lines and capital hex, reads as a clean one', async () => {
   const { server, enroll } = await prepare();
-  const capitals = { ingestKey: keys.ingestKey.toUpperCase(), owner: null };
+  const capitals = { ingestKey: keys.ingestKey.toUpperCase(), channels: '6', owner: null };
   const result = await enroll(`\uFEFF${line('SM-1')}\r\n\r\n ${line('SM-2', capitals)} \r\n`);
 
   expect(result).toEqual({ enrolled: 2, known: 0, assigned: 0 });

@@ -2,6 +2,7 @@ import { emailSchema } from '@smart-meter/core/api/account';
 import { describeIssues } from '@smart-meter/core/api/errors';
 import { MINUTE_MS } from '@smart-meter/core/clock';
 import { channelsSchema, serialSchema } from '@smart-meter/core/meter';
+import { Temporal } from 'temporal-polyfill';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
 import { batchesOf, lockRows, type Db } from '../db/database';
@@ -16,18 +17,27 @@ const keySchema = z
   .toLowerCase()
   .regex(/^[0-9a-f]{64}$/, 'expected 64 hex digits');
 
+const sinceSchema = z.string().transform((text, { issues }) => {
+  try {
+    return Temporal.Instant.from(text.trim()).epochMilliseconds;
+  } catch {
+    const message = 'expected an instant with its offset, such as 2026-07-01T00:00:00Z';
+    issues.push({ code: 'custom', message, input: text });
+    return z.NEVER;
+  }
+});
+
 const lineSchema = z
   .strictObject({
     serial: serialSchema,
-    channels: channelsSchema,
+    channels: z
+      .union([z.number(), z.string().transform(Number)], 'expected 1, 3 or 6 channels')
+      .pipe(channelsSchema),
     ingestKey: keySchema,
     claimKey: keySchema,
     owner: emailSchema.nullish(),
     timezone: knownTimezoneSchema.nullish(),
-    since: z.iso
-      .datetime({ offset: true, error: 'expected an instant such as 2026-07-01T00:00:00Z' })
-      .transform(Date.parse)
-      .nullish(),
+    since: sinceSchema.nullish(),
   })
   .refine((line) => line.owner || (!line.timezone && line.since == null), {
     error: 'timezone and since need an owner',

@@ -5,6 +5,8 @@ import { lockRows, type Db } from '../db/database';
 import { ApiError } from '../http/api-error';
 import type { MeterRow } from './tables';
 
+const PAGE_ROWS = 500;
+
 /** Every meter but the deleted ones. */
 export const presentMeters = (db: Db) =>
   db.selectFrom('meters').selectAll().where('deletedAt', 'is', null);
@@ -16,6 +18,21 @@ export async function ownedMeter(db: Db, userId: string, meterId: string): Promi
   if (!meter) throw new ApiError('not_found', 'No such meter');
   return meter;
 }
+
+/** Oldest first. A fleet is read a page at a time, with live frames passing in between. */
+export async function listMeters(db: Db, userId: string) {
+  const owned = presentMeters(db).where('ownerId', '=', userId).orderBy('id').limit(PAGE_ROWS);
+  const meters: Meter[] = [];
+  for (;;) {
+    const page = await owned.where('id', '>', meters.at(-1)?.id ?? '').execute();
+    meters.push(...page.map(toMeter));
+    if (page.length < PAGE_ROWS) break;
+    await new Promise(setImmediate);
+  }
+  return meters.sort((a, b) => compare(a.createdAt, b.createdAt) || compare(a.serial, b.serial));
+}
+
+const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 export const changeMeter = (db: Db, meterId: string, changes: Partial<MeterRow>) =>
   db

@@ -72,5 +72,6 @@ test('an account with 5,000 meters gets them in one list', async () => {
     server.context,
     lines.map((line) => ({ ...line, owner: fleet.email })),
   );
-  expect((await fleet.get('/meters')).body).toHaveLength(5000);
+  const serials = (items: { serial: string }[]) => items.map(({ serial }) => serial);
+  expect(serials((await fleet.get('/meters')).body)).toEqual(serials(lines).sort());
 });

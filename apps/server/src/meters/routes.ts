@@ -17,7 +17,7 @@ import { ApiError } from '../http/api-error';
 import type { Limits } from '../http/limits';
 import { addMeter, issueNonce } from './claims';
 import { runHooks } from './hooks';
-import { announceChange, changeMeter, ownedMeter, presentMeters, toMeter } from './meter-store';
+import { announceChange, changeMeter, listMeters, ownedMeter, toMeter } from './meter-store';
 import { deleteMeter } from './ownership';
 import { knownTimezoneSchema } from './timezone';
 import { offerTransfer, redeemTransfer } from './transfers';
@@ -30,10 +30,7 @@ export function registerMeterRoutes(api: Api, context: ServerContext, limits: Li
   api.get(
     '/meters',
     { schema: { summary: 'List your meters', response: { 200: z.array(meterSchema) } } },
-    async ({ userId }) => {
-      const owned = presentMeters(db).where('ownerId', '=', userId);
-      return (await owned.orderBy('createdAt').orderBy('serial').execute()).map(toMeter);
-    },
+    ({ userId }) => listMeters(db, userId),
   );
 
   api.get(

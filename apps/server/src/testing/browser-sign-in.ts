@@ -33,6 +33,7 @@ export async function openSignIn(server: { url: string }, query: Fields = {}) {
   const csrf = /name="csrf" value="([^"]*)"/.exec(page.body)?.[1] ?? '';
 
   return {
+    address,
     page,
     async submit({ email, password }: Credentials, headers: Fields = {}) {
       const answer = await postForm(address, { email, password, csrf }, { cookie, ...headers });

@@ -9,6 +9,7 @@ export const ERROR_STATUS = {
   invalid_proof: 403,
   not_found: 404,
   invalid_code: 404,
+  too_slow: 408,
   conflict: 409,
   email_taken: 409,
   meter_owned: 409,
@@ -18,6 +19,7 @@ export const ERROR_STATUS = {
   too_large: 413,
   unsupported_type: 415,
   rate_limited: 429,
+  headers_too_large: 431,
   internal: 500,
   unavailable: 503,
 } as const;

@@ -13,7 +13,7 @@ export const TEXTS = {
   },
   'sign-up': {
     title: 'Create your account',
-    lead: 'One account for all your meters, at home or on site.',
+    lead: 'One account for all your meters.',
     submit: 'Create account',
     passwordHint: `${PASSWORD_MIN_LENGTH} characters or more. A few words work well.`,
     otherQuestion: 'Have an account?',

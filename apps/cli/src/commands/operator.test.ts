@@ -1,0 +1,108 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { apiClient } from '@smart-meter/server/testing/api-client';
+import { signInAs } from '@smart-meter/server/testing/browser-sign-in';
+import { createTestStorage } from '@smart-meter/server/testing/test-storage';
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+const BUILT_COMMAND =
+  process.env.SMART_METER_BIN ??
+  resolve(import.meta.dirname, '../../../../dist/bin/smart-meter.js');
+const EMAIL = 'owner@example.com';
+
+/** The built command, on data of its own. */
+async function installation() {
+  const { folder, env, remove } = await createTestStorage();
+  onTestFinished(remove);
+  const start = (args: string[], settings = {}) =>
+    spawn(process.execPath, [BUILT_COMMAND, ...args], { env: { PORT: '0', ...env, ...settings } });
+
+  return {
+    folder,
+    async run(args: string[], input = '', settings = {}) {
+      const child = start(args, settings);
+      child.stdin.end(input);
+      const [out, err, [status]] = await Promise.all([
+        text(child.stdout),
+        text(child.stderr),
+        once(child, 'exit'),
+      ]);
+      return { out, err, status };
+    },
+    async serve() {
+      const child = start(['serve']);
+      const exited = once(child, 'close');
+      onTestFinished(() => void child.kill('SIGKILL'));
+      let log = '';
+      child.stdout.on('data', (chunk) => (log += chunk));
+      await vi.waitFor(() => expect(log).toContain('"ready"'), 30_000);
+      return {
+        url: /"url":"([^"]+)"/.exec(log)![1]!,
+        async stop() {
+          child.kill('SIGTERM');
+          const [status] = await exited;
+          return {
+            status,
+            lines: log
+              .trim()
+              .split('\n')
+              .map((line) => JSON.parse(line)),
+          };
+        },
+      };
+    },
+  };
+}
+
+test('the commands work before the first start and beside a running server', async () => {
+  const { folder, run, serve } = await installation();
+  await run(['user', 'add', EMAIL], ' spaces stay \r\n');
+  const server = await serve();
+  const phone = await signInAs(server, { email: EMAIL, password: ' spaces stay ' });
+
+  const token = await run(['user', 'token', EMAIL]);
+  expect(token).toEqual({ out: expect.stringMatching(/^[\w.-]+\n$/), err: '', status: 0 });
+  const api = apiClient(() => server.url, token.out.trim());
+
+  const file = join(folder, 'meters.jsonl');
+  const keys = { ingestKey: 'a'.repeat(64), claimKey: 'b'.repeat(64) };
+  await writeFile(file, JSON.stringify({ serial: 'SM-1', channels: 1, ...keys, owner: EMAIL }));
+  await run(['meter', 'enroll', file]);
+  expect((await api.get('/meters')).body).toMatchObject([{ serial: 'SM-1' }]);
+  expect((await run(['backup', join(folder, 'backup.db')])).status).toBe(0);
+  await run(['meter', 'release', 'sm-1']);
+  expect((await api.get('/meters')).body).toEqual([]);
+
+  await run(['user', 'reset-password', EMAIL], 'other words');
+  expect((await apiClient(() => server.url, phone.access_token).get('/me')).status).toBe(401);
+  await signInAs(server, { email: EMAIL, password: 'other words' });
+
+  const { status, lines } = await server.stop();
+  expect([status, lines.at(-1).msg]).toEqual([0, 'stopped']);
+
+  const elsewhere = await installation();
+  await elsewhere.run(['restore', join(folder, 'backup.db')]);
+  const restored = await elsewhere.serve();
+  const meters = await apiClient(() => restored.url, phone.access_token).get('/meters');
+  expect(meters.body).toHaveLength(1);
+  await restored.stop();
+});
+
+test('first commands that start together do not trip over the migrations', async () => {
+  const { run } = await installation();
+  const adding = [1, 2, 3].map((n) => run(['user', 'add', `${n}@example.com`], 'a few words'));
+  expect((await Promise.all(adding)).map(({ err }) => err)).toEqual(['', '', '']);
+});
+
+test.each([
+  [['user', 'token', EMAIL], '', {}, `there is no account for ${EMAIL}`],
+  [['user', 'add', EMAIL], 'short', {}, 'password: at least 8 characters'],
+  [['serve'], '', { HOST: '0.0.0.0' }, 'HOST: 0.0.0.0 is a public address without TLS'],
+])('%j fails with one line that names the cause', async (args, input, settings, cause) => {
+  const { out, err, status } = await (await installation()).run(args, input, settings);
+  expect({ out, status }).toEqual({ out: '', status: 1 });
+  expect(err).toMatch(new RegExp(`^error: ${cause}.*\n$`));
+});
