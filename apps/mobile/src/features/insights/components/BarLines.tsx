@@ -8,6 +8,7 @@ interface Line {
   text: string;
   amount: number;
   color: ColorName;
+  textColor?: ColorName;
   testID?: string;
 }
 
@@ -16,9 +17,9 @@ export function BarLines({ lines }: { lines: readonly Line[] }) {
   const largest = Math.max(...lines.map(({ amount }) => amount));
   return (
     <View style={styles.lines}>
-      {lines.map(({ label, text, amount, color, testID }) => (
+      {lines.map(({ label, text, amount, color, textColor, testID }) => (
         <View key={label} style={styles.line}>
-          <FigureLine label={label} value={text} testID={testID} />
+          <FigureLine label={label} value={text} color={textColor} testID={testID} />
           <AmountBar fraction={largest > 0 ? amount / largest : 0} color={color} />
         </View>
       ))}

@@ -43,8 +43,10 @@ export function PeriodSavingsCard({ period, summary, currency, firstDate }: Prop
           {
             label: t('period.withSolar'),
             text: balanceText(netCost, currency),
-            amount: Math.abs(Number(netCost)),
-            color: isCredit(netCost) ? 'export' : 'import',
+            // A credit leaves the track empty: there is nothing to pay.
+            amount: Math.max(0, Number(netCost)),
+            color: 'import',
+            textColor: isCredit(netCost) ? 'exportText' : 'ink',
           },
         ]}
       />
