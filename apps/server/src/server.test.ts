@@ -96,3 +96,17 @@ test('the web build is served, and may be redirected to, only where it was asked
     expect(page.status).toBe(status);
   }
 });
+
+test('only the origin of a registered redirect may call the API from a browser', async () => {
+  const redirect_uri = 'http://localhost:8081/app/';
+  const server = await startTestServer({ env: { REDIRECT_URIS: redirect_uri } });
+  const allowed = async (origin: string) => {
+    const headers = { origin, 'access-control-request-method': 'PATCH' };
+    const preflight = await fetch(`${server.url}/me`, { method: 'OPTIONS', headers });
+    return preflight.headers.get('access-control-allow-origin');
+  };
+
+  expect((await openSignIn(server, { redirect_uri })).page.status).toBe(200);
+  expect(await allowed('http://localhost:8081')).toBe('http://localhost:8081');
+  expect(await allowed('http://localhost:9000')).toBeNull();
+});

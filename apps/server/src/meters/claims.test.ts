@@ -40,14 +40,16 @@ test('a bad proof learns nothing: owned, free and unknown serials answer alike',
   expect(answers).toEqual([answers[0], answers[0], answers[0]]);
 });
 
-test.each([{ session: randomSession() }, { firmware: '9.9' }, { channels: 3 }])(
-  'a proof does not hold once the claim is altered to %j',
-  async (change) => {
-    const [user, meter] = await userAndMeter();
-    const body = { ...(await provenClaim(user, meter)), ...change };
-    expect(await user.post('/meters', body)).toMatchObject(refused);
-  },
-);
+test.each([
+  { session: randomSession() },
+  { firmware: '9.9' },
+  { channels: 3 },
+  { nonce: 'made-up' },
+])('a proof does not hold once the claim is altered to %j', async (change) => {
+  const [user, meter] = await userAndMeter();
+  const body = { ...(await provenClaim(user, meter)), ...change };
+  expect(await user.post('/meters', body)).toMatchObject(refused);
+});
 
 test('a meter cannot claim other channels than the factory gave it', async () => {
   const [user, meter] = await userAndMeter();
@@ -164,7 +166,7 @@ test('a Wi-Fi password sent by mistake is refused, and neither echoed nor logged
   const body = await provenClaim(user, meter);
   for (const field of ['password', 'ssid', ...Object.keys(body)]) {
     const answer = await user.post('/meters', { ...body, [field]: password });
-    expect(answer.status, field).toBe(400);
+    expect(answer.status, field).toBe(field === 'firmware' ? 403 : 400);
     expect(JSON.stringify(answer.body)).not.toContain(password);
   }
   expect(server.logs.join('')).not.toContain(password);

@@ -65,14 +65,17 @@ export type Claim = z.infer<typeof claimSchema>;
 
 export const setupSessionSchema = z.string().regex(/^[0-9a-f]{64}$/, 'expected 64 hex digits');
 
-// No field here takes free text, so none could carry a Wi-Fi password by mistake.
+/** A wrong nonce or proof is the server's to refuse, with one answer for all of them. */
+const opaqueSchema = z.string().regex(/^[\w-]{1,128}$/, 'expected hex digits');
+
+// All but the zone is under the meter's proof, so no Wi-Fi password can be stored by mistake.
 export const addMeterSchema = z.strictObject({
   serial: serialSchema,
-  nonce: z.string().regex(/^[0-9a-f]{1,128}$/, 'expected hex digits'),
+  nonce: opaqueSchema,
   session: setupSessionSchema,
   channels: channelsSchema,
-  firmware: z.string().regex(/^[\w.+-]{1,32}$/, 'expected a version, such as 1.4.2'),
-  proof: z.string().regex(/^[0-9a-f]{1,128}$/, 'expected hex digits'),
+  firmware: z.string().regex(/^[ -~]{1,128}$/, 'expected 1 to 128 printable ASCII characters'),
+  proof: opaqueSchema,
   timezone: timezoneSchema,
 });
 export type AddMeter = z.infer<typeof addMeterSchema>;
