@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
+import '@/features/alerts/services/backgroundCatchUp';
 import { finishSignInPopup } from '@/features/auth/services/signInPopup';
 import '@/lib/i18n';
 import { SmartMeterApp } from './app/SmartMeterApp';

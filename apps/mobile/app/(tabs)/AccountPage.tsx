@@ -1,3 +1,31 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { AccessCard } from '@/features/account/components/AccessCard';
+import { CloseAccountCard } from '@/features/account/components/CloseAccountCard';
+import { ProfileCard } from '@/features/account/components/ProfileCard';
+import { useMe } from '@/features/account/hooks/useMe';
+import { AppText } from '@/shared/components/AppText';
+import { ErrorState } from '@/shared/components/ErrorState';
+import { LoadingCards } from '@/shared/components/LoadingCards';
+import { Page } from '@/shared/components/Page';
+
 export function AccountPage() {
-  return null;
+  const { t } = useTranslation('account');
+  const { data: user, error, refetch } = useMe();
+  return (
+    <Page tab title={t('title')} subtitle={user?.email} onRefresh={refetch}>
+      {user && <ProfileCard user={user} />}
+      {!user &&
+        (error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <LoadingCards count={1} height={200} />
+        ))}
+      <AccessCard />
+      <CloseAccountCard />
+      <AppText variant="caption" color="muted" center>
+        {t('version', { version: Constants.expoConfig?.version ?? '' })}
+      </AppText>
+    </Page>
+  );
 }

@@ -1,20 +1,28 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { MeterListPage } from './MeterListPage';
+import { useAlertDelivery } from '@/features/alerts/hooks/useAlertDelivery';
+import { useUnreadAlertCount } from '@/features/alerts/hooks/useAlertEvents';
 import type { TabParams } from '@/lib/navigation';
 import { AccountPage } from './AccountPage';
 import { AlertCentrePage } from './AlertCentrePage';
 import { FloatingTabBar } from './FloatingTabBar';
+import { MeterListPage } from './MeterListPage';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  useAlertDelivery();
+  const unread = useUnreadAlertCount();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tab.Screen name="Meters" component={MeterListPage} />
-      <Tab.Screen name="Alerts" component={AlertCentrePage} />
+      <Tab.Screen
+        name="Alerts"
+        component={AlertCentrePage}
+        options={{ tabBarBadge: unread || undefined }}
+      />
       <Tab.Screen name="Account" component={AccountPage} />
     </Tab.Navigator>
   );

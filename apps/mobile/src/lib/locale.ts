@@ -1,7 +1,9 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+let locale: string | undefined;
+
 /** Numbers and dates follow the phone's region, whatever the language of the texts. */
-export const phoneLocale = () => getLocales()[0].languageTag;
+export const phoneLocale = () => (locale ??= getLocales()[0].languageTag);
 
 export const phoneTimeZone = () => getCalendars()[0].timeZone ?? 'UTC';
 

@@ -11,8 +11,8 @@ export type StackParams = {
   Phase: { meterId: string; phase: Phase };
   Statistics: { meterId: string };
   Insights: { meterId: string };
-  /** `confirm` asks a new owner to check the prices that came with the meter. */
-  Tariff: { meterId: string; confirm?: boolean };
+  /** `confirm` asks a new owner to check the prices; `correct` opens the entry of that date. */
+  Tariff: { meterId: string; confirm?: boolean; correct?: string };
   MeterSettings: { meterId: string };
   /** With `meterId`, gives that meter a new Wi-Fi network. */
   Setup: { meterId?: string } | undefined;

@@ -19,6 +19,7 @@ export const routes = {
   restartHistory: (id: string) => `${meter(id)}/history/restart`,
   tariff: (id: string) => `${meter(id)}/tariff`,
   tariffPreview: (id: string) => `${meter(id)}/tariff/preview`,
+  tariffConfirm: (id: string) => `${meter(id)}/tariff/confirm`,
   tariffs: (id: string) => `${meter(id)}/tariffs`,
   datedTariff: (id: string, effectiveFrom: string) => `${meter(id)}/tariffs/${effectiveFrom}`,
   transfer: (id: string) => `${meter(id)}/transfer`,

@@ -1,1 +1,74 @@
-export const alertsTexts = { title: '' } as const;
+export const alertsTexts = {
+  title: 'Alerts',
+  views: {
+    label: 'Show',
+    rules: 'Rules',
+    history: 'History',
+    historyUnread: 'History ({{unread}} new)',
+  },
+  late: 'While your phone has this app suspended, alerts can arrive late. The history always has them.',
+  kinds: {
+    meter_offline: { name: 'Meter goes offline', detail: 'After 2 minutes of silence' },
+    meter_online: { name: 'Meter is back online', detail: 'After it has been offline' },
+    import_above: { name: 'High import', detail: 'Above your threshold for 30 seconds' },
+    export_above: { name: 'High export', detail: 'Above your threshold for 30 seconds' },
+    solar_below_expected: { name: 'Low solar', detail: 'Judged daily, from 10:00 to 14:00' },
+  },
+  withThreshold: {
+    import_above: 'Import above {{threshold}} W',
+    export_above: 'Export above {{threshold}} W',
+    solar_below_expected: 'Solar below {{threshold}} W',
+  },
+  events: {
+    meter_offline: 'The meter went offline. Check its power and Wi-Fi.',
+    meter_online: 'The meter is back online.',
+    import_above: 'Importing {{value}} W, above your {{threshold}} W.',
+    export_above: 'Exporting {{value}} W, above your {{threshold}} W.',
+    solar_below_expected:
+      'Solar averaged {{value}} W around midday, below the expected {{threshold}} W.',
+  },
+  rules: {
+    add: 'Add rule',
+    addFirst: 'Add your first rule',
+    toggle: '{{rule}}, {{meter}}',
+    emptyTitle: 'No alert rules yet',
+    emptyMessage: 'Get told when a meter goes offline, power runs high or solar falls short.',
+    noMetersTitle: 'Add a meter first',
+    noMetersMessage: 'Alerts watch a meter, and you have none yet.',
+    addMeter: 'Add meter',
+  },
+  form: {
+    addTitle: 'New rule',
+    editTitle: 'Edit rule',
+    meter: 'Meter',
+    kind: 'Tell me when',
+    threshold: 'Threshold',
+    watts: 'W',
+    hint: {
+      required: 'In watts: 1 kW is 1000 W.',
+      optional: 'Leave it empty for half of your usual midday power.',
+    },
+    silence: 'After it fires, a rule stays quiet for 30 minutes.',
+    problems: {
+      empty: 'Enter a threshold in watts.',
+      negative: 'The threshold must be 0 W or more.',
+      malformed: 'Enter a number of watts, such as 3000.',
+      ambiguous: 'Did you mean {{likelier}} W? Type it without separators.',
+      tooLarge: 'The threshold can be at most {{max}} W.',
+    },
+    remove: 'Delete rule',
+    removeQuestion: 'Delete this rule?',
+    removeMessage: 'Its past alerts stay in the history.',
+  },
+  history: {
+    emptyTitle: 'No alerts so far',
+    emptyMessage: 'When one of your rules fires, it shows up here.',
+    markAllRead: 'Mark all as read',
+    unread: 'Unread',
+  },
+  permission: {
+    message: 'Notifications are off, so alerts appear only in the history.',
+    ask: 'Turn on notifications',
+    settings: 'Open Settings',
+  },
+} as const;

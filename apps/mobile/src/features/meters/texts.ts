@@ -1,8 +1,4 @@
 export const metersTexts = {
-  name: {
-    label: 'Name',
-    invalid: 'Enter a name of 1 to {{max}} characters.',
-  },
   redeem: {
     title: 'Take over a meter',
     intro:

@@ -1,0 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
+import { meService } from '../services/me.service';
+
+export const usePasswordChange = () => useMutation({ mutationFn: meService.changePassword });

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { AlertRule } from '@smart-meter/core/api/alerts';
+import { useMeters } from '@/features/meters/hooks/useMeters';
+import { space } from '@/lib/theme';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { FailureBanner } from '@/shared/components/FailureBanner';
+import { useAlertRules } from '../hooks/useAlertRules';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useToggleRule } from '../hooks/useRuleActions';
+import { AlertCardList } from './AlertCardList';
+import { PermissionNotice } from './PermissionNotice';
+import { RuleCard } from './RuleCard';
+
+export function RuleList({
+  onAdd,
+  onEdit,
+}: {
+  onAdd: () => void;
+  onEdit: (rule: AlertRule) => void;
+}) {
+  const { t } = useTranslation('alerts');
+  const navigation = useNavigation();
+  const rules = useAlertRules();
+  const meters = useMeters().data;
+  const toggle = useToggleRule();
+  const { permission } = useNotificationPermission();
+  const names = new Map(meters?.map(({ id, name }) => [id, name]));
+  const pending = toggle.isPending ? toggle.variables : undefined;
+  const unheard =
+    permission !== undefined &&
+    permission !== 'granted' &&
+    rules.data?.some(({ enabled }) => enabled);
+
+  return (
+    <>
+      {toggle.error && (
+        <View style={styles.failure}>
+          <FailureBanner error={toggle.error} />
+        </View>
+      )}
+      <AlertCardList
+        query={rules}
+        header={unheard && <PermissionNotice />}
+        renderCard={(rule) => (
+          <RuleCard
+            rule={pending?.id === rule.id ? { ...rule, ...pending } : rule}
+            meterName={names.get(rule.meterId) ?? ''}
+            onEdit={() => onEdit(rule)}
+            onToggle={(enabled) => toggle.mutate({ id: rule.id, enabled })}
+          />
+        )}
+        empty={
+          meters?.length === 0 ? (
+            <EmptyState
+              icon="flash-outline"
+              title={t('rules.noMetersTitle')}
+              message={t('rules.noMetersMessage')}
+              action={{
+                label: t('rules.addMeter'),
+                icon: 'add',
+                onPress: () => navigation.navigate('Setup'),
+              }}
+            />
+          ) : (
+            <EmptyState
+              icon="notifications-outline"
+              title={t('rules.emptyTitle')}
+              message={t('rules.emptyMessage')}
+              action={meters && { label: t('rules.addFirst'), icon: 'add', onPress: onAdd }}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+// Outside the list, so that it is seen wherever the list is scrolled to.
+const styles = StyleSheet.create({
+  failure: { paddingHorizontal: space.xl, paddingBottom: space.sm },
+});

@@ -1,0 +1,14 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { eventsService } from '../services/alerts.service';
+import { eventsQuery } from './useAlertEvents';
+
+export function useMarkEventsRead() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: eventsService.markRead,
+    onSuccess: (_, ids) =>
+      queryClient.setQueryData(eventsQuery.queryKey, (events) =>
+        events?.map((event) => (ids.includes(event.id) ? { ...event, read: true } : event)),
+      ),
+  });
+}

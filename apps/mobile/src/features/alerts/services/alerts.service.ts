@@ -1,0 +1,30 @@
+import type {
+  AlertEvent,
+  AlertRule,
+  AlertRuleChange,
+  DeviceToken,
+  NewAlertRule,
+} from '@smart-meter/core/api/alerts';
+import { http } from '@/lib/http';
+import { routes } from '@/lib/routes';
+
+export const HISTORY_LENGTH = 100;
+
+export const rulesService = {
+  list: async () => (await http.get<AlertRule[]>(routes.alertRules)).data,
+  create: async (rule: NewAlertRule) => (await http.post<AlertRule>(routes.alertRules, rule)).data,
+  change: async (id: string, change: AlertRuleChange) =>
+    (await http.patch<AlertRule>(routes.alertRule(id), change)).data,
+  remove: async (id: string) => void (await http.delete(routes.alertRule(id))),
+};
+
+export const eventsService = {
+  list: async () =>
+    (await http.get<AlertEvent[]>(routes.alertEvents, { params: { limit: HISTORY_LENGTH } })).data,
+  markRead: async (ids: string[]) => void (await http.post(routes.readAlertEvents, { ids })),
+};
+
+export const installationService = {
+  register: async (device: DeviceToken) => void (await http.put(routes.deviceTokens, device)),
+  unregister: async (token: string) => void (await http.delete(routes.deviceToken(token))),
+};

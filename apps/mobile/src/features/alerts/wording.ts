@@ -1,0 +1,30 @@
+import type { AlertEvent, AlertKind, AlertRule } from '@smart-meter/core/api/alerts';
+import { formatDecimal } from '@smart-meter/core/money/format';
+import { i18n } from '@/lib/i18n';
+import { phoneLocale } from '@/lib/locale';
+import type { ColorName } from '@/lib/theme';
+import type { IconName } from '@/shared/components/Icon';
+
+export const KIND_TILES: Record<AlertKind, { name: IconName; color: ColorName; tint: ColorName }> =
+  {
+    meter_offline: { name: 'cloud-offline', color: 'dangerText', tint: 'dangerTint' },
+    meter_online: { name: 'cloud-done', color: 'home', tint: 'homeTint' },
+    import_above: { name: 'arrow-down', color: 'importText', tint: 'importTint' },
+    export_above: { name: 'arrow-up', color: 'exportText', tint: 'exportTint' },
+    solar_below_expected: { name: 'partly-sunny', color: 'solarText', tint: 'solarTint' },
+  };
+
+export const formatWatts = (watts: number | null) => formatDecimal(watts ?? 0, phoneLocale(), 1);
+
+export function describeRule({ kind, thresholdW }: AlertRule) {
+  if (thresholdW === null || kind === 'meter_offline' || kind === 'meter_online') {
+    return i18n.t(`alerts:kinds.${kind}.name`);
+  }
+  return i18n.t(`alerts:withThreshold.${kind}`, { threshold: formatWatts(thresholdW) });
+}
+
+export const describeEvent = ({ kind, valueW, thresholdW }: AlertEvent) =>
+  i18n.t(`alerts:events.${kind}`, {
+    value: formatWatts(valueW),
+    threshold: formatWatts(thresholdW),
+  });

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import type { Meter } from '@smart-meter/core/api/meters';
+import { Card } from '@/shared/components/Card';
+import { ListRow } from '@/shared/components/ListRow';
+import { StyleSheet } from 'react-native';
+
+export function AboutCard({ meter }: { meter: Meter }) {
+  const { t } = useTranslation(['meterSettings', 'common']);
+  return (
+    <Card title={t('about.title')} style={styles.card}>
+      <ListRow title={t('about.serial')} value={meter.serial} />
+      <ListRow title={t('about.kind')} value={t(`common:kinds.${meter.kind}`)} />
+      {meter.firmware !== '' && <ListRow title={t('about.firmware')} value={meter.firmware} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 0 } });

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Meter } from '@smart-meter/core/api/meters';
+import { useDeleteMeter } from '@/features/meters/hooks/useDeleteMeter';
+import { useRestartHistory } from '@/features/meters/hooks/useRestartHistory';
+import { formatMoment } from '@/lib/locale';
+import { Banner } from '@/shared/components/Banner';
+import { Card } from '@/shared/components/Card';
+import { ConfirmRow } from '@/shared/components/ConfirmRow';
+import { ListRow } from '@/shared/components/ListRow';
+import { TransferSheet } from './TransferSheet';
+
+export function OwnershipCard({ meter, onDeleted }: { meter: Meter; onDeleted: () => void }) {
+  const { t } = useTranslation('meterSettings');
+  const [handingOver, setHandingOver] = useState(false);
+  const restart = useRestartHistory(meter.id);
+  const remove = useDeleteMeter(meter.id, onDeleted);
+  return (
+    <Card>
+      <ListRow
+        icon="swap-horizontal"
+        title={t('transfer.title')}
+        subtitle={t('transfer.subtitle')}
+        onPress={() => setHandingOver(true)}
+      />
+      <TransferSheet meter={meter} visible={handingOver} onClose={() => setHandingOver(false)} />
+      <ConfirmRow
+        danger
+        icon="refresh"
+        title={t('restart.title')}
+        subtitle={t('restart.subtitle')}
+        question={t('restart.question')}
+        message={t('restart.message')}
+        confirmLabel={t('restart.confirm')}
+        action={restart}
+      />
+      {restart.data && (
+        <Banner
+          tone="good"
+          message={t('restart.done', { moment: formatMoment(restart.data.createdAt) })}
+        />
+      )}
+      <ConfirmRow
+        danger
+        icon="trash-outline"
+        title={t('remove.title')}
+        question={t('remove.question', { name: meter.name })}
+        message={t('remove.message')}
+        confirmLabel={t('remove.confirm')}
+        action={remove}
+      />
+    </Card>
+  );
+}

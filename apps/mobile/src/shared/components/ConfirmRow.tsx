@@ -1,0 +1,42 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { ConfirmSheet } from './ConfirmSheet';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  question: string;
+  message: string;
+  confirmLabel: string;
+  danger?: boolean;
+  action: UseMutationResult<unknown, Error, void>;
+}
+
+/** A row that asks before it acts, and keeps the question open if the action fails. */
+export function ConfirmRow({ question, message, confirmLabel, action, ...row }: Props) {
+  const [asking, setAsking] = useState(false);
+  const close = () => setAsking(false);
+  const ask = () => {
+    action.reset();
+    setAsking(true);
+  };
+  return (
+    <>
+      <ListRow {...row} onPress={ask} />
+      <ConfirmSheet
+        visible={asking}
+        title={question}
+        message={message}
+        confirmLabel={confirmLabel}
+        danger={row.danger}
+        loading={action.isPending}
+        error={action.error}
+        onConfirm={() => action.mutate(undefined, { onSuccess: close })}
+        onClose={close}
+      />
+    </>
+  );
+}
