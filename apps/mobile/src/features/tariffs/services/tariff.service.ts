@@ -10,7 +10,7 @@ export const tariffService = {
 
   save: (meterId: string, input: TariffInput) => http.put(routes.tariff(meterId), input),
 
-  confirm: (meterId: string) => http.post(`${routes.tariff(meterId)}/confirm`),
+  confirm: (meterId: string) => http.post(routes.tariffConfirm(meterId)),
 
   remove: (meterId: string, effectiveFrom: string) =>
     http.delete(routes.datedTariff(meterId, effectiveFrom)),
