@@ -19,6 +19,7 @@ function undoLinkToClone() {
 }
 
 if (!isInCheckout || env.npm_command === 'pack' || env.npm_command === 'publish') {
+  // A link to a checkout of the user's own is meant.
   if (process.cwd().includes('git-clone')) undoLinkToClone();
   delete env.npm_config_global;
   delete env.npm_config_prefix;

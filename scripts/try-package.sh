@@ -3,7 +3,7 @@
 # It installs a fresh tarball, or what is given, such as git+file:///path/to/checkout.
 set -euo pipefail
 folder=$(mktemp -d)
-trap 'kill $(jobs -p) 2>/dev/null; rm -rf "$folder"' EXIT
+trap 'kill $(jobs -p) 2>/dev/null || true; rm -rf "$folder"' EXIT
 
 package=${1:-$folder/$(npm pack --silent --pack-destination "$folder")}
 cd "$folder"

@@ -1,9 +1,11 @@
 import { once } from 'node:events';
-import { DAY_MS, MINUTE_MS } from '@smart-meter/core/clock';
+import { DAY_MS, MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import type { LogEntry } from '@smart-meter/core/link/meter-link';
 import { apiClient } from '@smart-meter/server/testing/api-client';
 import { randomIdentity } from '@smart-meter/simulator/meter/identity';
 import { SimulatedMeter } from '@smart-meter/simulator/meter/simulated-meter';
+import { randomAt } from '@smart-meter/simulator/sources/noise';
+import type { PowerSource } from '@smart-meter/simulator/sources/power-source';
 import { fixedPower } from '@smart-meter/simulator/sources/scripted';
 import { vi, type TestContext } from 'vitest';
 import { WebSocket } from 'ws';
@@ -14,6 +16,17 @@ export const eventually = <T>(check: () => T | Promise<T>) =>
 
 const utcDate = (ts: number) => new Date(ts).toISOString().slice(0, 10);
 const midnightBefore = (ts: number) => ts - (ts % DAY_MS);
+
+/** Much quicker than a household: the tests share one process, and must not stall each other. */
+const randomPower = (seed: number): PowerSource => ({
+  spanAt(ts) {
+    const quarter = Math.floor(ts / QUARTER_HOUR_MS);
+    const [solarW, loadW] = [0, 1].map((stream) =>
+      Math.round(6000 * randomAt(seed, stream, quarter)),
+    );
+    return { power: { solarW, gridW: loadW - solarW }, endsAt: (quarter + 1) * QUARTER_HOUR_MS };
+  },
+});
 
 /** Solar, import and export by UTC day, straight from a meter's log. */
 function energyByDay(log: LogEntry[]) {
@@ -49,6 +62,7 @@ export async function startFleet(
       identity,
       serverUrl: () => nodes[attempts++ % nodes.length].url,
       historyFrom: index === 0 ? undefined : since,
+      source: randomPower(index),
       hasNetwork: false,
       backoff: { firstMs: 50, maxMs: 1000 },
     });

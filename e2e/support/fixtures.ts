@@ -55,7 +55,6 @@ export const test = base.extend<Fixtures>({
 
   baseURL: ({ server }, use) => use(server.url),
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies
   radio: async ({}, use) => {
     const radio = await startVirtualRadio({ meters: [] });
     await use(radio);
