@@ -5,7 +5,7 @@ const workspaceRoot = path.resolve(module.path, '../../..');
 
 /** Whether a path from the workspace's root is a fake, a stand-in or a part of the simulator. */
 const isStandIn = (file) =>
-  !file.includes('node_modules') && /(^|[\\/])(testing|simulator)[\\/]/.test(file);
+  !file.includes('node_modules') && /(^|[\\/])(testing|simulator)[\\/]|virtual-?radio/i.test(file);
 
 /**
  * Called for each module of a phone's release bundle. Metro resolves modules on every build,

@@ -10,6 +10,9 @@ import { CACHE_LIFETIME_MS } from './queryClient';
 /** Android cannot read back a stored value of over 2 MB. */
 const MAX_STORED_CHARACTERS = 1_500_000;
 
+/** A failed refresh belongs to this run of the app. The next one shows the data and asks again. */
+const RESTORED = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+
 /** Keeps the most recently fetched answers that fit. */
 export function serializeCache({ timestamp, buster, clientState }: PersistedClient) {
   const newestFirst = [...clientState.queries].sort(
@@ -18,8 +21,7 @@ export function serializeCache({ timestamp, buster, clientState }: PersistedClie
   const kept: string[] = [];
   let room = MAX_STORED_CHARACTERS;
   for (const query of newestFirst) {
-    // A failed refresh belongs to this run of the app; the data outlives it.
-    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+    const state = { ...query.state, ...RESTORED };
     const json = JSON.stringify({ ...query, state });
     if (json.length > room) continue;
     room -= json.length;

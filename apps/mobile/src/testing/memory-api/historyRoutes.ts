@@ -1,10 +1,13 @@
+import { bucketsQuerySchema } from '@smart-meter/core/api/energy';
 import { tariffInputSchema, type Tariff } from '@smart-meter/core/api/tariffs';
+import { bucketsWithoutReadings, insightsWithoutReadings } from './noReadings';
 import { ownMeter, parse, refuse, type Handlers } from './state';
-
-const today = () => new Date().toISOString().slice(0, 10);
 
 /** A meter has one tariff here, and no readings: a test that needs more scripts the answer. */
 export const historyRoutes: Handlers = {
+  'GET /meters/:id/buckets': (call) =>
+    bucketsWithoutReadings(call, parse(bucketsQuerySchema, call.query)),
+  'GET /meters/:id/insights': insightsWithoutReadings,
   'GET /meters/:id/tariff': (call) =>
     call.state.tariffs.get(ownMeter(call).id) ?? refuse('not_found'),
   'GET /meters/:id/tariffs': (call) => [call.state.tariffs.get(ownMeter(call).id)].filter(Boolean),
@@ -14,7 +17,7 @@ export const historyRoutes: Handlers = {
       meterId: ownMeter(call).id,
       standingChargePerDay: '0',
       windows: [],
-      effectiveFrom: today(),
+      effectiveFrom: new Date().toISOString().slice(0, 10),
       ...input,
       effectiveTo: null,
       status: 'current',

@@ -16,7 +16,6 @@ export interface MemoryRequest {
 }
 
 const TOKEN_LIFETIME_S = 900;
-const CREATING = ['POST /meters', 'POST /alert-rules'];
 
 const base64url = (value: object) =>
   btoa(JSON.stringify(value)).replaceAll('=', '').replaceAll('+', '-').replaceAll('/', '_');
@@ -103,7 +102,7 @@ export function createMemoryApi() {
         const body = answer(route, request);
         if (body === undefined) return { status: 204, body };
         return {
-          status: CREATING.includes(route) ? 201 : 200,
+          status: route === 'POST /alert-rules' ? 201 : 200,
           body: JSON.parse(JSON.stringify(body)),
         };
       } catch (error) {

@@ -1,0 +1,24 @@
+import { ruleFormSchema } from './rule.schema';
+
+function read(kind: string, threshold: string) {
+  const { data, error } = ruleFormSchema.safeParse({ meterId: 'm', kind, threshold });
+  return error ? error.issues[0]!.message : data.thresholdW;
+}
+
+test.each([
+  ['0', 0],
+  [' 3,500 ', 3500],
+  ['3 500 W', 3500],
+  ['2500,5', 2500.5],
+  ['', 'Enter a threshold in watts.'],
+  ['-1', 'The threshold must be 0 W or more.'],
+  ['3 kW', 'Enter a number of watts, such as 3000.'],
+  ['999999999', 'The threshold can be at most 100,000,000 W.'],
+])('a threshold typed as "%s" is not misread', (typed, expected) => {
+  expect(read('import_above', typed)).toBe(expected);
+});
+
+test('a threshold that the kind does not need cannot block saving', () => {
+  expect(read('meter_offline', 'left over')).toBeNull();
+  expect(read('solar_below_expected', ' ')).toBeNull();
+});

@@ -1,0 +1,45 @@
+import { test } from '../support/fixtures';
+
+test('meter settings', async ({ page, site, openApp, shot }) => {
+  const meter = await site.addMeter({ name: 'Home', serial: 'SM-000123' });
+  const press = (name: string) => page.getByRole('button', { name }).last().click();
+  await openApp(`meters/${meter.id}/settings`);
+  await page.getByRole('button', { name: 'Name Home' }).waitFor();
+  await shot('settings');
+
+  await press('Time zone');
+  await shot('settings-time-zone');
+  await press('Close');
+  await page.getByLabel('Search').waitFor({ state: 'detached' });
+
+  await press('Name Home');
+  await page
+    .getByRole('textbox', { name: 'Name' })
+    .fill('The workshop behind the old dairy, north end');
+  await press('Save');
+  await shot('settings-rename-error');
+  await press('Close');
+  await shot('settings-discard');
+  await press('Discard');
+
+  await page.getByRole('button', { name: 'Delete meter' }).scrollIntoViewIfNeeded();
+  await shot('settings-end');
+  await press('Hand over');
+  await shot('settings-transfer');
+  await press('Generate transfer code');
+  await page.getByTestId('transfer-code').waitFor();
+  await shot('settings-transfer-code');
+  await press('Close');
+
+  await press('Delete meter');
+  await shot('settings-delete');
+});
+
+test('redeeming a code', async ({ page, openApp, shot }) => {
+  await openApp();
+  await page.getByRole('button', { name: 'I have a transfer code' }).click();
+  await page.getByRole('textbox', { name: 'Transfer code' }).fill('K7PM-4XQ2');
+  await page.getByRole('button', { name: 'Take over' }).click();
+  await page.getByRole('alert').waitFor();
+  await shot('redeem-wrong-code');
+});
