@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import { MAX_LOG_ENTRIES, type LogEntry, type Registers } from '@smart-meter/core/link/meter-link';
+import type { LogEntry, Registers } from '@smart-meter/core/link/meter-link';
 import type { Netting } from '@smart-meter/core/meter';
+import { lastIndexUpTo } from '../sorted';
 import { sum, type PowerSource } from '../sources/power-source';
 import type { Clamps } from './clamps';
 
@@ -96,13 +97,9 @@ export class RegisterLog {
     flash.sentUpTo = logAfter;
   }
 
-  /** The next message's worth of entries. */
-  takeAfter(seq: number): LogEntry[] {
-    const { entries } = this.flash;
-    const first = entries.findLastIndex((entry) => entry.seq <= seq) + 1;
-    const batch = entries.slice(first, first + MAX_LOG_ENTRIES);
-    this.flash.sentUpTo = Math.max(this.flash.sentUpTo, batch.at(-1)?.seq ?? 0);
-    return batch;
+  /** The position of the first entry above `seq`. */
+  indexAfter(seq: number) {
+    return lastIndexUpTo(this.flash.entries, 'seq', seq) + 1;
   }
 
   /** Acknowledged entries stay for 90 days, for a server that is restored from a backup. */

@@ -5,6 +5,7 @@ import type { MeterConfig } from '@smart-meter/core/meter';
 import type { PowerSource } from '../sources/power-source';
 import type { WiringFault } from './clamps';
 import type { LinkIdentity } from './identity';
+import { LogUpload } from './log-upload';
 import { Metrology, type MetrologyOptions } from './metrology';
 import type { Flash } from './register-log';
 import { ServerLink, type LinkOptions } from './server-link';
@@ -33,12 +34,11 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
   private readonly clock: Clock;
   private readonly metrology: Metrology;
   private readonly link: ServerLink;
+  private readonly upload: LogUpload;
   private hasNetwork: boolean;
   private isPaused = false;
   private clockOffsetMs = 0;
   private dialledAt = 0;
-  private acknowledgedUpTo = 0;
-  private isAwaitingAck = false;
   private stopTicking?: () => void;
   private cancelLogDelay?: () => void;
 
@@ -53,6 +53,7 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
       onMessage: (message) => this.receive(message),
       onClose: (cause) => (this.isOnline ? this.goOffline(cause) : this.emit('unreachable', cause)),
     });
+    this.upload = new LogUpload(this.metrology.log, this.link);
   }
 
   /** The energy counted up to this instant: the truth that the server's totals must equal. */
@@ -74,7 +75,7 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
   }
 
   get unacknowledgedEntries() {
-    return this.log.length - 1 - this.log.findLastIndex(({ seq }) => seq <= this.acknowledgedUpTo);
+    return this.upload.entriesLeft;
   }
 
   powerOn() {
@@ -176,13 +177,12 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
         this.change(() => this.metrology.rewire({ config: message.config }));
         this.metrology.log.continueAbove(message.logAfter);
         this.metrology.log.logNow();
-        this.resumeLogAfter(message.logAfter);
+        this.upload.resumeAfter(message.logAfter);
         return void this.emit('online');
       case 'config':
         return this.change(() => this.metrology.rewire({ config: message.config }));
       case 'ack':
-        this.resumeLogAfter(message.upTo);
-        if (!this.isAwaitingAck) this.metrology.log.eraseOld();
+        this.upload.resumeAfter(message.upTo);
         return void this.emit('acknowledged', message.upTo);
       case 'error':
         return void this.emit('refused', message);
@@ -198,17 +198,8 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
     this.flash.countedUpTo = serverNow;
   }
 
-  private resumeLogAfter(seq: number) {
-    this.acknowledgedUpTo = seq;
-    this.isAwaitingAck = false;
-    this.sendLog();
-  }
-
   private sendLog() {
-    if (!this.isOnline || this.isAwaitingAck) return;
-    const entries = this.metrology.log.takeAfter(this.acknowledgedUpTo);
-    this.isAwaitingAck = entries.length > 0;
-    if (this.isAwaitingAck) this.link.sendLog(entries);
+    if (this.isOnline) this.upload.send();
   }
 
   private disconnect() {

@@ -33,14 +33,3 @@ export function perPhase(watts: Watts, phases: number): readonly number[] {
     phase === 0 ? watts - share * (phases - 1) : share,
   );
 }
-
-/** Index of the last item that starts at or before `ts`, or -1. */
-export function indexAt(items: readonly { startMs: number }[], ts: number) {
-  let [low, high] = [0, items.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((items[middle]?.startMs ?? Infinity) <= ts) low = middle + 1;
-    else high = middle;
-  }
-  return low - 1;
-}

@@ -1,4 +1,5 @@
-import { indexAt, type PowerSource } from './power-source';
+import { lastIndexUpTo } from '../sorted';
+import type { PowerSource } from './power-source';
 
 export interface RecordedRow {
   startMs: number;
@@ -21,7 +22,7 @@ export interface Recording {
 export function recordedPower({ rows, intervalMs }: Recording): PowerSource {
   return {
     spanAt(ts) {
-      const index = indexAt(rows, ts);
+      const index = lastIndexUpTo(rows, 'startMs', ts);
       const row = rows[index];
       const nextStartMs = rows[index + 1]?.startMs ?? Infinity;
       if (!row) return { power: null, endsAt: nextStartMs };

@@ -1,4 +1,5 @@
-import { indexAt, type PowerSource, type SitePower } from './power-source';
+import { lastIndexUpTo } from '../sorted';
+import type { PowerSource, SitePower } from './power-source';
 
 export const fixedPower = (power: SitePower): PowerSource => ({
   spanAt: () => ({ power, endsAt: Infinity }),
@@ -11,7 +12,7 @@ export function scriptedPower(steps: readonly (SitePower & { from: number })[]):
     .sort((a, b) => a.startMs - b.startMs);
   return {
     spanAt(ts) {
-      const index = indexAt(timeline, ts);
+      const index = lastIndexUpTo(timeline, 'startMs', ts);
       return {
         power: timeline[index]?.power ?? { gridW: 0 },
         endsAt: timeline[index + 1]?.startMs ?? Infinity,
