@@ -14,9 +14,17 @@ import {
   startSite,
 } from '../sockets/testing/links';
 import { TestSocket } from '../sockets/testing/test-socket';
-import { startTestServer } from '../testing/test-server';
+import { startTestServer, type TestMeter, type TestUser } from '../testing/test-server';
 
 const NO_FLIPS = [false, false, false, false, false, false];
+
+const assigned = ({ serial, channels, ingestKey, claimKey }: TestMeter, owner: TestUser) => ({
+  serial,
+  channels,
+  ingestKey,
+  claimKey,
+  owner: owner.email,
+});
 
 test('nothing but an enrolled serial with its own key gets past 401', async () => {
   const { server, meter } = await startSite();
@@ -152,7 +160,7 @@ test('a meter that the command line gives an owner is welcomed again without the
   const server = await startTestServer();
   const { clock } = server;
   const user = await server.addUser();
-  const { id: _none, ...identity } = await server.addMeter();
+  const identity = await server.addMeter();
   const link = await connectMeter(server, identity);
   const phone = await connectPhone(server, user);
   await sendReading(link, { grid: [7, 7, 7] });
@@ -161,7 +169,7 @@ test('a meter that the command line gives an owner is welcomed again without the
 
   const settings = { ...server.context.settings, natsUrl: undefined };
   const commandLine = await openContext({ settings, clock });
-  await enrollMeters(commandLine, [{ ...identity, owner: user.email }]);
+  await enrollMeters(commandLine, [assigned(identity, user)]);
   await closeContext(commandLine);
   await clock.advance(30_000);
 
@@ -202,8 +210,7 @@ test("a released meter's next owner sees no frame or chart of the last one", asy
   await user.delete(`/meters/${meter.id}`);
 
   const buyer = await server.addUser();
-  const { id: _old, ...identity } = meter;
-  await enrollMeters(server.context, [{ ...identity, owner: buyer.email }]);
+  await enrollMeters(server.context, [assigned(meter, buyer)]);
   await link.next('welcome');
   const phone = await connectPhone(server, buyer);
   const { meterId } = await phone.next('state');

@@ -84,7 +84,8 @@ export class PhoneLink {
         this.opening.authenticate(this, message.token),
       );
     } else if (message) {
-      if (this.isReady) this.outbox.send({ type: 'pong' });
+      // After any token sent before it, so that a pong also says that the token was accepted.
+      void this.authenticated.then(() => this.isReady && this.outbox.send({ type: 'pong' }));
     } else {
       const code = this.access ? PHONE_CLOSE.invalidMessage : PHONE_CLOSE.unauthorized;
       const tooDeep = json instanceof Unreadable && json.code === 'too_deep';

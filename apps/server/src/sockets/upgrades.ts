@@ -1,10 +1,12 @@
-import { type IncomingMessage, type Server, STATUS_CODES } from 'node:http';
+import type { IncomingMessage, Server } from 'node:http';
 import type { Socket } from 'node:net';
 import { Server as TlsServer } from 'node:tls';
 import { MINUTE_MS } from '@smart-meter/core/clock';
 import type { Logger } from 'pino';
 import { type ServerOptions, type WebSocket, WebSocketServer } from 'ws';
 import { ApiError } from '../http/api-error';
+import { rawRefusal } from '../http/errors';
+import { createAdmission } from './admission';
 
 /** How long a peer has to answer our close frame. */
 const CLOSE_TIMEOUT_MS = 2000;
@@ -19,6 +21,8 @@ export interface Upgrade {
 
 export interface SocketRoute {
   options: ServerOptions;
+  /** Whether its clients come in crowds, and wait their turn. */
+  paced?: boolean;
   /** Refuses by throwing an `ApiError`. */
   handle(upgrade: Upgrade): unknown;
 }
@@ -35,10 +39,13 @@ export function serveSockets(server: Server, log: Logger, routes: Record<string,
     }),
   );
 
+  const admit = createAdmission(server);
+
   async function upgrade(request: IncomingMessage, socket: Socket, head: Buffer) {
     const [path = '', search] = (request.url ?? '').split('?', 2);
     const found = servers.get(path);
     if (!found) throw new ApiError('not_found', 'No such socket');
+    if (found.route.paced) await new Promise<void>(admit);
     await found.route.handle({
       request,
       query: new URLSearchParams(search),
@@ -82,17 +89,8 @@ export function closeSocket(ws: WebSocket, code: number, reason: string) {
   ws.close(code, reason);
 }
 
-function refuse(socket: Socket, { status, code, message, retryAfterSeconds }: ApiError) {
-  const body = JSON.stringify({ code, message });
-  const head = [
-    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
-    'Connection: close',
-    'Content-Type: application/json',
-    `Content-Length: ${Buffer.byteLength(body)}`,
-    ...(status === 401 ? ['WWW-Authenticate: Basic realm="meters"'] : []),
-    ...(retryAfterSeconds ? [`Retry-After: ${retryAfterSeconds}`] : []),
-  ];
-  socket.end(`${head.join('\r\n')}\r\n\r\n${body}`, () => socket.destroy());
+function refuse(socket: Socket, error: ApiError) {
+  socket.end(rawRefusal(error), () => socket.destroy());
 }
 
 /**
