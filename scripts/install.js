@@ -19,6 +19,9 @@ function isUpToDate() {
 
 const isFresh = !existsSync(INSTALLED);
 if (isFresh || !isUpToDate()) {
-  console.log('Installing dependencies. The first time takes a few minutes.');
-  runNpm([isFresh ? 'ci' : 'install', '--include=dev', '--no-audit', '--no-fund']);
+  console.error('Installing dependencies. The first time takes a few minutes.');
+  runNpm([isFresh ? 'ci' : 'install', '--include=dev', '--no-audit', '--no-fund'], {
+    // Standard output may belong to `npm pack`.
+    stdio: ['ignore', process.stderr, 'inherit'],
+  });
 }
