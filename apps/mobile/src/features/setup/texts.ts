@@ -2,7 +2,7 @@ export const setupTexts = {
   title: 'Add meter',
   rerunTitle: 'Wi-Fi setup',
   stepOf: 'Step {{number}} of {{count}}',
-  continues: 'Setup continues by itself.',
+  continues: 'Setup then continues by itself.',
   access: {
     title: 'Set up over Bluetooth',
     message: 'The app needs Bluetooth to find your meter and connect it to Wi-Fi.',
@@ -124,7 +124,7 @@ export const setupTexts = {
   owned: {
     title: 'Already in use',
     message: 'This meter belongs to another account; ask for a transfer code',
-    how: 'Its owner makes one in the meter’s settings. A code works once, within 24 hours.',
+    how: 'Its owner makes the code in the meter’s settings. A code works once, within 24 hours.',
   },
   networks: {
     title: 'Choose a Wi-Fi network',
@@ -142,7 +142,7 @@ export const setupTexts = {
       title: 'No networks found',
       message: 'Check that the router is on and within the meter’s reach, then rescan.',
     },
-    band: 'The meter uses 2.4 GHz Wi-Fi only, and cannot see 5 GHz networks.',
+    band: 'The meter uses 2.4\u00a0GHz Wi-Fi only, and cannot see 5\u00a0GHz networks.',
   },
   password: {
     locked: {
@@ -176,10 +176,10 @@ export const setupTexts = {
     message: 'This usually takes a few seconds.',
     secondsLeft_one: 'second left',
     secondsLeft_other: 'seconds left',
-    sent: 'Sent to the meter',
-    wifi: 'Joined “{{name}}”',
-    server: 'Reached the server',
-    reading: 'First reading',
+    sent: { pending: 'Sending to the meter', done: 'Sent to the meter' },
+    wifi: { pending: 'Joining “{{name}}”', done: 'Joined “{{name}}”' },
+    server: { pending: 'Reaching the server', done: 'Reached the server' },
+    reading: { pending: 'First reading', done: 'First reading' },
   },
   stage: {
     done: '{{label}}: done',
@@ -203,12 +203,11 @@ export const setupTexts = {
   details: {
     title: 'Your meter is online',
     message: 'Check the reading, then give it a name.',
-    about: 'Name and time zone',
     name: 'Meter name',
     nameInvalid: 'Enter a name of up to {{max}} characters.',
     zoneHint: 'Days and months are counted in this zone.',
     tariff: 'Tariff',
-    tariffHint: 'Optional. Leave the prices empty to set them later.',
+    tariffHint: 'Optional: you can set it later.',
     tariffKept: 'These prices came with the meter. Check that they are yours.',
     skipTariff: 'Skip the tariff and finish',
     finish: 'Finish',

@@ -1,4 +1,3 @@
-/* eslint-disable import/first -- the fake has to be in place before the library loads */
 import { DEVICE_ID, phone, resetPhone } from '../testing/fakeBlePlx';
 import { inspect } from 'node:util';
 import { systemClock } from '@smart-meter/core/clock';

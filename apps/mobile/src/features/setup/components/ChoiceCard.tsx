@@ -38,11 +38,14 @@ export function ChoiceCard({ icon, title, subtitle, detail, onPress, disabled }:
   );
   if (!onPress) return card;
   // Not dimmed when disabled: the subtitle gives the reason, and has to stay readable.
-  return (
-    <Touchable aria-disabled={disabled} onPress={() => onPress()}>
-      {card}
-    </Touchable>
-  );
+  if (disabled) {
+    return (
+      <View accessible role="button" aria-disabled>
+        {card}
+      </View>
+    );
+  }
+  return <Touchable onPress={() => onPress()}>{card}</Touchable>;
 }
 
 const chosen = { color: 'exportText', tint: 'exportTint' } as const;

@@ -72,7 +72,11 @@ function stepForward(state: WizardState, event: WizardEvent): WizardState | unde
     case 'networks': {
       const { site } = state;
       if (event.type === 'rescan') return { ...state, isScanning: true };
-      if (event.type === 'pickNetwork') return { step: 'password', site, choice: event.choice };
+      if (event.type === 'pickNetwork') {
+        const { choice } = event;
+        const isEnterprise = choice !== 'other' && choice.security === 'enterprise';
+        return isEnterprise ? undefined : { step: 'password', site, choice };
+      }
       if (event.type === 'keepWifi' && site.meter.state === 'live') return { step: 'online', site };
       if (event.type !== 'scanned') return;
       return { step: 'networks', site: { ...site, networks: event.networks }, isScanning: false };

@@ -1,7 +1,9 @@
 import { METER_NAME_MAX_LENGTH } from '@smart-meter/core/api/meters';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LiveReading } from '@/features/dashboard/components/LiveReading';
+import { PhaseTable } from '@/features/dashboard/components/phases/PhaseTable';
+import { PowerTiles } from '@/features/dashboard/components/PowerTiles';
+import { LiveStatus } from '@/features/live/components/LiveStatus';
 import { useMeter } from '@/features/meters/hooks/useMeter';
 import { SimpleTariffFields } from '@/features/tariffs/components/SimpleTariffFields';
 import { WiringCheck } from '@/features/wiring/components/WiringCheck';
@@ -37,9 +39,10 @@ export function DetailsStep({ site }: StateOf<'online'>) {
         </>
       }
     >
-      <LiveReading meter={meter} />
+      <LiveStatus meter={meter} />
+      <PowerTiles meter={meter} />
       <WiringCheck meter={meter} />
-      <Card title={t('details.about')}>
+      <Card>
         <FormTextField
           control={control}
           name="name"
@@ -73,6 +76,7 @@ export function DetailsStep({ site }: StateOf<'online'>) {
           />
         )}
       </Card>
+      <PhaseTable meter={meter} />
     </StepPage>
   );
 }

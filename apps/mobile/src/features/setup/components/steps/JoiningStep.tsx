@@ -9,13 +9,16 @@ import { StepPage } from '../StepPage';
 
 export function JoiningStep({ ssid, awaiting, deadlineMs, obstacle }: StateOf<'joining'>) {
   const { t } = useTranslation('setup');
-  const labels = JOIN_STAGES.map((stage) => t(`joining.${stage}`, { name: nameOfSsid(ssid) }));
+  const doneCount = JOIN_STAGES.indexOf(awaiting);
+  const labels = JOIN_STAGES.map((stage, index) =>
+    t(`joining.${stage}.${index < doneCount ? 'done' : 'pending'}`, { name: nameOfSsid(ssid) }),
+  );
   return (
     <StepPage number={6} title={t('joining.title')} message={t('joining.message')}>
       {obstacle && <ObstacleBanner obstacle={obstacle} />}
       <Card large>
         <Countdown deadlineMs={deadlineMs} />
-        <StageList labels={labels} doneCount={JOIN_STAGES.indexOf(awaiting)} />
+        <StageList labels={labels} doneCount={doneCount} />
       </Card>
     </StepPage>
   );
