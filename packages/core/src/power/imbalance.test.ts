@@ -15,11 +15,16 @@ it('says nothing on a single phase, or where a load cannot be true', () => {
   expect(imbalance([4000, 500, -1200])).toBeNull();
 });
 
-it('measures the furthest phase from the mean and names the heaviest', () => {
-  expect(imbalance([500, 2000, 500])).toEqual({ percent: 100, heaviest: 'Y', even: false });
-  expect(imbalance([1000, 900, 1100])).toEqual({ percent: 10, heaviest: 'B', even: true });
+it('names the heaviest and the lightest phase, and the gap between them', () => {
+  expect(imbalance([500, 2000, 600])).toEqual({
+    heaviest: 'Y',
+    lightest: 'R',
+    gapW: 1500,
+    even: false,
+  });
+  expect(imbalance([1000, 900, 1100])).toMatchObject({ gapW: 200, even: true });
 });
 
 it('judges the load, not the grid that solar offsets', () => {
-  expect(imbalance([-2000, 1000, 1000], [3000, 0, 0])).toMatchObject({ percent: 0 });
+  expect(imbalance([-2000, 1000, 1000], [3000, 0, 0])).toMatchObject({ gapW: 0 });
 });

@@ -1,6 +1,6 @@
 import { RECENT_SPAN_MS, RECENT_STEP_MS, RECENT_STEPS, type RecentPower } from '../api/recent';
 import { PHASES } from '../meter';
-import { NOISE_W, type PhasePower } from './figures';
+import type { PhasePower } from './figures';
 import type { PowerSample } from './wiring';
 
 /** The mean of the frames in one step of the recent chart. `atMs` is where the step begins. */
@@ -37,13 +37,17 @@ export function extendTrail(trail: Trail, { atMs, phases }: PowerSample): Trail 
   return [...kept, { atMs: startMs, phases, frames: 1 }];
 }
 
-/** Whether `next`, which extends `drawn`, has a new step or has visibly moved its last one. */
+const APPLIANCE_W = 150;
+
+/** Whether `next`, which extends `drawn`, has a new step, or something was switched in its last. */
 export function looksDifferent(drawn: Trail, next: Trail) {
   const [before, after] = [drawn.at(-1), next.at(-1)];
   if (!before || before.atMs !== after?.atMs) return true;
   return after.phases.some(({ gridW, solarW = 0 }, index) => {
     const was = before.phases[index];
-    return Math.abs(gridW - (was?.gridW ?? 0)) + Math.abs(solarW - (was?.solarW ?? 0)) > NOISE_W;
+    return (
+      Math.abs(gridW - (was?.gridW ?? 0)) + Math.abs(solarW - (was?.solarW ?? 0)) > APPLIANCE_W
+    );
   });
 }
 

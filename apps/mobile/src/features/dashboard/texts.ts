@@ -14,13 +14,12 @@ export const dashboardTexts = {
   situation: {
     idle: 'No power is flowing',
     gridOnly: 'The home draws {{grid}} from the grid',
-    solarAndGrid: 'Solar covers {{share}} of the load and the grid adds {{grid}}',
+    solarAndGrid: 'Solar covers {{percent}}% of the load and the grid adds {{grid}}',
     solarOnly: 'Solar covers the home exactly',
     solarSurplus: 'Solar covers the home and exports {{grid}}',
     solarAllExported: 'All solar goes to the grid',
     solarBackwards: 'Solar reads backwards. A solar clamp may be reversed.',
-    unexplainedExport:
-      'The load is unknown: a clamp is reversed, or there is solar that this meter does not measure.',
+    unexplainedExport: 'Load unknown: a clamp is reversed, or some solar is not measured.',
     unmeteredExport: 'Solar that this meter does not measure exports {{grid}}',
   },
   stale: {
@@ -35,8 +34,8 @@ export const dashboardTexts = {
     name: 'Phase {{phase}}',
     total: 'Total',
     openHint: 'Opens its chart, volts and amps',
-    even: 'Imbalance {{percent}}: the load is spread evenly.',
-    uneven: 'Imbalance {{percent}}: {{phase}} carries the most load.',
+    even: 'Balanced: the loads are within {{gap}} of each other.',
+    uneven: 'Imbalance: {{heaviest}} carries {{gap}} more than {{lightest}}.',
     tooSmall: 'Imbalance is shown above {{from}} of load.',
     unknownLoad:
       'A load below zero shows as —. A clamp is reversed, or there is solar that this meter does not measure.',
@@ -58,6 +57,8 @@ export const dashboardTexts = {
     todayLabel: 'Power today, in kW',
     minutesAgo: '−{{minutes}} min',
     now: 'now',
+    import: 'Import',
+    export: 'Export',
     gap: 'No readings',
     noRecent: 'No readings in the last 15 minutes',
     noToday: 'The first quarter-hour of today is not in yet',

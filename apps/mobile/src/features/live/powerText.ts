@@ -4,8 +4,9 @@ import { getLocales } from 'expo-localization';
 import { i18n } from '@/lib/i18n';
 import { phoneLocale } from '@/lib/locale';
 
-// Read once: these are needed for every frame, and asking the platform is slow.
+// Read once: these are needed for every frame, and looking them up is slow.
 let decimalMark: string | undefined;
+let unit: string | undefined;
 let clockFormat: Intl.DateTimeFormat | undefined;
 
 const localDecimalMark = () => (decimalMark ??= getLocales()[0].decimalSeparator ?? '.');
@@ -17,8 +18,10 @@ export const kwDigits = (watts: number | null, signed = false) =>
 export const fixedDigits = (value: number, decimals: number) =>
   formatFixed(value, decimals, localDecimalMark());
 
-export const kwText = (watts: number | null, signed = false) =>
-  watts === null ? kwDigits(null) : i18n.t('live:kW', { value: kwDigits(watts, signed) });
+export function kwText(watts: number | null, signed = false) {
+  unit ??= i18n.t('live:unit');
+  return kwDigits(watts, signed) + (watts === null ? '' : `\u00a0${unit}`);
+}
 
 export const spokenPower = (watts: number | null) =>
   watts === null
@@ -39,5 +42,3 @@ export function clockText(atMs: number) {
   });
   return clockFormat.format(atMs);
 }
-
-export const percentText = (percent: number) => i18n.t('live:percent', { percent });

@@ -4,8 +4,6 @@ export const liveTexts = {
   lastUpdate: 'Last update {{time}}',
   noUpdate: 'No readings yet',
   unit: 'kW',
-  kW: '{{value}}\u00a0kW',
-  percent: '{{percent}}%',
   direction: { import: 'import', export: 'export', idle: '' },
   spoken: {
     power: '{{value}} kilowatts',

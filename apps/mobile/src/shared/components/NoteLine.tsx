@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 
 interface Props {
   icon: IconName;
-  text: string;
+  text: ReactNode;
   color?: ColorName;
   iconColor?: ColorName;
   testID?: string;

@@ -23,9 +23,7 @@ export function LiveStatus({ meter }: { meter: Meter }) {
 }
 
 function LastUpdate({ meter }: { meter: Meter }) {
-  const { t } = useTranslation('live');
   const isLive = useIsLive(meter.id);
-  const at = useLive(meter.id, ({ frame }) => frame?.ts) ?? meter.lastSeenAt;
   return (
     <AppText
       testID="last-update"
@@ -34,11 +32,16 @@ function LastUpdate({ meter }: { meter: Meter }) {
       color="muted"
       style={styles.time}
     >
-      {at === null
-        ? t('noUpdate')
-        : t('lastUpdate', { time: isLive ? clockText(Date.parse(at)) : formatMoment(at) })}
+      <UpdateTime meter={meter} withSeconds={isLive} />
     </AppText>
   );
+}
+
+function UpdateTime({ meter, withSeconds }: { meter: Meter; withSeconds: boolean }) {
+  const { t } = useTranslation('live');
+  const at = useLive(meter.id, ({ frame }) => frame?.ts) ?? meter.lastSeenAt;
+  if (at === null) return t('noUpdate');
+  return t('lastUpdate', { time: withSeconds ? clockText(Date.parse(at)) : formatMoment(at) });
 }
 
 const styles = StyleSheet.create({

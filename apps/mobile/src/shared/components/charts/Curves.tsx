@@ -1,5 +1,6 @@
+import { useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useColors } from '@/lib/theme';
 import type { Plot } from './ChartFrame';
 import { curvePaths, splitPale, type Curve } from './curvePaths';
@@ -19,14 +20,14 @@ interface Props {
 /** Lines and areas for the inside of a `ChartFrame`. */
 export function Curves({ plot, curves, pale }: Props) {
   const colors = useColors();
-  const draw = ({ color, fill }: Curve, values: Curve['values'], opacity?: number) => {
+  const id = useId().replace(/\W/g, '');
+  const zero = plot.yOf(0);
+  const draw = (paint: string, { fill }: Curve, values: Curve['values'], opacity = 1) => {
     const { line, area } = curvePaths(values, plot);
     return (
       <>
-        {fill && (
-          <Path d={area} fill={colors[color]} opacity={FILL_OPACITY[fill] * (opacity ?? 1)} />
-        )}
-        <Path d={line} fill="none" stroke={colors[color]} opacity={opacity} />
+        {fill && <Path d={area} fill={paint} opacity={FILL_OPACITY[fill] * opacity} />}
+        <Path d={line} fill="none" stroke={paint} opacity={opacity} />
       </>
     );
   };
@@ -41,11 +42,27 @@ export function Curves({ plot, curves, pale }: Props) {
       style={styles.canvas}
     >
       {curves.map((curve, index) => {
+        const paint = curve.negativeColor ? `url(#${id}${index})` : colors[curve.color];
         const parts = pale?.includes(true) && splitPale(curve.values, pale);
         return (
           <G key={index} strokeWidth={STROKE} strokeLinejoin="round" strokeLinecap="round">
-            {parts && draw(curve, parts.pale, PALE_OPACITY)}
-            {draw(curve, parts ? parts.firm : curve.values)}
+            {curve.negativeColor && (
+              <Defs>
+                <LinearGradient
+                  id={`${id}${index}`}
+                  gradientUnits="userSpaceOnUse"
+                  x1={0}
+                  x2={0}
+                  y1={zero + STROKE / 2}
+                  y2={zero + STROKE}
+                >
+                  <Stop offset={0} stopColor={colors[curve.color]} />
+                  <Stop offset={1} stopColor={colors[curve.negativeColor]} />
+                </LinearGradient>
+              </Defs>
+            )}
+            {parts && draw(paint, curve, parts.pale, PALE_OPACITY)}
+            {draw(paint, curve, parts ? parts.firm : curve.values)}
           </G>
         );
       })}

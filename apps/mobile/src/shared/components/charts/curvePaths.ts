@@ -3,6 +3,8 @@ import type { Plot } from './ChartFrame';
 
 export interface Curve {
   color: ColorName;
+  /** For the stretches below zero. */
+  negativeColor?: ColorName;
   /** One per slot. Null is a gap, which no line crosses. */
   values: readonly (number | null)[];
   fill?: 'soft' | 'solid';

@@ -2,11 +2,13 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { hasSolar, phasesOf } from '@smart-meter/core/meter';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Quantity } from '@/features/live/powerColors';
+import { space } from '@/lib/theme';
 import { Card } from '@/shared/components/Card';
 import { Segments } from '@/shared/components/Segments';
 import { quantitiesOf, quantityName } from '../../quantities';
+import { LineTabs } from './LineTabs';
 import { RecentChart } from './RecentChart';
 import { TodayChart } from './TodayChart';
 
@@ -33,33 +35,43 @@ export function PowerChartCard({ meter }: { meter: Meter }) {
         />
       }
     >
+      {/* Quarter-hours are not kept by phase. */}
+      {range === 'recent' && phasesOf(meter.kind).length > 1 && (
+        <View style={styles.lines}>
+          <LineTabs
+            label={t('chart.split.label')}
+            options={SPLITS.map((value) => ({ value, label: t(`chart.split.${value}`) }))}
+            value={split}
+            onChange={setSplit}
+          />
+          {byPhase && hasSolar(meter.kind) && (
+            <LineTabs
+              label={t('chart.quantity')}
+              options={quantitiesOf(meter).map((value) => ({
+                value,
+                label: quantityName(meter, value),
+              }))}
+              value={quantity}
+              onChange={setQuantity}
+            />
+          )}
+        </View>
+      )}
       {range === 'today' ? (
         <TodayChart meter={meter} />
       ) : (
         <RecentChart meter={meter} byPhase={byPhase} />
       )}
-      {/* Quarter-hours are not kept by phase. */}
-      {range === 'recent' && phasesOf(meter.kind).length > 1 && (
-        <Segments
-          label={t('chart.split.label')}
-          options={SPLITS.map((value) => ({ value, label: t(`chart.split.${value}`) }))}
-          value={split}
-          onChange={setSplit}
-        />
-      )}
-      {range === 'recent' && byPhase && hasSolar(meter.kind) && (
-        <Segments
-          label={t('chart.quantity')}
-          options={quantitiesOf(meter).map((value) => ({
-            value,
-            label: quantityName(meter, value),
-          }))}
-          value={quantity}
-          onChange={setQuantity}
-        />
-      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ ranges: { minWidth: 144 } });
+const styles = StyleSheet.create({
+  ranges: { minWidth: 144 },
+  lines: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginVertical: -space.sm,
+  },
+});

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { numberText } from '@/features/energy/figures';
-import { kwText } from '@/features/live/powerText';
+import { fixedDigits, kwText } from '@/features/live/powerText';
 import { radius } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import type { Tick } from '@/shared/components/charts/axis';
@@ -43,11 +42,11 @@ export function PowerPlot(props: Props) {
   }
 
   const describe = (slot: number) => {
-    const rows = lines.map(({ label, color, quantity, values }) => ({
-      label,
-      color,
-      value: kwText(values[slot] ?? null, quantity === 'gridW'),
-    }));
+    const rows = lines.map(({ quantity, values, ...line }) => {
+      const watts = values[slot] ?? null;
+      const color = (watts !== null && watts < 0 && line.negativeColor) || line.color;
+      return { label: line.label, color, value: kwText(watts, quantity === 'gridW') };
+    });
     const isGap = lines.every(({ values }) => values[slot] === null);
     const note = estimated?.[slot] ? t('energy:coverage.estimated') : undefined;
     return {
@@ -56,7 +55,14 @@ export function PowerPlot(props: Props) {
     };
   };
   const { min, max } = extentOf(lines);
-  const legend = lines.map(({ label, color }) => ({ label, color }));
+  const legend = lines.flatMap(({ label, color, negativeColor }) =>
+    negativeColor
+      ? [
+          { label: t('chart.import'), color },
+          { label: t('chart.export'), color: negativeColor },
+        ]
+      : { label, color },
+  );
   return (
     <>
       <ChartFrame
@@ -82,6 +88,9 @@ export function PowerPlot(props: Props) {
   );
 }
 
-const axisText = (watts: number) => numberText(watts / 1000).replace('-', '−');
+function axisText(watts: number) {
+  const kw = watts / 1000;
+  return fixedDigits(kw, String(kw).split('.')[1]?.length ?? 0);
+}
 
 const styles = StyleSheet.create({ empty: { minHeight: HEIGHT / 2, justifyContent: 'center' } });

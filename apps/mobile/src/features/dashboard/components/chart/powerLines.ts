@@ -36,6 +36,7 @@ function linesOf(meter: Meter, valuesOf: (quantity: Quantity) => Curve['values']
     quantity,
     label: quantityName(meter, quantity),
     color: paintOf(quantity, 1, true).mark,
+    negativeColor: quantity === 'gridW' ? paintOf(quantity, -1, true).mark : undefined,
     fill: quantity === 'loadW' ? undefined : 'soft',
     values: valuesOf(quantity),
   }));

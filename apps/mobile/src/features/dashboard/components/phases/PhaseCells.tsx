@@ -23,9 +23,6 @@ export function PhaseCells({ meter, phase }: { meter: Meter; phase?: Phase }) {
                 {quantityName(meter, quantity)}
               </AppText>
             )}
-            {quantity === 'gridW' && (
-              <GridWord meterId={meter.id} phase={phase} numberOfLines={1} style={styles.word} />
-            )}
             <LivePower
               testID={`${phase ?? 'total'}-${quantity.slice(0, -1)}`}
               variant={isTight && !isStacked ? 'label' : 'strong'}
@@ -34,6 +31,9 @@ export function PhaseCells({ meter, phase }: { meter: Meter; phase?: Phase }) {
               quantity={quantity}
               style={[styles.figure, !phase && styles.total]}
             />
+            {quantity === 'gridW' && (
+              <GridWord meterId={meter.id} phase={phase} numberOfLines={1} style={styles.word} />
+            )}
           </View>
           {phase && <PhaseBar meterId={meter.id} phase={phase} quantity={quantity} />}
         </View>
@@ -43,15 +43,14 @@ export function PhaseCells({ meter, phase }: { meter: Meter; phase?: Phase }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { gap: space.xs, justifyContent: 'flex-end' },
+  cell: { gap: space.xs, justifyContent: 'space-between' },
   line: {
     flexDirection: 'row',
     alignItems: 'baseline',
-    justifyContent: 'flex-end',
     columnGap: space.xs,
   },
   wrapping: { flexWrap: 'wrap' },
   word: { flexShrink: 1, fontSize: 12 },
-  figure: { flexGrow: 1, flexShrink: 0, textAlign: 'right' },
+  figure: { flexShrink: 0 },
   total: { fontWeight: '800' },
 });

@@ -80,7 +80,7 @@ export function PhaseTable({ meter, onOpen, children }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  name: { textAlign: 'right', alignSelf: 'flex-end' },
+  name: { alignSelf: 'flex-end' },
   total: {
     marginTop: space.xs,
     paddingTop: space.sm,

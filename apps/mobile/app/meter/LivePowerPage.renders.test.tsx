@@ -1,0 +1,64 @@
+import { openLiveMeter, pass } from '@/features/live/testing/liveMeter';
+import { LivePowerPage } from './LivePowerPage';
+
+// React tells its developer tools of each commit. This hook must be there before React loads.
+jest.mock('react', () => {
+  const hook = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberUnmount() {},
+    onCommitFiberRoot: (_: number, root: unknown) => (globalThis as any).onCommit?.(root),
+  };
+  Object.assign(globalThis, { __REACT_DEVTOOLS_GLOBAL_HOOK__: hook });
+  return jest.requireActual('react');
+});
+
+const PERFORMED_WORK = 1;
+
+/** The components at which a render began, with the figure that each one shows. */
+function renderRoots(fiber: any): string[] {
+  if (!fiber) return [];
+  const { flags, type, memoizedProps: props, child, alternate, sibling } = fiber;
+  const own =
+    flags & PERFORMED_WORK
+      ? [[type.name, props.phase, props.quantity].filter(Boolean).join(' ')]
+      : child === alternate?.child
+        ? []
+        : renderRoots(child);
+  return [...own, ...renderRoots(sibling)];
+}
+
+async function rendersFor(next: { grid: number[]; solar: number[] }) {
+  // The start of a chart step, so that the frames below fall into one.
+  jest.setSystemTime(new Date('2027-06-15T12:00:00Z'));
+  const { send } = await openLiveMeter(LivePowerPage);
+  await send({ grid: [-400, -350, -250], solar: [1000, 1000, 1000] });
+  await pass(2000);
+  const rendered: string[] = [];
+  Object.assign(globalThis, {
+    onCommit: (root: any) => rendered.push(...renderRoots(root.current)),
+  });
+  await send(next);
+  Object.assign(globalThis, { onCommit: undefined });
+  return rendered.sort();
+}
+
+it('re-renders only the time for a frame whose digits are the same', async () => {
+  const sameDigits = { grid: [-401, -349, -250], solar: [1001, 1000, 999] };
+  expect(await rendersFor(sameDigits)).toEqual(['UpdateTime']);
+});
+
+it('re-renders only what shows a changed value', async () => {
+  const lampOnY = { grid: [-400, -290, -250], solar: [1000, 1000, 1000] };
+  expect(await rendersFor(lampOnY)).toEqual([
+    'Digits Y gridW',
+    'Digits Y loadW',
+    // Each total stands in the flow card, in its tile and under the table.
+    ...Array(3).fill('Digits gridW'),
+    ...Array(3).fill('Digits loadW'),
+    'Fill Y gridW',
+    'Fill Y loadW',
+    'LiveSentence',
+    'UpdateTime',
+  ]);
+});
