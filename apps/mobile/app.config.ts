@@ -57,6 +57,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification.png', color: '#1E7A35' }],
     ['expo-secure-store', { faceIDPermission: false }],
+    './config/withIosSourceMap',
     'expo-background-task',
     'expo-font',
     'expo-localization',

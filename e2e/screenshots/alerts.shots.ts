@@ -58,5 +58,6 @@ test('alert rules and history', async ({ page, site, openApp, account, clock, sh
   await page.getByRole('radio', { name: 'Rules' }).click();
   await shot('alerts-rules');
   await page.getByRole('button', { name: 'Export above' }).click();
+  await page.getByRole('button', { name: 'Delete rule' }).click();
   await shot('alerts-form-edit');
 });

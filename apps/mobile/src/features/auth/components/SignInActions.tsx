@@ -33,4 +33,4 @@ export function SignInActions() {
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: space.sm } });
+const styles = StyleSheet.create({ actions: { gap: space.md } });

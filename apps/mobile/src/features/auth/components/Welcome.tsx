@@ -19,7 +19,7 @@ export function Welcome() {
         <AppText variant="strong" color="muted">
           {t('common:appName')}
         </AppText>
-        <AppText variant="display" heading={1}>
+        <AppText variant="display" heading={1} style={styles.headline}>
           {t('headline')}
         </AppText>
       </View>
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   welcome: { flexGrow: 1, justifyContent: 'center', gap: space.xxl },
   badge: { width: 88, height: 88 },
   titles: { gap: space.xs },
+  headline: { maxWidth: 300 },
   points: { gap: space.md },
   point: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   pointText: { flex: 1 },
