@@ -1,6 +1,6 @@
-import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import type { Reading } from '@smart-meter/core/link/meter-link';
 import type { Arrival, ArrivedRegisters } from '../bus/topics';
+import { quarterAt } from '../energy/calendar/dates';
 import { RecentWatts } from './recent-watts';
 
 // Offsets into `Feed.values`. Registers take five numbers, the others one for each phase.
@@ -12,8 +12,6 @@ const VOLTS = 16;
 const AMPS = 19;
 const PF = 22;
 const NO_VALUES = Array.from({ length: 25 }, () => NaN);
-
-const quarterOf = (ms: number) => Math.floor(ms / QUARTER_HOUR_MS);
 
 /** What this node remembers of one meter's readings. */
 export class Feed {
@@ -34,7 +32,7 @@ export class Feed {
 
   record(at: number, reading: Reading) {
     const { values } = this;
-    if (quarterOf(at) !== quarterOf(this.at)) values.copyWithin(CLOSING, LATEST, CLOSING);
+    if (quarterAt(at) !== quarterAt(this.at)) values.copyWithin(CLOSING, LATEST, CLOSING);
     this.at = at;
     values[LATEST] = at;
     values[LATEST + 1] = reading.epoch;

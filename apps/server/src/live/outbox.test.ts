@@ -18,7 +18,7 @@ test('a phone that stops reading costs bounded memory, then gets the newest of e
   const phone = await TestSocket.open(`ws://127.0.0.1:${(server.address() as AddressInfo).port}`);
   const [ws, { socket }] = await accepted;
   const clock = new ManualClock();
-  const outbox = new Outbox(ws, socket, clock);
+  const outbox = new Outbox(ws, socket, clock, true);
 
   phone.ws.pause();
   let round = 0;

@@ -20,6 +20,8 @@ export class Outbox {
     private readonly ws: WebSocket,
     private readonly socket: Socket,
     private readonly clock: Clock,
+    /** Whether the messages of one turn share a write, which pays on a socket for many meters. */
+    private readonly coalesces = false,
   ) {
     socket.on('drain', () => this.release());
   }
@@ -32,13 +34,6 @@ export class Outbox {
     if (this.held.size === 0 && !this.socket.writableNeedDrain) return this.write(item);
     if ('type' in item && item.type === 'removed') this.held.delete(`frame ${item.meterId}`);
     this.held.set(this.slotOf(item), item);
-  }
-
-  /** Sends what `sendAll` sends in as few packets as it can. */
-  together(sendAll: () => void) {
-    this.socket.cork();
-    sendAll();
-    this.socket.uncork();
   }
 
   private slotOf(item: Notice | Arrival) {
@@ -57,7 +52,14 @@ export class Outbox {
 
   private write(item: Notice | Arrival) {
     if (this.ws.readyState !== this.ws.OPEN) return;
+    const { socket } = this;
+    if (this.coalesces && !socket.writableCorked) {
+      socket.cork();
+      setImmediate(() => socket.uncork());
+    }
     this.ws.send(JSON.stringify('type' in item ? item : this.frameOf(item)));
+    // Early, or a busy turn would look like a phone that is not reading.
+    if (socket.writableLength > socket.writableHighWaterMark / 2) socket.uncork();
   }
 
   private frameOf({ meterId, at, reading }: Arrival): FrameMessage {

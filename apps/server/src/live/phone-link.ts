@@ -40,7 +40,7 @@ export class PhoneLink {
   constructor(private readonly opening: Opening) {
     const { ws, socket, clock } = opening;
     this.meterId = opening.meterId;
-    this.outbox = new Outbox(ws, socket, clock);
+    this.outbox = new Outbox(ws, socket, clock, this.meterId === null);
     this.cancelDeadline = clock.after(AUTH_DEADLINE_MS, () =>
       this.close(PHONE_CLOSE.unauthorized, `expected auth within ${AUTH_DEADLINE_MS / 1000} s`),
     );

@@ -7,6 +7,7 @@ import {
   connectMeter,
   connectPhone,
   dialPhone,
+  reading,
   sendReading,
   startSite,
 } from '../sockets/testing/links';
@@ -137,6 +138,14 @@ test("a transfer ends the seller's stream and starts the buyer's", async () => {
   await buyerAll.next('frame');
   await sellerAll.roundTrip();
   expect(sellerAll.received.at(-1).type).toBe('removed');
+});
+
+test('a burst of readings loses no frame on a phone that keeps up', async () => {
+  const { server, user, link } = await startSite();
+  const phone = await connectPhone(server, user);
+  const watts = Array.from({ length: 200 }, (_, index) => index);
+  for (const gridW of watts) link.send(reading({ grid: [gridW, 0, 0] }));
+  await eventually(() => expect(phone.all('frame').map(({ gridW }) => gridW)).toEqual(watts));
 });
 
 test('one socket carries 5,000 meters without leaving any out', async () => {

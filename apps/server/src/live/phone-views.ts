@@ -87,17 +87,15 @@ export class PhoneViews {
   private show(phone: PhoneLink, meters: ViewedMeter[]) {
     if (!phone.isOpen) return;
     const added: string[] = [];
-    phone.outbox.together(() => {
-      if (!phone.isReady) phone.outbox.send({ type: 'ready' });
-      phone.isReady = true;
-      for (const meter of meters) {
-        const state = meter.state === 'live' ? 'live' : 'offline';
-        const shown = phone.meters.get(meter.id);
-        if (shown?.state !== state) phone.outbox.send({ type: 'state', meterId: meter.id, state });
-        if (!shown) added.push(meter.id);
-        phone.meters.set(meter.id, { state, hasFrame: shown?.hasFrame ?? false });
-      }
-    });
+    if (!phone.isReady) phone.outbox.send({ type: 'ready' });
+    phone.isReady = true;
+    for (const meter of meters) {
+      const state = meter.state === 'live' ? 'live' : 'offline';
+      const shown = phone.meters.get(meter.id);
+      if (shown?.state !== state) phone.outbox.send({ type: 'state', meterId: meter.id, state });
+      if (!shown) added.push(meter.id);
+      phone.meters.set(meter.id, { state, hasFrame: shown?.hasFrame ?? false });
+    }
     if (added.length === 0) return;
     this.relay.watch(phone, added);
     this.sendLastFrames(phone, added);
@@ -105,13 +103,11 @@ export class PhoneViews {
 
   /** Not waited for: a node that does not answer would hold up every other phone's check. */
   private sendLastFrames(phone: PhoneLink, meterIds: string[]) {
-    void this.feeds.latest(meterIds).then((arrivals) =>
-      phone.outbox.together(() => {
-        for (const arrival of arrivals.values()) {
-          if (!phone.meters.get(arrival.meterId)?.hasFrame) phone.show(arrival);
-        }
-      }),
-    );
+    void this.feeds.latest(meterIds).then((arrivals) => {
+      for (const arrival of arrivals.values()) {
+        if (!phone.meters.get(arrival.meterId)?.hasFrame) phone.show(arrival);
+      }
+    });
   }
 
   private hide(phone: PhoneLink, meterId: string) {
