@@ -9,6 +9,7 @@ import { PowerAlerts } from './alerts/power-alerts';
 import { judgeSolarRules } from './alerts/solar-alerts';
 import { repeat } from './background/repeat';
 import type { ServerContext } from './context';
+import { watchOtherWriters } from './db/other-writers';
 import type { LogWriter } from './energy/log-writer';
 import type { Limits } from './http/limits';
 import { MeterLinks } from './ingest/meter-links';
@@ -47,13 +48,15 @@ export function startRealtime(context: ServerContext, parts: Parts) {
     [METER_LINK_PATH]: meters,
     [PHONE_LINK_PATH]: phones,
   });
+  const recheckSockets = () => Promise.all([meters.recheck(), phones.recheck()]);
   const stopJobs = [
+    watchOtherWriters(context, recheckSockets),
     repeat(context, SAVE_LAST_SEEN_MS, () => presence.saveAll()),
     repeat(context, OFFLINE_CHECK_MS, () => offlineWatch.check()),
     repeat(context, RECHECK_MS, async function recheck() {
       relay.renew();
       feeds.dropStale(context.clock.now());
-      await Promise.all([meters.recheck(), phones.recheck()]);
+      await recheckSockets();
     }),
     repeat(context, MINUTE_MS, judgeSolarRules),
     repeat(context, DAY_MS, purgeOldEvents),

@@ -8,6 +8,8 @@ export interface LinkRecord {
   ingestKeyHash: string;
   /** Absent for a meter without an owner. */
   meterId: string | undefined;
+  /** Changes with the owner, and when the history starts again. Empty without an owner. */
+  tenure: string;
   config: MeterConfig;
   logAfter: number;
   rules: readonly PowerRule[];
@@ -21,17 +23,20 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
     )
     .leftJoin('meterLogs', 'meterLogs.serial', 'enrollments.serial')
     .select(['enrollments.serial', 'enrollments.channels', 'enrollments.ingestKeyHash'])
-    .select(['meters.id', 'meters.invert', 'meters.netting', 'meterLogs.lastSeq'])
+    .select(['meters.id', 'meters.ownerId', 'meters.createdAt'])
+    .select(['meters.invert', 'meters.netting', 'meterLogs.lastSeq'])
     .where('enrollments.serial', 'in', serials)
     .execute();
   const meterIds = rows.flatMap(({ id }) => id ?? []);
   const rules = await loadPowerRules(db, meterIds);
 
   const records = new Map<string, LinkRecord>();
-  for (const { serial, channels, ingestKeyHash, id, invert, netting, lastSeq } of rows) {
+  for (const row of rows) {
+    const { serial, channels, ingestKeyHash, id, invert, netting, lastSeq } = row;
     records.set(serial, {
       ingestKeyHash,
       meterId: id ?? undefined,
+      tenure: id ? [id, row.ownerId, row.createdAt].join() : '',
       config: invert && netting ? configOf({ invert, netting }) : defaultMeterConfig(channels),
       logAfter: lastSeq ?? 0,
       rules: rules.get(id ?? '') ?? [],

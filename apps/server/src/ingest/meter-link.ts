@@ -54,6 +54,7 @@ export class MeterLink {
   feed: Feed | undefined;
   wasWelcomed = false;
   private welcomeIsDue = true;
+  private tenure = '';
   private sentConfig = '';
   private rules: readonly PowerRule[] = [];
   private cancelWelcome: (() => void) | undefined;
@@ -83,10 +84,14 @@ export class MeterLink {
   }
 
   /** Brings the link in line with the database. */
-  apply({ meterId, config, logAfter, rules }: LinkRecord) {
+  apply({ meterId, tenure, config, logAfter, rules }: LinkRecord) {
     if (meterId !== this.feed?.meterId) {
       if (this.feed) this.services.feeds.forget(this.feed.meterId);
       this.feed = meterId === undefined ? undefined : this.services.feeds.open(meterId);
+    }
+    if (tenure !== this.tenure) {
+      this.tenure = tenure;
+      // The entry that a welcome prompts is where the new history begins.
       this.welcomeIsDue ||= meterId !== undefined;
     }
     if (this.feed) this.feed.link = this;

@@ -79,6 +79,25 @@ test('logs sent without waiting for acks are neither lost nor reordered', async 
   expect(body.totals.importWh).toBe(3900);
 });
 
+test('an entry read from erased flash neither blocks the log nor adds energy', async () => {
+  const { clock, user, meter, link } = await startSite();
+  const start = clock.now();
+  const at = (quarter: number) => start + quarter * QUARTER_HOUR_MS;
+  await clock.jump(4 * QUARTER_HOUR_MS);
+  const ones = 2 ** 64;
+  const erased = { epoch: ones, importWh: ones, exportWh: ones, solarWh: ones };
+  const entries = [
+    entry(1, at(0), { importWh: 1000 }),
+    entry(2, at(1), { importWh: ones }),
+    entry(3, ones, erased),
+    entry(4, at(2), { importWh: 1400 }),
+  ];
+  link.send({ type: 'log', entries });
+  expect((await link.next('ack')).upTo).toBe(4);
+  const { body } = await user.get(`/meters/${meter.id}/buckets?granularity=month`);
+  expect(body.totals.importWh).toBe(400);
+});
+
 test('a log that cannot be stored is not acknowledged, nor skipped by a later one', async () => {
   const { server, clock, link } = await startSite();
   const log = (seq: number) => ({ type: 'log', entries: [entry(seq, clock.now() + seq)] });
@@ -176,6 +195,16 @@ test('a meter that the command line gives an owner is welcomed again without the
   expect((await link.next('welcome')).logAfter).toBe(5);
   await sendReading(link);
   expect((await phone.next('frame')).gridW).toBe(-1000);
+});
+
+test('a new owner, or a history started again, does not wait for the next quarter-hour', async () => {
+  const { server, clock, user, meter, link } = await startSite();
+  await clock.advance(1000);
+  await user.post(`/meters/${meter.id}/history/restart`);
+  await link.next('welcome');
+  const { code } = (await user.post(`/meters/${meter.id}/transfer`)).body;
+  await (await server.addUser()).post('/transfer/redeem', { code });
+  await link.next('welcome');
 });
 
 test('a reservation is confirmed by its Setup-Session, not by a meter that is online anyway', async () => {

@@ -25,10 +25,18 @@ export const registersSchema = z.object({
 });
 export type Registers = z.infer<typeof registersSchema>;
 
+// Of any size. A meter resends a refused log for ever, so an entry read from erased flash, all ones
+// in 64 bits, must reach the ledger, which skips it.
+const loggedWhole = z.number().refine(Number.isInteger, 'expected a whole number');
+const loggedRegister = loggedWhole.nonnegative();
+
 export const logEntrySchema = z.object({
   seq: z.int().positive(),
-  ts: z.int(),
-  ...registersSchema.shape,
+  ts: loggedWhole,
+  epoch: loggedRegister,
+  importWh: loggedRegister,
+  exportWh: loggedRegister,
+  solarWh: loggedRegister,
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;
 
