@@ -45,11 +45,10 @@ export function registerAccountRoutes(api: Api, context: ServerContext, limits: 
     },
     async ({ userId, sessionId, body }, reply) => {
       const { email, passwordHash } = await readUser(userId);
-      limits.wrongPasswordsByEmail.require(email, 'Too many wrong passwords');
-      if (!(await passwordMatches(passwordHash, body.currentPassword))) {
+      await limits.wrongPasswordsByEmail.attempt(email, 'Too many wrong passwords', async () => {
+        if (await passwordMatches(passwordHash, body.currentPassword)) return;
         throw new ApiError('wrong_password', 'The current password is wrong');
-      }
-      limits.wrongPasswordsByEmail.refund(email);
+      });
       await setPassword(context, userId, body.newPassword, sessionId);
       return reply.code(204).send(null);
     },

@@ -12,13 +12,13 @@ export interface Attempt {
 export async function signIn({ context, limits }: AuthParts, attempt: Attempt) {
   const { email, password, address } = attempt;
   limits.wrongPasswordsByAddress.require(address, 'Too many attempts from this network');
-  limits.wrongPasswordsByEmail.require(email, 'Too many attempts for this account');
-  const user = await findUserByEmail(context.db, email);
-  if (!(await passwordMatches(user?.passwordHash, password)) || !user) {
+  const tooMany = 'Too many attempts for this account';
+  const user = await limits.wrongPasswordsByEmail.attempt(email, tooMany, async () => {
+    const found = await findUserByEmail(context.db, email);
+    if ((await passwordMatches(found?.passwordHash, password)) && found) return found;
     throw new ApiError('wrong_password', 'The email or the password is wrong.');
-  }
+  });
   limits.wrongPasswordsByAddress.refund(address);
-  limits.wrongPasswordsByEmail.refund(email);
   return user;
 }
 

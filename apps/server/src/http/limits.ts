@@ -13,7 +13,7 @@ export const createLimits = ({ clock, settings }: ServerContext) => ({
   addressOf: createAddressOf(settings.trustedProxies),
   callsByAccount: new RateLimit(clock, settings.apiCallsPerMinute, MINUTE_MS),
   refreshesBySession: new RateLimit(clock, 30, MINUTE_MS),
-  claimsByAccount: new RateLimit(clock, 300, 5 * MINUTE_MS),
+  claimsByAccount: new RateLimit(clock, 1000, 5 * MINUTE_MS),
   wrongCodesByAccount: new RateLimit(clock, 10, 15 * MINUTE_MS),
   wrongPasswordsByEmail: new RateLimit(clock, 10, 15 * MINUTE_MS),
   wrongPasswordsByAddress: new RateLimit(clock, 100, 15 * MINUTE_MS),

@@ -12,6 +12,7 @@ export class RateLimit {
     sizeCalculation: () => 1,
   });
   private readonly tokenMs: number;
+  private readonly lastAttempts = new Map<string, Promise<unknown>>();
 
   constructor(
     private readonly clock: Clock,
@@ -37,6 +38,29 @@ export class RateLimit {
     if (seconds === 0) return;
     const wait = seconds > 90 ? `${Math.ceil(seconds / 60)} minutes` : `${seconds} s`;
     throw new ApiError('rate_limited', `${tooMany}. Try again in ${wait}.`, seconds);
+  }
+
+  /**
+   * Counts `run` only if it is refused. A key's attempts take turns, so that parallel guesses all
+   * count and a burst of good ones is never taken for guessing.
+   */
+  async attempt<Result>(key: string, tooMany: string, run: () => Promise<Result>) {
+    const counted = async () => {
+      this.require(key, tooMany);
+      const result = await run().catch((error: unknown) => {
+        if (!(error instanceof ApiError)) this.refund(key);
+        throw error;
+      });
+      this.refund(key);
+      return result;
+    };
+    const turn = (this.lastAttempts.get(key) ?? Promise.resolve()).then(counted, counted);
+    this.lastAttempts.set(key, turn);
+    try {
+      return await turn;
+    } finally {
+      if (this.lastAttempts.get(key) === turn) this.lastAttempts.delete(key);
+    }
   }
 
   /** For limits on failures: take first, so that parallel attempts count, and refund a success. */
