@@ -11,6 +11,7 @@ import { idParamsSchema } from '@smart-meter/core/api/fields';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
+import { listBody } from '../http/long-list';
 import { registerDevice, unregisterDevice } from './device-tokens';
 import { listEvents, markRead } from './event-store';
 import { addRule, changeRule, listRules, readRule, removeRule } from './rule-store';
@@ -25,7 +26,7 @@ export function registerAlertRoutes(api: Api, context: ServerContext) {
   api.get(
     '/alert-rules',
     { schema: { summary: 'List alert rules', response: { 200: z.array(alertRuleSchema) } } },
-    (request) => listRules(db, request.userId),
+    async ({ userId }, reply) => listBody(reply, await listRules(db, userId)),
   );
 
   api.post(

@@ -12,7 +12,7 @@ import { hasSolar } from '@smart-meter/core/meter';
 import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
 import { ApiError } from '../http/api-error';
-import { ownedMeter } from '../meters/meter-store';
+import { ownedMeter, pagesOfMeters } from '../meters/meter-store';
 import type { AlertRuleRow } from './tables';
 
 const toAlertRule = ({ id, meterId, kind, thresholdW, enabled }: AlertRuleRow): AlertRule => ({
@@ -59,9 +59,15 @@ async function columnsOf(tx: Db, userId: string, ruleId: string, rule: NewAlertR
 const firstJudgement = ({ kind }: NewAlertRule, now: number) =>
   kind === 'solar_below_expected' ? now : null;
 
+/** Oldest first. */
 export async function listRules(db: Db, userId: string) {
-  const rules = rulesOf(db, userId).orderBy('alertRules.createdAt').orderBy('alertRules.id');
-  return (await rules.execute()).map(toAlertRule);
+  const rows: AlertRuleRow[] = [];
+  for await (const meters of pagesOfMeters(db, userId)) {
+    const meterIds = meters.map(({ id }) => id);
+    rows.push(...(await rulesOf(db, userId).where('meters.id', 'in', meterIds).execute()));
+  }
+  rows.sort((one, other) => one.createdAt - other.createdAt || (one.id < other.id ? -1 : 1));
+  return rows.map(toAlertRule);
 }
 
 export const readRule = async (db: Db, userId: string, ruleId: string) =>

@@ -1,11 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Meter } from '@smart-meter/core/api/meters';
 import type { MeterConfig } from '@smart-meter/core/meter';
 import type { ServerContext } from '../context';
 import { lockRows, type Db } from '../db/database';
 import { ApiError } from '../http/api-error';
+import { LIST_PIECE } from '../http/long-list';
 import type { MeterRow } from './tables';
-
-const PAGE_ROWS = 500;
 
 /** Every meter but the deleted ones. */
 export const presentMeters = (db: Db) =>
@@ -19,20 +19,28 @@ export async function ownedMeter(db: Db, userId: string, meterId: string): Promi
   return meter;
 }
 
-/** Oldest first. A fleet is read a page at a time, with live frames passing in between. */
-export async function listMeters(db: Db, userId: string) {
-  const owned = presentMeters(db).where('ownerId', '=', userId).orderBy('id').limit(PAGE_ROWS);
-  const meters: Meter[] = [];
-  for (;;) {
-    const page = await owned.where('id', '>', meters.at(-1)?.id ?? '').execute();
-    meters.push(...page.map(toMeter));
-    if (page.length < PAGE_ROWS) break;
-    await new Promise(setImmediate);
+/** A user's meters, a page at a time, with live frames passing in between. No page is empty. */
+export async function* pagesOfMeters(db: Db, userId: string) {
+  const owned = presentMeters(db).where('ownerId', '=', userId).orderBy('id').limit(LIST_PIECE);
+  for (let lastId = ''; ; await nextTurn()) {
+    const page = await owned.where('id', '>', lastId).execute();
+    if (page.length > 0) yield page;
+    if (page.length < LIST_PIECE) return;
+    lastId = page.at(-1)?.id ?? '';
   }
-  return meters.sort((a, b) => compare(a.createdAt, b.createdAt) || compare(a.serial, b.serial));
 }
 
-const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
+/** Oldest first. */
+export async function listMeters(db: Db, userId: string) {
+  const listed: { ms: number; meter: Meter }[] = [];
+  for await (const page of pagesOfMeters(db, userId)) {
+    for (const row of page) listed.push({ ms: row.createdAt, meter: toMeter(row) });
+  }
+  listed.sort(
+    (one, other) => one.ms - other.ms || (one.meter.serial < other.meter.serial ? -1 : 1),
+  );
+  return listed.map(({ meter }) => meter);
+}
 
 export const changeMeter = (db: Db, meterId: string, changes: Partial<MeterRow>) =>
   db

@@ -64,7 +64,7 @@ test.each([
   expect((await owner.get(path)).body).toEqual(before);
 });
 
-test('an account with 5,000 meters gets them in one list', async () => {
+test('an account with 5,000 meters gets them, and their rules, in one list', async () => {
   const fleet = await server.addUser();
   const keys = { channels: 1, ingestKey: 'a'.repeat(64), claimKey: 'b'.repeat(64) };
   const lines = Array.from({ length: 5000 }, (_, n) => ({ serial: `FLEET-${n}`, ...keys }));
@@ -73,5 +73,14 @@ test('an account with 5,000 meters gets them in one list', async () => {
     lines.map((line) => ({ ...line, owner: fleet.email })),
   );
   const serials = (items: { serial: string }[]) => items.map(({ serial }) => serial);
-  expect(serials((await fleet.get('/meters')).body)).toEqual(serials(lines).sort());
+  const meters = (await fleet.get('/meters')).body;
+  expect(serials(meters)).toEqual(serials(lines).sort());
+
+  const rules = [];
+  for (let index = 0; index < meters.length; index += 500) {
+    await server.clock.advance(1);
+    const rule = { meterId: meters[index].id, kind: 'meter_offline', enabled: true };
+    rules.push((await fleet.post('/alert-rules', rule)).body);
+  }
+  expect((await fleet.get('/alert-rules')).body).toEqual(rules);
 });

@@ -15,6 +15,7 @@ import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
 import type { Limits } from '../http/limits';
+import { listBody } from '../http/long-list';
 import { addMeter, issueNonce } from './claims';
 import { runHooks } from './hooks';
 import { announceChange, changeMeter, listMeters, ownedMeter, toMeter } from './meter-store';
@@ -30,7 +31,7 @@ export function registerMeterRoutes(api: Api, context: ServerContext, limits: Li
   api.get(
     '/meters',
     { schema: { summary: 'List your meters', response: { 200: z.array(meterSchema) } } },
-    ({ userId }) => listMeters(db, userId),
+    async ({ userId }, reply) => listBody(reply, await listMeters(db, userId)),
   );
 
   api.get(
@@ -128,12 +129,10 @@ function registerOwnershipRoutes(api: Api, context: ServerContext, limits: Limit
   api.post(
     '/transfer/redeem',
     { schema: { summary: 'Take a meter over with its code', body: redeemSchema, response } },
-    async ({ userId, body }) => {
-      limits.wrongCodesByAccount.require(userId, 'Too many wrong codes');
-      const meter = await redeemTransfer(context, userId, body);
-      limits.wrongCodesByAccount.refund(userId);
-      return toMeter(meter);
-    },
+    ({ userId, body }) =>
+      limits.wrongCodesByAccount.attempt(userId, 'Too many wrong codes', async () =>
+        toMeter(await redeemTransfer(context, userId, body)),
+      ),
   );
 }
 
