@@ -1,5 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@smart-meter/core/clock';
 import { expect, test } from 'vitest';
+import { connectMeter, sendReading, startSite } from '../sockets/testing/links';
+import { eventually } from '../sockets/testing/test-socket';
 import { claim, setUp } from '../testing/claiming';
 import {
   dumpTables,
@@ -132,4 +134,21 @@ test('a restarted history shows nothing earlier, and keeps the tariff', async ()
 test('releasing a mistyped serial is not reported as done', async () => {
   const server = await startTestServer();
   await expect(releaseMeter(server.context, 'SM-TYPO')).rejects.toThrow('SM-TYPO is not enrolled');
+});
+
+test('a meter that is assigned again does not come "back online" without having gone offline', async () => {
+  const { server, clock, user, meter, link } = await startSite();
+  const { id, ...identity } = meter;
+  const untilLive = () =>
+    eventually(async () => expect((await user.get(`/meters/${id}`)).body.state).toBe('live'));
+  await sendReading(link);
+  await untilLive();
+
+  await releaseMeter(server.context, meter.serial);
+  await enrollMeters(server.context, [{ ...identity, owner: user.email }]);
+  await user.post('/alert-rules', { meterId: id, kind: 'meter_online', enabled: true });
+  await clock.advance(20_000);
+  await sendReading(await connectMeter(server, meter));
+  await untilLive();
+  expect((await user.get('/alert-events')).body).toEqual([]);
 });

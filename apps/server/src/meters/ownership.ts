@@ -66,6 +66,8 @@ export async function removeMeter(tx: Db, meter: MeterRow, now: number) {
   await tx.deleteFrom('grantedSessions').where('meterId', '=', meter.id).execute();
   const deleted = await changeMeter(tx, meter.id, {
     state: 'offline',
+    // Added again, it counts as new: it has not been marked offline, so it cannot come back online.
+    lastSeenAt: null,
     reservedUntil: null,
     deletedAt: now,
     purgeAt: meter.purgeAt ?? now + HISTORY_KEPT_MS,
