@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@smart-meter/core/clock';
+import { warmUpCurves } from '@smart-meter/provisioning/warm-up';
 import type { Advertisement } from '../bluetooth/port';
 import { problemIn, type Activity } from './Activity';
 
@@ -45,6 +46,8 @@ export async function findMeters(activity: Activity, onlySerial?: string) {
   };
 
   activity.signal.addEventListener('abort', stopScan);
+  // While the phone listens, and not after the user's tap.
+  activity.signal.addEventListener('abort', clock.after(0, warmUpCurves));
   for (;;) {
     const state = await bluetooth.state();
     activity.throwIfStopped();
