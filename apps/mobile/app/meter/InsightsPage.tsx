@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { AsOf } from '@/features/energy/components/AsOf';
 import { ExportButton } from '@/features/energy/components/ExportButton';
 import { PendingPage } from '@/features/energy/components/PendingPage';
 import { InsightsReport } from '@/features/insights/components/InsightsReport';
@@ -34,6 +35,7 @@ export function InsightsPage({ route }: PageProps<'Insights'>) {
         )
       }
     >
+      <AsOf query={insights} />
       <InsightsReport meter={meter.data} insights={insights.data} />
     </Page>
   );

@@ -1,8 +1,6 @@
 import type { Coverage } from '@smart-meter/core/api/energy';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/shared/components/AppText';
-import { Icon } from '@/shared/components/Icon';
+import { NoteLine } from '@/shared/components/NoteLine';
 import { dateText } from '../dates';
 
 interface Props {
@@ -17,16 +15,15 @@ export function CoverageNote({ coverage, from, firstDate }: Props) {
   const { t } = useTranslation('energy');
   if (coverage !== 'partial' && coverage !== 'estimated') return null;
   const beganEarlier = coverage === 'partial' && from && firstDate && from <= firstDate;
+  const text = beganEarlier
+    ? t('coverageNotes.beganEarlier', { date: dateText(firstDate) })
+    : t(`coverageNotes.${coverage}`);
   return (
-    <View testID="coverage-note" style={styles.note}>
-      <Icon name="information-circle-outline" size={18} color="warningText" />
-      <AppText variant="caption" color="warningText" style={styles.text}>
-        {beganEarlier
-          ? t('coverageNotes.beganEarlier', { date: dateText(firstDate) })
-          : t(`coverageNotes.${coverage}`)}
-      </AppText>
-    </View>
+    <NoteLine
+      testID="coverage-note"
+      icon="information-circle-outline"
+      color="warningText"
+      text={text}
+    />
   );
 }
-
-const styles = StyleSheet.create({ note: { flexDirection: 'row', gap: 6 }, text: { flex: 1 } });
