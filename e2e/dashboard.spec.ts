@@ -188,10 +188,10 @@ test('an installer finds meters by name and by status, over one socket', async (
   await page.getByRole('radio', { name: 'Offline (1)' }).click();
   await expect(cards).toHaveText([/Barn.*Offline/]);
   await page.getByRole('radio', { name: /^All/ }).click();
-  await page.getByLabel('Search by name or serial').fill('cafe mu');
+  await page.getByLabel('Search meters').fill('cafe mu');
   await expect(cards).toHaveText([/Café Müller.*Live/]);
 
-  await page.getByLabel('Search by name or serial').fill('');
+  await page.getByLabel('Search meters').fill('');
   await site.addMeter({ channels: 1 });
   await expect(page.getByRole('radio', { name: 'All (5)' })).toBeVisible();
   expect(sockets).toEqual([expect.stringMatching(/\/live$/)]);

@@ -4,7 +4,7 @@ import { household } from '@smart-meter/simulator/sources/household';
 import { expect, test } from '../support/fixtures';
 import { enlargeText } from '../support/large-text';
 
-const NOON = '2026-06-15T11:20:00Z';
+const NOON = '2026-06-15T09:45:00Z';
 const NIGHT = '2026-06-15T20:40:00Z';
 const tariff = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08' };
 const home = (solarPeakW = 0) => household({ seed: 'linden', solarPeakW });
@@ -151,7 +151,7 @@ test.describe(() => {
     await page.reload();
     await expect(page.getByRole('radio', { name: 'Offline (1)' })).toBeVisible();
     await shot('meters');
-    await page.getByLabel('Search by name or serial').fill('boat');
+    await page.getByLabel('Search meters').fill('boat');
     await shot('meters-no-match');
 
     await openApp(`meters/${first.id}`);

@@ -13,7 +13,7 @@ export async function enlargeText(page: Page) {
   await page.addInitScript(() => {
     const grown = new WeakMap();
     setInterval(() => {
-      for (const element of document.querySelectorAll<HTMLElement>('[dir=auto]')) {
+      for (const element of document.querySelectorAll<HTMLElement>('[dir=auto], span')) {
         let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
         while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
         if (!fiber || grown.get(element) === element.style.fontSize) continue;

@@ -32,8 +32,10 @@ async function rendersFor(next: { grid: number[]; solar: number[] }) {
   // The start of a chart step, so that the frames below fall into one.
   jest.setSystemTime(new Date('2027-06-15T12:00:00Z'));
   const { send } = await openLiveMeter(LivePowerPage);
-  await send({ grid: [-400, -350, -250], solar: [1000, 1000, 1000] });
-  await pass(2000);
+  for (let second = 0; second < 2; second++) {
+    await send({ grid: [-400, -350, -250], solar: [1000, 1000, 1000] });
+    await pass(1000);
+  }
   const rendered: string[] = [];
   Object.assign(globalThis, {
     onCommit: (root: any) => rendered.push(...renderRoots(root.current)),
@@ -56,8 +58,8 @@ it('re-renders only what shows a changed value', async () => {
     // Each total stands in the flow card, in its tile and under the table.
     ...Array(3).fill('Digits gridW'),
     ...Array(3).fill('Digits loadW'),
-    'Fill Y gridW',
-    'Fill Y loadW',
+    'Length Y gridW',
+    'Length Y loadW',
     'LiveSentence',
     'UpdateTime',
   ]);

@@ -8,7 +8,7 @@ export const meterListTexts = {
     add: 'Add meter',
     redeem: 'I have a transfer code',
   },
-  search: 'Search by name or serial',
+  search: 'Search meters',
   filter: { label: 'Show', all: 'All ({{count}})', offline: 'Offline ({{count}})' },
   allLive: { title: 'No meter is offline', message: 'Every meter here is sending readings.' },
   details: '{{kind}} · {{serial}}',

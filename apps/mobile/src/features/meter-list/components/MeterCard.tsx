@@ -25,7 +25,7 @@ const LOOKS = {
 export function MeterCard({ meter }: { meter: Meter }) {
   const { t } = useTranslation(['meterList', 'common', 'live']);
   const navigation = useNavigation();
-  const { isStacked } = useRoom();
+  const { isTight, isStacked } = useRoom();
   const isLive = useIsLive(meter.id);
   const spoken = useSpokenFigures(meter.id);
 
@@ -41,7 +41,7 @@ export function MeterCard({ meter }: { meter: Meter }) {
       style={styles.target}
     >
       <Card aria-hidden style={styles.card}>
-        {!isStacked && <IconTile size={48} {...LOOKS[meter.kind]} />}
+        {!isTight && <IconTile size={48} {...LOOKS[meter.kind]} />}
         <View style={styles.texts}>
           <AppText variant="heading" numberOfLines={2}>
             {meter.name}

@@ -10,6 +10,7 @@ import { i18n } from '@/lib/i18n';
 import { typography } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { useIsOffline } from '@/stores/connectionStore';
+import { useFleetStore } from '@/stores/liveStore';
 import { useRoom } from '../../hooks/useRoom';
 
 const sentenceFor = (meter: Meter, situation: Situation, gridW: number, percent: number) =>
@@ -26,7 +27,9 @@ export function FlowSentence({ meter }: { meter: Meter }) {
   const { textScale } = useRoom();
   const isLive = useIsLive(meter.id);
   const spoken = useSpokenFigures(meter.id);
-  const culprit = useIsOffline() ? 'phone' : 'meter';
+  // The meter is not to blame until the server has had its say.
+  const settled = useFleetStore((fleet) => fleet.settled);
+  const culprit = useIsOffline() || !settled ? 'phone' : 'meter';
   const staleText = t(spoken ? `stale.${culprit}` : `stale.${culprit}Unheard`);
   return (
     <View

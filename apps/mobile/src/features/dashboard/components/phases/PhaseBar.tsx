@@ -1,5 +1,6 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { barPercent } from '@smart-meter/core/power/bars';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFigure } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
@@ -16,44 +17,40 @@ interface Props {
 
 /** Grows from a zero mark: to the right for a positive power, to the left for a negative one. */
 export function PhaseBar(props: Props) {
-  const { meterId, quantity } = props;
+  const { meterId, phase, quantity } = props;
+  const colors = useColors();
   const styles = useStyles();
   const twoWay = useFigure(
     meterId,
     ({ phases }) => quantity === 'gridW' || phases.some((row) => (row[quantity] ?? 0) < 0),
   );
+  const sign = useFigure(meterId, (figures) => Math.sign(barPercent(figures, phase, quantity)));
+  const { mark } = paintOf(quantity, sign, useIsLive(meterId));
+  const side = twoWay && (sign === -1 ? styles.left : styles.right);
   return (
     <View style={styles.track}>
-      <Fill {...props} zeroAt={twoWay ? 50 : 0} />
+      <View style={[styles.side, side]}>
+        <Length {...props}>
+          <View style={[styles.fill, { backgroundColor: colors[mark] }]} />
+        </Length>
+      </View>
       {twoWay && <View style={styles.zero} />}
     </View>
   );
 }
 
-function Fill({ meterId, phase, quantity, zeroAt }: Props & { zeroAt: number }) {
-  const styles = useStyles();
-  const colors = useColors();
+/** Has no other style than its width, which keeps a frame's work small. */
+function Length({ meterId, phase, quantity, children }: Props & { children: ReactNode }) {
   const percent = useFigure(meterId, (figures) => barPercent(figures, phase, quantity)) ?? 0;
-  const { mark } = paintOf(quantity, percent, useIsLive(meterId));
-  const length = (Math.abs(percent) * (100 - zeroAt)) / 100;
-  return (
-    <View
-      testID={`bar-${phase}-${quantity}`}
-      style={[
-        styles.fill,
-        {
-          left: `${percent < 0 ? zeroAt - length : zeroAt}%`,
-          width: `${length}%`,
-          backgroundColor: colors[mark],
-        },
-      ]}
-    />
-  );
+  return <View style={{ width: `${Math.abs(percent)}%` }}>{children}</View>;
 }
 
 const useStyles = themedStyles((colors) => ({
   track: { height: THICKNESS, borderRadius: radius.pill, backgroundColor: colors.well },
-  fill: { position: 'absolute', height: THICKNESS, borderRadius: 2 },
+  side: { position: 'absolute', left: 0, right: 0 },
+  left: { right: '50%', alignItems: 'flex-end' },
+  right: { left: '50%' },
+  fill: { height: THICKNESS, borderRadius: 2 },
   zero: {
     position: 'absolute',
     left: '50%',

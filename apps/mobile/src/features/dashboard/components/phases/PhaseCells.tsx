@@ -8,7 +8,7 @@ import { AppText } from '@/shared/components/AppText';
 import { useRoom } from '../../hooks/useRoom';
 import { quantitiesOf, quantityName } from '../../quantities';
 import { PhaseBar } from './PhaseBar';
-import { phaseColumns } from './phaseColumns';
+import { columnOf, phaseColumns } from './phaseColumns';
 
 /** The figures of one phase with their bars, or without a phase the totals. */
 export function PhaseCells({ meter, phase }: { meter: Meter; phase?: Phase }) {
@@ -16,10 +16,10 @@ export function PhaseCells({ meter, phase }: { meter: Meter; phase?: Phase }) {
   return (
     <View aria-hidden style={isStacked ? phaseColumns.stackedCells : phaseColumns.cells}>
       {quantitiesOf(meter).map((quantity) => (
-        <View key={quantity} style={[styles.cell, !isStacked && phaseColumns[quantity]]}>
+        <View key={quantity} style={[styles.cell, !isStacked && columnOf(meter.kind, quantity)]}>
           <View style={[styles.line, (isTight || isStacked) && styles.wrapping]}>
             {isStacked && (
-              <AppText variant="caption" color="muted">
+              <AppText variant="caption" color="muted" style={styles.name}>
                 {quantityName(meter, quantity)}
               </AppText>
             )}
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
   },
   wrapping: { flexWrap: 'wrap' },
+  name: { minWidth: '28%' },
   word: { flexShrink: 1, fontSize: 12 },
   figure: { flexShrink: 0 },
   total: { fontWeight: '800' },

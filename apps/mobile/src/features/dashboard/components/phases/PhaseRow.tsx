@@ -21,13 +21,13 @@ interface Props {
 
 export function PhaseRow({ meter, phase, onOpen }: Props) {
   const { t } = useTranslation('dashboard');
-  const { isTight } = useRoom();
+  const { isTight, isStacked } = useRoom();
   const figures = useSpokenFigures(meter.id)?.phases.find((row) => row.phase === phase);
   const spoken = spokenFigures(meter, quantitiesOf(meter), figures, useIsLive(meter.id));
   const shared = {
     testID: `phase-${phase}`,
     'aria-label': `${t('phases.name', { phase })}. ${spoken}`,
-    style: [phaseColumns.row, styles.row],
+    style: [phaseColumns.row, styles.row, isStacked && styles.apart],
   };
   const content = (
     <>
@@ -51,4 +51,5 @@ export function PhaseRow({ meter, phase, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TAP_SIZE + space.xs, paddingVertical: space.sm },
+  apart: { alignItems: 'flex-start', paddingBottom: space.xxl },
 });

@@ -9,7 +9,7 @@ import { Card } from '@/shared/components/Card';
 import { useRoom } from '../../hooks/useRoom';
 import { quantitiesOf, quantityName } from '../../quantities';
 import { PhaseCells } from './PhaseCells';
-import { phaseColumns } from './phaseColumns';
+import { columnOf, phaseColumns } from './phaseColumns';
 import { PhaseNote } from './PhaseNote';
 import { PhaseRow } from './PhaseRow';
 
@@ -45,7 +45,7 @@ export function PhaseTable({ meter, onOpen, children }: Props) {
                   key={quantity}
                   variant="label"
                   color="muted"
-                  style={[phaseColumns[quantity], styles.name]}
+                  style={[columnOf(meter.kind, quantity), styles.name]}
                 >
                   {quantityName(meter, quantity)}
                 </AppText>

@@ -1,5 +1,7 @@
+import { hasSolar, type MeterKind } from '@smart-meter/core/meter';
 import { StyleSheet } from 'react-native';
 import { PHASE_LETTER_SIZE } from '@/features/live/components/PhaseLetter';
+import type { Quantity } from '@/features/live/powerColors';
 import { space } from '@/lib/theme';
 
 export const CHEVRON_SIZE = 14;
@@ -10,9 +12,11 @@ export const phaseColumns = StyleSheet.create({
   lead: { width: PHASE_LETTER_SIZE + space.xs },
   cells: { flex: 1, flexDirection: 'row', gap: space.md },
   stackedCells: { flex: 1, gap: space.sm },
-  solarW: { flex: 1 },
-  // It also holds "import" or "export", and its bar needs room both ways.
-  gridW: { flex: 1.7 },
-  loadW: { flex: 1 },
+  narrow: { flex: 1 },
+  wide: { flex: 1.7 },
   tail: { width: CHEVRON_SIZE },
 });
+
+/** The grid also holds "import" or "export", and its bar needs room both ways. */
+export const columnOf = (kind: MeterKind, quantity: Quantity) =>
+  hasSolar(kind) && quantity === 'gridW' ? phaseColumns.wide : phaseColumns.narrow;
