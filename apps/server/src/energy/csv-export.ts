@@ -9,7 +9,7 @@ import type { Tally } from './tally';
 /** Without it, Excel reads a name such as "Küche" in a legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Live frames flow between two pieces of the file. */
-const ROWS_PER_PIECE = 500;
+const ROWS_PER_PIECE = 200;
 
 type Column = [header: string, cell: (tally: Tally, period: Period) => string | null];
 

@@ -1,6 +1,7 @@
 import type { LogEntry } from '@smart-meter/core/link/meter-link';
 import { hasSolar } from '@smart-meter/core/meter';
 import { batchesOf, type Db, isPostgres } from '../db/database';
+import { reusedQuery } from '../db/reused-query';
 import { presentMeters } from '../meters/meter-store';
 import type { MeterRow } from '../meters/tables';
 import { quarterAt, utcDayOf } from './calendar/dates';
@@ -18,6 +19,10 @@ export interface LedgerChange {
   before: Ledger | undefined;
   after: Ledger;
 }
+
+export const selectLedger = reusedQuery((db, meterId: string) =>
+  db.selectFrom('energyLedgers').selectAll().where('meterId', '=', meterId),
+);
 
 /** Takes the log messages of many meters in one transaction, with a fixed number of statements. */
 export async function storeLogs(tx: Db, batches: readonly LogBatch[], now: number) {

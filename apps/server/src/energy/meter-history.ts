@@ -12,6 +12,7 @@ import { DayTotals } from './day-totals';
 import type { TimedRegisters } from './ledger/fewest-faults';
 import { boundsOf, headOf, type Ledger, parseLedger, quartersWithReading } from './ledger/ledger';
 import { QuarterSeries } from './ledger/quarter-series';
+import { selectLedger } from './log-store';
 import { MonthRollup } from './month-rollup';
 import { readQuarters } from './quarter-store';
 import { settledRollups } from './rollup-store';
@@ -60,8 +61,8 @@ export class MeterHistory {
 
   static async open(context: ServerContext, meter: MeterRow, live?: LiveReadings) {
     const { db } = context;
-    const [row, prices] = await Promise.all([
-      db.selectFrom('energyLedgers').selectAll().where('meterId', '=', meter.id).executeTakeFirst(),
+    const [[row], prices] = await Promise.all([
+      selectLedger(db, meter.id),
       readPriceHistory(db, meter.id),
     ]);
     const stored = { ledger: parseLedger(row?.ledger), resumedAt: row?.resumedAt ?? 0, prices };

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import { batchesOf } from '../db/database';
+import { reusedQuery } from '../db/reused-query';
 import type { PriceHistory } from '../tariffs/price-history';
 import type { ZoneCalendar } from './calendar/zone-calendar';
 import { MonthRollup } from './month-rollup';
@@ -8,7 +9,16 @@ import { readQuarters } from './quarter-store';
 import type { EnergyTables } from './tables';
 
 /** Live frames flow between two steps of a long roll-up. */
-const MONTHS_PER_STEP = 6;
+const MONTHS_PER_STEP = 3;
+
+const selectMonths = reusedQuery((db, meterId: string, first: number, last: number) =>
+  db
+    .selectFrom('energyMonths')
+    .select(['month', 'basis', 'days'])
+    .where('meterId', '=', meterId)
+    .where('month', '>=', first)
+    .where('month', '<=', last),
+);
 
 /** Everything besides the quarter-hours that a roll-up depends on. */
 export interface RollupSource {
@@ -33,13 +43,12 @@ export async function settledRollups(
   const rollups = new Map<number, MonthRollup>();
   if (months.length === 0) return rollups;
 
-  const rows = await context.db
-    .selectFrom('energyMonths')
-    .select(['month', 'basis', 'days'])
-    .where('meterId', '=', source.meterId)
-    .where('month', '>=', Math.min(...months))
-    .where('month', '<=', Math.max(...months))
-    .execute();
+  const rows = await selectMonths(
+    context.db,
+    source.meterId,
+    Math.min(...months),
+    Math.max(...months),
+  );
   for (const { month, basis, days } of rows) {
     if (basis !== basisOf(source, month)) continue;
     rollups.set(month, new MonthRollup(source.calendar.month(month), days));

@@ -1,12 +1,15 @@
 import type { Tariff, TariffWindow } from '@smart-meter/core/api/tariffs';
 import type { Db } from '../db/database';
+import { reusedQuery } from '../db/reused-query';
 import { PriceHistory } from './price-history';
 import type { TariffRow } from './tables';
 
-export async function readPriceHistory(db: Db, meterId: string) {
-  const query = db.selectFrom('tariffs').selectAll().where('meterId', '=', meterId);
-  return new PriceHistory(await query.execute());
-}
+const selectTariffs = reusedQuery((db, meterId: string) =>
+  db.selectFrom('tariffs').selectAll().where('meterId', '=', meterId),
+);
+
+export const readPriceHistory = async (db: Db, meterId: string) =>
+  new PriceHistory(await selectTariffs(db, meterId));
 
 export const deleteTariffs = (db: Db, meterId: string) =>
   db.deleteFrom('tariffs').where('meterId', '=', meterId);

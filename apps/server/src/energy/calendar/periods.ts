@@ -1,9 +1,9 @@
 import type { Granularity } from '@smart-meter/core/api/energy';
-import { timeOfSlot } from '@smart-meter/core/tariff/windows';
 import {
   type DayRange,
   daysOfMonths,
   isoDateOf,
+  isoTimeOf,
   monthsIn,
   overlapOf,
   QUARTERS_PER_DAY,
@@ -56,7 +56,7 @@ function partsOfDay(calendar: ZoneCalendar, granularity: 'quarter_hour' | 'hour'
     if (current && granularity === 'hour' && continuesHour) {
       current.end++;
     } else {
-      const label = timeOfSlot(slot).slice(0, granularity === 'hour' ? 2 : 5);
+      const label = isoTimeOf(slot).slice(0, granularity === 'hour' ? 2 : 5);
       parts.push({ days, date, label, start: start + index, end: start + index + 1 });
     }
   });

@@ -1,10 +1,10 @@
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import { timeOfSlot } from '@smart-meter/core/tariff/windows';
 import { LRUCache } from 'lru-cache';
 import {
   type DayRange,
   daysOfMonths,
   isoDateOf,
+  isoTimeOf,
   quarterAt,
   QUARTERS_PER_DAY,
   QUARTERS_PER_HOUR,
@@ -81,8 +81,8 @@ export class ZoneCalendar {
   localTimeOf(quarter: number) {
     const offset = this.offsets.at(quarter);
     const date = isoDateOf(utcDayOf(quarter + offset));
-    const zone = (offset < 0 ? '-' : '+') + timeOfSlot(Math.abs(offset));
-    return `${date}T${timeOfSlot(this.slotAt(quarter))}${zone}`;
+    const zone = (offset < 0 ? '-' : '+') + isoTimeOf(Math.abs(offset));
+    return `${date}T${isoTimeOf(this.slotAt(quarter))}${zone}`;
   }
 
   private slotAt(quarter: number) {
