@@ -65,7 +65,6 @@ export const dashboardTexts = {
   },
   today: {
     title: 'Today',
-    asOf: 'As of {{time}}',
     solarWh: 'Solar',
     consumedWh: 'Consumed',
     gridPartConsumed: 'Consumed (grid part)',

@@ -3,14 +3,13 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { hasSolar } from '@smart-meter/core/meter';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AsOf } from '@/features/energy/components/AsOf';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
 import { Divider } from '@/features/energy/components/Divider';
 import { Figure } from '@/features/energy/components/Figure';
 import { kWhText } from '@/features/energy/figures';
 import { useTodayTotals } from '@/features/energy/hooks/useTodayTotals';
-import { formatMoment } from '@/lib/locale';
 import { space, type ColorName } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { Skeleton } from '@/shared/components/Skeleton';
@@ -26,13 +25,10 @@ const MARKS: Record<keyof Energy, ColorName> = {
 
 export function TodayStrip({ meter }: { meter: Meter }) {
   const { t } = useTranslation('dashboard');
-  const { data, error, refetch } = useTodayTotals(meter.id);
+  const totals = useTodayTotals(meter.id);
+  const { data, error, refetch } = totals;
   return (
-    <Card
-      testID="today-strip"
-      title={t('today.title')}
-      action={error && data && <AsOf meterId={meter.id} />}
-    >
+    <Card testID="today-strip" title={t('today.title')} action={<AsOf query={totals} />}>
       {data ? (
         <TodayFigures meter={meter} today={data} />
       ) : error ? (
@@ -41,17 +37,6 @@ export function TodayStrip({ meter }: { meter: Meter }) {
         <Skeleton height={hasSolar(meter.kind) ? 172 : 116} />
       )}
     </Card>
-  );
-}
-
-/** Totals that could not be refreshed may be from another day, so they carry their time. */
-function AsOf({ meterId }: { meterId: string }) {
-  const { t } = useTranslation('dashboard');
-  const { dataUpdatedAt } = useTodayTotals(meterId);
-  return (
-    <AppText variant="caption" color="muted">
-      {t('today.asOf', { time: formatMoment(dataUpdatedAt) })}
-    </AppText>
   );
 }
 
