@@ -4,7 +4,7 @@ import { household } from '@smart-meter/simulator/sources/household';
 import { expect, test } from '../support/fixtures';
 import { enlargeText } from '../support/large-text';
 
-const NOON = '2026-06-15T09:45:00Z';
+const NOON = '2026-06-15T09:32:00Z';
 const NIGHT = '2026-06-15T20:40:00Z';
 const tariff = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08' };
 const home = (solarPeakW = 0) => household({ seed: 'linden', solarPeakW });

@@ -83,6 +83,7 @@ const useStyles = themedStyles((colors) => ({
   name: { alignSelf: 'flex-end' },
   total: {
     marginTop: space.xs,
+    marginBottom: space.md,
     paddingTop: space.sm,
     borderTopWidth: 1,
     borderTopColor: colors.line,
