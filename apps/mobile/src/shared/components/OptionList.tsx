@@ -6,6 +6,7 @@ import { searchOptions, type PickerOption } from '@/lib/searchOptions';
 import { space } from '@/lib/theme';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
+import { ListCell } from './ListCell';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 
@@ -28,6 +29,7 @@ export function OptionList<Value extends string>({
     <>
       <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
       <FlashList
+        CellRendererComponent={ListCell}
         data={searchOptions(options, query, value)}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { ErrorState } from '@/shared/components/ErrorState';
+import { ListCell } from '@/shared/components/ListCell';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { usePageContentStyle } from '@/shared/hooks/usePageContentStyle';
 
@@ -34,6 +35,7 @@ export function AlertCardList<Item extends { id: string }>({
   );
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.spaced}>{renderCard(item)}</View>}
