@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
-import { StyleSheet } from 'react-native';
 
 export function AboutCard({ meter }: { meter: Meter }) {
   const { t } = useTranslation(['meterSettings', 'common']);
@@ -10,7 +10,7 @@ export function AboutCard({ meter }: { meter: Meter }) {
     <Card title={t('about.title')} style={styles.card}>
       <ListRow title={t('about.serial')} value={meter.serial} />
       <ListRow title={t('about.kind')} value={t(`common:kinds.${meter.kind}`)} />
-      {meter.firmware !== '' && <ListRow title={t('about.firmware')} value={meter.firmware} />}
+      <ListRow title={t('about.firmware')} value={meter.firmware} />
     </Card>
   );
 }
