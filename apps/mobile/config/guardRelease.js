@@ -17,4 +17,4 @@ function guardRelease(filePath = workspaceRoot, env) {
   if (path.basename(file) === 'buildConfig.ts') assertReleasable(env);
 }
 
-module.exports = { guardRelease, isStandIn };
+module.exports = { guardRelease };

@@ -15,6 +15,8 @@ const UNUSED = [
   // Ready-made animations, and the keyboard's toolbar and chat list.
   /\/react-native-reanimated\/.*\/(defaultAnimations|defaultTransitions|screenTransition)\/index\./,
   /\/react-native-keyboard-controller\/.*\/components\/(KeyboardToolbar|KeyboardChatScrollView)\//,
+  // SVG filters, and SVG read from text.
+  /\/react-native-svg\/(src|lib\/module)\/(elements\/filters\/|xml\.)/,
   // All charts but flat bars.
   /\/gifted-charts-core\/dist\/(Line|Bubble|Pie|Radar|CandleStick)Chart\//,
   /\/gifted-charts-core\/dist\/PopulationPyramid\//,
