@@ -131,6 +131,8 @@ export const setupTexts = {
     message: 'These are the networks that the meter can hear.',
     scanning: 'The meter is looking for networks…',
     rescan: 'Rescan',
+    more_one: 'Show {{count}} more network',
+    more_other: 'Show {{count}} more networks',
     other: 'Other network',
     otherHint: 'Type the name of a hidden network',
     keep: 'Keep its present network',

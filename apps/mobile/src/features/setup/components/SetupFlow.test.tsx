@@ -85,6 +85,14 @@ it('never trims, corrects or capitalises what is typed for a hidden network', as
   expect(meter.wifi.saved).toEqual({ ssid: '4261726e20', password: barn.password });
 });
 
+it('offers the weakest network of a crowded block, one tap further', async () => {
+  const networks = Array.from({ length: 20 }, (_, n) => ({ name: `Flat ${n}`, rssi: -50 - n }));
+  await openWizard({ networks });
+  await tap('Show 12 more networks');
+  await tap('Flat 19');
+  await see('No password needed');
+});
+
 it('hints at 2.4 GHz when Home-5G is not found, and keeps what was typed', async () => {
   await openWizard();
   await tap('Other network');

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
@@ -12,10 +13,15 @@ import { ObstacleBanner } from '../ObstacleBanner';
 import { StepPage } from '../StepPage';
 import { Waiting } from '../Waiting';
 
+/** The site's own network is nearly always among the strongest, even in a block of flats. */
+const SHOWN_AT_FIRST = 8;
+
 export function NetworksStep({ site, isScanning, obstacle }: StateOf<'networks'>) {
   const { t } = useTranslation('setup');
   const { act, onlySerial } = useWizard();
   const { meter, networks } = site;
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? networks : networks.slice(0, SHOWN_AT_FIRST);
   const none = isScanning ? (
     <Waiting label={t('networks.scanning')} />
   ) : (
@@ -48,13 +54,20 @@ export function NetworksStep({ site, isScanning, obstacle }: StateOf<'networks'>
             onPress={() => act({ type: 'keepWifi' })}
           />
         )}
-        {networks.map((network) => (
+        {shown.map((network) => (
           <NetworkCard
             key={`${network.ssid} ${network.security}`}
             network={network}
             onPress={() => act({ type: 'pickNetwork', choice: network })}
           />
         ))}
+        {shown.length < networks.length && (
+          <Button
+            variant="plain"
+            label={t('networks.more', { count: networks.length - shown.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
         <ChoiceCard
           icon="create-outline"
           title={t('networks.other')}
