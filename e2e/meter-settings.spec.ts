@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@smart-meter/core/clock';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { recordNotifications } from './support/notifications';
+import { storedAnswers } from './support/stored-answers';
 
 const tariff = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08' };
 
@@ -74,7 +75,7 @@ test('a meter that is handed over leaves nothing on the old phone', async ({
   server,
 }) => {
   const meter = await site.addMeter({ name: 'Barn', tariff });
-  const stored = () => page.evaluate('localStorage.queries');
+  const stored = () => storedAnswers(page);
   await openApp(`meters/${meter.id}/settings`);
   await page.getByRole('button', { name: 'Hand over' }).click();
   await expect(page.getByText('To keep the history private')).toBeVisible();

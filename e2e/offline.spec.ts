@@ -1,5 +1,6 @@
 import { DAY_MS } from '@smart-meter/core/clock';
 import { expect, test } from './support/fixtures';
+import { storedAnswers } from './support/stored-answers';
 
 test('without a network a write is refused with the reason, and works later', async ({
   page,
@@ -34,7 +35,7 @@ test('cached buckets survive a restart while the server does not answer', async 
     historyFrom: clock.now() - 2 * DAY_MS,
   });
   await openApp(`meters/${meter.id}/statistics`);
-  await expect.poll(() => page.evaluate('localStorage.queries')).toContain('consumedWh');
+  await expect.poll(() => storedAnswers(page)).toContain('consumedWh');
   const chart = page.getByRole('slider');
   await expect(chart).toBeVisible();
 

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
 import { scriptedPower } from '@smart-meter/simulator/sources/scripted';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { choose, EUROS, press, touchChart } from './support/money';
+import { storedAnswers } from './support/stored-answers';
 
 test.use({ startAt: '2025-10-28T11:05:00Z' });
 
@@ -76,7 +77,7 @@ test('bars outlive a restart without the server', async ({ page, site, openApp, 
   await openApp(`meters/${meter.id}/statistics`);
   await press(page, 'Previous day');
   await expect(page.getByTestId('total-energy')).toHaveText('12 kWh');
-  await expect.poll(() => page.evaluate('localStorage.queries')).toContain('"from":"2025-10-27"');
+  await expect.poll(() => storedAnswers(page)).toContain('"from":"2025-10-27"');
 
   await page.route(
     ({ pathname }) => !pathname.startsWith('/app/'),
