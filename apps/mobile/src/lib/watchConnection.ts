@@ -17,6 +17,15 @@ function probeLostServer() {
   }
 }
 
+/** iOS tells a suspended app of no change, and NetInfo then keeps its last word. An answer is proof. */
+function doubtLostNetwork() {
+  if (useConnectionStore.getState().hasNetwork) return;
+  transport.get(routes.health).then(
+    () => useConnectionStore.setState({ hasNetwork: true }),
+    () => undefined,
+  );
+}
+
 /** Follows the network and the foreground, and refreshes what is on screen when they return. */
 export function watchConnection() {
   // By default NetInfo polls a third party's server; ours is the one that matters.
@@ -30,9 +39,10 @@ export function watchConnection() {
       void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     }
   });
-  const foreground = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const foreground = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') doubtLostNetwork();
+  });
   const probe = setInterval(probeLostServer, PROBE_INTERVAL_MS);
 
   return () => {
