@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, TAP_SIZE, tones, useColors, type Tone } from '@/lib/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -30,11 +31,12 @@ export function Banner({ tone, message, title, icon, action, onDismiss, children
   const { t } = useTranslation();
   const colors = useColors();
   const { tint, text } = tones[tone];
+  const isAlert = tone === 'danger' || tone === 'warning';
+  useAnnouncement((isAlert || tone === 'good') && (title ? `${title}. ${message}` : message));
   return (
     <View
       testID={testID}
-      role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isAlert ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: colors[tint] }]}
     >
       <Icon name={icon ?? icons[tone]} color={text} />

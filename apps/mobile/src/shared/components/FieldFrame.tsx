@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, themedStyles } from '@/lib/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 export interface FieldTexts {
@@ -11,6 +12,7 @@ export interface FieldTexts {
 
 /** The label above a field, and its error or hint below. */
 export function FieldFrame({ label, error, hint, children }: FieldTexts & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={styles.frame}>
       <AppText variant="label" color="muted">
@@ -18,7 +20,7 @@ export function FieldFrame({ label, error, hint, children }: FieldTexts & { chil
       </AppText>
       {children}
       {!!error && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="dangerText">
+        <AppText role="alert" variant="caption" color="dangerText">
           {error}
         </AppText>
       )}

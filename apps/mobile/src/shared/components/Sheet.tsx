@@ -4,6 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space, themedStyles } from '@/lib/theme';
+import { useFocusedFieldInView } from '../hooks/useFocusedFieldInView';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -23,6 +24,7 @@ export function Sheet({ visible, title, onClose, dirty, scroll = true, children 
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const focusedFieldInView = useFocusedFieldInView();
   const [asking, setAsking] = useState(false);
   const requestClose = () => (dirty ? setAsking(true) : onClose());
   const discard = () => {
@@ -52,7 +54,7 @@ export function Sheet({ visible, title, onClose, dirty, scroll = true, children 
           style={StyleSheet.absoluteFill}
           onPress={requestClose}
         />
-        <View style={[styles.sheet, !scroll && styles.fill]}>
+        <View onAccessibilityEscape={requestClose} style={[styles.sheet, !scroll && styles.fill]}>
           <View style={styles.header}>
             <AppText variant="figure" heading={2} style={styles.fill}>
               {asking ? t('discard.title') : title}
@@ -73,6 +75,7 @@ export function Sheet({ visible, title, onClose, dirty, scroll = true, children 
           {/* Hidden, not unmounted, so that what was typed survives the question. */}
           {scroll ? (
             <ScrollView
+              {...focusedFieldInView}
               keyboardShouldPersistTaps="handled"
               style={asking && styles.hidden}
               contentContainerStyle={content}

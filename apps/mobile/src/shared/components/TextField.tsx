@@ -1,6 +1,6 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, useColors } from '@/lib/theme';
 import { AppText } from './AppText';
 import { FieldFrame, useFieldStyles, type FieldTexts } from './FieldFrame';
@@ -16,6 +16,10 @@ export interface TextFieldProps extends TextInputProps, FieldTexts {
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
+/** A password that is shown would otherwise get a keyboard that learns it, or curls its quotes. */
+const SHOWN_SECRET_KEYBOARDS: Partial<Record<typeof Platform.OS, TextInputProps['keyboardType']>> =
+  { android: 'visible-password', ios: 'ascii-capable' };
+
 export function TextField({ label, error, hint, suffix, secret, style, ...input }: TextFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -26,14 +30,18 @@ export function TextField({ label, error, hint, suffix, secret, style, ...input 
     <FieldFrame label={label} error={error} hint={hint}>
       <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
         <TextInput
+          // Turning secureTextEntry off also clears Android's password keyboard, so it gets a new field.
+          key={Platform.OS === 'android' && revealed ? 'shown' : 'plain'}
           aria-label={label}
           aria-invalid={!!error}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
-          secureTextEntry={secret && !revealed}
+          secureTextEntry={(secret && !revealed) || undefined}
+          keyboardType={revealed ? SHOWN_SECRET_KEYBOARDS[Platform.OS] : undefined}
           {...(secret && verbatim)}
           {...input}
+          autoFocus={input.autoFocus || focused}
           style={[styles.input, style]}
           onFocus={(event) => {
             setFocused(true);

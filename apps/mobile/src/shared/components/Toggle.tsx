@@ -12,7 +12,8 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      // A switch, unlike a view, does not translate aria-label.
+      accessibilityLabel={label}
       hitSlop={10}
       value={value}
       disabled={disabled}

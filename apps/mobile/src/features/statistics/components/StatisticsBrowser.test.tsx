@@ -21,8 +21,8 @@ async function open(answer: Buckets, given: Partial<Meter> = {}) {
 
 function touch(locationX: number) {
   const event = { nativeEvent: { locationX, pageX: locationX + 60 } };
-  fireEvent(screen.getByRole('slider'), 'responderGrant', event);
-  fireEvent(screen.getByRole('slider'), 'responderRelease', event);
+  fireEvent(screen.getByRole('adjustable'), 'responderGrant', event);
+  fireEvent(screen.getByRole('adjustable'), 'responderRelease', event);
 }
 const hidden = { includeHiddenElements: true };
 
@@ -37,7 +37,7 @@ test('a gap is not shown as a zero, nor an estimate as a measurement', async () 
   expect(screen.getByText('Partial: some of this period has no readings.')).toBeOnTheScreen();
   const spoken = [50, 150, 250].map((x) => {
     touch(x);
-    return screen.getByRole('slider').props['aria-valuetext'];
+    return screen.getByRole('adjustable').props['aria-valuetext'];
   });
   expect(spoken).toEqual([
     '00:00, Consumed 0\u00a0kWh, Grid cost €1.80',

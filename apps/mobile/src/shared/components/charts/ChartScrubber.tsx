@@ -51,7 +51,8 @@ export function ChartScrubber({ label, slots, describe, width }: ScrubProps & { 
       {content && <ChartTooltip {...content} position={position} />}
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no swipe gestures; the web build maps this name to it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={1}
         aria-valuemax={slots}
