@@ -55,12 +55,15 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0F1012' },
       },
     ],
+    // Plugins edit in reverse order, so this one stands before the one that it corrects.
+    './config/withoutRemotePush',
     ['expo-notifications', { icon: './assets/notification.png', color: '#1E7A35' }],
     ['expo-secure-store', { faceIDPermission: false }],
     './config/withIosSourceMap',
     'expo-background-task',
     'expo-font',
-    'expo-localization',
+    // The texts are English, and a mirrored layout would put a chart's labels under the wrong bars.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
   ],

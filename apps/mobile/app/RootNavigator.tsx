@@ -31,7 +31,8 @@ export function RootNavigator() {
       onReady={SplashScreen.hide}
     >
       {signedIn && <LiveConnection />}
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* From iOS 26 a swipe anywhere goes back, and would take over a finger on a chart. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         {signedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
