@@ -38,6 +38,7 @@ test.each([
   [{ timezone: 'america/new_york' }, { timezone: 'America/New_York' }],
   [{ timezone: 'Europe/Kyiv' }, { timezone: 'Europe/Kyiv' }],
   [{ systemCost: 9999.5 }, { systemCost: '9999.5' }],
+  [{ systemCost: 14875.000000000002 }, { systemCost: '14875' }],
 ])('%j is not refused', async (patch, stored) => {
   expect((await owner.patch(await newPath(), patch)).body).toMatchObject(stored);
 });

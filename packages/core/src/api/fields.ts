@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import * as z from 'zod';
 
 export const instantSchema = z.iso.datetime();
@@ -15,7 +16,10 @@ export const lineSchema = (maxCharacters: number) =>
     .refine((text) => [...text].length <= maxCharacters, `at most ${maxCharacters} characters`)
     .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), 'must not hold control characters');
 
+/** A script that adds tax sends 0.28559999999999997 and means 0.2856. */
+export const withoutFloatNoise = (amount: number) => new Big(amount.toPrecision(15)).toFixed();
+
 /** An amount of money as an exact decimal string. JSON numbers are accepted too. */
 export const amountSchema = z
-  .union([z.string().trim(), z.number().transform(String)])
+  .union([z.string().trim(), z.number().transform(withoutFloatNoise)])
   .pipe(z.string().regex(/^\d{1,12}(\.\d{1,6})?$/, 'expected an amount such as 12500 or 99.50'));
