@@ -107,6 +107,7 @@ describe('changes of the meter', () => {
 
   test('adding a deleted meter again brings its history back, without the energy in between', async () => {
     const site = await ownSite();
+    await site.patch({ systemCost: '12500' });
     await site.user.delete(site.path);
     await site.server.clock.jump(HOUR_MS);
     const again = await addAgain(site);
@@ -115,6 +116,7 @@ describe('changes of the meter', () => {
 
     const { buckets, currency } = await again.buckets('hour');
     expect(currency).toBeNull();
+    expect((await again.user.get(again.path)).body.systemCost).toBeNull();
     expect(buckets.slice(11, 14)).toMatchObject([
       { importWh: 1000, coverage: 'measured' },
       { importWh: 0, coverage: 'none' },

@@ -1,7 +1,10 @@
 import type { MeterHooks } from '../meters/hooks';
-import { deleteTariffs, setNeedsConfirmation } from './tariff-store';
+import { clearAmounts, deleteTariffs, setNeedsConfirmation } from './tariff-store';
 
 export const tariffHooks: MeterHooks = {
   transferred: (tx, meter) => setNeedsConfirmation(tx, meter.id, 1),
-  deleted: (tx, meter) => deleteTariffs(tx, meter.id).execute(),
+  async deleted(tx, meter) {
+    const { numDeletedRows } = await deleteTariffs(tx, meter.id).executeTakeFirstOrThrow();
+    if (numDeletedRows) await clearAmounts(tx, meter.id);
+  },
 };

@@ -36,6 +36,7 @@ describe('formulas', () => {
   test.each([
     [1_000_000, 'EUR', '0.2849', '284.9', '€284.90'],
     [100_000, 'EUR', 0.3, '30', '€30.00'],
+    [1000, 'EUR', 0.1 + 0.2, '0.3', '€0.30'],
     [3000, 'JPY', '31.4', '94.2', '¥94'],
     [3000, 'KWD', '0.002', '0.006', 'KWD\u00a00.006'],
     [1, 'EUR', 1e-8, '0.00000000001', '€0.00'],
@@ -140,6 +141,20 @@ describe('dates', () => {
       expect(await costOf(site)).toBe('70');
     },
   );
+
+  test('naming today’s date reprices no more than leaving it out', async () => {
+    const site = await addSite({ log: twoDays, tariff: {} });
+    await site.saveTariff({ importPrice: '0.40', effectiveFrom: '2027-01-06' });
+    expect(await costOf(site)).toBe('70');
+  });
+
+  test('a system cost does not reach another currency by way of an empty price history', async () => {
+    const site = await addSite({ tariff: { effectiveFrom: 'start' } });
+    await site.patch({ systemCost: '12500' });
+    await site.user.delete(`${site.path}/tariffs/start`);
+    await site.saveTariff({ currency: 'JPY' });
+    expect((await site.insights()).payback).toBeNull();
+  });
 
   test('a slip corrected on the day the meter was added leaves no trace', async () => {
     const site = await addSite({ since: '2027-01-06T09:00Z', tariff: { importPrice: '3' } });

@@ -14,11 +14,12 @@ import { type LiveReadings, MeterHistory } from '../energy/meter-history';
 import { ownedHistory } from '../energy/routes';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
-import { changeMeter, ownedMeter } from '../meters/meter-store';
+import { ownedMeter } from '../meters/meter-store';
 import type { MeterRow } from '../meters/tables';
 import { previewChange } from './preview';
 import { applyChange } from './tariff-change';
 import {
+  clearAmounts,
   deleteTariffs,
   readPriceHistory,
   setNeedsConfirmation,
@@ -51,8 +52,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
       await writeTariffs(tx, meter.id, before.rows, after.rows);
       await setNeedsConfirmation(tx, meter.id, 0);
       if (before.currency !== null && before.currency !== after.currency) {
-        // These amounts were in the old currency, and currencies are never converted.
-        await changeMeter(tx, meter.id, { systemCost: null, savedBefore: null });
+        await clearAmounts(tx, meter.id);
       }
       return { meter, saved: toTariffs(after, todayAt(meter))[after.rows.indexOf(entry)] };
     });
@@ -132,6 +132,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
         if (!numDeletedRows) {
           throw new ApiError('not_found', `No tariff is in effect from ${effectiveFrom}`);
         }
+        if ((await readPriceHistory(tx, id)).currency === null) await clearAmounts(tx, id);
       });
       return reply.code(204).send(null);
     },

@@ -40,7 +40,7 @@ export function applyChange(
     updatedAt: now,
   };
 
-  const isFromToday = change.effectiveFrom === undefined && change.replaces === undefined;
+  const isFromToday = effectiveFrom === isoDateOf(today) && change.replaces === undefined;
   const hasPast = calendar.dayAt(meter.createdAt) < today;
   const kept = (
     isFromToday && hasPast ? withPastKept(history, effectiveFrom) : history.rows

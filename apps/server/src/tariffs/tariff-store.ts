@@ -1,6 +1,7 @@
 import type { Tariff, TariffWindow } from '@smart-meter/core/api/tariffs';
 import type { Db } from '../db/database';
 import { reusedQuery } from '../db/reused-query';
+import { changeMeter } from '../meters/meter-store';
 import { PriceHistory } from './price-history';
 import type { TariffRow } from './tables';
 
@@ -13,6 +14,10 @@ export const readPriceHistory = async (db: Db, meterId: string) =>
 
 export const deleteTariffs = (db: Db, meterId: string) =>
   db.deleteFrom('tariffs').where('meterId', '=', meterId);
+
+/** These are in the tariff's currency, so they go when it changes or goes: nothing is converted. */
+export const clearAmounts = (tx: Db, meterId: string) =>
+  changeMeter(tx, meterId, { systemCost: null, savedBefore: null });
 
 export const setNeedsConfirmation = (db: Db, meterId: string, needsConfirmation: 0 | 1) =>
   db.updateTable('tariffs').set({ needsConfirmation }).where('meterId', '=', meterId).execute();

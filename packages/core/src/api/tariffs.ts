@@ -52,8 +52,8 @@ export const tariffInputSchema = z.strictObject({
   importPrice: priceSchema,
   exportPrice: priceSchema,
   /**
-   * Left out: from today, and the past keeps its prices. A date: from then until the next entry,
-   * in place of an entry of the same date. `start`: in place of the whole price history.
+   * A date, today by default: from then until the next entry, in place of an entry of the same date.
+   * From today, the past always keeps its prices. `start`: in place of the whole price history.
    */
   effectiveFrom: effectiveFromSchema.optional(),
   /** Corrects the entry with this `effectiveFrom`, which may move, and leaves all others alone. */

@@ -5,7 +5,10 @@ export const MAX_PRICE_DECIMALS = 8;
 
 const EXPECTED = `expected a price of 0 or more, such as 0.2849, with at most ${MAX_PRICE_DECIMALS} decimals`;
 
+/** A script that adds tax sends 0.28559999999999997 and means 0.2856. */
+const withoutFloatNoise = (price: number) => new Big(price.toPrecision(15)).toFixed();
+
 /** An exact decimal string, kept as it was written. JSON numbers are accepted too. */
 export const priceSchema = z
-  .union([z.string().trim(), z.number().transform((price) => new Big(price).toFixed())], EXPECTED)
+  .union([z.string().trim(), z.number().transform(withoutFloatNoise)], EXPECTED)
   .pipe(z.string().regex(new RegExp(`^\\d{1,9}(\\.\\d{1,${MAX_PRICE_DECIMALS}})?$`), EXPECTED));
