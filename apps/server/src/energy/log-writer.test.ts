@@ -31,7 +31,7 @@ test('a meter without an owner is acknowledged, and no energy is stored', async 
   const meter = await server.addMeter();
   const writer = createLogWriter(server.context);
   await writer.append(meter.serial, day);
-  expect(await writer.logAfter(meter.serial)).toBe(97);
+  expect((await connectMeter(server, meter)).welcome.logAfter).toBe(97);
   expect(await server.db.selectFrom('energyDays').selectAll().execute()).toEqual([]);
 });
 

@@ -19,8 +19,6 @@ interface Append extends LogBatch {
 export interface LogWriter {
   /** Resolves once the entries, in ascending `seq`, are on disk and visible to queries. */
   append(serial: string, entries: readonly LogEntry[]): Promise<void>;
-  /** The highest `seq` taken from this serial, or 0. */
-  logAfter(serial: string): Promise<number>;
   /** Resolves when nothing is waiting to be written. */
   idle(): Promise<void>;
 }
@@ -39,12 +37,28 @@ export function createLogWriter(context: ServerContext): LogWriter {
       else appends[0]?.reject(error);
       return;
     }
-    for (const { meter, before } of changes.filter(closesMonth)) {
-      await nextTurn();
-      await MeterHistory.rollUp(context, meter, before?.anchor.ts);
+    const closing = new Map(
+      changes.filter(closesMonth).map((change) => [change.meter.serial, change]),
+    );
+    for (const append of appends) {
+      const change = closing.get(append.serial);
+      if (change) rollUps.add({ change, append });
+      else append.resolve();
     }
-    for (const append of appends) append.resolve();
   }
+
+  // A whole fleet closes its month at once, so commits do not wait for this. Only the meter's own
+  // acknowledgement does, which keeps a long back-fill from running ahead of its roll-ups.
+  const rollUps = new BatchQueue<{ change: LedgerChange; append: Append }>({
+    size: 1,
+    async work(items) {
+      for (const { change, append } of items) {
+        await MeterHistory.rollUp(context, change.meter, change.before?.anchor.ts);
+        append.resolve();
+      }
+    },
+    onError: (_, items) => items.forEach(({ append }) => append.resolve()),
+  });
 
   const queue = new BatchQueue<Append>({
     size: MAX_MESSAGES_PER_COMMIT,
@@ -60,11 +74,7 @@ export function createLogWriter(context: ServerContext): LogWriter {
   return {
     append: (serial, entries) =>
       new Promise((resolve, reject) => queue.add({ serial, entries, resolve, reject })),
-    async logAfter(serial) {
-      const query = db.selectFrom('meterLogs').select('lastSeq').where('serial', '=', serial);
-      return (await query.executeTakeFirst())?.lastSeq ?? 0;
-    },
-    idle: () => queue.idle(),
+    idle: () => queue.idle().then(() => rollUps.idle()),
   };
 }
 
