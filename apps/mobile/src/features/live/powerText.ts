@@ -2,7 +2,7 @@ import { gridDirection } from '@smart-meter/core/power/figures';
 import { formatFixed, formatKw, roundForDisplay } from '@smart-meter/core/power/kilowatts';
 import { getLocales } from 'expo-localization';
 import { i18n } from '@/lib/i18n';
-import { phoneLocale } from '@/lib/locale';
+import { phoneClockFormat } from '@/lib/locale';
 
 // Read once: these are needed for every frame, and looking them up is slow.
 let decimalMark: string | undefined;
@@ -35,10 +35,6 @@ export const spokenGrid = (gridW: number) =>
 
 /** A time of day with seconds, on the phone's own clock face. */
 export function clockText(atMs: number) {
-  clockFormat ??= new Intl.DateTimeFormat(phoneLocale(), {
-    hour: 'numeric',
-    minute: '2-digit',
-    second: '2-digit',
-  });
+  clockFormat ??= phoneClockFormat({ second: '2-digit' });
   return clockFormat.format(atMs);
 }

@@ -3,6 +3,7 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { ListCell } from '@/shared/components/ListCell';
 import { usePageContentStyle } from '@/shared/hooks/usePageContentStyle';
 import { useMeterFilter } from '../hooks/useMeterFilter';
 import { ListControls } from './ListControls';
@@ -34,6 +35,7 @@ export function MeterList({ meters, onRefresh }: Props) {
         data={shown}
         renderItem={renderMeter}
         keyExtractor={idOf}
+        CellRendererComponent={ListCell}
         contentContainerStyle={contentStyle}
         maintainVisibleContentPosition={fromTheTop}
         keyboardDismissMode="on-drag"
