@@ -1,3 +1,4 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
 import type * as z from 'zod';
 import { verifyCertificate } from './certificate';
 import { SetupError } from './errors';
@@ -14,6 +15,10 @@ import {
 import { prologueFor, startHandshake, type SecureChannel } from './noise';
 import type { RandomBytes } from './random';
 import type { AccessPoint, WifiCredentials } from './wifi';
+
+// A window of 1 builds no table of the base point's multiples. A phone uses that point twice in a
+// setup, and on Hermes the table would block the screen for longer than all the rest.
+ed25519.Point.BASE.precompute(1);
 
 export interface PhoneSessionOptions {
   /** The serial that the user chose. No other meter is accepted. */
