@@ -27,6 +27,11 @@ const hermesRules = {
   'no-restricted-syntax': [
     'error',
     { selector: "Property[key.name='signDisplay']", message: missingOnHermes },
+    {
+      selector:
+        "JSXOpeningElement[name.name='FlashList']:not(:has(> JSXAttribute[name.name='CellRendererComponent']))",
+      message: 'Without CellRendererComponent={ListCell}, a list that shrinks can crash the app.',
+    },
   ],
 };
 
