@@ -45,6 +45,8 @@ test('a new name and time zone are saved, and a bad name is kept for fixing', as
   await page.getByLabel('Search').fill('mumbai');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Asia/Kolkata' }).click();
+  // Once it has faded out, a sheet takes the focus back to the button that opened it.
+  await expect(page.getByLabel('Search')).toHaveCount(0);
 
   await page.getByRole('button', { name: 'Name Barn' }).click();
   const field = page.getByRole('textbox', { name: 'Name' });
