@@ -1,12 +1,9 @@
-import Big from 'big.js';
 import * as z from 'zod';
+import { withoutFloatNoise } from '../api/fields';
 
 export const MAX_PRICE_DECIMALS = 8;
 
 const EXPECTED = `expected a price of 0 or more, such as 0.2849, with at most ${MAX_PRICE_DECIMALS} decimals`;
-
-/** A script that adds tax sends 0.28559999999999997 and means 0.2856. */
-const withoutFloatNoise = (price: number) => new Big(price.toPrecision(15)).toFixed();
 
 /** An exact decimal string, kept as it was written. JSON numbers are accepted too. */
 export const priceSchema = z
