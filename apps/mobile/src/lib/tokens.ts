@@ -3,6 +3,7 @@ import { jwtDecode } from 'jwt-decode';
 import type { Tokens } from '@smart-meter/core/api/account';
 import { MINUTE_MS, SECOND_MS } from '@smart-meter/core/clock';
 import { useAuthStore } from '@/stores/authStore';
+import { eraseSharedCsvs } from './csvFiles';
 import { hasCode, RequestFailure } from './failure';
 import { queryClient } from './queryClient';
 import { refreshTokenVault } from './refreshTokenVault';
@@ -27,6 +28,7 @@ function holdAccessToken(accessToken: string) {
 async function clearPhoneData() {
   queryClient.clear();
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+  eraseSharedCsvs();
 }
 
 /** A stored refresh token is enough to be signed in, so the app opens without a network. */

@@ -1,19 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { shareCsv } from '@/lib/csvFiles';
+import { endSession } from '@/lib/tokens';
 import { fakeBackend } from '@/testing/fakeBackend';
 import { renderInApp } from '@/testing/render';
 import { energyService } from '../services/energy.service';
 import { ExportButton } from './ExportButton';
 
-const mockFiles = new Map<string, Uint8Array>();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function (folder: string, name: string) {
-    const uri = `${folder}/${name}`;
-    return { uri, create() {}, write: (content: Uint8Array) => mockFiles.set(uri, content) };
-  },
-}));
 
 async function openSheet() {
   const backend = await fakeBackend();
@@ -36,7 +31,7 @@ test('the shared file holds the picked days, under a name that the meter’s can
   fireEvent.press(screen.getByText('Done'));
   fireEvent.press(screen.getByText('Export file'));
 
-  const uri = 'file:///cache/SM-7_2026-06-12_2026-06-12_day.csv';
+  const { uri } = new File(Paths.cache, 'exports', 'SM-7_2026-06-12_2026-06-12_day.csv');
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(uri, expect.objectContaining({ mimeType: 'text/csv' })),
   );
@@ -45,7 +40,7 @@ test('the shared file holds the picked days, under a name that the meter’s can
     from: '2026-06-12',
     to: '2026-06-13',
   });
-  expect(mockFiles.get(uri)).toBe(content);
+  expect([...new File(uri).bytesSync()]).toEqual([...content]);
   await waitFor(() => expect(screen.queryByText('Export file')).toBeNull());
 });
 
@@ -56,4 +51,13 @@ test('a failed download is shown, and nothing is shared', async () => {
 
   expect(await screen.findByText(/could not be reached/)).toBeOnTheScreen();
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('an exported file does not outlive the sign-out', async () => {
+  await shareCsv('history.csv', Uint8Array.of(77));
+  const file = new File(jest.mocked(shareAsync).mock.calls[0][0]);
+  expect(file.exists).toBe(true);
+
+  await endSession();
+  expect(file.exists).toBe(false);
 });

@@ -1,9 +1,9 @@
 import type { Granularity } from '@smart-meter/core/api/energy';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { useMutation } from '@tanstack/react-query';
+import { shareCsv } from '@/lib/csvFiles';
 import { toApiRange, type DateSpan } from '../dates';
 import { energyService } from '../services/energy.service';
-import { shareCsv } from '../services/shareCsv';
 
 export function useCsvExport(meter: Meter) {
   return useMutation({

@@ -7,3 +7,6 @@ export async function shareCsv(fileName: string, content: Uint8Array<ArrayBuffer
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
 }
+
+/** A download belongs to the browser, and the app keeps no copy. */
+export function eraseSharedCsvs() {}
