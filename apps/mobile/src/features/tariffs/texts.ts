@@ -118,7 +118,8 @@ export const tariffsTexts = {
     future: 'Upcoming',
     remove: 'Remove these prices',
     removeTitle: 'Remove these prices?',
-    removeOnly: 'The meter will have no tariff, so costs and savings will not be shown.',
+    removeOnly:
+      'The meter will have no tariff, so costs and savings will not be shown. The system’s cost and earlier savings, if you entered them, are removed too.',
     removeOldest: 'The next entry’s prices will cover these days.',
     removeLater: 'The previous entry’s prices will cover these days.',
     removeConfirm: 'Remove',
