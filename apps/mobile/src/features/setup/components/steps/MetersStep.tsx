@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useMeters } from '@/features/meters/hooks/useMeters';
 import { Card } from '@/shared/components/Card';
+import { NoteLine } from '@/shared/components/NoteLine';
 import { useWizard } from '../../hooks/useWizard';
 import type { StateOf } from '../../machine/state';
 import { ChoiceCard } from '../ChoiceCard';
 import { ChoiceList } from '../ChoiceList';
 import { Emblem } from '../Emblem';
-import { Note } from '../Note';
 import { SignalBars } from '../SignalBars';
 import { StepPage } from '../StepPage';
 import { Waiting } from '../Waiting';
@@ -58,9 +58,7 @@ export function MetersStep({ nearby, needsHelp }: StateOf<'meters'>) {
       {needsHelp && (
         <Card title={t('meters.help.title')}>
           {HELP.map(({ key, icon }) => (
-            <Note key={key} icon={icon}>
-              {t(`meters.help.${key}`)}
-            </Note>
+            <NoteLine key={key} icon={icon} text={t(`meters.help.${key}`)} />
           ))}
         </Card>
       )}

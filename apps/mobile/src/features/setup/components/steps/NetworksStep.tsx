@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
+import { NoteLine } from '@/shared/components/NoteLine';
 import { useWizard } from '../../hooks/useWizard';
 import { lacks5GHz, type StateOf } from '../../machine/state';
 import { ChoiceCard } from '../ChoiceCard';
 import { ChoiceList } from '../ChoiceList';
 import { DetectedMeter } from '../DetectedMeter';
 import { NetworkCard } from '../NetworkCard';
-import { Note } from '../Note';
 import { ObstacleBanner } from '../ObstacleBanner';
 import { StepPage } from '../StepPage';
 import { Waiting } from '../Waiting';
@@ -75,7 +75,7 @@ export function NetworksStep({ site, isScanning, obstacle }: StateOf<'networks'>
           onPress={() => act({ type: 'pickNetwork', choice: 'other' })}
         />
       </ChoiceList>
-      {lacks5GHz(site) && <Note icon="information-circle-outline">{t('networks.band')}</Note>}
+      {lacks5GHz(site) && <NoteLine icon="information-circle-outline" text={t('networks.band')} />}
     </StepPage>
   );
 }

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RedeemCodeForm } from '@/features/meters/components/RedeemCodeForm';
 import { Card } from '@/shared/components/Card';
+import { NoteLine } from '@/shared/components/NoteLine';
 import { useWizard } from '../../hooks/useWizard';
 import type { StateOf } from '../../machine/state';
 import { DetectedMeter } from '../DetectedMeter';
-import { Note } from '../Note';
 import { StepPage } from '../StepPage';
 
 export function OwnedStep({ target, kind }: StateOf<'owned'>) {
@@ -22,7 +22,7 @@ export function OwnedStep({ target, kind }: StateOf<'owned'>) {
           onRedeemed={() => act({ type: 'retry' })}
         />
       </Card>
-      <Note icon="information-circle-outline">{t('owned.how')}</Note>
+      <NoteLine icon="information-circle-outline" text={t('owned.how')} />
     </StepPage>
   );
 }

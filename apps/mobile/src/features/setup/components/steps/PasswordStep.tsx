@@ -7,11 +7,11 @@ import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { FormTextField } from '@/shared/components/FormTextField';
+import { NoteLine } from '@/shared/components/NoteLine';
 import { useWizard } from '../../hooks/useWizard';
 import { lacks5GHz, type StateOf } from '../../machine/state';
 import { wifiFormSchema } from '../../schemas/wifi.schema';
 import { NetworkCard } from '../NetworkCard';
-import { Note } from '../Note';
 import { StepPage } from '../StepPage';
 
 /** No keyboard corrects it, and no password manager keeps it. */
@@ -92,7 +92,7 @@ export function PasswordStep({ site, choice, rejection }: StateOf<'password'>) {
               onSubmitEditing={() => submit()}
             />
           </Card>
-          <Note icon="shield-checkmark-outline">{t('password.privacy')}</Note>
+          <NoteLine icon="shield-checkmark-outline" text={t('password.privacy')} />
         </>
       )}
     </StepPage>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
+import { NoteLine } from '@/shared/components/NoteLine';
 import { useWizard } from '../../hooks/useWizard';
 import type { StateOf } from '../../machine/state';
 import { Emblem } from '../Emblem';
-import { Note } from '../Note';
 import { StepPage } from '../StepPage';
 
 export function TimedOutStep({ site, cause }: StateOf<'timedOut'>) {
@@ -26,9 +26,9 @@ export function TimedOutStep({ site, cause }: StateOf<'timedOut'>) {
       }
     >
       <Emblem icon="cloud-offline" tone="warning" />
-      <Note icon="time-outline">{t('timedOut.stillTrying')}</Note>
+      <NoteLine icon="time-outline" text={t('timedOut.stillTrying')} />
       {site.meter.state !== 'provisioning' && (
-        <Note icon="arrow-undo-outline">{t('timedOut.fallsBack')}</Note>
+        <NoteLine icon="arrow-undo-outline" text={t('timedOut.fallsBack')} />
       )}
     </StepPage>
   );
