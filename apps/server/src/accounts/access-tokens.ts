@@ -4,6 +4,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../context';
 import { batchesOf, type Db } from '../db/database';
+import { reusedQuery } from '../db/reused-query';
 
 const AUDIENCE = 'smart-meter';
 const TOKEN_TYPE = 'at+jwt';
@@ -14,6 +15,10 @@ export interface Access {
   expiresAtMs: number;
 }
 
+const selectSession = reusedQuery((db, sessionId: string) =>
+  db.selectFrom('sessions').select('id').where('id', '=', sessionId),
+);
+
 export type AccessTokens = Awaited<ReturnType<typeof openAccessTokens>>;
 
 export async function openAccessTokens({ db, clock }: Pick<ServerContext, 'db' | 'clock'>) {
@@ -21,7 +26,6 @@ export async function openAccessTokens({ db, clock }: Pick<ServerContext, 'db' |
   const publicKey = createPublicKey(privateKey);
   // Only the signature is cached. The session is looked up each time, so revocation is immediate.
   const verified = new LRUCache<string, Access>({ max: 10_000 });
-  const sessionQuery = db.selectFrom('sessions').select('id').where('id', '=', '').compile();
 
   async function checkSignature(token: string) {
     const result = await jwtVerify<{ sub: string; sid: string; exp: number }>(token, publicKey, {
@@ -51,7 +55,7 @@ export async function openAccessTokens({ db, clock }: Pick<ServerContext, 'db' |
     async verify(token: string): Promise<Access | undefined> {
       const access = verified.get(token) ?? (await checkSignature(token));
       if (!access || access.expiresAtMs <= clock.now()) return undefined;
-      const { rows } = await db.executeQuery({ ...sessionQuery, parameters: [access.sessionId] });
+      const rows = await selectSession(db, access.sessionId);
       return rows.length > 0 ? access : undefined;
     },
   };

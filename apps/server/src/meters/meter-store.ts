@@ -3,6 +3,7 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import type { MeterConfig } from '@smart-meter/core/meter';
 import type { ServerContext } from '../context';
 import { lockRows, type Db } from '../db/database';
+import { reusedQuery } from '../db/reused-query';
 import { ApiError } from '../http/api-error';
 import { LIST_PIECE } from '../http/long-list';
 import type { MeterRow } from './tables';
@@ -11,10 +12,15 @@ import type { MeterRow } from './tables';
 export const presentMeters = (db: Db) =>
   db.selectFrom('meters').selectAll().where('deletedAt', 'is', null);
 
+const ownedQuery = (db: Db, userId: string, meterId: string) =>
+  presentMeters(db).where('ownerId', '=', userId).where('id', '=', meterId);
+const selectOwned = reusedQuery(ownedQuery);
+
 /** The guard of every per-meter route. Inside a transaction, it also holds the row. */
 export async function ownedMeter(db: Db, userId: string, meterId: string): Promise<MeterRow> {
-  const query = presentMeters(db).where('id', '=', meterId).where('ownerId', '=', userId);
-  const meter = await (db.isTransaction ? lockRows(db, query) : query).executeTakeFirst();
+  const [meter] = await (db.isTransaction
+    ? lockRows(db, ownedQuery(db, userId, meterId)).execute()
+    : selectOwned(db, userId, meterId));
   if (!meter) throw new ApiError('not_found', 'No such meter');
   return meter;
 }
