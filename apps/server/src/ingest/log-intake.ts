@@ -6,17 +6,17 @@ const FIRST_RETRY_MS = 2 * SECOND_MS;
 
 /** Stores one link's log messages in order, and acknowledges each after its commit. */
 export class LogIntake {
-  private readonly waiting: LogEntry[][] = [];
+  private readonly waiting: { entries: LogEntry[]; upTo: number }[] = [];
   private failures = 0;
   /** After a failed write, a later message would carry `logAfter` past the entries that were lost. */
   private discarding = false;
 
   constructor(private readonly link: MeterLink) {}
 
-  take(entries: LogEntry[]) {
+  take(entries: LogEntry[], upTo = entries.at(-1)?.seq ?? 0) {
     if (this.discarding) return;
     // A meter that does not wait for its acks is held back by TCP instead of filling our memory.
-    if (this.waiting.push(entries) > 1) this.link.ws.pause();
+    if (this.waiting.push({ entries, upTo }) > 1) this.link.ws.pause();
     else void this.store();
   }
 
@@ -28,11 +28,11 @@ export class LogIntake {
     const { link, waiting } = this;
     const { context, logWriter } = link.services;
     try {
-      for (let entries = waiting[0]; entries && link.isOpen; entries = waiting[0]) {
-        await logWriter.append(link.serial, entries);
+      for (let next = waiting[0]; next && link.isOpen; next = waiting[0]) {
+        await logWriter.append(link.serial, next.entries);
         waiting.shift();
         this.failures = 0;
-        link.send({ type: 'ack', upTo: entries.at(-1)?.seq ?? 0 });
+        link.send({ type: 'ack', upTo: next.upTo });
       }
     } catch (err) {
       if (this.failures === 0) context.log.error({ err, serial: link.serial }, 'log not stored');

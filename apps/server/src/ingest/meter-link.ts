@@ -1,5 +1,7 @@
 import { describeIssues } from '@smart-meter/core/api/errors';
 import {
+  damagedLogSchema,
+  logEntrySchema,
   logMessageSchema,
   METER_CLOSE,
   type MeterErrorCode,
@@ -150,11 +152,20 @@ export class MeterLink {
       else if (this.spend(this.messages, MESSAGE_RATE, data.length)) this.observe(parsed.data);
     } else if (message.type === 'log') {
       const parsed = LOG_SCHEMA.safeParse(message);
-      if (!parsed.success) this.reject(data, 'invalid_log', describeIssues(parsed.error.issues));
+      if (!parsed.success) this.salvageLog(data, message, describeIssues(parsed.error.issues));
       else if (this.spend(this.logs, LOG_RATE, data.length)) this.intake.take(parsed.data.entries);
     } else {
       this.reject(data, 'unknown_type', 'type: expected "reading" or "log"');
     }
+  }
+
+  /** Takes the sound entries and acknowledges all, so that a damaged one blocks no others. */
+  private salvageLog(data: Buffer, message: unknown, cause: string) {
+    const entries = damagedLogSchema.safeParse(message).data?.entries;
+    this.reject(data, entries ? 'invalid_entry' : 'invalid_log', cause);
+    if (!entries || !this.isOpen) return;
+    const sound = entries.flatMap((entry) => logEntrySchema.safeParse(entry).data ?? []);
+    this.intake.take(sound, entries.at(-1)?.seq);
   }
 
   private observe(reading: Reading) {

@@ -25,33 +25,27 @@ export const registersSchema = z.object({
 });
 export type Registers = z.infer<typeof registersSchema>;
 
-// Of any size. A meter resends a refused log for ever, so an entry read from erased flash, all ones
-// in 64 bits, must reach the ledger, which skips it.
-const loggedWhole = z.number().refine(Number.isInteger, 'expected a whole number');
-const loggedRegister = loggedWhole.nonnegative();
-
-export const logEntrySchema = z.object({
-  seq: z.int().positive(),
-  ts: loggedWhole,
-  epoch: loggedRegister,
-  importWh: loggedRegister,
-  exportWh: loggedRegister,
-  solarWh: loggedRegister,
-});
+const seq = z.int().positive();
+export const logEntrySchema = z.object({ seq, ts: z.int(), ...registersSchema.shape });
 export type LogEntry = z.infer<typeof logEntrySchema>;
 
-const inSeqOrder = (entries: LogEntry[]) =>
+const inSeqOrder = (entries: { seq: number }[]) =>
   entries.every((entry, index) => entry.seq > (entries[index - 1]?.seq ?? 0));
 
-export const logMessageSchema = z.object({
-  type: z.literal('log'),
-  entries: z
-    .array(z.unknown())
-    .min(1, 'expected at least 1 entry')
-    .max(MAX_LOG_ENTRIES, `expected at most ${MAX_LOG_ENTRIES} entries`)
-    .pipe(z.array(logEntrySchema).refine(inSeqOrder, 'expected ascending seq')),
-});
-export type LogMessage = z.infer<typeof logMessageSchema>;
+const logSchemaOf = <Entry extends { seq: number }>(entry: z.ZodType<Entry>) =>
+  z.object({
+    type: z.literal('log'),
+    entries: z
+      .array(z.unknown())
+      .min(1, 'expected at least 1 entry')
+      .max(MAX_LOG_ENTRIES, `expected at most ${MAX_LOG_ENTRIES} entries`)
+      .pipe(z.array(entry).refine(inSeqOrder, 'expected ascending seq')),
+  });
+
+export const logMessageSchema = logSchemaOf(logEntrySchema);
+/** The least that can be acknowledged. A meter resends a refused log for ever. */
+export const damagedLogSchema = logSchemaOf(z.looseObject({ seq }));
+type LogMessage = z.infer<typeof logMessageSchema>;
 
 function readingSchemaOf(phases: number, solarChannels: number) {
   const values = (count: number, value: z.ZodNumber) =>
@@ -99,6 +93,7 @@ export const meterErrorCodeSchema = z.enum([
   'unknown_type',
   'invalid_reading',
   'invalid_log',
+  'invalid_entry',
   'too_large',
   'too_deep',
   'rate_limited',
