@@ -30,7 +30,7 @@ export async function bundleCommand(/** @type {string} */ outdir) {
     target: 'node20.20',
     format: 'esm',
     metafile: true,
-    // The root package depends on the native modules alone, which cannot be bundled.
+    // The native modules, which cannot be bundled, and the one that prepare.js needs packed apart.
     external: Object.keys(manifest.dependencies),
     banner: {
       js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",

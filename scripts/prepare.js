@@ -1,19 +1,33 @@
 // npm runs `prepare` before it packs the package, for a tarball or for an install from git, but also
 // after every install inside the checkout, which should not pay for a build.
-import { existsSync } from 'node:fs';
-import { relative } from 'node:path';
+import { mkdirSync, realpathSync, unlinkSync } from 'node:fs';
+import { join, relative } from 'node:path';
 
-const { npm_command: command, npm_config_global: isGlobal, INIT_CWD = '.' } = process.env;
+const { env } = process;
+const isGlobal = env.npm_config_global === 'true' || env.npm_config_location === 'global';
+const isInCheckout = !relative('.', env.INIT_CWD ?? '.').startsWith('..');
+const isPacking = env.npm_command === 'pack' || env.npm_command === 'publish';
 
-// npm passes --global on to the install in its temporary clone, which leaves a link to nowhere.
-if (isGlobal && !existsSync('node_modules')) {
-  console.error('npm cannot install this globally from git in one step. Instead, run:');
-  console.error('  npm install --global "$(npm pack --silent GIT_URL)"');
-  process.exit(1);
+/**
+ * To install from git, npm first runs `npm install` in a temporary clone. That run inherits --global,
+ * so it replaces the package's folder with a link to the clone, which is about to be deleted.
+ *
+ * Nothing else is lost with the folder, because package.json has `bundleDependencies`: npm unpacks
+ * such a package before its dependencies, and not at the same time.
+ */
+function undoLinkToClone() {
+  const lib = process.platform === 'win32' ? '' : 'lib';
+  const folder = join(`${env.npm_config_global_prefix}`, lib, 'node_modules', 'smart-meter');
+  if (realpathSync(folder) !== realpathSync('.')) return;
+  unlinkSync(folder);
+  mkdirSync(folder);
 }
 
-const isInCheckout = !relative('.', INIT_CWD).startsWith('..');
-if (!isInCheckout || command === 'pack' || command === 'publish') {
+if (isGlobal && isInCheckout && env._PACOTE_NO_PREPARE_) {
+  undoLinkToClone();
+} else if (isGlobal || isPacking || !isInCheckout) {
+  // These are meant for the finished package. The build's own installs stay in this folder.
+  for (const name of ['global', 'location', 'allow_scripts']) delete env[`npm_config_${name}`];
   await import('./install.js');
   await import('./build.js');
 }

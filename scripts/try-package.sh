@@ -7,8 +7,8 @@ trap 'kill $(jobs -p) 2>/dev/null || true; rm -rf "$folder"' EXIT
 
 package=${1:-$folder/$(npm pack --silent --pack-destination "$folder")}
 cd "$folder"
-npm install --prefix "$folder" --no-audit --no-fund "$package"
-export PATH=$folder/node_modules/.bin:$PATH PORT=0
+npm install --global --prefix "$folder" --no-audit --no-fund "$package"
+export PATH=$folder/bin:$PATH PORT=0
 
 # Starts a command, and sets `url` from the first address that it prints.
 start() {
