@@ -8,7 +8,7 @@ import { SECOND_MS } from '@smart-meter/core/clock';
 import { test, type TestContext } from 'vitest';
 import { startBuiltServer } from '../../bench/support/built-server';
 import { eventually, startFleet } from './fleet';
-import { startNats, startPostgres } from './services';
+import { startNats, startPostgres } from '../../bench/support/services';
 
 /** Longer than the 120 s of silence after which a meter is offline. */
 const OUTAGE_MS = 135 * SECOND_MS;
