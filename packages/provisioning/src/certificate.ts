@@ -26,15 +26,17 @@ export interface FactoryRoot {
   publicKey: string;
 }
 
-export function issueCertificate(root: FactoryRoot, meter: CertifiedMeter): Uint8Array {
+/** Makes the root's Ed25519 signature. */
+export type Sign = (message: Uint8Array) => Uint8Array;
+
+export function issueCertificate(rootPublicKey: string, meter: CertifiedMeter, sign: Sign) {
   const body = concatBytes(
     Uint8Array.of(CERTIFICATE_VERSION),
-    rootIdOf(hexToBytes(root.publicKey)),
+    rootIdOf(hexToBytes(rootPublicKey)),
     meter.publicKey,
     utf8ToBytes(meter.serial),
   );
-  const signature = ed25519.sign(concatBytes(SIGNING_LABEL, body), hexToBytes(root.privateKey));
-  return concatBytes(body, signature);
+  return concatBytes(body, sign(concatBytes(SIGNING_LABEL, body)));
 }
 
 /** `trustedRoots` are public keys in hex, from the app's build and never from the peer. */

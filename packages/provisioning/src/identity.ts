@@ -1,7 +1,7 @@
 import { ed25519, x25519 } from '@noble/curves/ed25519.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { Channels } from '@smart-meter/core/meter';
-import { issueCertificate, type FactoryRoot } from './certificate';
+import { issueCertificate, type FactoryRoot, type Sign } from './certificate';
 import type { RandomBytes } from './random';
 
 const KEY_BYTES = 32;
@@ -23,20 +23,30 @@ export const factoryRootFrom = (privateKey: Uint8Array): FactoryRoot => ({
 
 export const createFactoryRoot = (random: RandomBytes) => factoryRootFrom(random(KEY_BYTES));
 
+/** The costly steps of making an identity. */
+export interface Curves {
+  /** For X25519. */
+  newKeyPair(): { secretKey: Uint8Array; publicKey: Uint8Array };
+  sign: Sign;
+}
+
+const portableCurves = (root: FactoryRoot, random: RandomBytes): Curves => ({
+  newKeyPair: () => x25519.keygen(random(KEY_BYTES)),
+  sign: (message) => ed25519.sign(message, hexToBytes(root.privateKey)),
+});
+
 export function createMeterIdentity(
   root: FactoryRoot,
   { serial, channels }: Pick<MeterIdentity, 'serial' | 'channels'>,
   random: RandomBytes,
+  curves = portableCurves(root, random),
 ): MeterIdentity {
-  const privateKey = random(KEY_BYTES);
-  const certificate = issueCertificate(root, {
-    serial,
-    publicKey: x25519.getPublicKey(privateKey),
-  });
+  const { secretKey, publicKey } = curves.newKeyPair();
+  const certificate = issueCertificate(root.publicKey, { serial, publicKey }, curves.sign);
   return {
     serial,
     channels,
-    privateKey: bytesToHex(privateKey),
+    privateKey: bytesToHex(secretKey),
     certificate: bytesToHex(certificate),
     ingestKey: bytesToHex(random(KEY_BYTES)),
     claimKey: bytesToHex(random(KEY_BYTES)),

@@ -2,6 +2,7 @@ import { mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promise
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { verifyCertificate } from '@smart-meter/provisioning/certificate';
+import { createMeterIdentity } from '@smart-meter/provisioning/identity';
 import { enrollMeters } from '@smart-meter/server/meters/enroll';
 import { startTestServer } from '@smart-meter/server/testing/test-server';
 import { afterEach, beforeEach, expect, it } from 'vitest';
@@ -35,6 +36,15 @@ it('makes meters that the app trusts and the server enrolls', async () => {
 
   const { context } = await startTestServer();
   expect(await enrollMeters(context, await linesOf('enroll.jsonl'))).toMatchObject({ enrolled: 3 });
+});
+
+it('certifies the key that the meter is given, just as the portable code would', async () => {
+  await make();
+  const root = await readRoot(rootFile);
+  for (const made of await linesOf('identities.jsonl')) {
+    const again = createMeterIdentity(root, made, () => Buffer.from(made.privateKey, 'hex'));
+    expect(made.certificate).toBe(again.certificate);
+  }
 });
 
 it('tells the server no private key, and other users of the machine nothing', async () => {

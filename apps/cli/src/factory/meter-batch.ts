@@ -7,6 +7,7 @@ import { channelsSchema, serialSchema } from '@smart-meter/core/meter';
 import type { FactoryRoot } from '@smart-meter/provisioning/certificate';
 import { createMeterIdentity, enrollmentOf } from '@smart-meter/provisioning/identity';
 import * as z from 'zod';
+import { nativeCurves } from './native-curves';
 
 const MAX_COUNT = 1_000_000;
 const CHUNK = 250;
@@ -61,9 +62,15 @@ export async function writeBatch(
       mode: 0o600,
     });
   try {
+    const curves = nativeCurves(root);
     for (let made = 0; made < count; made += CHUNK) {
       const identities = Array.from({ length: Math.min(CHUNK, count - made) }, (_, offset) =>
-        createMeterIdentity(root, { serial: serialAt(made + offset), channels }, randomBytes),
+        createMeterIdentity(
+          root,
+          { serial: serialAt(made + offset), channels },
+          randomBytes,
+          curves,
+        ),
       );
       await append(IDENTITIES_FILE, identities);
       await append(ENROLL_FILE, identities.map(enrollmentOf));
