@@ -99,7 +99,7 @@ export class RegisterLog {
 
   /** The position of the first entry above `seq`. */
   indexAfter(seq: number) {
-    return lastIndexUpTo(this.flash.entries, 'seq', seq) + 1;
+    return lastIndexUpTo(this.flash.entries, (entry) => entry.seq, seq) + 1;
   }
 
   /** Acknowledged entries stay for 90 days, for a server that is restored from a backup. */

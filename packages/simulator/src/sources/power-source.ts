@@ -29,7 +29,5 @@ export function perPhase(watts: Watts, phases: number): readonly number[] {
     return watts.length === phases ? watts : perPhase(sum(watts), phases);
   }
   const share = Math.round(watts / phases);
-  return Array.from({ length: phases }, (_, phase) =>
-    phase === 0 ? watts - share * (phases - 1) : share,
-  );
+  return phases === 1 ? [watts] : [watts - 2 * share, share, share];
 }

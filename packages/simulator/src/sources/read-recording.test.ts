@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { hasMeasuredData, measuredLog, measuredTotals } from '../testing/measured-data';
+import { hasMeasuredData, measuredLog, measuredTotals, rowsOf } from '../testing/measured-data';
 import { channelsFor, parseRecording } from './read-recording';
 import { recordedPower, replayed } from './recording';
 
@@ -22,10 +22,15 @@ test.each([
   ],
   ['grouped thousands', CLEAN.replace('4212,-1200.5', '"4,212","−1,200.5 W"')],
   ['offsets', CLEAN.replaceAll('T12', ' 14').replaceAll('Z', '+02:00')],
+  ['dotted dates', CLEAN.replaceAll('2026-06-01T', '1.6.2026 ')],
+  ['month names', CLEAN.replace('2026-06-01T', '1 Jun 2026 ').replace('2026-06-01', '1-JUN-2026')],
+  ['a 12-hour clock', CLEAN.replaceAll(/2026-06-01T(.{8})Z/g, '"June 1, 2026 $1 PM UTC"')],
+  ['an accountant’s minus', CLEAN.replace('-1200.5', '(1200.5)')],
+  ['units and a total', `${CLEAN.replace('\n', '\n,W,[W]\n')}Total,4212,-890.5`],
   ['a repeated row', `${CLEAN}2026-06-01T12:15:00Z,0,310`],
   ['Unix seconds', 'start,solar_w,grid_w\n1780315200,4212,-1200.5\n1780316100,0,310'],
 ])('a file with %s is not read differently', (_, text) => {
-  expect(parseRecording(text).rows).toEqual([
+  expect(rowsOf(parseRecording(text))).toEqual([
     { startMs: NOON, solarW: [4212], gridW: [-1200.5] },
     { startMs: NOON + 900_000, solarW: [0], gridW: [310] },
   ]);
@@ -33,7 +38,10 @@ test.each([
 
 test.each([
   [CLEAN.replaceAll('Z', ''), /line 2: .* has no offset.*--timezone/],
-  [CLEAN.replace('2026-06-01T12:15:00Z', '01/06/2026 12:15'), /line 3: .* is not a time like/],
+  [CLEAN.replace('2026-06-01T12:15:00Z', '01/06/2026 12:15'), /line 3: .* the day or the month/],
+  [CLEAN.replace('2026-06-01T12:15:00Z', '46174.5'), /line 3: .* is not a time like/],
+  [CLEAN.replace('12:15:00Z', '12:15+99:00'), /line 3: .* is not a time like/],
+  [CLEAN.replace('\n', '\n,kW,kW\n'), /line 2: /],
   [CLEAN.replace('06-01T12:15', '06-31T12:15'), /line 3: /],
   [CLEAN.replace('4212,-1200.5', '4.212,0'), /line 2: "4.212" could have thousands or decimals/],
   [CLEAN.replace('310', '310,5'), /line 3: 4 values under 3 columns/],
@@ -55,6 +63,13 @@ test('a local time is read in the given zone, unless it happens twice there', ()
   expect(() => parseRecording(repeated, 'Europe/Berlin')).toThrow('not one definite time');
 });
 
+test.each([
+  ['01/06/2026 12:00Z', '13/06/2026 12:00Z'],
+  ['6/1/2026 12:00Z', '6/13/2026 12:00Z'],
+])('%s is not misread when a later row is %s', (first, second) => {
+  expect(parseRecording(`start,grid_w\n${first},1\n${second},2`).startMs).toBe(NOON);
+});
+
 test('no way of writing numbers changes them silently', () => {
   const tenths = fc.integer({ min: -9_999_999, max: 9_999_999 }).map((n) => n / 10 + 0.05);
   const locale = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'sv-SE');
@@ -62,7 +77,7 @@ test('no way of writing numbers changes them silently', () => {
     fc.property(tenths, fc.integer({ min: 0, max: 4_000_000 }), locale, (fraction, whole, tag) => {
       const written = (watts: number) => watts.toLocaleString(tag, { maximumFractionDigits: 2 });
       const text = `start;grid_w\n1780315200;${written(whole)}\n1780315260;${written(fraction)}`;
-      const read = parseRecording(text).rows.map(({ gridW: [watts] }) => watts);
+      const read = rowsOf(parseRecording(text)).map(({ gridW: [watts] }) => watts);
       expect(read).toEqual([whole, Number(fraction.toFixed(2))]);
     }),
     { seed: 1 },

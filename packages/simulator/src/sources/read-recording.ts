@@ -1,14 +1,19 @@
 import { readFile, stat } from 'node:fs/promises';
 import { PHASES, type Channels } from '@smart-meter/core/meter';
-import { parse, type Info } from 'csv-parse/sync';
-import type { RecordedRow, Recording } from './recording';
-import { instantReader, wattsReader } from './recording-values';
+import { parse } from 'csv-parse/sync';
+import type { Recording } from './recording';
+import { instantReader } from './recording-times';
+import { wattsReader } from './recording-watts';
 
-export const MAX_RECORDING_BYTES = 200_000_000;
+const MAX_RECORDING_BYTES = 200_000_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_LINES = 20;
 const EXPECTED_HEADER =
   'start, grid_w (or grid_r_w, grid_y_w, grid_b_w) and optionally solar_w (or solar_r_w, ...)';
+
+// Rows that spreadsheets add: sums at the end, and units under the header.
+const TOTALS = /^(grand )?(totals?|sum):?$/i;
+const isUnitOfWatts = (cell: string) => /^[[(]?(w|watts?)[)\]]?$/i.test(cell);
 
 const columnName = (cell: string) => cell.toLowerCase().replace(/[^a-z]/g, '');
 
@@ -35,23 +40,33 @@ function columnsOf(quantity: 'grid' | 'solar', names: string[]) {
   return layout.map((name) => names.indexOf(name));
 }
 
-/** The median gap, which missing rows do not change. */
-function intervalOf(rows: RecordedRow[]) {
-  const gaps = Float64Array.from(rows.slice(1), (row, i) => row.startMs - (rows[i]?.startMs ?? 0));
-  return gaps.sort()[(gaps.length - 1) >> 1];
-}
+/** `cells` holds each row's line, start and watts, `width` numbers in all. */
+function toRecording(cells: number[], width: number, gridCount: number): Recording {
+  const startAt = (row: number) => cells[row + 1] ?? NaN;
+  const wattsAt = (row: number) => cells.slice(row + 2, row + width);
+  const rows = Uint32Array.from({ length: cells.length / width }, (_, index) => index * width)
+    .sort((one, other) => startAt(one) - startAt(other))
+    .filter((row, index, all) => {
+      const previous = all[index - 1];
+      if (previous === undefined || startAt(previous) !== startAt(row)) return true;
+      if (String(wattsAt(previous)) === String(wattsAt(row))) return false;
+      const lines = `${cells[previous]} and ${cells[row]}`;
+      throw new Error(`lines ${lines} have the same start but other watts`);
+    });
 
-function inTimeOrder(rows: (RecordedRow & { line: number })[]): RecordedRow[] {
-  const watts = (row: RecordedRow) => String([row.gridW, row.solarW]);
-  return rows
-    .sort((a, b) => a.startMs - b.startMs)
-    .filter((row, index) => {
-      const previous = rows[index - 1];
-      if (previous?.startMs !== row.startMs) return true;
-      if (watts(previous) === watts(row)) return false;
-      throw new Error(`lines ${previous.line} and ${row.line} have the same start but other watts`);
-    })
-    .map(({ startMs, gridW, solarW }) => ({ startMs, gridW, solarW }));
+  const startsMs = new Float64Array(rows).map(startAt);
+  const gaps = startsMs.subarray(1).map((startMs, index) => startMs - (startsMs[index] ?? 0));
+  // The median, which missing rows do not change.
+  const intervalMs = gaps.sort()[(gaps.length - 1) >> 1];
+  const [startMs, lastMs] = [startsMs[0], startsMs.at(-1)];
+  if (!startMs || !lastMs || !intervalMs) throw new Error('at least two rows are needed');
+
+  function rowAt(index: number) {
+    const row = rows[index] ?? 0;
+    const gridW = wattsAt(row);
+    return { startMs: startAt(row), solarW: gridW.splice(gridCount), gridW };
+  }
+  return { startsMs, rowAt, intervalMs, startMs, endMs: lastMs + intervalMs };
 }
 
 /** `timezone` is for times that are written without an offset. */
@@ -59,47 +74,42 @@ export function parseRecording(text: string, timezone?: string): Recording {
   const { names, delimiter, line: headerLine } = findHeader(text);
   const startColumn = names.indexOf('start');
   const gridColumns = columnsOf('grid', names);
-  const solarColumns = columnsOf('solar', names);
-  const readInstant = instantReader(timezone);
+  const wattColumns = [...gridColumns, ...columnsOf('solar', names)];
+  const [readInstant, readWatts] = [instantReader(timezone), wattsReader()];
+  const cells: number[] = [];
+  /** Rows with a value that only later ones can explain. Its reader gives the doubt as text. */
+  const doubtful: [record: string[], line: number][] = [];
 
-  const records = parse(text, {
+  function read(record: string[], line: number, mayWait: boolean) {
+    const start = record[startColumn] ?? '';
+    const written = wattColumns.map((column) => record[column] ?? '');
+    if (TOTALS.test(start) || (!/\d/.test(start) && written.every(isUnitOfWatts))) return;
+    try {
+      if (record.slice(names.length).some(Boolean)) {
+        throw new Error(`${record.length} values under ${names.length} columns`);
+      }
+      const values = [readInstant(start), ...written.map(readWatts)];
+      const doubt = values.find((value) => typeof value === 'string');
+      if (doubt === undefined) cells.push(line, ...(values as number[]));
+      else if (mayWait) doubtful.push([record, line]);
+      else throw new Error(doubt);
+    } catch (cause) {
+      throw new Error(`line ${line}: ${(cause as Error).message}`, { cause });
+    }
+  }
+
+  parse(text, {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     from_line: headerLine + 1,
-    info: true,
     trim: true,
     relax_column_count: true,
     relax_quotes: true,
     skip_records_with_empty_values: true,
-  }) as unknown as { record: string[]; info: Info }[];
-
-  const wattColumns = [...gridColumns, ...solarColumns];
-  const readWatts = wattsReader(
-    records.flatMap(({ record }) => wattColumns.map((column) => record[column] ?? '')),
-  );
-  const rows = inTimeOrder(
-    records.map(({ record, info: { lines: line } }) => {
-      try {
-        if (record.slice(names.length).some(Boolean)) {
-          throw new Error(`${record.length} values under ${names.length} columns`);
-        }
-        const wattsIn = (column: number) => readWatts(record[column] ?? '');
-        const startMs = readInstant(record[startColumn] ?? '');
-        return {
-          line,
-          startMs,
-          gridW: gridColumns.map(wattsIn),
-          solarW: solarColumns.map(wattsIn),
-        };
-      } catch (cause) {
-        throw new Error(`line ${line}: ${(cause as Error).message}`, { cause });
-      }
-    }),
-  );
-
-  const [first, last, intervalMs] = [rows[0], rows.at(-1), intervalOf(rows)];
-  if (!first || !last || !intervalMs) throw new Error('at least two rows are needed');
-  return { rows, intervalMs, startMs: first.startMs, endMs: last.startMs + intervalMs };
+    on_record: (record, { lines }) => void read(record, lines, true),
+  });
+  for (const [record, line] of doubtful) read(record, line, false);
+  return toRecording(cells, 2 + wattColumns.length, gridColumns.length);
 }
 
 export async function readRecording(path: string, timezone?: string) {
@@ -114,7 +124,8 @@ export async function readRecording(path: string, timezone?: string) {
 }
 
 /** The smallest meter that can measure everything in a recording. */
-export function channelsFor({ rows: [row] }: Recording): Channels {
-  if (row?.solarW.length) return 6;
-  return row?.gridW.length === 3 ? 3 : 1;
+export function channelsFor(recording: Recording): Channels {
+  const { gridW, solarW } = recording.rowAt(0);
+  if (solarW.length > 0) return 6;
+  return gridW.length === 3 ? 3 : 1;
 }

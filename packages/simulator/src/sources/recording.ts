@@ -10,8 +10,10 @@ export interface RecordedRow {
 }
 
 export interface Recording {
-  /** In time order. */
-  rows: RecordedRow[];
+  /** When each row begins, in time order. */
+  startsMs: Float64Array;
+  /** Rows are made on demand: kept as objects, millions of them would not fit the heap. */
+  rowAt(index: number): RecordedRow;
   /** How long a row holds, unless the next one comes sooner. */
   intervalMs: number;
   startMs: number;
@@ -19,13 +21,13 @@ export interface Recording {
 }
 
 /** Plays a recording at its own dates. Outside it, and where rows are missing, the meter is dark. */
-export function recordedPower({ rows, intervalMs }: Recording): PowerSource {
+export function recordedPower({ startsMs, rowAt, intervalMs }: Recording): PowerSource {
   return {
     spanAt(ts) {
-      const index = lastIndexUpTo(rows, 'startMs', ts);
-      const row = rows[index];
-      const nextStartMs = rows[index + 1]?.startMs ?? Infinity;
-      if (!row) return { power: null, endsAt: nextStartMs };
+      const index = lastIndexUpTo(startsMs, Number, ts);
+      const nextStartMs = startsMs[index + 1] ?? Infinity;
+      if (index < 0) return { power: null, endsAt: nextStartMs };
+      const row = rowAt(index);
       // Loggers stamp rows a little early or late, which is not a missing row.
       const isFollowed = nextStartMs - row.startMs <= intervalMs * 1.5;
       const endsAt = isFollowed ? nextStartMs : row.startMs + intervalMs;

@@ -12,7 +12,7 @@ export function scriptedPower(steps: readonly (SitePower & { from: number })[]):
     .sort((a, b) => a.startMs - b.startMs);
   return {
     spanAt(ts) {
-      const index = lastIndexUpTo(timeline, 'startMs', ts);
+      const index = lastIndexUpTo(timeline, ({ startMs }) => startMs, ts);
       return {
         power: timeline[index]?.power ?? { gridW: 0 },
         endsAt: timeline[index + 1]?.startMs ?? Infinity,

@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { Metrology } from '../meter/metrology';
 import { channelsFor, readRecording } from '../sources/read-recording';
-import { recordedPower } from '../sources/recording';
+import { recordedPower, type Recording } from '../sources/recording';
 
 /** Measurements of real sites. They are other people's data, so they live outside the repository. */
 const directory = resolve(
@@ -15,7 +15,10 @@ export const hasMeasuredData = existsSync(measuredFile('README.md'));
 
 export const measuredRecording = (name: string) => readRecording(measuredFile(name));
 
-export const measuredRows = async (name: string) => (await measuredRecording(name)).rows;
+export const rowsOf = ({ startsMs, rowAt }: Recording) =>
+  Array.from(startsMs, (_, index) => rowAt(index));
+
+export const measuredRows = async (name: string) => rowsOf(await measuredRecording(name));
 
 /** The log that a meter at that site would hold. */
 export async function measuredLog(name: string) {
