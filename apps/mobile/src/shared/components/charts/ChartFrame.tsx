@@ -1,12 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MAX_FONT_SCALE, space, themedStyles } from '@/lib/theme';
-import { AppText } from '../AppText';
-import { axisValues, thinTicks, type Tick } from './axis';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/lib/theme';
+import { axisOf, type Tick } from './axis';
+import { Rules, TICK_GAP, TickLabels, useLabelHeight, ValueLabels } from './ChartAxes';
 import { ChartScrubber, type ScrubProps } from './ChartScrubber';
-
-const LABEL_LINE = 16;
-const LABEL_CHARACTER_WIDTH = 7.5;
 
 export interface Plot {
   width: number;
@@ -32,32 +29,21 @@ export interface ChartFrameProps extends ScrubProps {
 
 /** The axes, rules and tooltip of every chart. Its children draw only the marks. */
 export function ChartFrame(props: ChartFrameProps) {
-  const { min = 0, max, formatValue, ticks, height = 168, testID, children, ...scrub } = props;
-  const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { min = 0, max, formatValue, ticks, height = 168, testID, children } = props;
+  const { label, slots, describe } = props;
+  const line = useLabelHeight();
   const [width, setWidth] = useState(0);
 
-  const values = axisValues(min, max);
-  const floor = values.at(0) ?? 0;
-  const ceiling = values.at(-1) ?? 1;
-  const xOf = (slot: number) => ((slot + 0.5) / scrub.slots) * width;
+  const { floor, ceiling, step } = axisOf(min, max);
+  const xOf = (slot: number) => ((slot + 0.5) / slots) * width;
   const yOf = (value: number) => (1 - (value - floor) / (ceiling - floor)) * height;
 
-  const line = LABEL_LINE * fontScale;
-  const longestTick = Math.max(0, ...ticks.map(({ label }) => label.length));
-  const tickWidth = (longestTick * LABEL_CHARACTER_WIDTH + space.sm) * fontScale;
-  const tickLeft = (slot: number) =>
-    Math.min(xOf(slot) - tickWidth / 2, width + space.md - tickWidth);
-
   return (
-    <View testID={testID} style={[styles.frame, { paddingTop: line / 2, paddingBottom: line + 6 }]}>
-      <View aria-hidden style={[styles.values, { marginVertical: -line / 2 }]}>
-        {values.map((value) => (
-          <AppText key={value} color="muted" style={styles.label}>
-            {formatValue(value)}
-          </AppText>
-        ))}
-      </View>
+    <View
+      testID={testID}
+      style={[styles.frame, { paddingTop: line / 2, paddingBottom: line + TICK_GAP }]}
+    >
+      <ValueLabels floor={floor} ceiling={ceiling} step={step} format={formatValue} />
       <View
         testID="chart-plot"
         style={[styles.plot, { height }]}
@@ -66,30 +52,11 @@ export function ChartFrame(props: ChartFrameProps) {
         {width > 0 && (
           <>
             <View aria-hidden style={styles.marks}>
-              {values.map((value) => (
-                <View
-                  key={value}
-                  style={[styles.rule, value === 0 && styles.zero, { top: yOf(value) }]}
-                />
-              ))}
+              <Rules floor={floor} ceiling={ceiling} step={step} height={height} />
               {children({ width, height, ceiling, xOf, yOf })}
-              {thinTicks(ticks, (tickWidth / width) * scrub.slots).map(({ slot, label }) => (
-                <AppText
-                  key={slot}
-                  center
-                  color="muted"
-                  numberOfLines={1}
-                  style={[
-                    styles.label,
-                    styles.tick,
-                    { top: height + 6, left: tickLeft(slot), width: tickWidth },
-                  ]}
-                >
-                  {label}
-                </AppText>
-              ))}
+              <TickLabels ticks={ticks} slots={slots} width={width} height={height} />
             </View>
-            <ChartScrubber {...scrub} width={width} />
+            <ChartScrubber label={label} slots={slots} describe={describe} width={width} />
           </>
         )}
       </View>
@@ -97,17 +64,8 @@ export function ChartFrame(props: ChartFrameProps) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   frame: { flexDirection: 'row', gap: space.sm },
-  values: {
-    flexDirection: 'column-reverse',
-    justifyContent: 'space-between',
-    alignItems: 'flex-end',
-  },
-  label: { fontSize: 12, lineHeight: LABEL_LINE, fontVariant: ['tabular-nums'] },
   plot: { flex: 1 },
   marks: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.well },
-  zero: { backgroundColor: colors.line },
-  tick: { position: 'absolute' },
-}));
+});

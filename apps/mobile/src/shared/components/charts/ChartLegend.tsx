@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
 import { AppText } from '../AppText';
@@ -7,7 +8,7 @@ export interface LegendEntry extends SwatchProps {
   label: string;
 }
 
-export function ChartLegend({ entries }: { entries: readonly LegendEntry[] }) {
+function Legend({ entries }: { entries: readonly LegendEntry[] }) {
   if (entries.length === 0) return null;
   return (
     <View style={styles.legend}>
@@ -22,6 +23,9 @@ export function ChartLegend({ entries }: { entries: readonly LegendEntry[] }) {
     </View>
   );
 }
+
+/** A live chart makes equal entries anew each time that it moves. */
+export const ChartLegend = memo(Legend, (a, b) => JSON.stringify(a) === JSON.stringify(b));
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },

@@ -1,7 +1,7 @@
-import { useId } from 'react';
+import { Fragment, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
-import { useColors } from '@/lib/theme';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { useColors, type ColorName } from '@/lib/theme';
 import type { Plot } from './ChartFrame';
 import { curvePaths, splitPale, type Curve } from './curvePaths';
 import { PALE_OPACITY } from './Swatch';
@@ -39,34 +39,47 @@ export function Curves({ plot, curves, pale }: Props) {
       width={width}
       height={height}
       viewBox={`${-STROKE} ${-STROKE} ${width} ${height}`}
+      strokeWidth={STROKE}
+      strokeLinejoin="round"
+      strokeLinecap="round"
       style={styles.canvas}
     >
       {curves.map((curve, index) => {
-        const paint = curve.negativeColor ? `url(#${id}${index})` : colors[curve.color];
+        const { color, negativeColor } = curve;
+        const paint = negativeColor ? `url(#${id}${index})` : colors[color];
         const parts = pale?.includes(true) && splitPale(curve.values, pale);
         return (
-          <G key={index} strokeWidth={STROKE} strokeLinejoin="round" strokeLinecap="round">
-            {curve.negativeColor && (
-              <Defs>
-                <LinearGradient
-                  id={`${id}${index}`}
-                  gradientUnits="userSpaceOnUse"
-                  x1={0}
-                  x2={0}
-                  y1={zero + STROKE / 2}
-                  y2={zero + STROKE}
-                >
-                  <Stop offset={0} stopColor={colors[curve.color]} />
-                  <Stop offset={1} stopColor={colors[curve.negativeColor]} />
-                </LinearGradient>
-              </Defs>
+          <Fragment key={index}>
+            {negativeColor && (
+              <SplitPaint id={`${id}${index}`} above={color} below={negativeColor} y={zero} />
             )}
             {parts && draw(paint, curve, parts.pale, PALE_OPACITY)}
             {draw(paint, curve, parts ? parts.firm : curve.values)}
-          </G>
+          </Fragment>
         );
       })}
     </Svg>
+  );
+}
+
+/** A paint that changes colour just under the line at `y`. */
+function SplitPaint(props: { id: string; above: ColorName; below: ColorName; y: number }) {
+  const { id, above, below, y } = props;
+  const colors = useColors();
+  return (
+    <Defs>
+      <LinearGradient
+        id={id}
+        gradientUnits="userSpaceOnUse"
+        x1={0}
+        x2={0}
+        y1={y + STROKE / 2}
+        y2={y + STROKE}
+      >
+        <Stop offset={0} stopColor={colors[above]} />
+        <Stop offset={1} stopColor={colors[below]} />
+      </LinearGradient>
+    </Defs>
   );
 }
 

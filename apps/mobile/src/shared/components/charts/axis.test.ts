@@ -1,4 +1,4 @@
-import { axisValues, thinTicks } from './axis';
+import { axisOf, axisValues, thinTicks } from './axis';
 
 test.each([
   [0, 0, [0, 0.25, 0.5, 0.75, 1]],
@@ -7,7 +7,7 @@ test.each([
   [-1300, 2400, [-2000, -1000, 0, 1000, 2000, 3000]],
   [-4, -1, [-4, -3, -2, -1, 0]],
 ])('the axis for %d to %d cuts off neither the data nor zero', (min, max, values) => {
-  expect(axisValues(min, max)).toEqual(values);
+  expect(axisValues(axisOf(min, max))).toEqual(values);
 });
 
 test('labels on a narrow chart do not run into each other', () => {

@@ -1,17 +1,33 @@
 const WANTED_STEPS = 4;
 
-/** Round values, lowest first, that include zero and span `min` to `max`. */
-export function axisValues(min: number, max: number): number[] {
+export interface Axis {
+  floor: number;
+  ceiling: number;
+  step: number;
+}
+
+/** Without the error that multiples of 0.1 gather. */
+const tidy = (value: number) => Number(value.toPrecision(12));
+
+/** An axis in round steps that includes zero and spans `min` to `max`. */
+export function axisOf(min: number, max: number): Axis {
   const low = Math.min(min, 0);
   const high = Math.max(max, 0) || (low < 0 ? 0 : 1);
   const roughStep = (high - low) / WANTED_STEPS;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = magnitude * ([1, 2, 2.5, 5].find((size) => size * magnitude >= roughStep) ?? 10);
-  const first = Math.floor(low / step);
-  const count = Math.ceil(high / step) - first + 1;
-  return Array.from({ length: count }, (_, index) =>
-    Number(((first + index) * step).toPrecision(12)),
-  );
+  return {
+    floor: tidy(Math.floor(low / step) * step),
+    ceiling: tidy(Math.ceil(high / step) * step),
+    step,
+  };
+}
+
+/** The value of each step, lowest first. */
+export function axisValues({ floor, ceiling, step }: Axis) {
+  const first = Math.round(floor / step);
+  const length = Math.round(ceiling / step) - first + 1;
+  return Array.from({ length }, (_, index) => tidy((first + index) * step));
 }
 
 export interface Tick {
