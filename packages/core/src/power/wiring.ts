@@ -63,11 +63,10 @@ export function checkWiring(samples: readonly PowerSample[], site: Site): Wiring
   if (!span) return null;
   const faults: WiringFault[] = [];
   phasesOf(site.kind).forEach((phase, index) => {
-    const suspects = new Set(
-      span.map(({ phases }) => phases[index] && suspect(phases[index], sunShinesOn(phases), site)),
-    );
-    const [kind] = suspects;
-    if (!kind || suspects.size > 1) return;
+    const suspectIn = ({ phases }: PowerSample) =>
+      phases[index] && suspect(phases[index], sunShinesOn(phases), site);
+    const kind = span[0] && suspectIn(span[0]);
+    if (!kind || span.some((sample) => suspectIn(sample) !== kind)) return;
     const known = faults.find((fault) => fault.kind === kind);
     if (known) known.phases.push(phase);
     else faults.push({ kind, phases: [phase] });

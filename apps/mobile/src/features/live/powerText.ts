@@ -1,12 +1,11 @@
 import { gridDirection } from '@smart-meter/core/power/figures';
 import { formatFixed, formatKw, roundForDisplay } from '@smart-meter/core/power/kilowatts';
 import { getLocales } from 'expo-localization';
-import { i18n } from '@/lib/i18n';
 import { phoneClockFormat } from '@/lib/locale';
+import { frameText } from './frameText';
 
 // Read once: these are needed for every frame, and looking them up is slow.
 let decimalMark: string | undefined;
-let unit: string | undefined;
 let clockFormat: Intl.DateTimeFormat | undefined;
 
 const localDecimalMark = () => (decimalMark ??= getLocales()[0].decimalSeparator ?? '.');
@@ -18,18 +17,16 @@ export const kwDigits = (watts: number | null, signed = false) =>
 export const fixedDigits = (value: number, decimals: number) =>
   formatFixed(value, decimals, localDecimalMark());
 
-export function kwText(watts: number | null, signed = false) {
-  unit ??= i18n.t('live:unit');
-  return kwDigits(watts, signed) + (watts === null ? '' : `\u00a0${unit}`);
-}
+export const kwText = (watts: number | null, signed = false) =>
+  kwDigits(watts, signed) + (watts === null ? '' : `\u00a0${frameText('live:unit')}`);
 
 export const spokenPower = (watts: number | null) =>
   watts === null
-    ? i18n.t('live:spoken.unknown')
-    : i18n.t('live:spoken.power', { value: kwDigits(watts) });
+    ? frameText('live:spoken.unknown')
+    : frameText('live:spoken.power', { value: kwDigits(watts) });
 
 export const spokenGrid = (gridW: number) =>
-  i18n.t(`live:spoken.${gridDirection(roundForDisplay(gridW))}`, {
+  frameText(`live:spoken.${gridDirection(roundForDisplay(gridW))}`, {
     value: kwDigits(Math.abs(gridW)),
   });
 

@@ -1,7 +1,7 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { gridDirection } from '@smart-meter/core/power/figures';
-import { useTranslation } from 'react-i18next';
 import { AppText, type AppTextProps } from '@/shared/components/AppText';
+import { frameText } from '../frameText';
 import { useFigure } from '../hooks/useFigure';
 import { useIsLive } from '../hooks/useLive';
 import { paintOf } from '../powerColors';
@@ -13,14 +13,13 @@ interface Props extends AppTextProps {
 
 /** "import" or "export", so that neither the sign nor the colour has to say it alone. */
 export function GridWord({ meterId, phase, ...text }: Props) {
-  const { t } = useTranslation('live');
   const sign = useFigure(meterId, (figures) =>
     Math.sign((figures.phases.find((row) => row.phase === phase) ?? figures).gridW),
   );
   const { text: color } = paintOf('gridW', sign, useIsLive(meterId));
   return (
     <AppText variant="caption" color={color} {...text}>
-      {t(`direction.${gridDirection(sign ?? 0)}`)}
+      {frameText(`live:direction.${gridDirection(sign ?? 0)}`)}
     </AppText>
   );
 }

@@ -1,8 +1,8 @@
 import type { Phase } from '@smart-meter/core/meter';
 import type { MeterFigures } from '@smart-meter/core/power/figures';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, type AppTextProps } from '@/shared/components/AppText';
+import { frameText } from '../frameText';
 import { useFigure } from '../hooks/useFigure';
 import { useIsLive } from '../hooks/useLive';
 import { paintOf, type Quantity } from '../powerColors';
@@ -24,7 +24,6 @@ interface Props extends Source, AppTextProps {
 
 /** One power in kW, in the colour of its direction. */
 export function LivePower({ meterId, quantity, phase, withUnit, style, ...text }: Props) {
-  const { t } = useTranslation('live');
   const sign = useFigure(meterId, (figures) => {
     const watts = wattsIn(figures, quantity, phase);
     return typeof watts === 'number' ? Math.sign(watts) : null;
@@ -33,7 +32,7 @@ export function LivePower({ meterId, quantity, phase, withUnit, style, ...text }
   return (
     <AppText numberOfLines={1} color={color} style={[styles.digits, style]} {...text}>
       <Digits meterId={meterId} quantity={quantity} phase={phase} />
-      {withUnit && sign !== null && `\u00a0${t('unit')}`}
+      {withUnit && sign !== null && `\u00a0${frameText('live:unit')}`}
     </AppText>
   );
 }

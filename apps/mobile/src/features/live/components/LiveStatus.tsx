@@ -1,9 +1,9 @@
 import type { Meter } from '@smart-meter/core/api/meters';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatMoment } from '@/lib/locale';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
+import { frameText } from '../frameText';
 import { useAwaitsFrame } from '../hooks/useAwaitsFrame';
 import { useIsLive, useLive } from '../hooks/useLive';
 import { clockText } from '../powerText';
@@ -38,10 +38,10 @@ function LastUpdate({ meter }: { meter: Meter }) {
 }
 
 function UpdateTime({ meter, withSeconds }: { meter: Meter; withSeconds: boolean }) {
-  const { t } = useTranslation('live');
   const at = useLive(meter.id, ({ frame }) => frame?.ts) ?? meter.lastSeenAt;
-  if (at === null) return t('noUpdate');
-  return t('lastUpdate', { time: withSeconds ? clockText(Date.parse(at)) : formatMoment(at) });
+  if (at === null) return frameText('live:noUpdate');
+  const time = withSeconds ? clockText(Date.parse(at)) : formatMoment(at);
+  return frameText('live:lastUpdate', { time });
 }
 
 const styles = StyleSheet.create({

@@ -1,17 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { liveStoreOf, type MeterLive } from '@/stores/liveStore';
+import { feedOf } from '../services/screenFeed';
 
-const ignoreChanges = () => () => {};
-
-/**
- * Re-renders when the picked value changes, so pick a primitive or a field of the store.
- * A screen that another one covers does no work for frames.
- */
+/** Re-renders when the picked value changes, so pick a primitive or a field of the store. */
 export function useLive<Value>(meterId: string, pick: (live: MeterLive) => Value): Value {
   const store = liveStoreOf(meterId);
-  const subscribe = useIsFocused() ? store.subscribe : ignoreChanges;
-  return useSyncExternalStore(subscribe, () => pick(store.getState()));
+  return useSyncExternalStore(feedOf(useNavigation(), meterId), () => pick(store.getState()));
 }
 
 export const useIsLive = (meterId: string) => useLive(meterId, (live) => live.isLive);

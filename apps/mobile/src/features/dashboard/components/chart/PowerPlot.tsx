@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { frameText } from '@/features/live/frameText';
 import { fixedDigits, kwText } from '@/features/live/powerText';
 import { radius } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
@@ -58,8 +59,8 @@ export function PowerPlot(props: Props) {
   const legend = lines.flatMap(({ label, color, negativeColor }) =>
     negativeColor
       ? [
-          { label: t('chart.import'), color },
-          { label: t('chart.export'), color: negativeColor },
+          { label: frameText('dashboard:chart.import'), color },
+          { label: frameText('dashboard:chart.export'), color: negativeColor },
         ]
       : { label, color },
   );

@@ -1,25 +1,26 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import type { Figures } from '@smart-meter/core/power/figures';
-import { situationOf, solarSharePercent, type Situation } from '@smart-meter/core/power/flows';
+import { situationOf, solarSharePercent } from '@smart-meter/core/power/flows';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { frameText } from '@/features/live/frameText';
 import { useFigure, useSpokenFigures } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
 import { kwText } from '@/features/live/powerText';
-import { i18n } from '@/lib/i18n';
 import { typography } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { useIsOffline } from '@/stores/connectionStore';
 import { useFleetStore } from '@/stores/liveStore';
 import { useRoom } from '../../hooks/useRoom';
 
-const sentenceFor = (meter: Meter, situation: Situation, gridW: number, percent: number) =>
-  i18n.t(
-    `dashboard:situation.${situation === 'unexplainedExport' && meter.unmeteredSolar ? 'unmeteredExport' : situation}`,
-    { grid: kwText(Math.abs(gridW)), percent },
-  );
-
-const percentOf = (figures: Figures) => solarSharePercent(figures) ?? 0;
+function sentenceFor(meter: Meter, figures: Figures) {
+  const situation = situationOf(figures);
+  const explained = situation === 'unexplainedExport' && meter.unmeteredSolar;
+  return frameText(`dashboard:situation.${explained ? 'unmeteredExport' : situation}`, {
+    grid: kwText(Math.abs(figures.gridW)),
+    percent: solarSharePercent(figures) ?? 0,
+  });
+}
 
 /** Says in words what the diagram shows, or why it stands still. */
 export function FlowSentence({ meter }: { meter: Meter }) {
@@ -35,11 +36,7 @@ export function FlowSentence({ meter }: { meter: Meter }) {
     <View
       accessible
       role="group"
-      aria-label={
-        isLive && spoken
-          ? sentenceFor(meter, situationOf(spoken), spoken.gridW, percentOf(spoken))
-          : staleText
-      }
+      aria-label={isLive && spoken ? sentenceFor(meter, spoken) : staleText}
       // Room for two lines, so that the page does not jump when the sentence changes.
       style={[styles.box, { minHeight: 2 * typography.strong.lineHeight * textScale }]}
     >
@@ -58,10 +55,7 @@ export function FlowSentence({ meter }: { meter: Meter }) {
 }
 
 function LiveSentence({ meter }: { meter: Meter }) {
-  const situation = useFigure(meter.id, situationOf);
-  const gridW = useFigure(meter.id, (figures) => figures.gridW);
-  const percent = useFigure(meter.id, percentOf);
-  return situation && sentenceFor(meter, situation, gridW ?? 0, percent ?? 0);
+  return useFigure(meter.id, (figures) => sentenceFor(meter, figures));
 }
 
 const styles = StyleSheet.create({

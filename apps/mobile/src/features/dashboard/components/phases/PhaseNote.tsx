@@ -1,9 +1,10 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { phasesOf } from '@smart-meter/core/meter';
-import { IMBALANCE_FROM_W, imbalanceOf, type Imbalance } from '@smart-meter/core/power/imbalance';
+import { IMBALANCE_FROM_W, imbalanceOf } from '@smart-meter/core/power/imbalance';
 import { useTranslation } from 'react-i18next';
-import { useLive } from '@/features/live/hooks/useLive';
+import { frameText } from '@/features/live/frameText';
 import { useFigure } from '@/features/live/hooks/useFigure';
+import { useLive } from '@/features/live/hooks/useLive';
 import { kwText } from '@/features/live/powerText';
 import { NoteLine } from '@/shared/components/NoteLine';
 
@@ -27,11 +28,12 @@ export function PhaseNote({ meter }: { meter: Meter }) {
 }
 
 function ImbalanceText({ meterId }: { meterId: string }) {
-  const { t } = useTranslation('dashboard');
-  // As text, an unchanged imbalance is an unchanged value.
-  const text = useFigure(meterId, (figures) => JSON.stringify(imbalanceOf(figures)));
-  const imbalance = JSON.parse(text ?? 'null') as Imbalance | null;
-  if (!imbalance) return t('phases.tooSmall', { from: kwText(IMBALANCE_FROM_W) });
-  const { even, gapW, heaviest, lightest } = imbalance;
-  return t(even ? 'phases.even' : 'phases.uneven', { gap: kwText(gapW), heaviest, lightest });
+  return useFigure(meterId, (figures) => {
+    const imbalance = imbalanceOf(figures);
+    if (!imbalance)
+      return frameText('dashboard:phases.tooSmall', { from: kwText(IMBALANCE_FROM_W) });
+    const { even, gapW, heaviest, lightest } = imbalance;
+    const values = { gap: kwText(gapW), heaviest, lightest };
+    return frameText(`dashboard:phases.${even ? 'even' : 'uneven'}`, values);
+  });
 }
