@@ -1,19 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@smart-meter/core/clock';
-import { signOut } from '@/features/auth/services/signIn.service';
 import { useAuthStore } from '@/stores/authStore';
 import { useConnectionStore } from '@/stores/connectionStore';
 import { fakeBackend } from '@/testing/fakeBackend';
-import { fixedTokens } from '@/testing/memory-api/memoryApi';
 import { refuse } from '@/testing/memory-api/state';
 import { http } from './http';
 import { queryClient } from './queryClient';
-import { refreshTokenVault } from './refreshTokenVault';
-import { renewAccessToken, restoreSession } from './tokens';
+import { endedTokenVault, refreshTokenVault } from './refreshTokenVault';
+import { renewAccessToken, restoreSession, signOut } from './tokens';
 import { transport } from './transport';
+import { watchConnection } from './watchConnection';
 
 const status = () => useAuthStore.getState().status;
 const refreshes = (backend) => backend.calls.filter(({ path }) => path === '/auth/refresh').length;
+const restart = () => {
+  useAuthStore.setState(useAuthStore.getInitialState());
+  return restoreSession();
+};
 
 test('calls that meet a 401 together share one refresh', async () => {
   const backend = await fakeBackend();
@@ -62,10 +66,9 @@ test('a refused refresh signs out and leaves nothing on the phone', async () => 
 });
 
 test('a cold start without a network stays signed in, and works once it is back', async () => {
-  const backend = await fakeBackend({ signedIn: false });
-  await refreshTokenVault.write(fixedTokens(backend.user.id).refresh_token);
+  const backend = await fakeBackend();
   backend.reachable = false;
-  await restoreSession();
+  await restart();
 
   await expect(http.get('/me')).rejects.toMatchObject({ code: 'unreachable' });
   expect(status()).toBe('signedIn');
@@ -74,6 +77,50 @@ test('a cold start without a network stays signed in, and works once it is back'
   backend.reachable = true;
   expect((await http.get('/me')).status).toBe(200);
   expect(useConnectionStore.getState().serverReachable).toBe(true);
+});
+
+async function expectRevoked(backend, token) {
+  await waitFor(async () => expect(await endedTokenVault.read()).toBeNull());
+  expect(backend.calls).toContainEqual(
+    expect.objectContaining({ path: '/auth/revoke', body: { token } }),
+  );
+  expect(status()).toBe('signedOut');
+  expect(await refreshTokenVault.read()).toBeNull();
+}
+
+test('a token that the Keychain kept through a reinstall signs nobody in', async () => {
+  const backend = await fakeBackend();
+  const token = await refreshTokenVault.read();
+  await AsyncStorage.clear();
+  await restart();
+  await expectRevoked(backend, token);
+});
+
+test('an update from 0.1.0, which left no mark of its session, does not sign out', async () => {
+  await fakeBackend();
+  await AsyncStorage.clear();
+  await AsyncStorage.setItem('installationId', 'kept since sign-in');
+  await restart();
+  expect(status()).toBe('signedIn');
+});
+
+test.each([
+  ['the network returns', () => useConnectionStore.setState({ serverReachable: true })],
+  ['the app next starts', restart],
+])('a sign-out without a network is not forgotten when %s', async (_, comeBack) => {
+  const backend = await fakeBackend();
+  const token = await refreshTokenVault.read();
+  const stop = watchConnection();
+  backend.reachable = false;
+  await signOut();
+  await waitFor(() => expect(useConnectionStore.getState().serverReachable).toBe(false));
+  expect(await endedTokenVault.read()).toBe(token);
+
+  backend.reachable = true;
+  backend.calls.length = 0;
+  await comeBack();
+  await expectRevoked(backend, token);
+  stop();
 });
 
 test.each([400, 401, 429, 503])("a proxy's %i during a refresh does not sign out", async (code) => {

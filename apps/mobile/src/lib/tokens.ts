@@ -6,11 +6,12 @@ import { useAuthStore } from '@/stores/authStore';
 import { eraseSharedCsvs } from './csvFiles';
 import { hasCode, RequestFailure } from './failure';
 import { queryClient } from './queryClient';
-import { refreshTokenVault } from './refreshTokenVault';
+import { endedTokenVault, refreshTokenVault } from './refreshTokenVault';
 import { routes } from './routes';
 import { transport } from './transport';
 
 const RENEW_AHEAD_MS = MINUTE_MS;
+const SIGNED_IN_MARK = 'signedIn';
 
 let renewal: Promise<string> | null = null;
 /** Counts sign-outs, so that a refresh still under way cannot sign the user back in. */
@@ -31,16 +32,26 @@ async function clearPhoneData() {
   eraseSharedCsvs();
 }
 
+/** iOS keeps the Keychain when the app is removed, but not its storage, which a session marks. */
+const wasReinstalled = () =>
+  AsyncStorage.getAllKeys().then(
+    (keys) => keys.length === 0,
+    () => false,
+  );
+
 /** A stored refresh token is enough to be signed in, so the app opens without a network. */
 export async function restoreSession() {
   if (useAuthStore.getState().status !== 'restoring') return;
   const token = await refreshTokenVault.read().catch(() => null);
+  if (token && (await wasReinstalled())) return signOut().catch(() => undefined);
   useAuthStore.setState({ status: token ? 'signedIn' : 'signedOut' });
+  void revokeEndedToken();
 }
 
 export async function beginSession(tokens: Tokens) {
   // A sign-out that was cut short may have left another account's data.
   await clearPhoneData();
+  await AsyncStorage.setItem(SIGNED_IN_MARK, 'true');
   await refreshTokenVault.write(tokens.refresh_token);
   holdAccessToken(tokens.access_token);
 }
@@ -50,6 +61,29 @@ export async function endSession({ revoked = false } = {}) {
   renewal = null;
   useAuthStore.setState({ status: 'signedOut', accessToken: null, revoked });
   await Promise.all([refreshTokenVault.erase(), clearPhoneData()]);
+}
+
+/** Signs the phone out at once, with or without a network. The server is told when it can be. */
+export async function signOut() {
+  try {
+    const token = await refreshTokenVault.read();
+    if (token) await endedTokenVault.write(token);
+  } finally {
+    await endSession();
+  }
+  void revokeEndedToken();
+}
+
+/** After a failure the token stays, for the next start or the network's return. */
+export async function revokeEndedToken() {
+  try {
+    const token = await endedTokenVault.read();
+    if (!token) return;
+    await transport.post(routes.revoke, { token });
+    if (token === (await endedTokenVault.read())) await endedTokenVault.erase();
+  } catch {
+    // Nobody waits for the outcome.
+  }
 }
 
 async function refresh() {

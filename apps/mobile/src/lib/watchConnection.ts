@@ -5,6 +5,7 @@ import { SECOND_MS } from '@smart-meter/core/clock';
 import { isOffline, useConnectionStore } from '@/stores/connectionStore';
 import { queryClient } from './queryClient';
 import { routes } from './routes';
+import { revokeEndedToken } from './tokens';
 import { transport } from './transport';
 
 const PROBE_INTERVAL_MS = 5 * SECOND_MS;
@@ -37,6 +38,7 @@ export function watchConnection() {
   const stopStore = useConnectionStore.subscribe((now, before) => {
     if (isOffline(before) && !isOffline(now)) {
       void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+      void revokeEndedToken();
     }
   });
   const foreground = AppState.addEventListener('change', (state) => {

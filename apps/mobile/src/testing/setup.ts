@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import '@/lib/i18n';
 import { queryClient } from '@/lib/queryClient';
-import { refreshTokenVault } from '@/lib/refreshTokenVault';
+import { endedTokenVault, refreshTokenVault } from '@/lib/refreshTokenVault';
 import { useAuthStore } from '@/stores/authStore';
 import { useConnectionStore } from '@/stores/connectionStore';
 
@@ -52,5 +52,5 @@ beforeEach(async () => {
   queryClient.clear();
   useAuthStore.setState(useAuthStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
-  await Promise.all([AsyncStorage.clear(), refreshTokenVault.erase()]);
+  await Promise.all([AsyncStorage.clear(), refreshTokenVault.erase(), endedTokenVault.erase()]);
 });

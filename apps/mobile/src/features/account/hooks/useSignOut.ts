@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { pushGateway } from '@/features/alerts/services/pushGateway';
-import { signOut } from '@/features/auth/services/signIn.service';
+import { signOut } from '@/lib/tokens';
 import { useIsOffline } from '@/stores/connectionStore';
 
 export function useSignOut() {

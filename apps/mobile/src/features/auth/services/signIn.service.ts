@@ -2,9 +2,8 @@ import { AuthRequest } from 'expo-auth-session';
 import { OAUTH_CLIENT_ID, type TokenRequest, type Tokens } from '@smart-meter/core/api/account';
 import { buildConfig } from '@/lib/buildConfig';
 import { RequestFailure } from '@/lib/failure';
-import { refreshTokenVault } from '@/lib/refreshTokenVault';
 import { routes } from '@/lib/routes';
-import { beginSession, endSession } from '@/lib/tokens';
+import { beginSession } from '@/lib/tokens';
 import { transport } from '@/lib/transport';
 
 export type FirstPage = 'sign-in' | 'sign-up';
@@ -37,11 +36,4 @@ export async function signIn(firstPage: FirstPage) {
     code_verifier: request.codeVerifier,
   } satisfies TokenRequest);
   await beginSession(data);
-}
-
-/** Signs the phone out at once, with or without a network, and tells the server if it can. */
-export async function signOut() {
-  const token = await refreshTokenVault.read();
-  await endSession();
-  if (token) await transport.post(routes.revoke, { token }).catch(() => undefined);
 }
