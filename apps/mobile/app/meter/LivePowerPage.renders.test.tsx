@@ -15,18 +15,20 @@ jest.mock('react', () => {
 
 const PERFORMED_WORK = 1;
 
-/** The components at which a render began, with the figure that each one shows. */
+/** The components at which a render began: a text with what it says now, a bar by its name. */
 function renderRoots(fiber: any): string[] {
   if (!fiber) return [];
   const { flags, type, memoizedProps: props, child, alternate, sibling } = fiber;
   const own =
     flags & PERFORMED_WORK
-      ? [[type.name, props.phase, props.quantity].filter(Boolean).join(' ')]
+      ? [type.name === 'LiveText' ? child.memoizedProps : (props.testID ?? type.name)]
       : child === alternate?.child
         ? []
         : renderRoots(child);
   return [...own, ...renderRoots(sibling)];
 }
+
+const TIME = expect.stringMatching(/^Last update /);
 
 async function rendersFor(next: { grid: number[]; solar: number[] }) {
   // The start of a chart step, so that the frames below fall into one.
@@ -47,20 +49,20 @@ async function rendersFor(next: { grid: number[]; solar: number[] }) {
 
 it('re-renders only the time for a frame whose digits are the same', async () => {
   const sameDigits = { grid: [-401, -349, -250], solar: [1001, 1000, 999] };
-  expect(await rendersFor(sameDigits)).toEqual(['UpdateTime']);
+  expect(await rendersFor(sameDigits)).toEqual([TIME]);
 });
 
 it('re-renders only what shows a changed value', async () => {
   const lampOnY = { grid: [-400, -290, -250], solar: [1000, 1000, 1000] };
   expect(await rendersFor(lampOnY)).toEqual([
-    'Digits Y gridW',
-    'Digits Y loadW',
-    // Each total stands in the flow card, in its tile and under the table.
-    ...Array(3).fill('Digits gridW'),
-    ...Array(3).fill('Digits loadW'),
-    'Length Y gridW',
-    'Length Y loadW',
-    'LiveSentence',
-    'UpdateTime',
+    // Y's load and the total load, which stands in the flow card, in its tile and under the table.
+    '0.71',
+    ...Array(3).fill('2.06'),
+    TIME,
+    'Solar covers the home and exports 0.94\u00a0kW',
+    'Y-grid-bar',
+    'Y-load-bar',
+    '−0.29',
+    ...Array(3).fill('−0.94'),
   ]);
 });

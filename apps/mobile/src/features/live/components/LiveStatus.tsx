@@ -5,9 +5,10 @@ import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { frameText } from '../frameText';
 import { useAwaitsFrame } from '../hooks/useAwaitsFrame';
-import { useIsLive, useLive } from '../hooks/useLive';
+import { useIsLive } from '../hooks/useLive';
 import { clockText } from '../powerText';
 import { LiveBadge } from './LiveBadge';
+import { LiveText } from './LiveLeaves';
 
 /** The badge and the last update time. Screen readers hear of a change of status only. */
 export function LiveStatus({ meter }: { meter: Meter }) {
@@ -32,13 +33,15 @@ function LastUpdate({ meter }: { meter: Meter }) {
       color="muted"
       style={styles.time}
     >
-      <UpdateTime meter={meter} withSeconds={isLive} />
+      <LiveText
+        meterId={meter.id}
+        read={({ frame }) => updateText(frame?.ts ?? meter.lastSeenAt, isLive)}
+      />
     </AppText>
   );
 }
 
-function UpdateTime({ meter, withSeconds }: { meter: Meter; withSeconds: boolean }) {
-  const at = useLive(meter.id, ({ frame }) => frame?.ts) ?? meter.lastSeenAt;
+function updateText(at: string | null, withSeconds: boolean) {
   if (at === null) return frameText('live:noUpdate');
   const time = withSeconds ? clockText(Date.parse(at)) : formatMoment(at);
   return frameText('live:lastUpdate', { time });

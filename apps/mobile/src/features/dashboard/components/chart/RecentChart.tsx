@@ -19,9 +19,13 @@ interface Props {
   byPhase?: Quantity;
 }
 
-export function RecentChart({ meter, phase, byPhase }: Props) {
+export function RecentChart(props: Props) {
+  const { isPending } = useTrail(props.meter.id);
+  return <MovingPlot {...props} loading={isPending} />;
+}
+
+function MovingPlot({ meter, phase, byPhase, loading }: Props & { loading: boolean }) {
   const { t } = useTranslation('dashboard');
-  const { isPending } = useTrail(meter.id);
   const trail = useLive(meter.id, ({ drawnTrail }) => drawnTrail);
   const endMs = useLive(meter.id, ({ chartEndMs }) => chartEndMs);
   const { startMs, slots } = trailWindow(trail ?? [], endMs);
@@ -36,7 +40,7 @@ export function RecentChart({ meter, phase, byPhase }: Props) {
       lines={byPhase ? phaseLines(meter, slots, byPhase) : totalLines(meter, slots, phase)}
       ticks={ticks}
       titleOf={(slot) => clockText(startMs + slot * RECENT_STEP_MS)}
-      loading={isPending}
+      loading={loading}
       emptyText={t('chart.noRecent')}
     />
   );

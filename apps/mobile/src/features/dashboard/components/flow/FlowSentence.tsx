@@ -3,10 +3,12 @@ import type { Figures } from '@smart-meter/core/power/figures';
 import { situationOf, solarSharePercent } from '@smart-meter/core/power/flows';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LiveText } from '@/features/live/components/LiveLeaves';
 import { frameText } from '@/features/live/frameText';
-import { useFigure, useSpokenFigures } from '@/features/live/hooks/useFigure';
+import { useSpokenFigures } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
 import { kwText } from '@/features/live/powerText';
+import { figuresIn } from '@/features/live/shownFigures';
 import { typography } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { useIsOffline } from '@/stores/connectionStore';
@@ -48,14 +50,13 @@ export function FlowSentence({ meter }: { meter: Meter }) {
         color={isLive ? 'ink' : 'muted'}
         style={styles.sentence}
       >
-        {isLive ? <LiveSentence meter={meter} /> : staleText}
+        <LiveText
+          meterId={meter.id}
+          read={({ frame }) => (isLive && frame ? sentenceFor(meter, figuresIn(frame)) : staleText)}
+        />
       </AppText>
     </View>
   );
-}
-
-function LiveSentence({ meter }: { meter: Meter }) {
-  return useFigure(meter.id, (figures) => sentenceFor(meter, figures));
 }
 
 const styles = StyleSheet.create({

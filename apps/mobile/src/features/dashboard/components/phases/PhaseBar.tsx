@@ -1,11 +1,12 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { barPercent } from '@smart-meter/core/power/bars';
 import { View } from 'react-native';
+import { LiveBar, type LiveBarProps } from '@/features/live/components/LiveLeaves';
 import { useFigure } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
 import { paintOf, type Quantity } from '@/features/live/powerColors';
+import { figuresIn } from '@/features/live/shownFigures';
 import { radius, themedStyles, useColors } from '@/lib/theme';
-import { BarFill } from './BarFill';
 
 const THICKNESS = 6;
 
@@ -17,41 +18,38 @@ interface Props {
 
 /** Grows from a zero mark: to the right for a positive power, to the left for a negative one. */
 export function PhaseBar({ meterId, phase, quantity }: Props) {
+  const colors = useColors();
   const styles = useStyles();
   const isLive = useIsLive(meterId);
   const twoWay = useFigure(
     meterId,
     ({ phases }) => quantity === 'gridW' || phases.some((row) => (row[quantity] ?? 0) < 0),
   );
+  const lookOf: LiveBarProps['lookOf'] = (percent) => {
+    const reach = twoWay ? percent / 2 : percent;
+    return {
+      left: `${twoWay ? 50 + Math.min(0, reach) : 0}%`,
+      width: `${Math.abs(reach)}%`,
+      backgroundColor: colors[paintOf(quantity, percent, isLive).mark],
+    };
+  };
   return (
     <View style={styles.track}>
-      <Length meterId={meterId} phase={phase} quantity={quantity} isLive={isLive} twoWay={twoWay} />
+      <LiveBar
+        testID={`${phase}-${quantity.slice(0, -1)}-bar`}
+        meterId={meterId}
+        read={({ frame }) => (frame ? barPercent(figuresIn(frame), phase, quantity) : 0)}
+        lookOf={lookOf}
+        style={styles.fill}
+      />
       {twoWay && <View style={styles.zero} />}
     </View>
   );
 }
 
-function Length(props: Props & { isLive: boolean; twoWay: boolean | null }) {
-  const { meterId, phase, quantity, isLive, twoWay } = props;
-  const colors = useColors();
-  const percent = useFigure(meterId, (figures) => barPercent(figures, phase, quantity)) ?? 0;
-  const reach = twoWay ? percent / 2 : percent;
-  return (
-    <BarFill
-      style={{
-        position: 'absolute',
-        left: `${twoWay ? 50 + Math.min(0, reach) : 0}%`,
-        width: `${Math.abs(reach)}%`,
-        height: THICKNESS,
-        borderRadius: 2,
-        backgroundColor: colors[paintOf(quantity, percent, isLive).mark],
-      }}
-    />
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
   track: { height: THICKNESS, borderRadius: radius.pill, backgroundColor: colors.well },
+  fill: { position: 'absolute', height: THICKNESS, borderRadius: 2 },
   zero: {
     position: 'absolute',
     left: '50%',

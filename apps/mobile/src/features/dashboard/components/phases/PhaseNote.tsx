@@ -2,11 +2,14 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { phasesOf } from '@smart-meter/core/meter';
 import { IMBALANCE_FROM_W, imbalanceOf } from '@smart-meter/core/power/imbalance';
 import { useTranslation } from 'react-i18next';
+import { LiveText } from '@/features/live/components/LiveLeaves';
 import { frameText } from '@/features/live/frameText';
 import { useFigure } from '@/features/live/hooks/useFigure';
 import { useLive } from '@/features/live/hooks/useLive';
 import { kwText } from '@/features/live/powerText';
+import { figuresIn } from '@/features/live/shownFigures';
 import { NoteLine } from '@/shared/components/NoteLine';
+import type { MeterLive } from '@/stores/liveStore';
 
 /** Why a load is missing from the table, or else how evenly it is spread. */
 export function PhaseNote({ meter }: { meter: Meter }) {
@@ -19,7 +22,7 @@ export function PhaseNote({ meter }: { meter: Meter }) {
       <NoteLine
         testID="imbalance"
         icon="podium-outline"
-        text={<ImbalanceText meterId={meter.id} />}
+        text={<LiveText meterId={meter.id} read={imbalanceText} />}
       />
     );
   }
@@ -27,13 +30,10 @@ export function PhaseNote({ meter }: { meter: Meter }) {
   return <NoteLine icon="help-circle-outline" text={t(`phases.${cause}`)} />;
 }
 
-function ImbalanceText({ meterId }: { meterId: string }) {
-  return useFigure(meterId, (figures) => {
-    const imbalance = imbalanceOf(figures);
-    if (!imbalance)
-      return frameText('dashboard:phases.tooSmall', { from: kwText(IMBALANCE_FROM_W) });
-    const { even, gapW, heaviest, lightest } = imbalance;
-    const values = { gap: kwText(gapW), heaviest, lightest };
-    return frameText(`dashboard:phases.${even ? 'even' : 'uneven'}`, values);
-  });
+function imbalanceText({ frame }: MeterLive) {
+  const imbalance = frame && imbalanceOf(figuresIn(frame));
+  if (!imbalance) return frameText('dashboard:phases.tooSmall', { from: kwText(IMBALANCE_FROM_W) });
+  const { even, gapW, heaviest, lightest } = imbalance;
+  const values = { gap: kwText(gapW), heaviest, lightest };
+  return frameText(`dashboard:phases.${even ? 'even' : 'uneven'}`, values);
 }

@@ -1,12 +1,14 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LiveText } from '@/features/live/components/LiveLeaves';
 import { frameText } from '@/features/live/frameText';
 import { useIsLive, useLive } from '@/features/live/hooks/useLive';
 import { fixedDigits } from '@/features/live/powerText';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
+import type { MeterLive } from '@/stores/liveStore';
 import { useRoom } from '../../hooks/useRoom';
 
 const DECIMALS = { volts: 1, amps: 2, pf: 2 };
@@ -56,9 +58,8 @@ const measureText = (measure: Measure, value = 0) =>
 function Reading({ meterId, phase, measure }: Props & { measure: Measure }) {
   const { isTight } = useRoom();
   const isLive = useIsLive(meterId);
-  const text = useLive(meterId, ({ frame }) =>
-    measureText(measure, frame?.phases.find((row) => row.phase === phase)?.[measure]),
-  );
+  const read = ({ frame }: MeterLive) =>
+    measureText(measure, frame?.phases.find((row) => row.phase === phase)?.[measure]);
   return (
     <AppText
       aria-hidden
@@ -67,7 +68,7 @@ function Reading({ meterId, phase, measure }: Props & { measure: Measure }) {
       color={isLive ? 'ink' : 'muted'}
       style={isTight && styles.small}
     >
-      {text}
+      <LiveText meterId={meterId} read={read} />
     </AppText>
   );
 }
