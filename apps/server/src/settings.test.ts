@@ -25,6 +25,11 @@ test.each([
   expect(() => readSettings({ [name]: value })).not.toThrow('hunter2');
 });
 
+test('the servers of a NATS cluster are not taken for one bad address', () => {
+  const { natsUrl } = readSettings({ NATS_URL: 'nats://one:4222, nats://two:4222' });
+  expect(natsUrl).toBe('nats://one:4222,nats://two:4222');
+});
+
 test.each([
   { HOST: '0.0.0.0' },
   { HOST: '::' },

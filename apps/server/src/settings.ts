@@ -15,8 +15,7 @@ const listOf = (item: z.ZodType<string, string>) =>
   z
     .string()
     .transform((text) => text.split(',').map((entry) => entry.trim()))
-    .pipe(z.array(item))
-    .default([]);
+    .pipe(z.array(item));
 
 const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'expected an IP address or a range such as 10.0.0.0/8',
@@ -36,9 +35,10 @@ const environmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'expected an address such as postgres://user@host/database')
     .optional()
     .describe('PostgreSQL, in place of SQLite'),
-  NATS_URL: urlOf(/^(nats|tls)$/, 'nats://host:4222')
+  NATS_URL: listOf(urlOf(/^(nats|tls)$/, 'nats://host:4222'))
+    .transform((addresses) => addresses.join())
     .optional()
-    .describe('NATS, which joins several nodes'),
+    .describe('NATS, which joins several nodes; commas separate the servers of a cluster'),
   LOG_LEVEL: z
     .string()
     .toLowerCase()
@@ -47,10 +47,14 @@ const environmentSchema = z.object({
     .describe('silent, fatal, error, warn, info (the default), debug or trace'),
   TLS_CERT_FILE: z.string().optional().describe('PEM certificate chain, to serve TLS directly'),
   TLS_KEY_FILE: z.string().optional().describe('PEM private key of that certificate'),
-  TRUSTED_PROXIES: listOf(network).describe('Addresses or ranges of the proxies that end TLS'),
+  TRUSTED_PROXIES: listOf(network)
+    .default([])
+    .describe('Addresses or ranges of the proxies that end TLS'),
   METRICS_PORT: wholeNumber(0, 65535).optional().describe('Port for Prometheus metrics (off)'),
   METRICS_HOST: z.string().default('127.0.0.1').describe('Address for metrics (127.0.0.1)'),
-  REDIRECT_URIS: listOf(z.url('expected a URI')).describe('More OAuth redirect URIs to allow'),
+  REDIRECT_URIS: listOf(z.url('expected a URI'))
+    .default([])
+    .describe('More OAuth redirect URIs to allow'),
   API_CALLS_PER_MINUTE: wholeNumber(1, 1e9).default(6000).describe('Limit per account (6000)'),
 });
 
