@@ -4,10 +4,11 @@ import { readSettings } from '@smart-meter/server/settings';
 /** Runs a command on the server's data, whether or not a server is using it too. */
 export async function withContext(command: (context: ServerContext) => Promise<void>) {
   const { closeContext, openContext } = await import('@smart-meter/server/context');
+  const { markingChanges } = await import('@smart-meter/server/db/other-writers');
   // Standard output is for the command's result alone.
   const context = await openContext({ settings: readSettings(process.env), logTo: process.stderr });
   try {
-    await command(context);
+    await markingChanges(context, () => command(context));
   } finally {
     await closeContext(context);
   }

@@ -1,27 +1,56 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
-import { isPostgres } from './database';
+import { isPostgres, type Db } from './database';
 
 /** Real time, like that of the process being watched. */
 const POLL_MS = 500;
 
+const MARK = 'lastCommand';
+
+/** Differs from the last result if another process has written since. */
+async function readMark(db: Db) {
+  // SQLite's moves with every commit but this connection's own.
+  const query = isPostgres(db)
+    ? sql`select value from secrets where name = ${MARK}`
+    : sql`pragma data_version`;
+  return JSON.stringify((await query.execute(db)).rows);
+}
+
+/** Runs a command's work. On PostgreSQL without NATS, leaves a mark if that concerns a socket. */
+export async function markingChanges(
+  { db, bus, settings }: ServerContext,
+  work: () => Promise<unknown>,
+) {
+  let hasChanged = false;
+  for (const topic of ['meterChanged', 'accessChanged'] as const) {
+    bus.subscribe(topic, () => (hasChanged = true));
+  }
+  await work();
+  if (!hasChanged || !isPostgres(db) || settings.natsUrl) return;
+  const value = randomUUID();
+  await db
+    .insertInto('secrets')
+    .values({ name: MARK, value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+}
+
 /**
- * Calls `onWrite` soon after another process has written to the SQLite file: the command line has
- * no bus there to announce its changes. Returns the function that stops watching.
+ * Calls `onWrite` soon after a command has written to the database: without NATS, it has no bus on
+ * which to announce its changes. Returns the function that stops watching.
  */
 export function watchOtherWriters({ db, log }: ServerContext, onWrite: () => Promise<unknown>) {
   const stopping = new AbortController();
   const { signal } = stopping;
 
   async function watch() {
-    let seen: number | undefined;
+    let seen: string | undefined;
     while (!signal.aborted) {
       try {
-        // It moves with every commit but this connection's own.
-        const { rows } = await sql<{ data_version: number }>`pragma data_version`.execute(db);
         const before = seen;
-        seen = rows[0]?.data_version;
+        seen = await readMark(db);
         if (before !== undefined && seen !== before) await onWrite();
       } catch (err) {
         log.debug({ err }, 'could not look for other writers');
@@ -30,7 +59,7 @@ export function watchOtherWriters({ db, log }: ServerContext, onWrite: () => Pro
     }
   }
 
-  const watching = isPostgres(db) ? undefined : watch();
+  const watching = watch();
   return async () => {
     stopping.abort();
     await watching;
