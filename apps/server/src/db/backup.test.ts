@@ -49,6 +49,13 @@ test('a backup overwrites nothing, and is not made of a mistyped folder', async 
   await expect(backUp(mistyped, `${file}2`)).rejects.toThrow('check DATA_DIR');
 });
 
+test.skipIf(!TEST_DATABASE_URL)('a backup does not set up a mistyped PostgreSQL', async () => {
+  const settings = readSettings(await emptyStorage(true));
+  const file = join(settings.dataDir, 'nightly.db');
+  await expect(backUp(settings, file)).rejects.toThrow('it is empty');
+  await expect(backUp(settings, file)).rejects.toThrow('it is empty');
+});
+
 test('a restore waits for the server to stop, and keeps the database that it replaces', async () => {
   const { server, settings, file, dump } = await backedUp(onSqlite);
   await server.addUser('later@example.com');

@@ -2,8 +2,10 @@ import { existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { Kysely, sql } from 'kysely';
 import { copyRows } from './copy-rows';
 import { openDatabase, type DatabasePlace, type Db } from './database';
+import { pendingMigrations } from './migrate';
 import { createPrivateFile, sqliteFileIn } from './sqlite';
 
 /** Writes a consistent copy while the server runs. From either database, it is one SQLite file. */
@@ -12,7 +14,7 @@ export async function backUp(place: DatabasePlace, file: string) {
   await inScratchFolder(dirname(file), async (scratch) => {
     const draft = sqliteFileIn(scratch);
     if (place.databaseUrl) {
-      await copyBetween(place, { dataDir: scratch });
+      await copyBetween(await openUnchanged(place.databaseUrl), () => openDraft(scratch));
     } else {
       createPrivateFile(draft);
       // Not through openDatabase: a backup made before an upgrade must not migrate anything.
@@ -34,7 +36,7 @@ export async function restore(place: DatabasePlace, file: string, now: Date) {
     await copyFile(file, draft);
     await chmod(draft, 0o600);
     checkIntegrity(draft, file);
-    if (place.databaseUrl) return void (await copyBetween({ dataDir: scratch }, place));
+    if (place.databaseUrl) return void (await copyToPostgres(scratch, place));
 
     // Refuses a backup from a newer version before anything is replaced.
     await (await openDatabase({ dataDir: scratch })).destroy();
@@ -54,14 +56,37 @@ export async function restore(place: DatabasePlace, file: string, now: Date) {
 export async function moveToPostgres({ dataDir, databaseUrl }: DatabasePlace) {
   if (!databaseUrl) throw new Error('set DATABASE_URL to the PostgreSQL database to move to');
   refuseIfInUse(existingFileIn(dataDir));
-  return copyBetween({ dataDir }, { dataDir, databaseUrl });
+  return copyToPostgres(dataDir, { dataDir, databaseUrl });
 }
 
-async function copyBetween(from: DatabasePlace, to: DatabasePlace) {
-  const source = await openDatabase(from);
+const copyToPostgres = async (dataDir: string, place: DatabasePlace) =>
+  copyBetween(await openDatabase({ dataDir }), () => openDatabase(place));
+
+/** A backup must neither migrate the database of a running server, nor create a mistyped one. */
+async function openUnchanged(databaseUrl: string) {
+  const { postgresDialect } = await import('./postgres');
+  const db: Db = new Kysely({ dialect: postgresDialect(databaseUrl) });
+  try {
+    if ((await pendingMigrations(db)).length === 0) return db;
+    throw new Error('it is empty, or from an older version, which must make the backup');
+  } catch (cause) {
+    await db.destroy();
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new Error(`cannot back up the database at DATABASE_URL: ${message || code}`, { cause });
+  }
+}
+
+/** A draft that fails is thrown away, so it need not be written twice, as a log would have it. */
+async function openDraft(dataDir: string) {
+  const db = await openDatabase({ dataDir });
+  await sql`pragma journal_mode = memory`.execute(db);
+  return db;
+}
+
+async function copyBetween(source: Db, openTarget: () => Promise<Db>) {
   let target: Db | undefined;
   try {
-    target = await openDatabase(to);
+    target = await openTarget();
     return await copyRows(source, target);
   } finally {
     await Promise.all([source.destroy(), target?.destroy()]);

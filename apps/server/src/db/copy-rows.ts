@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { isPostgres, type Db } from './database';
 
@@ -23,18 +24,29 @@ export async function copyRows(source: Db, target: Db) {
       // A server that ran on the empty database left keys of its own.
       await to.deleteFrom('secrets').execute();
       let copied = 0;
-      for (const table of tables) {
-        for await (const rows of isPostgres(from) ? fetchAll(from, table) : stream(from, table)) {
-          await to
-            .insertInto(table as never)
-            .values(rows as never)
-            .execute();
-          copied += rows.length;
-        }
-      }
+      for (const table of tables) copied += await copyTable(from, to, table);
       return copied;
     }),
   );
+}
+
+async function copyTable(from: Db, to: Db, table: string) {
+  const batches = isPostgres(from) ? fetchAll(from, table) : stream(from, table);
+  let copied = 0;
+  try {
+    for (let { value: rows } = await batches.next(); rows;) {
+      copied += rows.length;
+      const written = to
+        .insertInto(table as never)
+        .values(rows as never)
+        .execute();
+      // The turn lets a statement leave for PostgreSQL, which then works while we read.
+      [{ value: rows }] = await Promise.all([nextTurn().then(() => batches.next()), written]);
+    }
+  } finally {
+    await batches.return();
+  }
+  return copied;
 }
 
 /** Read from the schema itself, so that no new table can be forgotten. */

@@ -17,7 +17,8 @@ export async function readEnrollFile(file: string): Promise<unknown[]> {
       return line.trim() ? (JSON.parse(line) as unknown) : undefined;
     } catch {
       // The parser's own message would quote the line, and with it the keys.
-      throw new Error(`line ${index + 1}: expected one whole JSON object. Nothing was enrolled.`);
+      const cause = 'expected one whole JSON object, with no list around it and no comma after it';
+      throw new Error(`line ${index + 1}: ${cause}. Nothing was enrolled.`);
     }
   });
 }
