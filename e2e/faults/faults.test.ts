@@ -8,11 +8,12 @@ import { SECOND_MS } from '@smart-meter/core/clock';
 import { test, type TestContext } from 'vitest';
 import { startBuiltServer } from '../../bench/support/built-server';
 import { eventually, startFleet } from './fleet';
-import { startNats, startPostgres } from '../../bench/support/services';
+import { startServices } from '../../bench/support/services';
 
 /** Longer than the 120 s of silence after which a meter is offline. */
 const OUTAGE_MS = 135 * SECOND_MS;
 const KILLS = 50;
+const STORM_METERS = Number(process.env.STORM_METERS ?? 500);
 
 async function startNode({ onTestFinished, onTestFailed }: TestContext, env = {}) {
   const node = await startBuiltServer(env);
@@ -22,9 +23,8 @@ async function startNode({ onTestFinished, onTestFailed }: TestContext, env = {}
 }
 
 async function startCluster(context: TestContext, size: number) {
-  const [postgres, nats] = await Promise.all([startPostgres(), startNats()]);
-  context.onTestFinished(async () => void (await Promise.all([postgres.stop(), nats.stop()])));
-  const env = { DATABASE_URL: postgres.url, NATS_URL: nats.url };
+  const { postgres, nats, env, stop } = await startServices();
+  context.onTestFinished(stop);
   const nodes = await Promise.all(Array.from({ length: size }, () => startNode(context, env)));
   return { postgres, nats, nodes };
 }
@@ -43,6 +43,21 @@ test('50 kills during back-fill lose and double nothing', async (context) => {
     await node.program.start();
   }
   fleet.silenceOneMeter();
+  await fleet.expectOnlyTheTrueAlert();
+  await fleet.expectEveryWh();
+});
+
+test('a fleet that reconnects at once keeps its energy, and its frames flow', async (context) => {
+  const node = await startNode(context);
+  const fleet = await startFleet(context, [node], { count: STORM_METERS, historyDays: 1 });
+  await fleet.beginBackfill();
+
+  const killed = node.program.stop('SIGKILL');
+  context.expect(fleet.entriesLeft()).toBeGreaterThan(0);
+  await killed;
+  await node.program.start();
+  fleet.silenceOneMeter();
+  await fleet.expectFramesAt(node);
   await fleet.expectOnlyTheTrueAlert();
   await fleet.expectEveryWh();
 });
