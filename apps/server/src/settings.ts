@@ -94,7 +94,7 @@ export function describeSettings() {
     .join('\n');
 }
 
-export const isLoopback = (host: string) =>
+const isLoopback = (host: string) =>
   ['localhost', '::1', '[::1]'].includes(host) || (isIP(host) === 4 && host.startsWith('127.'));
 
 /** Passwords and meters' keys cross this link, so it is never offered to a network in clear. */

@@ -1,9 +1,9 @@
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { utf8 } from '@scure/base';
 
-export const MAX_SSID_BYTES = 32;
-export const MIN_PASSWORD_CHARS = 8;
-export const MAX_PASSWORD_CHARS = 63;
+const MAX_SSID_BYTES = 32;
+const MIN_PASSWORD_CHARS = 8;
+const MAX_PASSWORD_CHARS = 63;
 
 export const WIFI_SECURITIES = ['open', 'wpa2', 'wpa3', 'enterprise', 'unknown'] as const;
 export type WifiSecurity = (typeof WIFI_SECURITIES)[number];

@@ -43,7 +43,6 @@ const lineSchema = z
     error: 'timezone and since need an owner',
   });
 
-export type EnrollLine = z.input<typeof lineSchema>;
 type Line = z.output<typeof lineSchema> & { number: number };
 
 const refuse = (number: number, reason: string) =>

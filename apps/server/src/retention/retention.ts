@@ -7,7 +7,7 @@ const RESERVATION_CHECK_MS = 15 * SECOND_MS;
 const EXPIRING = ['authorizationCodes', 'sessions', 'claimNonces', 'transferCodes'] as const;
 
 /** Nothing depends on when this runs: whatever has lapsed is refused where it is read. */
-export async function purgeLapsed({ db, clock }: ServerContext) {
+async function purgeLapsed({ db, clock }: ServerContext) {
   const now = clock.now();
   for (const table of EXPIRING) await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
 

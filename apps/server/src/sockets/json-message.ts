@@ -1,4 +1,4 @@
-export const MAX_MESSAGE_DEPTH = 8;
+const MAX_MESSAGE_DEPTH = 8;
 
 const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = [
   0x22, 0x5c, 0x5b, 0x5d, 0x7b, 0x7d,

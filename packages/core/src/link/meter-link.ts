@@ -45,7 +45,6 @@ const logSchemaOf = <Entry extends { seq: number }>(entry: z.ZodType<Entry>) =>
 export const logMessageSchema = logSchemaOf(logEntrySchema);
 /** The least that can be acknowledged. A meter resends a refused log for ever. */
 export const damagedLogSchema = logSchemaOf(z.looseObject({ seq }));
-type LogMessage = z.infer<typeof logMessageSchema>;
 
 function readingSchemaOf(phases: number, solarChannels: number) {
   const values = (count: number, value: z.ZodNumber) =>
@@ -85,8 +84,6 @@ export const READING_SCHEMAS: Record<Channels, z.ZodType<Reading>> = {
   3: readingSchemaOf(3, 0),
   6: readingSchemaOf(3, 3),
 };
-
-export type FromMeter = Reading | LogMessage;
 
 export const meterErrorCodeSchema = z.enum([
   'invalid_json',
