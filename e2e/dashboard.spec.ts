@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { HOUR_MS, MINUTE_MS } from '@smart-meter/core/clock';
 import { readRecording } from '@smart-meter/simulator/sources/read-recording';
 import { recordedPower } from '@smart-meter/simulator/sources/recording';
+import { fixedPower } from '@smart-meter/simulator/sources/scripted';
 import { hasMeasuredData, measuredFile } from '@smart-meter/simulator/testing/measured-data';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -55,6 +56,39 @@ test('acceptance 5: offline status', async ({ page, site, openApp }) => {
 
   meter.resume();
   await expect(badge(page)).toHaveText('Live');
+});
+
+test('bars follow the frames either way from zero', async ({ page, site, openApp }) => {
+  const meter = await site.addMeter({ channels: 3, power: { gridW: [2000, 1000, 500] } });
+  await openApp(`meters/${meter.id}`);
+  /** Where a bar begins and ends, in percent of its track. */
+  const reachOf = (phase: string) =>
+    page.getByTestId(`${phase}-grid-bar`).evaluate((bar) => {
+      const track = bar.parentElement!.getBoundingClientRect();
+      const { left, right } = bar.getBoundingClientRect();
+      return [left, right].map((x) => Math.round((100 * (x - track.left)) / track.width) + 0);
+    });
+  await expect.poll(() => reachOf('R')).toEqual([50, 100]);
+  expect(await reachOf('Y')).toEqual([50, 75]);
+
+  meter.setSource(fixedPower({ gridW: [2000, -2000, 1000] }));
+  await expect.poll(() => reachOf('Y')).toEqual([0, 50]);
+  expect(await reachOf('B')).toEqual([50, 75]);
+});
+
+test('a covered dashboard rests, and is up to date on return', async ({ page, site, openApp }) => {
+  const meter = await site.addMeter({ channels: 3, power: { gridW: [300, 300, 300] } });
+  await openApp(`meters/${meter.id}`);
+  await page.getByTestId('phase-Y').click();
+  const shownGrid = page.getByTestId('grid-power').filter({ visible: true });
+  await expect(shownGrid).toHaveText('+0.30');
+
+  meter.setSource(fixedPower({ gridW: [300, 900, 300] }));
+  await expect(shownGrid).toHaveText('+0.90');
+  await expect(page.getByTestId('total-grid')).toHaveText('+0.90');
+  meter.pause();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(shownGrid).toHaveText('+1.50');
 });
 
 test('one tap fixes a reversed solar clamp', async ({ page, site, clock, openApp }) => {

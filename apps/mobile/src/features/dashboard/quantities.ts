@@ -1,17 +1,17 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { hasSolar } from '@smart-meter/core/meter';
 import type { Figures } from '@smart-meter/core/power/figures';
-import { frameText } from '@/features/live/frameText';
 import type { Quantity } from '@/features/live/powerColors';
 import { spokenGrid, spokenPower } from '@/features/live/powerText';
+import { quickText } from '@/lib/quickText';
 
 export const quantitiesOf = (meter: Meter): Quantity[] =>
   hasSolar(meter.kind) ? ['solarW', 'gridW', 'loadW'] : ['gridW', 'loadW'];
 
 export const quantityName = (meter: Meter, quantity: Quantity) =>
   quantity === 'loadW' && meter.unmeteredSolar
-    ? frameText('dashboard:gridPartLoad')
-    : frameText(`dashboard:quantity.${quantity}`);
+    ? quickText('dashboard:gridPartLoad')
+    : quickText(`dashboard:quantity.${quantity}`);
 
 /** Such as "Solar: 3.00 kilowatts, Grid: exporting 1.00 kilowatts". */
 export function spokenFigures(
@@ -22,7 +22,7 @@ export function spokenFigures(
 ) {
   const spoken = quantities
     .map((quantity) =>
-      frameText('dashboard:spoken', {
+      quickText('dashboard:spoken', {
         name: quantityName(meter, quantity),
         value:
           figures && quantity === 'gridW'
@@ -31,5 +31,5 @@ export function spokenFigures(
       }),
     )
     .join(', ');
-  return isLive || !figures ? spoken : frameText('live:spoken.stale', { figures: spoken });
+  return isLive || !figures ? spoken : quickText('live:spoken.stale', { figures: spoken });
 }

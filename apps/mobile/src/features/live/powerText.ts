@@ -2,7 +2,7 @@ import { gridDirection } from '@smart-meter/core/power/figures';
 import { formatFixed, formatKw, roundForDisplay } from '@smart-meter/core/power/kilowatts';
 import { getLocales } from 'expo-localization';
 import { phoneClockFormat } from '@/lib/locale';
-import { frameText } from './frameText';
+import { quickText } from '@/lib/quickText';
 
 // Read once: these are needed for every frame, and looking them up is slow.
 let decimalMark: string | undefined;
@@ -18,15 +18,15 @@ export const fixedDigits = (value: number, decimals: number) =>
   formatFixed(value, decimals, localDecimalMark());
 
 export const kwText = (watts: number | null, signed = false) =>
-  kwDigits(watts, signed) + (watts === null ? '' : `\u00a0${frameText('live:unit')}`);
+  kwDigits(watts, signed) + (watts === null ? '' : `\u00a0${quickText('live:unit')}`);
 
 export const spokenPower = (watts: number | null) =>
   watts === null
-    ? frameText('live:spoken.unknown')
-    : frameText('live:spoken.power', { value: kwDigits(watts) });
+    ? quickText('live:spoken.unknown')
+    : quickText('live:spoken.power', { value: kwDigits(watts) });
 
 export const spokenGrid = (gridW: number) =>
-  frameText(`live:spoken.${gridDirection(roundForDisplay(gridW))}`, {
+  quickText(`live:spoken.${gridDirection(roundForDisplay(gridW))}`, {
     value: kwDigits(Math.abs(gridW)),
   });
 

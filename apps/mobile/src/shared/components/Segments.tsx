@@ -1,5 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { space, TAP_SIZE, themedStyles } from '@/lib/theme';
+import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -9,6 +9,8 @@ interface Props<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Underlined words, for a choice that ranks below another one. */
+  quiet?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -17,11 +19,16 @@ export function Segments<Value extends string>({
   options,
   value,
   onChange,
+  quiet,
   style,
 }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.row, quiet ? styles.words : styles.track, style]}
+    >
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -30,13 +37,22 @@ export function Segments<Value extends string>({
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, quiet ? styles.word : styles.slot]}
           >
-            <View style={[styles.segment, selected && styles.selected]}>
-              <AppText variant="label" color={selected ? 'onInk' : 'muted'} center>
-                {option.label}
-              </AppText>
-            </View>
+            {quiet ? (
+              <>
+                <AppText variant="label" color={selected ? 'ink' : 'muted'}>
+                  {option.label}
+                </AppText>
+                <View style={[styles.underline, selected && styles.selected]} />
+              </>
+            ) : (
+              <View style={[styles.segment, selected && styles.selected]}>
+                <AppText variant="label" color={selected ? 'onInk' : 'muted'} center>
+                  {option.label}
+                </AppText>
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -46,13 +62,13 @@ export function Segments<Value extends string>({
 
 const useStyles = themedStyles((colors) => ({
   // Large text wraps the segments onto a second row.
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    backgroundColor: colors.well,
-    borderRadius: TAP_SIZE / 2,
-  },
-  target: { flexGrow: 1, minHeight: TAP_SIZE, minWidth: TAP_SIZE, padding: 3 },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  track: { backgroundColor: colors.well, borderRadius: TAP_SIZE / 2 },
+  words: { flexShrink: 1, columnGap: space.sm },
+  target: { minHeight: TAP_SIZE, minWidth: TAP_SIZE },
+  slot: { flexGrow: 1, padding: 3 },
+  word: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  underline: { alignSelf: 'stretch', height: 2, borderRadius: radius.pill },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

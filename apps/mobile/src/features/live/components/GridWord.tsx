@@ -1,7 +1,7 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { gridDirection } from '@smart-meter/core/power/figures';
+import { quickText } from '@/lib/quickText';
 import { AppText, type AppTextProps } from '@/shared/components/AppText';
-import { frameText } from '../frameText';
 import { useFigure } from '../hooks/useFigure';
 import { useIsLive } from '../hooks/useLive';
 import { paintOf } from '../powerColors';
@@ -19,7 +19,7 @@ export function GridWord({ meterId, phase, ...text }: Props) {
   const { text: color } = paintOf('gridW', sign, useIsLive(meterId));
   return (
     <AppText variant="caption" color={color} {...text}>
-      {frameText(`live:direction.${gridDirection(sign ?? 0)}`)}
+      {quickText(`live:direction.${gridDirection(sign ?? 0)}`)}
     </AppText>
   );
 }

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { quickText } from '@/lib/quickText';
 import { radius } from '@/lib/theme';
 import { Badge } from '@/shared/components/Badge';
 import { Skeleton } from '@/shared/components/Skeleton';
@@ -6,7 +6,6 @@ import { useAwaitsFrame } from '../hooks/useAwaitsFrame';
 import { useIsLive } from '../hooks/useLive';
 
 export function LiveBadge({ meterId }: { meterId: string }) {
-  const { t } = useTranslation('live');
   const isLive = useIsLive(meterId);
   if (useAwaitsFrame(meterId)) return <Skeleton width={60} height={26} radius={radius.pill} />;
   return (
@@ -14,7 +13,7 @@ export function LiveBadge({ meterId }: { meterId: string }) {
       dot
       testID="live-badge"
       tone={isLive ? 'good' : 'neutral'}
-      label={t(isLive ? 'live' : 'offline')}
+      label={quickText(isLive ? 'live:live' : 'live:offline')}
     />
   );
 }

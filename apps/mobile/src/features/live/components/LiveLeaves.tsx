@@ -17,12 +17,13 @@ export function LiveText({ meterId, read }: LiveTextProps): ReactNode {
 
 export interface LiveBarProps {
   meterId: string;
+  /** Its width, in percent of its parent's. */
   read: (live: MeterLive) => number;
-  lookOf: (value: number) => { left: `${number}%`; width: `${number}%`; backgroundColor: string };
   style: StyleProp<ViewStyle>;
   testID: string;
 }
 
-export function LiveBar({ meterId, read, lookOf, style, testID }: LiveBarProps) {
-  return <View testID={testID} style={[style, lookOf(useLive(meterId, read))]} />;
+export function LiveBar({ meterId, read, style, testID }: LiveBarProps) {
+  const percent = useLive(meterId, read);
+  return <View testID={testID} style={[style, { width: `${percent}%` }]} />;
 }

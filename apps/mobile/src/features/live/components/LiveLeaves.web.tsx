@@ -37,9 +37,11 @@ export function LiveText({ meterId, read }: LiveTextProps) {
   return <span ref={useWrittenElement(meterId, read, writeText)} />;
 }
 
-export function LiveBar({ meterId, read, lookOf, style, testID }: LiveBarProps) {
-  const bar = useWrittenElement(meterId, read, (div, value) => {
-    Object.assign(div.style, lookOf(value));
-  });
+function writeWidth(bar: HTMLElement, percent: number) {
+  bar.style.width = `${percent}%`;
+}
+
+export function LiveBar({ meterId, read, style, testID }: LiveBarProps) {
+  const bar = useWrittenElement(meterId, read, writeWidth);
   return <View ref={bar as Ref<View>} testID={testID} style={style} />;
 }

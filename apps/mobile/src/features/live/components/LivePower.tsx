@@ -1,9 +1,9 @@
 import type { Phase } from '@smart-meter/core/meter';
 import type { MeterFigures } from '@smart-meter/core/power/figures';
 import { StyleSheet } from 'react-native';
+import { quickText } from '@/lib/quickText';
 import { AppText, type AppTextProps } from '@/shared/components/AppText';
 import type { MeterLive } from '@/stores/liveStore';
-import { frameText } from '../frameText';
 import { useFigure } from '../hooks/useFigure';
 import { useIsLive } from '../hooks/useLive';
 import { paintOf, type Quantity } from '../powerColors';
@@ -34,7 +34,7 @@ export function LivePower({ meterId, quantity, phase, withUnit, style, ...text }
   return (
     <AppText numberOfLines={1} color={color} style={[styles.digits, style]} {...text}>
       <LiveText meterId={meterId} read={digits} />
-      {withUnit && sign !== null && `\u00a0${frameText('live:unit')}`}
+      {withUnit && sign !== null && `\u00a0${quickText('live:unit')}`}
     </AppText>
   );
 }

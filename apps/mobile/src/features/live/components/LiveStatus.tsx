@@ -1,9 +1,9 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { StyleSheet, View } from 'react-native';
 import { formatMoment } from '@/lib/locale';
+import { quickText } from '@/lib/quickText';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
-import { frameText } from '../frameText';
 import { useAwaitsFrame } from '../hooks/useAwaitsFrame';
 import { useIsLive } from '../hooks/useLive';
 import { clockText } from '../powerText';
@@ -42,9 +42,9 @@ function LastUpdate({ meter }: { meter: Meter }) {
 }
 
 function updateText(at: string | null, withSeconds: boolean) {
-  if (at === null) return frameText('live:noUpdate');
+  if (at === null) return quickText('live:noUpdate');
   const time = withSeconds ? clockText(Date.parse(at)) : formatMoment(at);
-  return frameText('live:lastUpdate', { time });
+  return quickText('live:lastUpdate', { time });
 }
 
 const styles = StyleSheet.create({

@@ -33,8 +33,9 @@ export function handleLiveMessage(message: ToPhone, nowMs: number) {
 
 /** Reloads the list once for all the meters that were added, or set up, on another device. */
 export function catchUpMeterList() {
+  if (announced.size === 0) return;
   const listed = queryClient.getQueryData(metersQuery.queryKey);
-  if (announced.size === 0 || !listed || queryClient.isFetching(metersQuery) > 0) return;
+  if (!listed || queryClient.isFetching(metersQuery) > 0) return;
   for (const { id, state } of listed) {
     if (state !== 'provisioning' || announced.get(id) !== 'live') announced.delete(id);
   }

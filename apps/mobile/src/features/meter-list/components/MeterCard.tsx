@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Meter } from '@smart-meter/core/api/meters';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRoom } from '@/features/dashboard/hooks/useRoom';
 import { GridWord } from '@/features/live/components/GridWord';
@@ -9,6 +8,7 @@ import { LivePower } from '@/features/live/components/LivePower';
 import { useSpokenFigures } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
 import { spokenGrid } from '@/features/live/powerText';
+import { quickText } from '@/lib/quickText';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
@@ -23,15 +23,14 @@ const LOOKS = {
 } as const;
 
 export function MeterCard({ meter }: { meter: Meter }) {
-  const { t } = useTranslation(['meterList', 'common', 'live']);
   const navigation = useNavigation();
   const { isTight, isStacked } = useRoom();
   const isLive = useIsLive(meter.id);
   const spoken = useSpokenFigures(meter.id);
 
-  const kind = t(`common:kinds.${meter.kind}`);
+  const kind = quickText(`common:kinds.${meter.kind}`);
   const unfinished = meter.state === 'provisioning' && !isLive;
-  const status = t(isLive ? 'live:live' : 'live:offline');
+  const status = quickText(isLive ? 'live:live' : 'live:offline');
   const power = isLive && spoken && spokenGrid(spoken.gridW);
   return (
     <Touchable
@@ -47,7 +46,9 @@ export function MeterCard({ meter }: { meter: Meter }) {
             {meter.name}
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={isStacked ? 2 : 1}>
-            {unfinished ? t('settingUp') : t('details', { kind, serial: meter.serial })}
+            {unfinished
+              ? quickText('meterList:settingUp')
+              : quickText('meterList:details', { kind, serial: meter.serial })}
           </AppText>
           <View style={styles.reading}>
             <View style={styles.power}>

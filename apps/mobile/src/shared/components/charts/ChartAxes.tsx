@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { MAX_FONT_SCALE, space, themedStyles } from '@/lib/theme';
 import { AppText } from '../AppText';
@@ -27,7 +28,7 @@ export function ValueLabels({ format, ...axis }: Axis & { format: (value: number
   );
 }
 
-export function Rules({ height, ...axis }: Axis & { height: number }) {
+export const Rules = memo(function Rules({ height, ...axis }: Axis & { height: number }) {
   const styles = useStyles();
   return axisValues(axis).map((value, index, { length }) => (
     <View
@@ -39,7 +40,7 @@ export function Rules({ height, ...axis }: Axis & { height: number }) {
       ]}
     />
   ));
-}
+});
 
 interface TickProps {
   ticks: readonly Tick[];
@@ -48,7 +49,7 @@ interface TickProps {
   height: number;
 }
 
-export function TickLabels({ ticks, slots, width, height }: TickProps) {
+export const TickLabels = memo(function TickLabels({ ticks, slots, width, height }: TickProps) {
   const styles = useStyles();
   const longest = Math.max(0, ...ticks.map(({ label }) => label.length));
   const tickWidth = (longest * LABEL_CHARACTER_WIDTH + space.sm) * useFontScale();
@@ -69,7 +70,7 @@ export function TickLabels({ ticks, slots, width, height }: TickProps) {
       {label}
     </AppText>
   ));
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   values: {

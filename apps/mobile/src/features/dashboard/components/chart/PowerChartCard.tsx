@@ -8,7 +8,6 @@ import { space } from '@/lib/theme';
 import { Card } from '@/shared/components/Card';
 import { Segments } from '@/shared/components/Segments';
 import { quantitiesOf, quantityName } from '../../quantities';
-import { LineTabs } from './LineTabs';
 import { RecentChart } from './RecentChart';
 import { TodayChart } from './TodayChart';
 
@@ -38,14 +37,16 @@ export function PowerChartCard({ meter }: { meter: Meter }) {
       {/* Quarter-hours are not kept by phase. */}
       {range === 'recent' && phasesOf(meter.kind).length > 1 && (
         <View style={styles.lines}>
-          <LineTabs
+          <Segments
+            quiet
             label={t('chart.split.label')}
             options={SPLITS.map((value) => ({ value, label: t(`chart.split.${value}`) }))}
             value={split}
             onChange={setSplit}
           />
           {byPhase && hasSolar(meter.kind) && (
-            <LineTabs
+            <Segments
+              quiet
               label={t('chart.quantity')}
               options={quantitiesOf(meter).map((value) => ({
                 value,

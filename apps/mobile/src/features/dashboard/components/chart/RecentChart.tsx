@@ -8,6 +8,8 @@ import { useLive } from '@/features/live/hooks/useLive';
 import { useTrail } from '@/features/live/hooks/useTrail';
 import type { Quantity } from '@/features/live/powerColors';
 import { clockText } from '@/features/live/powerText';
+import { quickText } from '@/lib/quickText';
+import type { Tick } from '@/shared/components/charts/axis';
 import { phaseLines, totalLines } from './powerLines';
 import { PowerPlot } from './PowerPlot';
 
@@ -19,29 +21,32 @@ interface Props {
   byPhase?: Quantity;
 }
 
-export function RecentChart(props: Props) {
-  const { isPending } = useTrail(props.meter.id);
-  return <MovingPlot {...props} loading={isPending} />;
-}
-
-function MovingPlot({ meter, phase, byPhase, loading }: Props & { loading: boolean }) {
+export function RecentChart({ meter, phase, byPhase }: Props) {
   const { t } = useTranslation('dashboard');
-  const trail = useLive(meter.id, ({ drawnTrail }) => drawnTrail);
-  const endMs = useLive(meter.id, ({ chartEndMs }) => chartEndMs);
-  const { startMs, slots } = trailWindow(trail ?? [], endMs);
+  const { isPending } = useTrail(meter.id);
   const ticks = [15, 10, 5, 0].map((minutes) => ({
     slot: RECENT_STEPS - 0.5 - (minutes * MINUTE_MS) / RECENT_STEP_MS,
     label: minutes ? t('chart.minutesAgo', { minutes }) : t('chart.now'),
   }));
   return (
+    <MovingPlot meter={meter} phase={phase} byPhase={byPhase} ticks={ticks} loading={isPending} />
+  );
+}
+
+function MovingPlot(props: Props & { ticks: Tick[]; loading: boolean }) {
+  const { meter, phase, byPhase, ticks, loading } = props;
+  const trail = useLive(meter.id, ({ drawnTrail }) => drawnTrail);
+  const endMs = useLive(meter.id, ({ chartEndMs }) => chartEndMs);
+  const { startMs, slots } = trailWindow(trail ?? [], endMs);
+  return (
     <PowerPlot
       testID="recent-chart"
-      label={t('chart.recentLabel')}
+      label={quickText('dashboard:chart.recentLabel')}
       lines={byPhase ? phaseLines(meter, slots, byPhase) : totalLines(meter, slots, phase)}
       ticks={ticks}
       titleOf={(slot) => clockText(startMs + slot * RECENT_STEP_MS)}
       loading={loading}
-      emptyText={t('chart.noRecent')}
+      emptyText={quickText('dashboard:chart.noRecent')}
     />
   );
 }

@@ -4,11 +4,11 @@ import { situationOf, solarSharePercent } from '@smart-meter/core/power/flows';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LiveText } from '@/features/live/components/LiveLeaves';
-import { frameText } from '@/features/live/frameText';
 import { useSpokenFigures } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
 import { kwText } from '@/features/live/powerText';
 import { figuresIn } from '@/features/live/shownFigures';
+import { quickText } from '@/lib/quickText';
 import { typography } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { useIsOffline } from '@/stores/connectionStore';
@@ -18,7 +18,7 @@ import { useRoom } from '../../hooks/useRoom';
 function sentenceFor(meter: Meter, figures: Figures) {
   const situation = situationOf(figures);
   const explained = situation === 'unexplainedExport' && meter.unmeteredSolar;
-  return frameText(`dashboard:situation.${explained ? 'unmeteredExport' : situation}`, {
+  return quickText(`dashboard:situation.${explained ? 'unmeteredExport' : situation}`, {
     grid: kwText(Math.abs(figures.gridW)),
     percent: solarSharePercent(figures) ?? 0,
   });

@@ -1,12 +1,13 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { barPercent } from '@smart-meter/core/power/bars';
 import { View } from 'react-native';
-import { LiveBar, type LiveBarProps } from '@/features/live/components/LiveLeaves';
+import { LiveBar } from '@/features/live/components/LiveLeaves';
 import { useFigure } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
 import { paintOf, type Quantity } from '@/features/live/powerColors';
 import { figuresIn } from '@/features/live/shownFigures';
 import { radius, themedStyles, useColors } from '@/lib/theme';
+import type { MeterLive } from '@/stores/liveStore';
 
 const THICKNESS = 6;
 
@@ -25,22 +26,18 @@ export function PhaseBar({ meterId, phase, quantity }: Props) {
     meterId,
     ({ phases }) => quantity === 'gridW' || phases.some((row) => (row[quantity] ?? 0) < 0),
   );
-  const lookOf: LiveBarProps['lookOf'] = (percent) => {
-    const reach = twoWay ? percent / 2 : percent;
-    return {
-      left: `${twoWay ? 50 + Math.min(0, reach) : 0}%`,
-      width: `${Math.abs(reach)}%`,
-      backgroundColor: colors[paintOf(quantity, percent, isLive).mark],
-    };
-  };
+  const sign = useFigure(meterId, (figures) => Math.sign(barPercent(figures, phase, quantity)));
+  const { mark } = paintOf(quantity, sign, isLive);
+  const width = ({ frame }: MeterLive) =>
+    frame ? Math.abs(barPercent(figuresIn(frame), phase, quantity)) / (twoWay ? 2 : 1) : 0;
+  const side = twoWay && (sign === -1 ? styles.left : styles.right);
   return (
     <View style={styles.track}>
       <LiveBar
         testID={`${phase}-${quantity.slice(0, -1)}-bar`}
         meterId={meterId}
-        read={({ frame }) => (frame ? barPercent(figuresIn(frame), phase, quantity) : 0)}
-        lookOf={lookOf}
-        style={styles.fill}
+        read={width}
+        style={[styles.fill, side, { backgroundColor: colors[mark] }]}
       />
       {twoWay && <View style={styles.zero} />}
     </View>
@@ -50,6 +47,8 @@ export function PhaseBar({ meterId, phase, quantity }: Props) {
 const useStyles = themedStyles((colors) => ({
   track: { height: THICKNESS, borderRadius: radius.pill, backgroundColor: colors.well },
   fill: { position: 'absolute', height: THICKNESS, borderRadius: 2 },
+  left: { right: '50%' },
+  right: { left: '50%' },
   zero: {
     position: 'absolute',
     left: '50%',

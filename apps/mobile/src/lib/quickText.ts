@@ -1,15 +1,15 @@
 import type { ParseKeys } from 'i18next';
-import { i18n } from '@/lib/i18n';
+import { i18n } from './i18n';
 
 type Key = ParseKeys<['common', 'dashboard', 'live', 'meterList']>;
 
 const pieces = new Map<Key, string[]>();
 
 /**
- * `i18n.t` for texts that change with the frames. It looks each one up once, since a look-up
- * costs more than drawing the text. Without plurals and formats.
+ * `i18n.t` for texts that change with each frame or each scrolled row. It looks each one up once,
+ * since a look-up costs more than drawing the text. Without plurals and formats.
  */
-export function frameText(key: Key, values: Record<string, string | number> = {}) {
+export function quickText(key: Key, values: Record<string, string | number> = {}) {
   let parts = pieces.get(key);
   if (!parts) {
     const template: string = i18n.t(key as never, { skipInterpolation: true });
