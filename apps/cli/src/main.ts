@@ -23,6 +23,14 @@ registerData(program);
 registerFactory(program);
 registerSimulate(program);
 
+for (const command of program.commands) {
+  if (!['user', 'meter', 'backup', 'restore'].includes(command.name())) continue;
+  command.addHelpText(
+    'afterAll',
+    '\nSet DATA_DIR (./data) or DATABASE_URL as the server has them.',
+  );
+}
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -7,7 +7,8 @@ export async function readPassword(prompt: string) {
   const lines = createInterface({ input: process.stdin, terminal });
   if (terminal) process.stderr.write(prompt);
   try {
-    for await (const line of lines) return line;
+    // Windows tools put a byte order mark first, which nobody could type at sign-in.
+    for await (const line of lines) return line.replace(/^\uFEFF/, '');
   } finally {
     lines.close();
     if (terminal) process.stderr.write('\n');

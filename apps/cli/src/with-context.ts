@@ -5,8 +5,10 @@ import { readSettings } from '@smart-meter/server/settings';
 export async function withContext(command: (context: ServerContext) => Promise<void>) {
   const { closeContext, openContext } = await import('@smart-meter/server/context');
   const { markingChanges } = await import('@smart-meter/server/db/other-writers');
+  // Servers notice its changes in the database, so a command works while NATS is down.
+  const settings = { ...readSettings(process.env), natsUrl: undefined };
   // Standard output is for the command's result alone.
-  const context = await openContext({ settings: readSettings(process.env), logTo: process.stderr });
+  const context = await openContext({ settings, logTo: process.stderr });
   try {
     await markingChanges(context, () => command(context));
   } finally {

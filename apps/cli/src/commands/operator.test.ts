@@ -59,7 +59,7 @@ async function installation() {
 
 test('the commands work before the first start and beside a running server', async () => {
   const { folder, run, serve } = await installation();
-  await run(['user', 'add', EMAIL], ' spaces stay \r\n');
+  await run(['user', 'add', EMAIL], '\uFEFF spaces stay \r\n');
   const server = await serve();
   const phone = await signInAs(server, { email: EMAIL, password: ' spaces stay ' });
 
@@ -97,7 +97,14 @@ test('first commands that start together do not trip over the migrations', async
   expect((await Promise.all(adding)).map(({ err }) => err)).toEqual(['', '', '']);
 });
 
+test('accounts can be managed while NATS is down', async () => {
+  const { run } = await installation();
+  const settings = { NATS_URL: 'nats://127.0.0.1:1' };
+  expect(await run(['user', 'add', EMAIL], 'a few words', settings)).toMatchObject({ status: 0 });
+});
+
 test.each([
+  [['meter', 'enroll', '.'], '', {}, '. is a folder'],
   [['user', 'token', EMAIL], '', {}, `there is no account for ${EMAIL}`],
   [['user', 'add', EMAIL], 'short', {}, 'password: at least 8 characters'],
   [['serve'], '', { HOST: '0.0.0.0' }, 'HOST: 0.0.0.0 is a public address without TLS'],

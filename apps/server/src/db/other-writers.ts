@@ -18,17 +18,14 @@ async function readMark(db: Db) {
   return JSON.stringify((await query.execute(db)).rows);
 }
 
-/** Runs a command's work. On PostgreSQL without NATS, leaves a mark if that concerns a socket. */
-export async function markingChanges(
-  { db, bus, settings }: ServerContext,
-  work: () => Promise<unknown>,
-) {
+/** Runs a command's work. On PostgreSQL, leaves a mark if that concerns a socket. */
+export async function markingChanges({ db, bus }: ServerContext, work: () => Promise<unknown>) {
   let hasChanged = false;
   for (const topic of ['meterChanged', 'accessChanged'] as const) {
     bus.subscribe(topic, () => (hasChanged = true));
   }
   await work();
-  if (!hasChanged || !isPostgres(db) || settings.natsUrl) return;
+  if (!hasChanged || !isPostgres(db)) return;
   const value = randomUUID();
   await db
     .insertInto('secrets')
@@ -38,8 +35,8 @@ export async function markingChanges(
 }
 
 /**
- * Calls `onWrite` soon after a command has written to the database: without NATS, it has no bus on
- * which to announce its changes. Returns the function that stops watching.
+ * Calls `onWrite` soon after a command has written to the database: it has no bus on which to
+ * announce its changes. Returns the function that stops watching.
  */
 export function watchOtherWriters({ db, log }: ServerContext, onWrite: () => Promise<unknown>) {
   const stopping = new AbortController();

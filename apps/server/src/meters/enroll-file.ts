@@ -5,7 +5,9 @@ const MAX_FILE_BYTES = 64 * 1024 * 1024;
 
 /** The value of each line of a JSON Lines file, with `undefined` for a blank one. */
 export async function readEnrollFile(file: string): Promise<unknown[]> {
-  if ((await stat(file)).size > MAX_FILE_BYTES) {
+  const found = await stat(file);
+  if (found.isDirectory()) throw new Error(`${file} is a folder; name the enroll file in it`);
+  if (found.size > MAX_FILE_BYTES) {
     throw new Error(`${file} is over ${MAX_FILE_BYTES / 2 ** 20} MiB; split it into several files`);
   }
   const text = new TextDecoder().decode(await readFile(file));
