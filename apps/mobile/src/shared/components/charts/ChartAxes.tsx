@@ -53,8 +53,10 @@ export const TickLabels = memo(function TickLabels({ ticks, slots, width, height
   const styles = useStyles();
   const longest = Math.max(0, ...ticks.map(({ label }) => label.length));
   const tickWidth = (longest * LABEL_CHARACTER_WIDTH + space.sm) * useFontScale();
-  const leftOf = (slot: number) =>
-    Math.min(((slot + 0.5) / slots) * width - tickWidth / 2, width + space.md - tickWidth);
+  const leftOf = (slot: number) => {
+    const centred = ((slot + 0.5) / slots) * width - tickWidth / 2;
+    return Math.max(-space.xl, Math.min(centred, width + space.md - tickWidth));
+  };
   return thinTicks(ticks, (tickWidth / width) * slots).map(({ slot, label }) => (
     <AppText
       key={slot}

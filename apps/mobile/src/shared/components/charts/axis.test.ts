@@ -5,6 +5,7 @@ test.each([
   [0, 0.27, [0, 0.1, 0.2, 0.3]],
   [120, 9541, [0, 2500, 5000, 7500, 10000]],
   [-1300, 2400, [-2000, -1000, 0, 1000, 2000, 3000]],
+  [-5400, 5600, [-6000, -3000, 0, 3000, 6000]],
   [-4, -1, [-4, -3, -2, -1, 0]],
 ])('the axis for %d to %d cuts off neither the data nor zero', (min, max, values) => {
   expect(axisValues(axisOf(min, max))).toEqual(values);

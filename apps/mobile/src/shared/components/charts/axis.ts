@@ -1,4 +1,5 @@
 const WANTED_STEPS = 4;
+const ROUND_STEPS = [1, 2, 2.5, 3, 4, 5];
 
 export interface Axis {
   floor: number;
@@ -15,7 +16,7 @@ export function axisOf(min: number, max: number): Axis {
   const high = Math.max(max, 0) || (low < 0 ? 0 : 1);
   const roughStep = (high - low) / WANTED_STEPS;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const step = magnitude * ([1, 2, 2.5, 5].find((size) => size * magnitude >= roughStep) ?? 10);
+  const step = magnitude * (ROUND_STEPS.find((size) => size * magnitude >= roughStep) ?? 10);
   return {
     floor: tidy(Math.floor(low / step) * step),
     ceiling: tidy(Math.ceil(high / step) * step),
