@@ -5,6 +5,7 @@ import { registerAuth } from './accounts/auth';
 import { registerAccountRoutes } from './accounts/routes';
 import { registerAlertRoutes } from './alerts/routes';
 import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
+import { checkSessionAndMeter } from './energy/history-row';
 import { createLogWriter } from './energy/log-writer';
 import { registerEnergyRoutes } from './energy/routes';
 import type { Api } from './http/api';
@@ -66,14 +67,19 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     );
 
     await registerAuth(app, { context, accessTokens, limits, servesWebApp: Boolean(webAppDir) });
+    const guard = { db: context.db, accessTokens, limits };
     await app.register(async (api: Api) => {
-      requireBearer(api, accessTokens, limits);
+      requireBearer(api, guard);
       registerAccountRoutes(api, context, limits);
       registerMeterRoutes(api, context, limits);
       registerRecentRoute(api, context, feeds);
       registerAlertRoutes(api, context);
-      registerEnergyRoutes(api, context, feeds);
       registerTariffRoutes(api, context, feeds);
+    });
+    await app.register(async (api: Api) => {
+      api.decorateRequest('historyRow');
+      requireBearer(api, guard, checkSessionAndMeter);
+      registerEnergyRoutes(api, context, feeds);
       registerInsightRoutes(api, context, feeds);
     });
     if (webAppDir) await serveWebApp(app, webAppDir);

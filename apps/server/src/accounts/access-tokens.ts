@@ -19,6 +19,9 @@ const selectSession = reusedQuery((db, sessionId: string) =>
   db.selectFrom('sessions').select('id').where('id', '=', sessionId),
 );
 
+export const hasSession = async (db: Db, sessionId: string) =>
+  (await selectSession(db, sessionId)).length > 0;
+
 export type AccessTokens = Awaited<ReturnType<typeof openAccessTokens>>;
 
 export async function openAccessTokens({ db, clock }: Pick<ServerContext, 'db' | 'clock'>) {
@@ -41,7 +44,15 @@ export async function openAccessTokens({ db, clock }: Pick<ServerContext, 'db' |
     return access;
   }
 
+  /** Undefined for a bad or lapsed token. Its session may have ended. */
+  async function readClaims(token: string) {
+    const access = verified.get(token) ?? (await checkSignature(token));
+    return access && access.expiresAtMs > clock.now() ? access : undefined;
+  }
+
   return {
+    readClaims,
+
     sign: ({ userId, sessionId, expiresAtMs }: Access) =>
       new SignJWT({ sid: sessionId })
         .setProtectedHeader({ alg: 'EdDSA', typ: TOKEN_TYPE })
@@ -53,10 +64,8 @@ export async function openAccessTokens({ db, clock }: Pick<ServerContext, 'db' |
 
     /** Undefined for a bad, lapsed or revoked token. Rejects only if the database fails. */
     async verify(token: string): Promise<Access | undefined> {
-      const access = verified.get(token) ?? (await checkSignature(token));
-      if (!access || access.expiresAtMs <= clock.now()) return undefined;
-      const rows = await selectSession(db, access.sessionId);
-      return rows.length > 0 ? access : undefined;
+      const access = await readClaims(token);
+      return access && (await hasSession(db, access.sessionId)) ? access : undefined;
     },
   };
 }

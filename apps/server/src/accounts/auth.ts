@@ -5,6 +5,7 @@ import { PHONE_REDIRECT_URI, WEB_APP_PATH } from '@smart-meter/core/api/account'
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import type { Limits } from '../http/limits';
+import { protectPages } from '../http/security-headers';
 import type { AccessTokens } from './access-tokens';
 import { createCodeGrant, type CodeGrant } from './code-grant';
 import { registerSignInRoutes } from './sign-in-routes';
@@ -37,6 +38,7 @@ export async function registerAuth(
   ]);
 
   await app.register(async (auth: Api) => {
+    await protectPages(auth);
     await auth.register(formbody);
     await auth.register(cookie);
     auth.addHook('onRequest', async (_request, reply) => {

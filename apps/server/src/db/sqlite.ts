@@ -4,9 +4,11 @@ import { setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
+  SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
+  type SqliteDatabase,
   type SqliteStatement,
   type TransactionSettings,
 } from 'kysely';
@@ -32,6 +34,11 @@ export function createPrivateFile(file: string) {
   }
 }
 
+function isBusy(error: unknown) {
+  const { code } = error as NodeJS.ErrnoException;
+  return code === 'SQLITE_BUSY' || code === 'SQLITE_BUSY_RECOVERY';
+}
+
 /** SQLite's own wait for a lock would block the event loop, and with it every live frame. */
 function waitingWhileBusy(connection: DatabaseConnection): DatabaseConnection {
   return {
@@ -41,9 +48,7 @@ function waitingWhileBusy(connection: DatabaseConnection): DatabaseConnection {
         try {
           return await connection.executeQuery<Row>(query);
         } catch (error) {
-          const { code = '' } = error as NodeJS.ErrnoException;
-          const isPassing = code === 'SQLITE_BUSY' || code === 'SQLITE_BUSY_RECOVERY';
-          if (!isPassing || waitedMs >= BUSY_TIMEOUT_MS) throw error;
+          if (!isBusy(error) || waitedMs >= BUSY_TIMEOUT_MS) throw error;
           await setTimeout(BUSY_RETRY_MS);
         }
       }
@@ -76,6 +81,27 @@ class SharedFileDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
     const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
     await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+type OpenFile = SqliteDatabase & Pick<Sqlite.Database, 'inTransaction'>;
+
+export class SharedFileAdapter extends SqliteAdapter {
+  constructor(private readonly file: OpenFile) {
+    super();
+  }
+
+  /**
+   * Runs a select without Kysely's dozen promises. Undefined if it has to wait its turn: outside
+   * its transaction, nobody may see uncommitted rows.
+   */
+  readIfFree(sql: string, parameters: unknown[]) {
+    try {
+      return this.file.inTransaction ? undefined : this.file.prepare(sql).all(parameters);
+    } catch (error) {
+      if (isBusy(error)) return undefined;
+      throw error;
+    }
   }
 }
 
@@ -121,6 +147,7 @@ export function sqliteDialect(file: string) {
     },
   };
   return new (class extends SqliteDialect {
+    override createAdapter = () => new SharedFileAdapter(database);
     override createDriver = () => new SharedFileDriver({ database });
   })({ database });
 }

@@ -1,6 +1,6 @@
 import type { MeterHooks } from '../meters/hooks';
 import { headOf, parseLedger } from './ledger/ledger';
-import { selectLedger, writeLedgers } from './log-store';
+import { writeLedgers } from './log-store';
 
 export const energyHooks: MeterHooks = {
   async historyRestarted(tx, { id }) {
@@ -11,7 +11,12 @@ export const energyHooks: MeterHooks = {
 
   /** The meter may have served somebody else meanwhile, so that time stays without data. */
   async restored(tx, { id }, now) {
-    const [stored = { meterId: id, ledger: null, openDay: null }] = await selectLedger(tx, id);
+    const rows = await tx
+      .selectFrom('energyLedgers')
+      .selectAll()
+      .where('meterId', '=', id)
+      .execute();
+    const [stored = { meterId: id, ledger: null, openDay: null }] = rows;
     const ledger = parseLedger(stored.ledger);
     const resumedAt = Math.max(now, ledger ? headOf(ledger).ts + 1 : 0);
     await writeLedgers(tx, [{ ...stored, resumedAt }]);

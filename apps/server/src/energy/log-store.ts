@@ -1,13 +1,16 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { LogEntry } from '@smart-meter/core/link/meter-link';
 import { hasSolar } from '@smart-meter/core/meter';
-import { batchesOf, type Db, isPostgres } from '../db/database';
-import { reusedQuery } from '../db/reused-query';
+import { type Db, isPostgres } from '../db/database';
 import { presentMeters } from '../meters/meter-store';
 import type { MeterRow } from '../meters/tables';
 import { quarterAt, utcDayOf } from './calendar/dates';
 import { advance, boundsOf, type Ledger, parseLedger } from './ledger/ledger';
 import { toDayRows } from './quarter-store';
 import type { EnergyTables } from './tables';
+
+/** One entry after a long silence fills every day of it. Live frames flow between two such runs. */
+const DAYS_PER_TURN = 200;
 
 export interface LogBatch {
   serial: string;
@@ -20,11 +23,7 @@ export interface LedgerChange {
   after: Ledger;
 }
 
-export const selectLedger = reusedQuery((db, meterId: string) =>
-  db.selectFrom('energyLedgers').selectAll().where('meterId', '=', meterId),
-);
-
-/** Takes the log messages of many meters in one transaction, with a fixed number of statements. */
+/** Takes the log messages of many meters in one transaction, with statements that they share. */
 export async function storeLogs(tx: Db, batches: readonly LogBatch[], now: number) {
   const freshBySerial = await takeFreshEntries(tx, batches);
   if (freshBySerial.size === 0) return [];
@@ -51,7 +50,11 @@ export async function storeLogs(tx: Db, batches: readonly LogBatch[], now: numbe
       ledger: JSON.stringify(result.ledger),
       openDay,
     });
-    for (const row of toDayRows(meter.id, result.quarters, quarters)) dayRows.push(row);
+    for (const row of toDayRows(meter.id, result.quarters, quarters)) {
+      if (dayRows.push(row) < DAYS_PER_TURN) continue;
+      await writeDays(tx, dayRows.splice(0));
+      await nextTurn();
+    }
   }
   await writeLedgers(tx, ledgerRows);
   await writeDays(tx, dayRows);
@@ -129,15 +132,14 @@ export async function writeLedgers(tx: Db, rows: EnergyTables['energyLedgers'][]
 }
 
 async function writeDays(tx: Db, rows: EnergyTables['energyDays'][]) {
-  for (const batch of batchesOf(rows)) {
-    await tx
-      .insertInto('energyDays')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['meterId', 'day'])
-          .doUpdateSet((row) => ({ quarters: row.ref('excluded.quarters') })),
-      )
-      .execute();
-  }
+  if (rows.length === 0) return;
+  await tx
+    .insertInto('energyDays')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['meterId', 'day'])
+        .doUpdateSet((row) => ({ quarters: row.ref('excluded.quarters') })),
+    )
+    .execute();
 }

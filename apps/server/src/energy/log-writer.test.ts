@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { batchesOf } from '../db/database';
 import { connectMeter } from '../sockets/testing/links';
 import { startTestServer } from '../testing/test-server';
+import { storeLogs } from './log-store';
 import { createLogWriter } from './log-writer';
 import { entryAt, logOf, STEADY_KW } from './testing/logs';
 import { Site, sitesAt } from './testing/site';
@@ -119,4 +120,23 @@ test('writers that race with the same logs, cut differently, double nothing', as
       coverage: 'measured',
     });
   }
+});
+
+test('a silence of years is spread in full, with turns for live frames in between', async () => {
+  const site = await addSite({ log: [entryAt('2020-01-01T00:00Z')] });
+  const entries = [{ ...entryAt('2026-01-01T00:00Z', { importWh: 20_000_001 }), seq: 2 }];
+  let turns = 0;
+  const count = () => (turns++, (next = setImmediate(count)));
+  let next = setImmediate(count);
+  const { db, clock } = site.server.context;
+  await db
+    .transaction()
+    .execute((tx) => storeLogs(tx, [{ serial: site.meter.serial, entries }], clock.now()));
+  clearImmediate(next);
+
+  expect(turns).toBeGreaterThan(6);
+  expect(await site.summary('2020-01-01', '2026-01-01')).toMatchObject({
+    importWh: 20_000_001,
+    coverage: 'estimated',
+  });
 });

@@ -53,7 +53,7 @@ export function createLogWriter(context: ServerContext): LogWriter {
     size: 1,
     async work(items) {
       for (const { change, append } of items) {
-        await MeterHistory.rollUp(context, change.meter, change.before?.anchor.ts);
+        await MeterHistory.rollUp(context, change.meter.id, change.before?.anchor.ts);
         append.resolve();
       }
     },

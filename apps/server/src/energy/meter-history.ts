@@ -2,17 +2,18 @@ import type { MeterCalendar } from '@smart-meter/core/api/energy';
 import { MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { hasSolar } from '@smart-meter/core/meter';
 import type { ServerContext } from '../context';
-import type { MeterRow } from '../meters/tables';
+import { noSuchMeter } from '../meters/meter-store';
 import { type Amount, formatAmount } from '../tariffs/amounts';
+import { pricesOf } from '../tariffs/price-cache';
 import type { PriceHistory } from '../tariffs/price-history';
 import { readPriceHistory } from '../tariffs/tariff-store';
 import { type DayRange, isoDateOf, monthsIn, overlapOf, quarterAt } from './calendar/dates';
 import { calendarOf, type ZoneCalendar } from './calendar/zone-calendar';
 import { DayTotals } from './day-totals';
+import { type HistoryRow, readHistoryRow } from './history-row';
 import type { TimedRegisters } from './ledger/fewest-faults';
 import { boundsOf, headOf, type Ledger, parseLedger, quartersWithReading } from './ledger/ledger';
 import { QuarterSeries } from './ledger/quarter-series';
-import { selectLedger } from './log-store';
 import { MonthRollup } from './month-rollup';
 import { readQuarters } from './quarter-store';
 import { settledRollups } from './rollup-store';
@@ -26,71 +27,62 @@ export interface LiveReadings {
   recentRegisters(meterId: string): Promise<TimedRegisters[]>;
 }
 
-interface Stored {
-  ledger: Ledger | undefined;
-  resumedAt: number;
-  prices: PriceHistory;
-}
-
 /** One meter's energy and prices, as one request sees them. */
 export class MeterHistory {
   readonly calendar: ZoneCalendar;
-  readonly prices: PriceHistory;
   readonly hasSolar: boolean;
   readonly today: number;
   /** From the first entry's day through today; empty without an entry. */
   readonly lifetime: DayRange;
+  private readonly ledger: Ledger | undefined;
   private readonly now: number;
   private inProgress: Promise<QuarterSeries | undefined> | undefined;
 
   private constructor(
     private readonly context: ServerContext,
-    readonly meter: MeterRow,
-    private readonly stored: Stored,
-    private readonly live: LiveReadings | undefined,
+    readonly meter: HistoryRow,
+    readonly prices: PriceHistory,
+    private readonly live?: LiveReadings,
   ) {
     this.calendar = calendarOf(meter.timezone);
-    this.prices = stored.prices;
     this.hasSolar = hasSolar(meter.kind);
+    this.ledger = parseLedger(meter.ledger);
     this.now = context.clock.now();
     this.today = this.calendar.dayAt(this.now);
     const to = this.today + 1;
-    const from = stored.ledger ? this.calendar.dayAt(stored.ledger.startedAt) : to;
-    this.lifetime = { from, to };
+    this.lifetime = { from: this.ledger ? this.calendar.dayAt(this.ledger.startedAt) : to, to };
   }
 
-  static async open(context: ServerContext, meter: MeterRow, live?: LiveReadings) {
-    const { db } = context;
-    const [[row], prices] = await Promise.all([
-      selectLedger(db, meter.id),
-      readPriceHistory(db, meter.id),
-    ]);
-    const stored = { ledger: parseLedger(row?.ledger), resumedAt: row?.resumedAt ?? 0, prices };
-    return new MeterHistory(context, meter, stored, live);
+  static async open(context: ServerContext, meter: HistoryRow | undefined, live: LiveReadings) {
+    if (!meter) throw noSuchMeter();
+    return new MeterHistory(context, meter, await pricesOf(context.db, meter), live);
   }
 
   /** Makes the roll-ups that are missing or stale now, so that no later request has to. */
-  static async rollUp(context: ServerContext, meter: MeterRow, sinceMs?: number) {
+  static async rollUp(context: ServerContext, meterId: string, sinceMs?: number) {
     try {
-      const history = await MeterHistory.open(context, meter);
+      const meter = await readHistoryRow(context.db, meterId);
+      if (!meter) return;
+      // Past the cache, which a fleet that closes its month would only flush.
+      const history = new MeterHistory(context, meter, await readPriceHistory(context.db, meterId));
       const { calendar, lifetime } = history;
       const from = sinceMs === undefined ? lifetime.from : calendar.dayAt(sinceMs);
       await history.settledRollups(monthsIn({ from, to: lifetime.to }));
     } catch (err) {
-      context.log.warn({ err, meterId: meter.id }, 'could not roll up the history');
+      context.log.warn({ err, meterId }, 'could not roll up the history');
     }
   }
 
   /** The same energy at other prices. */
   withPrices(prices: PriceHistory) {
-    const other = new MeterHistory(this.context, this.meter, { ...this.stored, prices }, this.live);
+    const other = new MeterHistory(this.context, this.meter, prices, this.live);
     other.inProgress = this.quartersInProgress();
     return other;
   }
 
   /** The quarter-hours of some local days, the one in progress included. */
   async quarters({ from, to }: DayRange) {
-    const { ledger } = this.stored;
+    const { ledger } = this;
     if (!ledger) return new QuarterSeries(0, 0);
     const start = Math.max(this.calendar.startOf(from), quarterAt(ledger.startedAt));
     const end = Math.min(this.calendar.startOf(to), quarterAt(headOf(ledger).ts) + 1);
@@ -104,8 +96,8 @@ export class MeterHistory {
 
   /** Settled months come from their roll-ups, and the rest from quarter-hours. */
   async days(range: DayRange) {
-    const { calendar, prices, stored } = this;
-    const to = stored.ledger ? calendar.dayAt(headOf(stored.ledger).ts) + 1 : -Infinity;
+    const { calendar, prices, ledger } = this;
+    const to = ledger ? calendar.dayAt(headOf(ledger).ts) + 1 : -Infinity;
     const months = monthsIn(overlapOf(range, { from: this.lifetime.from, to }));
     const settled = await this.settledRollups(months);
     const rollups: MonthRollup[] = [];
@@ -121,7 +113,7 @@ export class MeterHistory {
 
   /** Judged on the quarter-hours whose entries are due, and for a lifetime only from its start. */
   coverageSoFar(tally: Tally, { from, to }: DayRange, sinceFirstEntry = false) {
-    const { ledger } = this.stored;
+    const { ledger } = this;
     if (!ledger) return 'none';
     const due = quarterAt(Math.max(this.now - LOG_DELAY_MS, headOf(ledger).ts));
     const earliest = sinceFirstEntry ? Math.ceil(ledger.startedAt / QUARTER_HOUR_MS) : -Infinity;
@@ -146,13 +138,12 @@ export class MeterHistory {
       timezone: this.meter.timezone,
       currency: this.prices.currency,
       today: isoDateOf(this.today),
-      firstDate: this.stored.ledger ? isoDateOf(Math.min(this.lifetime.from, this.today)) : null,
+      firstDate: this.ledger ? isoDateOf(Math.min(this.lifetime.from, this.today)) : null,
     };
   }
 
   private async settledRollups(months: number[]) {
-    const { calendar, prices, meter } = this;
-    const { ledger } = this.stored;
+    const { calendar, prices, meter, ledger } = this;
     if (!ledger) return new Map<number, MonthRollup>();
     const firstOpen = quarterAt(ledger.anchor.ts);
     return settledRollups(
@@ -168,7 +159,7 @@ export class MeterHistory {
 
   /** A quarter-hour stays in progress until the entry that closes it has arrived. */
   private async readQuartersInProgress() {
-    const { ledger, resumedAt } = this.stored;
+    const { ledger } = this;
     if (!ledger || !this.live) return undefined;
     const quarter = quarterAt(headOf(ledger).ts);
     if (quarter < quarterAt(this.now - LOG_DELAY_MS)) return undefined;
@@ -176,7 +167,7 @@ export class MeterHistory {
     const reading = readings.findLast(({ ts }) => quarterAt(ts) === quarter);
     if (!reading) return undefined;
     const solarWh = this.hasSolar ? reading.solarWh : 0;
-    const bounds = boundsOf(this.meter.createdAt, resumedAt, this.now);
+    const bounds = boundsOf(this.meter.createdAt, this.meter.resumedAt ?? 0, this.now);
     return quartersWithReading(ledger, { ...reading, solarWh }, bounds);
   }
 }

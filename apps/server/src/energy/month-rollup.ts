@@ -1,6 +1,7 @@
+import type { DayPrices } from '../tariffs/day-prices';
 import type { PriceHistory } from '../tariffs/price-history';
-import { type DayRange, overlapOf } from './calendar/dates';
-import type { ZoneCalendar } from './calendar/zone-calendar';
+import type { DayRange } from './calendar/dates';
+import type { LocalDay, ZoneCalendar } from './calendar/zone-calendar';
 import {
   consumedOf,
   HAS_DATA,
@@ -37,11 +38,9 @@ export class MonthRollup {
     const rollup = new MonthRollup(days, bytes);
     for (const { from, to, prices } of spans) {
       for (let day = from; day < to; day++) {
-        const { start, slots } = calendar.day(day);
-        if (start >= series.end) break;
-        slots.forEach((slot, index) =>
-          rollup.book(day, prices.bandAt(day, slot), series, start + index),
-        );
+        const local = calendar.day(day);
+        if (local.start >= series.end) break;
+        rollup.book(day, local, prices, series);
       }
     }
     return rollup;
@@ -50,23 +49,23 @@ export class MonthRollup {
   /** Adds the days of `range` that lie in this month. The bands must be those it was made with. */
   addTo(tally: Tally, range: DayRange, history: PriceHistory) {
     const { view } = this;
-    for (const span of history.spansOf(overlapOf(range, this.days))) {
-      for (let day = span.from; day < span.to; day++) {
-        const position = this.positionOf(day);
-        tally.consumedWh += view.getUint32(position + DAY.consumedWh, true);
-        tally.quartersWithData += view.getUint8(position + DAY.withData);
-        tally.fullQuarters += view.getUint8(position + DAY.full);
-        tally.spreadQuarters += view.getUint8(position + DAY.spread);
-      }
-      span.prices.rates.forEach((rate, band) => {
-        const offset = DAY.bands + band * BAND.bytes;
+    const to = Math.min(range.to, this.days.to);
+    for (let day = Math.max(range.from, this.days.from); day < to; day++) {
+      const position = this.positionOf(day);
+      tally.consumedWh += view.getUint32(position + DAY.consumedWh, true);
+      tally.quartersWithData += view.getUint8(position + DAY.withData);
+      tally.fullQuarters += view.getUint8(position + DAY.full);
+      tally.spreadQuarters += view.getUint8(position + DAY.spread);
+      let bandPosition = position + DAY.bands;
+      for (const rate of history.on(day).rates) {
         tally.addEnergy(
-          this.sumWh(span, offset + BAND.importWh),
-          this.sumWh(span, offset + BAND.exportWh),
-          this.sumWh(span, offset + BAND.solarWh),
+          view.getUint32(bandPosition + BAND.importWh, true),
+          view.getUint32(bandPosition + BAND.exportWh, true),
+          view.getUint32(bandPosition + BAND.solarWh, true),
           rate,
         );
-      });
+        bandPosition += BAND.bytes;
+      }
     }
   }
 
@@ -78,21 +77,30 @@ export class MonthRollup {
     return solarWh;
   }
 
-  private book(day: number, band: number, series: QuarterSeries, quarter: number) {
-    const flags = series.flags(quarter);
-    if (!(flags & HAS_DATA)) return;
-    const importWh = series.importWh(quarter);
-    const exportWh = series.exportWh(quarter);
-    const solarWh = series.solarWh(quarter);
+  private book(day: number, { start, slots }: LocalDay, prices: DayPrices, series: QuarterSeries) {
     const position = this.positionOf(day);
-    const bandPosition = position + DAY.bands + band * BAND.bytes;
-    this.addWh(position + DAY.consumedWh, consumedOf(importWh, exportWh, solarWh));
-    this.addWh(bandPosition + BAND.importWh, importWh);
-    this.addWh(bandPosition + BAND.exportWh, exportWh);
-    this.addWh(bandPosition + BAND.solarWh, solarWh);
-    this.count(position + DAY.withData);
-    if (isFull(flags)) this.count(position + DAY.full);
-    if (flags & IS_SPREAD) this.count(position + DAY.spread);
+    const bands = prices.bandsOn(day);
+    let [consumedWh, withData, full, spread] = [0, 0, 0, 0];
+    for (let index = 0; index < slots.length; index++) {
+      const quarter = start + index;
+      const flags = series.flags(quarter);
+      if (!(flags & HAS_DATA)) continue;
+      const importWh = series.importWh(quarter);
+      const exportWh = series.exportWh(quarter);
+      const solarWh = series.solarWh(quarter);
+      const bandPosition = position + DAY.bands + (bands[slots[index] ?? 0] ?? 0) * BAND.bytes;
+      this.addWh(bandPosition + BAND.importWh, importWh);
+      this.addWh(bandPosition + BAND.exportWh, exportWh);
+      this.addWh(bandPosition + BAND.solarWh, solarWh);
+      consumedWh += consumedOf(importWh, exportWh, solarWh);
+      withData++;
+      if (isFull(flags)) full++;
+      if (flags & IS_SPREAD) spread++;
+    }
+    this.addWh(position + DAY.consumedWh, consumedWh);
+    this.view.setUint8(position + DAY.withData, withData);
+    this.view.setUint8(position + DAY.full, full);
+    this.view.setUint8(position + DAY.spread, spread);
   }
 
   private positionOf(day: number) {
@@ -101,17 +109,5 @@ export class MonthRollup {
 
   private addWh(position: number, energyWh: number) {
     this.view.setUint32(position, this.view.getUint32(position, true) + energyWh, true);
-  }
-
-  private count(position: number) {
-    this.view.setUint8(position, this.view.getUint8(position) + 1);
-  }
-
-  private sumWh({ from, to }: DayRange, offset: number) {
-    let sumWh = 0;
-    for (let day = from; day < to; day++) {
-      sumWh += this.view.getUint32(this.positionOf(day) + offset, true);
-    }
-    return sumWh;
   }
 }

@@ -38,12 +38,11 @@ export async function readQuarterHours(db: Db, meterId: string, fromMs: number, 
 }
 
 /** The rows that store `series`. `storedFirstDay` keeps what came before it on its first day. */
-export function toDayRows(meterId: string, series: QuarterSeries, storedFirstDay: Buffer | null) {
-  const rows: EnergyTables['energyDays'][] = [];
-  for (let day = utcDayOf(series.start); day <= utcDayOf(series.end - 1); day++) {
-    const packed = seriesOfDay(day, (rows.length === 0 && storedFirstDay) || undefined);
+export function* toDayRows(meterId: string, series: QuarterSeries, storedFirstDay: Buffer | null) {
+  const first = utcDayOf(series.start);
+  for (let day = first; day <= utcDayOf(series.end - 1); day++) {
+    const packed = seriesOfDay(day, (day === first && storedFirstDay) || undefined);
     packed.overwriteWith(series);
-    rows.push({ meterId, day, quarters: packed.bytes });
+    yield { meterId, day, quarters: packed.bytes } satisfies EnergyTables['energyDays'];
   }
-  return rows;
 }

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../context';
 import { batchesOf } from '../db/database';
 import { reusedQuery } from '../db/reused-query';
@@ -19,6 +20,12 @@ const selectMonths = reusedQuery((db, meterId: string, first: number, last: numb
     .where('month', '>=', first)
     .where('month', '<=', last),
 );
+
+/** Those read lately, by meter and basis. Like a stored one, none of them can be stale. */
+const recent = new LRUCache<string, MonthRollup>({
+  maxSize: 8 * 1024 * 1024,
+  sizeCalculation: ({ bytes }, key) => bytes.length + key.length + 500,
+});
 
 /** Everything besides the quarter-hours that a roll-up depends on. */
 export interface RollupSource {
@@ -41,20 +48,27 @@ export async function settledRollups(
   months: number[],
 ) {
   const rollups = new Map<number, MonthRollup>();
-  if (months.length === 0) return rollups;
+  for (const month of months) {
+    const known = recent.get(source.meterId + basisOf(source, month));
+    if (known) rollups.set(month, known);
+  }
+  const missing = months.filter((month) => !rollups.has(month));
+  if (missing.length === 0) return rollups;
 
-  const rows = await selectMonths(
+  const [first, last] = [Math.min(...missing), Math.max(...missing)];
+  for (const { month, basis, days } of await selectMonths(
     context.db,
     source.meterId,
-    Math.min(...months),
-    Math.max(...months),
-  );
-  for (const { month, basis, days } of rows) {
+    first,
+    last,
+  )) {
     if (basis !== basisOf(source, month)) continue;
-    rollups.set(month, new MonthRollup(source.calendar.month(month), days));
+    const rollup = new MonthRollup(source.calendar.month(month), days);
+    recent.set(source.meterId + basis, rollup);
+    rollups.set(month, rollup);
   }
 
-  const stale = months.filter((month) => !rollups.has(month));
+  const stale = missing.filter((month) => !rollups.has(month));
   for (const step of batchesOf(stale, MONTHS_PER_STEP)) {
     const fresh: EnergyTables['energyMonths'][] = [];
     for (const month of step) {

@@ -13,8 +13,8 @@ import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
-import { ownedMeter } from '../meters/meter-store';
-import { readBuckets } from './buckets';
+import { asJson } from '../http/long-list';
+import { bucketsJsonOf } from './buckets';
 import {
   dayOf,
   type DayRange,
@@ -27,16 +27,6 @@ import { csvFileNameOf, csvOf } from './csv-export';
 import { type LiveReadings, MeterHistory } from './meter-history';
 import { summarise } from './summary';
 
-/** The history of the meter that a request names, if it is the caller's. */
-export async function ownedHistory(
-  context: ServerContext,
-  live: LiveReadings,
-  request: { userId: string; params: { id: string } },
-) {
-  const meter = await ownedMeter(context.db, request.userId, request.params.id);
-  return MeterHistory.open(context, meter, live);
-}
-
 export function registerEnergyRoutes(api: Api, context: ServerContext, live: LiveReadings) {
   api.get(
     '/meters/:id/buckets',
@@ -48,11 +38,14 @@ export function registerEnergyRoutes(api: Api, context: ServerContext, live: Liv
         response: { 200: bucketsSchema },
       },
     },
-    async (request) => {
-      const history = await ownedHistory(context, live, request);
+    async (request, reply) => {
+      const history = await MeterHistory.open(context, request.historyRow, live);
       const { granularity, from } = request.query;
       const usual = usualRangeAround(from ? dayOf(from) : history.today, granularity);
-      return readBuckets(history, granularity, rangeOf(request.query, usual));
+      return asJson(
+        reply,
+        await bucketsJsonOf(history, granularity, rangeOf(request.query, usual)),
+      );
     },
   );
 
@@ -67,7 +60,7 @@ export function registerEnergyRoutes(api: Api, context: ServerContext, live: Liv
       },
     },
     async (request) => {
-      const history = await ownedHistory(context, live, request);
+      const history = await MeterHistory.open(context, request.historyRow, live);
       const range = rangeOf(request.query, { from: history.today, to: history.today + 1 });
       const tally = (await history.days(range)).tally(range);
       return { ...history.describeCalendar(), ...summarise(history, range, tally) };
@@ -85,7 +78,7 @@ export function registerEnergyRoutes(api: Api, context: ServerContext, live: Liv
       },
     },
     async (request, reply) => {
-      const history = await ownedHistory(context, live, request);
+      const history = await MeterHistory.open(context, request.historyRow, live);
       const { granularity } = request.query;
       const asked = rangeOf(request.query, { from: -Infinity, to: Infinity });
       const range = overlapOf(asked, history.lifetime);

@@ -1,17 +1,8 @@
-import type { PeriodSummary, Totals } from '@smart-meter/core/api/energy';
+import type { PeriodSummary } from '@smart-meter/core/api/energy';
+import { minus, plus } from '../tariffs/amounts';
 import { type DayRange, isoDateOf } from './calendar/dates';
 import type { MeterHistory } from './meter-history';
 import type { Tally } from './tally';
-
-export const totalsOf = (history: MeterHistory, tally: Tally): Totals => ({
-  consumedWh: tally.consumedWh,
-  solarWh: tally.solarWh,
-  importWh: tally.importWh,
-  exportWh: tally.exportWh,
-  cost: history.money(tally.cost),
-  earnings: history.money(tally.earnings),
-  savings: history.solarMoney(tally.savings),
-});
 
 export const describePeriod = (history: MeterHistory, range: DayRange, tally: Tally) => ({
   from: isoDateOf(range.from),
@@ -24,14 +15,17 @@ export function summarise(history: MeterHistory, range: DayRange, tally: Tally):
   const solarToHomeWh = history.hasSolar ? Math.max(0, tally.solarWh - tally.exportWh) : null;
   const shareOf = (wholeWh: number) =>
     solarToHomeWh === null || wholeWh === 0 ? null : Math.min(1, solarToHomeWh / wholeWh);
-  const netCost = tally.cost - tally.earnings;
+  const netCost = minus(tally.cost, tally.earnings);
   return {
     ...describePeriod(history, range, tally),
-    ...totalsOf(history, tally),
+    ...tally.energy,
+    cost: history.money(tally.cost),
+    earnings: history.money(tally.earnings),
+    savings: history.solarMoney(tally.savings),
     solarToHomeWh,
     solarUsedSavings: history.solarMoney(tally.solarUsedSavings),
     netCost: history.money(netCost),
-    costWithoutSolar: history.solarMoney(netCost + tally.savings),
+    costWithoutSolar: history.solarMoney(plus(netCost, tally.savings)),
     selfConsumption: shareOf(tally.solarWh),
     solarShare: shareOf(tally.consumedWh),
   };

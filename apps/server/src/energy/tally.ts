@@ -1,5 +1,5 @@
 import type { Coverage, Energy } from '@smart-meter/core/api/energy';
-import type { Amount } from '../tariffs/amounts';
+import { type Amount, plus, times } from '../tariffs/amounts';
 import type { Rate } from '../tariffs/day-prices';
 import { HAS_DATA, IS_SPREAD, isFull, type QuarterSeries } from './ledger/quarter-series';
 
@@ -12,12 +12,12 @@ export class Tally {
   quartersWithData = 0;
   fullQuarters = 0;
   spreadQuarters = 0;
-  cost: Amount = 0n;
-  earnings: Amount = 0n;
-  solarUsedSavings: Amount = 0n;
+  cost: Amount = 0;
+  earnings: Amount = 0;
+  solarUsedSavings: Amount = 0;
 
   get savings(): Amount {
-    return this.solarUsedSavings + this.earnings;
+    return plus(this.solarUsedSavings, this.earnings);
   }
 
   get energy(): Energy {
@@ -31,9 +31,11 @@ export class Tally {
     this.exportWh += exportWh;
     this.solarWh += solarWh;
     if (!rate) return;
-    this.cost += BigInt(importWh) * rate.importRate;
-    this.earnings += BigInt(exportWh) * rate.exportRate;
-    this.solarUsedSavings += BigInt(solarWh - exportWh) * rate.importRate;
+    this.addMoney(
+      times(rate.importRate, importWh),
+      times(rate.exportRate, exportWh),
+      times(rate.importRate, solarWh - exportWh),
+    );
   }
 
   addQuarter(series: QuarterSeries, quarter: number, rate?: Rate) {
@@ -58,9 +60,7 @@ export class Tally {
     this.quartersWithData += other.quartersWithData;
     this.fullQuarters += other.fullQuarters;
     this.spreadQuarters += other.spreadQuarters;
-    this.cost += other.cost;
-    this.earnings += other.earnings;
-    this.solarUsedSavings += other.solarUsedSavings;
+    this.addMoney(other.cost, other.earnings, other.solarUsedSavings);
     return this;
   }
 
@@ -68,5 +68,11 @@ export class Tally {
     if (this.quartersWithData === 0) return 'none';
     if (this.fullQuarters < expectedQuarters) return 'partial';
     return this.spreadQuarters > 0 ? 'estimated' : 'measured';
+  }
+
+  private addMoney(cost: Amount, earnings: Amount, solarUsedSavings: Amount) {
+    this.cost = plus(this.cost, cost);
+    this.earnings = plus(this.earnings, earnings);
+    this.solarUsedSavings = plus(this.solarUsedSavings, solarUsedSavings);
   }
 }

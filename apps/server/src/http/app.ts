@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import { createServer as createHttpServer, type RequestListener } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { SECOND_MS } from '@smart-meter/core/clock';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -15,6 +14,7 @@ import { refuseConnection, sendError } from './errors';
 import { MAX_BODY_BYTES, MAX_BODY_DEPTH } from './limits';
 import { observeRequests } from './metrics';
 import { publishOpenApi } from './openapi';
+import { addSecurityHeaders } from './security-headers';
 
 /** Is shown each reply with its schema. Production trusts the types, and spends no time on it. */
 export type ReplyCheck = (schema: z.ZodType, body: unknown) => void;
@@ -49,16 +49,10 @@ export async function createApp(context: ServerContext, checkReply?: ReplyCheck)
     throw new ApiError('not_found', 'No such route');
   });
   acceptJson(app);
+  refuseUnknownQueries(app);
   observeRequests(app, context);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
-    // On the web, sign-in runs in a pop-up, which reports to its opener.
-    crossOriginOpenerPolicy: false,
-  });
+  addSecurityHeaders(app);
   const webOrigins = context.settings.redirectUris
     .filter((uri) => /^https?:/.test(uri))
     .map((uri) => new URL(uri).origin);
@@ -103,6 +97,14 @@ function createListener({ tls }: Settings, handler: RequestListener) {
   } catch (cause) {
     throw new Error(`TLS_CERT_FILE, TLS_KEY_FILE: ${(cause as Error).message}`, { cause });
   }
+}
+
+/** A filter that a route does not have must not look as if it had worked. Open routes differ. */
+function refuseUnknownQueries(app: Api) {
+  const noFields = z.strictObject({});
+  app.addHook('onRoute', ({ schema }) => {
+    if (schema && !schema.hide && !schema.security) schema.querystring ??= noFields;
+  });
 }
 
 function acceptJson(app: Api) {

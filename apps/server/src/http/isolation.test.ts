@@ -19,6 +19,7 @@ async function callAbout(
   target: Account,
   caller: TestUser,
   { name, method, path, operation }: Route,
+  query = '',
 ) {
   const { meter, rule, eventId, deviceToken } = target;
   const bodies: Record<string, () => unknown> = {
@@ -43,7 +44,7 @@ async function callAbout(
   const url = path.replace(/\{(\w+)\}/g, (_, key) => values[key]!);
   return caller.call(
     method,
-    url + (needsGranularity ? '?granularity=day' : ''),
+    `${url}?${query}${needsGranularity ? '&granularity=day' : ''}`,
     await bodies[name]?.(),
   );
 }
@@ -99,6 +100,15 @@ test('those same calls work for the owner, so the refusals are not for bad input
   for (const route of guarded().filter(({ path }) => path !== '/transfer/redeem')) {
     expect((await callAbout(owner, owner.user, route)).status, route.name).toBeLessThan(300);
   }
+});
+
+test('no route ignores a query field that it does not know', async () => {
+  const owner = await furnishAccount(server);
+  for (const route of guarded()) {
+    const { status, body } = await callAbout(owner, owner.user, route, 'colour=red');
+    expect([status, body.message], route.name).toEqual([400, expect.stringContaining('colour')]);
+  }
+  expect((await server.client().get('/health?probe=1')).status).toBe(200);
 });
 
 test("a rule cannot be pointed at another's meter", async () => {

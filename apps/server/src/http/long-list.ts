@@ -6,12 +6,16 @@ import { batchesOf } from '../db/database';
 /** Reading or writing this many items takes a millisecond or two; live frames pass in between. */
 export const LIST_PIECE = 250;
 
+/** Fastify sends bytes and streams as they are, so to a route's schema they stand for any body. */
+export function asJson(reply: Pick<FastifyReply, 'type'>, json: Buffer | Readable) {
+  reply.type('application/json; charset=utf-8');
+  return json as never;
+}
+
 /** The body of a list reply. A fleet's list is turned into JSON a piece at a time. */
 export function listBody<Item>(reply: Pick<FastifyReply, 'type'>, items: Item[]) {
   if (items.length <= LIST_PIECE) return items;
-  reply.type('application/json; charset=utf-8');
-  // Fastify sends a stream as it is, so to the route's schema it stands for the list.
-  return Readable.from(jsonPiecesOf(items), { objectMode: false }) as unknown as Item[];
+  return asJson(reply, Readable.from(jsonPiecesOf(items), { objectMode: false }));
 }
 
 async function* jsonPiecesOf(items: unknown[]) {

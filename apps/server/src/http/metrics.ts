@@ -7,7 +7,7 @@ import type { ServerContext } from '../context';
 import type { Api } from './api';
 
 /** Records routes by their pattern: a URL could hold a secret, and has no bounded set of values. */
-export function observeRequests(app: Api, { metrics, log }: ServerContext) {
+export function observeRequests(app: Api, { metrics, log, settings }: ServerContext) {
   const seconds = new Histogram({
     name: 'smart_meter_http_request_seconds',
     help: 'Time to answer an HTTP request',
@@ -15,14 +15,15 @@ export function observeRequests(app: Api, { metrics, log }: ServerContext) {
     buckets: [0.001, 0.005, 0.025, 0.1, 0.5, 2.5],
     registers: [metrics],
   });
-  app.addHook('onResponse', ({ method, routeOptions, userId }, reply, done) => {
-    const labels = { method, route: routeOptions.url ?? 'unknown', status: reply.statusCode };
+  const isMeasured = settings.metricsPort !== undefined;
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, userId } = request;
+    const level = method !== 'GET' && reply.statusCode < 400 ? 'info' : 'debug';
+    if (!isMeasured && !log.isLevelEnabled(level)) return done();
+    const route = request.routeOptions.url ?? 'unknown';
+    const labels = { method, route, status: reply.statusCode };
     seconds.observe(labels, reply.elapsedTime / SECOND_MS);
-    const isChange = method !== 'GET' && labels.status < 400;
-    log[isChange ? 'info' : 'debug'](
-      { ...labels, userId, ms: Math.round(reply.elapsedTime) },
-      'request',
-    );
+    log[level]({ ...labels, userId, ms: Math.round(reply.elapsedTime) }, 'request');
     done();
   });
 }

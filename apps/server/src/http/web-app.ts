@@ -3,6 +3,7 @@ import fastifyStatic from '@fastify/static';
 import { WEB_APP_PATH } from '@smart-meter/core/api/account';
 import type { Api } from './api';
 import { ApiError } from './api-error';
+import { protectPages } from './security-headers';
 
 // The simulator serves its virtual radio on a loopback port of its own.
 const LOOPBACK = ['http', 'ws'].flatMap((scheme) =>
@@ -24,6 +25,7 @@ export async function serveWebApp(app: Api, folder: string) {
   );
   await app.register(
     async (web) => {
+      await protectPages(web);
       web.addHook('onRequest', async (_request, reply) => {
         reply.header('content-security-policy', POLICY);
       });

@@ -2,7 +2,7 @@ import type { Payback } from '@smart-meter/core/api/insights';
 import { daysOfMonths, isoDateOf, monthOf, monthsIn } from '../energy/calendar/dates';
 import type { DayTotals } from '../energy/day-totals';
 import type { MeterHistory } from '../energy/meter-history';
-import { type Amount, formatAmount, parseAmount } from '../tariffs/amounts';
+import { type Amount, formatAmount, parseAmount, plus } from '../tariffs/amounts';
 
 const HORIZON_MONTHS = 50 * 12;
 /** How much of a month must be covered for it to stand for its season. */
@@ -16,8 +16,8 @@ export function paybackOf(
   const { systemCost, savedBefore } = history.meter;
   if (systemCost === null || history.prices.currency === null) return null;
 
-  const cost = parseAmount(systemCost);
-  const recovered = parseAmount(savedBefore ?? '0') + savings;
+  const cost = BigInt(parseAmount(systemCost));
+  const recovered = BigInt(plus(parseAmount(savedBefore ?? '0'), savings));
   const remaining = recovered < cost ? cost - recovered : 0n;
   const seasons = savingsBySeason(history, totals);
   const monthsMissing = 12 - seasons.size;
@@ -42,7 +42,7 @@ export function paybackOf(
 
 /** For each calendar month, the savings of its latest well-covered instance, scaled to its length. */
 function savingsBySeason({ calendar, lifetime, today }: MeterHistory, totals: DayTotals) {
-  const seasons = new Map<number, Amount>();
+  const seasons = new Map<number, bigint>();
   const thisMonth = monthOf(today);
   // The running month comes last, so that a whole month of the year before is preferred to it.
   const months = [
@@ -57,13 +57,13 @@ function savingsBySeason({ calendar, lifetime, today }: MeterHistory, totals: Da
     const quarters = local.end - calendar.startOf(local.from);
     const { savings, fullQuarters } = totals.tally(local);
     if (fullQuarters < quarters * MIN_COVERED_SHARE) continue;
-    seasons.set(month % 12, (savings * BigInt(quarters)) / BigInt(fullQuarters));
+    seasons.set(month % 12, (BigInt(savings) * BigInt(quarters)) / BigInt(fullQuarters));
   }
   return seasons;
 }
 
 /** Repeats the seasons from tomorrow on, evenly within each month. */
-function dayOfPayback(remaining: Amount, today: number, seasons: Map<number, Amount>) {
+function dayOfPayback(remaining: bigint, today: number, seasons: Map<number, bigint>) {
   const firstMonth = monthOf(today + 1);
   for (let month = firstMonth; month < firstMonth + HORIZON_MONTHS; month++) {
     const { from, to } = daysOfMonths(month);

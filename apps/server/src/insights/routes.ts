@@ -1,8 +1,7 @@
 import { idParamsSchema as params } from '@smart-meter/core/api/fields';
 import { insightsSchema } from '@smart-meter/core/api/insights';
 import type { ServerContext } from '../context';
-import type { LiveReadings } from '../energy/meter-history';
-import { ownedHistory } from '../energy/routes';
+import { type LiveReadings, MeterHistory } from '../energy/meter-history';
 import type { Api } from '../http/api';
 import { readInsights } from './insights';
 
@@ -16,6 +15,6 @@ export function registerInsightRoutes(api: Api, context: ServerContext, live: Li
         response: { 200: insightsSchema },
       },
     },
-    async (request) => readInsights(await ownedHistory(context, live, request)),
+    async (request) => readInsights(await MeterHistory.open(context, request.historyRow, live)),
   );
 }

@@ -16,12 +16,14 @@ const ownedQuery = (db: Db, userId: string, meterId: string) =>
   presentMeters(db).where('ownerId', '=', userId).where('id', '=', meterId);
 const selectOwned = reusedQuery(ownedQuery);
 
+export const noSuchMeter = () => new ApiError('not_found', 'No such meter');
+
 /** The guard of every per-meter route. Inside a transaction, it also holds the row. */
 export async function ownedMeter(db: Db, userId: string, meterId: string): Promise<MeterRow> {
   const [meter] = await (db.isTransaction
     ? lockRows(db, ownedQuery(db, userId, meterId)).execute()
     : selectOwned(db, userId, meterId));
-  if (!meter) throw new ApiError('not_found', 'No such meter');
+  if (!meter) throw noSuchMeter();
   return meter;
 }
 

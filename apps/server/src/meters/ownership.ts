@@ -33,6 +33,7 @@ export function newMeterRow(
     reservedUntil: null,
     deletedAt: null,
     purgeAt: null,
+    tariffStamp: null,
     ...given,
   };
 }

@@ -35,6 +35,8 @@ export interface MeterRow {
   deletedAt: number | null;
   /** Set by a delete, and cleared only once the meter, added again, has come online. */
   purgeAt: number | null;
+  /** Random, and new with every change of its tariffs. Nodes keep decoded tariffs under it. */
+  tariffStamp: string | null;
 }
 
 export interface MeterTables {

@@ -32,18 +32,20 @@ export class DayPrices {
     this.bands = bandsOfWeek(windows);
   }
 
-  bandAt(day: number, slot: number) {
-    return this.bands[weekdayOf(day) * SLOTS_PER_DAY + slot] ?? 0;
+  /** The band at each time of the wall clock. */
+  bandsOn(day: number) {
+    const midnight = weekdayOf(day) * SLOTS_PER_DAY;
+    return this.bands.subarray(midnight, midnight + SLOTS_PER_DAY);
   }
 
   rateAt(day: number, slot: number) {
-    return this.rates[this.bandAt(day, slot)] ?? this.rates[0];
+    return this.rates[this.bands[weekdayOf(day) * SLOTS_PER_DAY + slot] ?? 0] ?? this.rates[0];
   }
 
   /** What it costs to import this much at a steady power through the week. */
   steadyCost(energyWh: number): Amount {
     let weekRates = 0n;
-    for (const band of this.bands) weekRates += this.rates[band]?.importRate ?? 0n;
+    for (const band of this.bands) weekRates += BigInt(this.rates[band]?.importRate ?? 0);
     return (weekRates * BigInt(energyWh)) / BigInt(this.bands.length);
   }
 }

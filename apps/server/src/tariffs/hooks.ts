@@ -1,10 +1,9 @@
 import type { MeterHooks } from '../meters/hooks';
-import { clearAmounts, deleteTariffs, setNeedsConfirmation } from './tariff-store';
+import { PriceHistory } from './price-history';
+import { readPriceHistory, setNeedsConfirmation, writeTariffs } from './tariff-store';
 
 export const tariffHooks: MeterHooks = {
-  transferred: (tx, meter) => setNeedsConfirmation(tx, meter.id, 1),
-  async deleted(tx, meter) {
-    const { numDeletedRows } = await deleteTariffs(tx, meter.id).executeTakeFirstOrThrow();
-    if (numDeletedRows) await clearAmounts(tx, meter.id);
-  },
+  transferred: (tx, { id }) => setNeedsConfirmation(tx, id, 1),
+  deleted: async (tx, { id }) =>
+    writeTariffs(tx, id, await readPriceHistory(tx, id), new PriceHistory([])),
 };

@@ -1,7 +1,7 @@
 import type { Bill, TariffChange, TariffPreview } from '@smart-meter/core/api/tariffs';
 import { daysOfMonths, isoDateOf, monthOf } from '../energy/calendar/dates';
 import type { MeterHistory } from '../energy/meter-history';
-import { formatAmount } from './amounts';
+import { formatAmount, minus, plus } from './amounts';
 import { PriceHistory } from './price-history';
 import { applyChange } from './tariff-change';
 
@@ -22,7 +22,7 @@ export async function previewChange(
       cost: formatAmount(cost),
       earnings: formatAmount(earnings),
       standingCharge: formatAmount(standingCharge),
-      total: formatAmount(cost + standingCharge - earnings),
+      total: formatAmount(minus(plus(cost, standingCharge), earnings)),
     };
   }
 

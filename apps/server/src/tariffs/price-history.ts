@@ -1,5 +1,5 @@
 import { dayOf, type DayRange } from '../energy/calendar/dates';
-import type { Amount } from './amounts';
+import { type Amount, plus, times } from './amounts';
 import { type DayPrices, dayPricesOf, NO_PRICES } from './day-prices';
 import type { TariffRow } from './tables';
 
@@ -9,33 +9,35 @@ interface Entry {
   prices?: DayPrices;
 }
 
-const firstDayOf = ({ effectiveFrom }: TariffRow) =>
+export const firstDayOfTariff = ({ effectiveFrom }: Pick<TariffRow, 'effectiveFrom'>) =>
   effectiveFrom === 'start' ? -Infinity : dayOf(effectiveFrom);
 
 /** A meter's dated tariffs. Each holds until the next, and the first also covers all before it. */
 export class PriceHistory {
   /** Null without a tariff; all energy is then priced at 0, in one band. */
   readonly currency: string | null;
+  /** Oldest first. */
+  readonly rows: readonly TariffRow[];
   private readonly entries: Entry[];
 
   constructor(rows: readonly TariffRow[]) {
     this.entries = rows
-      .map((row) => ({ row, fromDay: firstDayOf(row) }))
+      .map((row) => ({ row, fromDay: firstDayOfTariff(row) }))
       .sort((one, other) => one.fromDay - other.fromDay);
+    this.rows = this.entries.map(({ row }) => row);
     this.currency = rows[0]?.currency ?? null;
-  }
-
-  /** Oldest first. */
-  get rows() {
-    return this.entries.map(({ row }) => row);
   }
 
   /** The position in `rows` of the tariff in force. */
   indexOn(day: number) {
-    return Math.max(
-      0,
-      this.entries.findLastIndex(({ fromDay }) => fromDay <= day),
-    );
+    let first = 0;
+    let last = this.entries.length - 1;
+    while (first < last) {
+      const middle = (first + last + 1) >> 1;
+      if ((this.entries[middle]?.fromDay ?? Infinity) <= day) first = middle;
+      else last = middle - 1;
+    }
+    return first;
   }
 
   rowOn(day: number) {
@@ -69,9 +71,9 @@ export class PriceHistory {
   }
 
   standingChargeFor(range: DayRange): Amount {
-    return this.spansOf(range).reduce(
-      (sum, { from, to, prices }) => sum + prices.standingCharge * BigInt(to - from),
-      0n,
+    return this.spansOf(range).reduce<Amount>(
+      (sum, { from, to, prices }) => plus(sum, times(prices.standingCharge, to - from)),
+      0,
     );
   }
 

@@ -1,6 +1,5 @@
 import { idParamsSchema as params } from '@smart-meter/core/api/fields';
 import {
-  type Tariff,
   type TariffChange,
   tariffInputSchema,
   tariffParamsSchema,
@@ -10,38 +9,28 @@ import {
 import * as z from 'zod';
 import type { ServerContext } from '../context';
 import { calendarOf } from '../energy/calendar/zone-calendar';
+import { readHistoryRow } from '../energy/history-row';
 import { type LiveReadings, MeterHistory } from '../energy/meter-history';
-import { ownedHistory } from '../energy/routes';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
 import { ownedMeter } from '../meters/meter-store';
 import type { MeterRow } from '../meters/tables';
 import { previewChange } from './preview';
+import { pricesOf } from './price-cache';
+import { PriceHistory } from './price-history';
 import { applyChange } from './tariff-change';
-import {
-  clearAmounts,
-  deleteTariffs,
-  readPriceHistory,
-  setNeedsConfirmation,
-  toTariffs,
-  writeTariffs,
-} from './tariff-store';
+import { readPriceHistory, setNeedsConfirmation, toTariff, writeTariffs } from './tariff-store';
 
 const response = { 200: tariffSchema };
 const noContent = { 204: z.null() };
-
-function found(tariff: Tariff | undefined) {
-  if (!tariff) throw new ApiError('not_found', 'This meter has no tariff');
-  return tariff;
-}
 
 export function registerTariffRoutes(api: Api, context: ServerContext, live: LiveReadings) {
   const { db, clock } = context;
   const todayAt = (meter: MeterRow) => calendarOf(meter.timezone).dayAt(clock.now());
 
-  async function listTariffs(userId: string, meterId: string) {
+  async function ownedPrices(userId: string, meterId: string) {
     const meter = await ownedMeter(db, userId, meterId);
-    return toTariffs(await readPriceHistory(db, meter.id), todayAt(meter));
+    return { prices: await pricesOf(db, meter), today: todayAt(meter) };
   }
 
   const saveTariff = (userId: string, meterId: string, change: TariffChange) =>
@@ -49,12 +38,9 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
       const meter = await ownedMeter(tx, userId, meterId);
       const before = await readPriceHistory(tx, meter.id);
       const { after, entry } = applyChange(before, change, meter, clock.now());
-      await writeTariffs(tx, meter.id, before.rows, after.rows);
+      await writeTariffs(tx, meter.id, before, after);
       await setNeedsConfirmation(tx, meter.id, 0);
-      if (before.currency !== null && before.currency !== after.currency) {
-        await clearAmounts(tx, meter.id);
-      }
-      return { meter, saved: toTariffs(after, todayAt(meter))[after.rows.indexOf(entry)] };
+      return toTariff(after, entry, todayAt(meter));
     });
 
   api.get(
@@ -66,15 +52,20 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
         response: { 200: z.array(tariffSchema) },
       },
     },
-    (request) => listTariffs(request.userId, request.params.id),
+    async (request) => {
+      const { prices, today } = await ownedPrices(request.userId, request.params.id);
+      return prices.rows.map((row) => toTariff(prices, row, today));
+    },
   );
 
   api.get(
     '/meters/:id/tariff',
     { schema: { summary: 'The tariff in force today', params, response } },
     async (request) => {
-      const tariffs = await listTariffs(request.userId, request.params.id);
-      return found(tariffs.find(({ status }) => status === 'current'));
+      const { prices, today } = await ownedPrices(request.userId, request.params.id);
+      const row = prices.rowOn(today);
+      if (!row) throw new ApiError('not_found', 'This meter has no tariff');
+      return toTariff(prices, row, today);
     },
   );
 
@@ -82,9 +73,9 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
     '/meters/:id/tariff',
     { schema: { summary: 'Save a tariff', params, body: tariffInputSchema, response } },
     async (request) => {
-      const { meter, saved } = await saveTariff(request.userId, request.params.id, request.body);
-      await MeterHistory.rollUp(context, meter);
-      return found(saved);
+      const saved = await saveTariff(request.userId, request.params.id, request.body);
+      await MeterHistory.rollUp(context, request.params.id);
+      return saved;
     },
   );
 
@@ -98,8 +89,11 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
         response: { 200: tariffPreviewSchema },
       },
     },
-    async (request) =>
-      previewChange(await ownedHistory(context, live, request), request.body, clock.now()),
+    async (request) => {
+      const { id } = await ownedMeter(db, request.userId, request.params.id);
+      const history = await MeterHistory.open(context, await readHistoryRow(db, id), live);
+      return previewChange(history, request.body, clock.now());
+    },
   );
 
   api.post(
@@ -126,13 +120,12 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
     async ({ userId, params: { id, effectiveFrom } }, reply) => {
       await db.transaction().execute(async (tx) => {
         await ownedMeter(tx, userId, id);
-        const { numDeletedRows } = await deleteTariffs(tx, id)
-          .where('effectiveFrom', '=', effectiveFrom)
-          .executeTakeFirstOrThrow();
-        if (!numDeletedRows) {
+        const before = await readPriceHistory(tx, id);
+        const kept = before.rows.filter((row) => row.effectiveFrom !== effectiveFrom);
+        if (kept.length === before.rows.length) {
           throw new ApiError('not_found', `No tariff is in effect from ${effectiveFrom}`);
         }
-        if ((await readPriceHistory(tx, id)).currency === null) await clearAmounts(tx, id);
+        await writeTariffs(tx, id, before, new PriceHistory(kept));
       });
       return reply.code(204).send(null);
     },

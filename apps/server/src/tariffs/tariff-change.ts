@@ -1,16 +1,16 @@
 import { MAX_TARIFFS, type TariffChange } from '@smart-meter/core/api/tariffs';
-import { dayOf, isoDateOf } from '../energy/calendar/dates';
+import { isoDateOf } from '../energy/calendar/dates';
 import { calendarOf } from '../energy/calendar/zone-calendar';
 import { ApiError } from '../http/api-error';
 import type { MeterRow } from '../meters/tables';
-import { PriceHistory } from './price-history';
+import { firstDayOfTariff, PriceHistory } from './price-history';
 import type { TariffRow } from './tables';
 
 /** The price history as a change would leave it, and the change's own entry in it. */
 export function applyChange(
   before: PriceHistory,
   change: TariffChange,
-  meter: MeterRow,
+  meter: Pick<MeterRow, 'id' | 'timezone' | 'createdAt'>,
   now: number,
 ) {
   const calendar = calendarOf(meter.timezone);
@@ -27,7 +27,7 @@ export function applyChange(
     throw new ApiError('conflict', message);
   }
 
-  const inForce = corrected ?? history.rowOn(dayOf(effectiveFrom));
+  const inForce = corrected ?? history.rowOn(firstDayOfTariff({ effectiveFrom }));
   const entry: TariffRow = {
     meterId: meter.id,
     effectiveFrom,

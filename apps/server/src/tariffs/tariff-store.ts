@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type { Tariff, TariffWindow } from '@smart-meter/core/api/tariffs';
 import type { Db } from '../db/database';
 import { reusedQuery } from '../db/reused-query';
 import { changeMeter } from '../meters/meter-store';
-import { PriceHistory } from './price-history';
+import { firstDayOfTariff, PriceHistory } from './price-history';
 import type { TariffRow } from './tables';
 
 const selectTariffs = reusedQuery((db, meterId: string) =>
@@ -12,40 +13,58 @@ const selectTariffs = reusedQuery((db, meterId: string) =>
 export const readPriceHistory = async (db: Db, meterId: string) =>
   new PriceHistory(await selectTariffs(db, meterId));
 
-export const deleteTariffs = (db: Db, meterId: string) =>
-  db.deleteFrom('tariffs').where('meterId', '=', meterId);
+const restamp = (tx: Db, meterId: string) =>
+  changeMeter(tx, meterId, { tariffStamp: randomUUID() });
 
-/** These are in the tariff's currency, so they go when it changes or goes: nothing is converted. */
-export const clearAmounts = (tx: Db, meterId: string) =>
-  changeMeter(tx, meterId, { systemCost: null, savedBefore: null });
-
-export const setNeedsConfirmation = (db: Db, meterId: string, needsConfirmation: 0 | 1) =>
-  db.updateTable('tariffs').set({ needsConfirmation }).where('meterId', '=', meterId).execute();
+export async function setNeedsConfirmation(tx: Db, meterId: string, needsConfirmation: 0 | 1) {
+  const { numUpdatedRows } = await tx
+    .updateTable('tariffs')
+    .set({ needsConfirmation })
+    .where('meterId', '=', meterId)
+    .where('needsConfirmation', '!=', needsConfirmation)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows) await restamp(tx, meterId);
+}
 
 /** Stores what differs between two versions of a price history. */
 export async function writeTariffs(
   tx: Db,
   meterId: string,
-  before: TariffRow[],
-  after: TariffRow[],
+  before: PriceHistory,
+  after: PriceHistory,
 ) {
-  const removed = before.filter((row) => !after.includes(row)).map((row) => row.effectiveFrom);
-  const added = after.filter((row) => !before.includes(row));
+  const removed = rowsOnlyIn(before, after).map((row) => row.effectiveFrom);
+  const added = rowsOnlyIn(after, before);
   if (removed.length > 0) {
-    await deleteTariffs(tx, meterId).where('effectiveFrom', 'in', removed).execute();
+    await tx
+      .deleteFrom('tariffs')
+      .where('meterId', '=', meterId)
+      .where('effectiveFrom', 'in', removed)
+      .execute();
   }
   if (added.length > 0) await tx.insertInto('tariffs').values(added).execute();
+  await restamp(tx, meterId);
+  // These are in the tariff's currency, so they go when it changes or goes: nothing is converted.
+  if (before.currency !== null && before.currency !== after.currency) {
+    await changeMeter(tx, meterId, { systemCost: null, savedBefore: null });
+  }
 }
 
-export function toTariffs(history: PriceHistory, today: number): Tariff[] {
-  const { rows } = history;
+function rowsOnlyIn(one: PriceHistory, other: PriceHistory) {
+  const others = new Set(other.rows);
+  return one.rows.filter((row) => !others.has(row));
+}
+
+/** An entry of a price history, as the API gives it. */
+export function toTariff(history: PriceHistory, row: TariffRow, today: number): Tariff {
+  const index = history.indexOn(firstDayOfTariff(row));
   const current = history.indexOn(today);
-  return rows.map((row, index) => ({
+  return {
     ...row,
     windows: JSON.parse(row.windows) as TariffWindow[],
-    effectiveTo: rows[index + 1]?.effectiveFrom ?? null,
+    effectiveTo: history.rows[index + 1]?.effectiveFrom ?? null,
     status: index === current ? 'current' : index < current ? 'past' : 'future',
     needsConfirmation: row.needsConfirmation === 1,
     updatedAt: new Date(row.updatedAt).toISOString(),
-  }));
+  };
 }

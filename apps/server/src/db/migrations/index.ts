@@ -4,6 +4,7 @@ import * as meters from './002-meters';
 import * as alerts from './003-alerts';
 import * as energy from './004-energy';
 import * as tariffs from './005-tariffs';
+import * as tariffStamp from './006-tariff-stamp';
 
 /** In order. A released migration is never edited: a change of format is a new one. */
 export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void> }> = {
@@ -12,4 +13,5 @@ export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void>
   '003-alerts': alerts,
   '004-energy': energy,
   '005-tariffs': tariffs,
+  '006-tariff-stamp': tariffStamp,
 };

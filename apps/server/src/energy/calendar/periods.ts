@@ -2,7 +2,8 @@ import type { Granularity } from '@smart-meter/core/api/energy';
 import {
   type DayRange,
   daysOfMonths,
-  isoDateOf,
+  isoDayOf,
+  isoMonthOf,
   isoTimeOf,
   monthsIn,
   overlapOf,
@@ -14,7 +15,6 @@ import type { ZoneCalendar } from './zone-calendar';
 export interface Period {
   /** The local days that it covers, or the one that it lies in. */
   days: DayRange;
-  date: string;
   label: string;
   /** UTC quarter-hours; `end` is exclusive. */
   start: number;
@@ -23,24 +23,21 @@ export interface Period {
 
 /** Every period of a range. A month that the range only touches is cut to it. */
 export function* periodsOf(calendar: ZoneCalendar, granularity: Granularity, range: DayRange) {
-  const wholeDays = (days: DayRange): Period => {
-    const date = isoDateOf(days.from);
-    const label = granularity === 'month' ? date.slice(5, 7) : date.slice(8);
-    return {
-      days,
-      date,
-      label,
-      start: calendar.startOf(days.from),
-      end: calendar.startOf(days.to),
-    };
+  let end = calendar.startOf(range.from);
+  const wholeDays = (days: DayRange, label: string): Period => {
+    const start = end;
+    end = calendar.startOf(days.to);
+    return { days, label, start, end };
   };
 
   if (granularity === 'month') {
-    for (const month of monthsIn(range)) yield wholeDays(overlapOf(daysOfMonths(month), range));
+    for (const month of monthsIn(range)) {
+      yield wholeDays(overlapOf(daysOfMonths(month), range), isoMonthOf(month));
+    }
     return;
   }
   for (let day = range.from; day < range.to; day++) {
-    if (granularity === 'day') yield wholeDays({ from: day, to: day + 1 });
+    if (granularity === 'day') yield wholeDays({ from: day, to: day + 1 }, isoDayOf(day));
     else yield* partsOfDay(calendar, granularity, day);
   }
 }
@@ -48,16 +45,16 @@ export function* periodsOf(calendar: ZoneCalendar, granularity: Granularity, ran
 function partsOfDay(calendar: ZoneCalendar, granularity: 'quarter_hour' | 'hour', day: number) {
   const { start, slots } = calendar.day(day);
   const days = { from: day, to: day + 1 };
-  const date = isoDateOf(day);
   const parts: Period[] = [];
   slots.forEach((slot, index) => {
     const current = parts.at(-1);
-    const continuesHour = slot % QUARTERS_PER_HOUR !== 0 && slots[index - 1] === slot - 1;
-    if (current && granularity === 'hour' && continuesHour) {
+    // Clocks that change within an hour, as Chatham's do, fill it up with the rest of another.
+    const hasRoom = current && current.end - current.start < QUARTERS_PER_HOUR;
+    if (granularity === 'hour' && hasRoom && slot % QUARTERS_PER_HOUR !== 0) {
       current.end++;
     } else {
       const label = isoTimeOf(slot).slice(0, granularity === 'hour' ? 2 : 5);
-      parts.push({ days, date, label, start: start + index, end: start + index + 1 });
+      parts.push({ days, label, start: start + index, end: start + index + 1 });
     }
   });
   if (slots.length > QUARTERS_PER_DAY) letterRepeats(parts);

@@ -3,8 +3,6 @@ import { LRUCache } from 'lru-cache';
 import {
   type DayRange,
   daysOfMonths,
-  isoDateOf,
-  isoTimeOf,
   quarterAt,
   QUARTERS_PER_DAY,
   QUARTERS_PER_HOUR,
@@ -32,7 +30,7 @@ export interface LocalMonth extends DayRange {
 
 /** Cuts UTC quarter-hours into the local days and months of one zone. */
 export class ZoneCalendar {
-  private readonly offsets: ZoneOffsets;
+  readonly offsets: ZoneOffsets;
   private readonly months = new Map<number, LocalMonth>();
 
   constructor(timeZone: string) {
@@ -75,14 +73,6 @@ export class ZoneCalendar {
     const { start, slots } = this.day(day);
     const index = slots.findIndex((slot) => slot >= hour * QUARTERS_PER_HOUR);
     return (start + (index < 0 ? slots.length : index)) * QUARTER_HOUR_MS;
-  }
-
-  /** Such as `2025-10-26T02:00+01:00`. */
-  localTimeOf(quarter: number) {
-    const offset = this.offsets.at(quarter);
-    const date = isoDateOf(utcDayOf(quarter + offset));
-    const zone = (offset < 0 ? '-' : '+') + isoTimeOf(Math.abs(offset));
-    return `${date}T${isoTimeOf(this.slotAt(quarter))}${zone}`;
   }
 
   private slotAt(quarter: number) {

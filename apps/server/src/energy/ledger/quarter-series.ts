@@ -18,6 +18,7 @@ export type QuarterValues = [importWh: number, exportWh: number, solarWh: number
  * A quarter-hour at the highest believable power takes 21 bits.
  */
 const QUARTER_BYTES = 10;
+const MAX_WH = 0xffffff;
 const OFFSET = { importWh: 0, exportWh: 3, solarWh: 6, flags: 9 };
 
 /** The UTC quarter-hours from `start` up to `end`. Those outside it read as having no data. */
@@ -59,10 +60,10 @@ export class QuarterSeries {
 
   add(quarter: number, importWh: number, exportWh: number, solarWh: number, flags: number) {
     const position = this.positionOf(quarter);
-    this.bytes.writeUIntLE(this.importWh(quarter) + importWh, position + OFFSET.importWh, 3);
-    this.bytes.writeUIntLE(this.exportWh(quarter) + exportWh, position + OFFSET.exportWh, 3);
-    this.bytes.writeUIntLE(this.solarWh(quarter) + solarWh, position + OFFSET.solarWh, 3);
-    this.bytes.writeUInt8(this.flags(quarter) | flags, position + OFFSET.flags);
+    this.addWh(position + OFFSET.importWh, importWh);
+    this.addWh(position + OFFSET.exportWh, exportWh);
+    this.addWh(position + OFFSET.solarWh, solarWh);
+    this.view.setUint8(position + OFFSET.flags, this.flags(quarter) | flags);
   }
 
   /** Takes over the quarter-hours that both series have. */
@@ -86,8 +87,15 @@ export class QuarterSeries {
     return (quarter - this.start) * QUARTER_BYTES;
   }
 
+  private addWh(position: number, energyWh: number) {
+    const word = this.view.getInt32(position, true);
+    const sumWh = (word & MAX_WH) + energyWh;
+    if (sumWh < 0 || sumWh > MAX_WH) throw new RangeError(`${sumWh} Wh do not fit a quarter-hour`);
+    this.view.setInt32(position, (word & ~MAX_WH) | sumWh, true);
+  }
+
   private readWh(quarter: number, offset: number) {
     if (!this.has(quarter)) return 0;
-    return this.view.getUint32(this.positionOf(quarter) + offset, true) & 0xffffff;
+    return this.view.getInt32(this.positionOf(quarter) + offset, true) & MAX_WH;
   }
 }

@@ -19,23 +19,29 @@ export function bookEnergy(series: QuarterSeries, from: TimedRegisters, to: Time
   const last = Math.max(first, quarterAt(endMs - 1));
   const flags = first === last ? HAS_DATA : HAS_DATA | IS_SPREAD;
 
-  const whBefore = (quarter: number, totalWh: number) => {
-    if (quarter === first) return 0;
-    if (quarter > last) return totalWh;
-    return Math.floor((totalWh * (quarter * QUARTER_HOUR_MS - startMs)) / (endMs - startMs));
-  };
-  const shareOf = (quarter: number, totalWh: number) =>
-    whBefore(quarter + 1, totalWh) - whBefore(quarter, totalWh);
+  const totalImportWh = to.importWh - from.importWh;
+  const totalExportWh = to.exportWh - from.exportWh;
+  const totalSolarWh = to.solarWh - from.solarWh;
+  const spanMs = endMs - startMs;
+  let [importWh, exportWh, solarWh] = [0, 0, 0];
 
-  for (let quarter = first; quarter <= last; quarter++) {
-    series.add(
-      quarter,
-      shareOf(quarter, to.importWh - from.importWh),
-      shareOf(quarter, to.exportWh - from.exportWh),
-      shareOf(quarter, to.solarWh - from.solarWh),
-      flags,
-    );
+  for (let quarter = first; quarter < last; quarter++) {
+    const passedMs = (quarter + 1) * QUARTER_HOUR_MS - startMs;
+    const importShare = Math.floor((totalImportWh * passedMs) / spanMs) - importWh;
+    const exportShare = Math.floor((totalExportWh * passedMs) / spanMs) - exportWh;
+    const solarShare = Math.floor((totalSolarWh * passedMs) / spanMs) - solarWh;
+    series.add(quarter, importShare, exportShare, solarShare, flags);
+    importWh += importShare;
+    exportWh += exportShare;
+    solarWh += solarShare;
   }
+  series.add(
+    last,
+    totalImportWh - importWh,
+    totalExportWh - exportWh,
+    totalSolarWh - solarWh,
+    flags,
+  );
 }
 
 /** Marks a stretch of time whose energy is not known. */

@@ -1,4 +1,5 @@
-import type { Buckets, Summary } from '@smart-meter/core/api/energy';
+import { deepStrictEqual } from 'node:assert';
+import { type Buckets, bucketsSchema, type Summary } from '@smart-meter/core/api/energy';
 import type { Insights } from '@smart-meter/core/api/insights';
 import { MAX_LOG_ENTRIES } from '@smart-meter/core/link/meter-link';
 import type { Channels } from '@smart-meter/core/meter';
@@ -77,8 +78,11 @@ export class Site {
     return this.user.get(`${this.path}/${route}?${new URLSearchParams(given as string[][])}`);
   }
 
-  buckets(granularity: string, from?: string, to?: string): Promise<Buckets> {
-    return bodyOf(this.get('buckets', { granularity, from, to }));
+  /** This reply is written as bytes, past the test server's check against the schema. */
+  async buckets(granularity: string, from?: string, to?: string): Promise<Buckets> {
+    const body = await bodyOf(this.get('buckets', { granularity, from, to }));
+    deepStrictEqual(body, bucketsSchema.parse(body));
+    return body;
   }
 
   summary(from?: string, to?: string): Promise<Summary> {

@@ -1,0 +1,26 @@
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../db/database';
+import type { MeterRow } from '../meters/tables';
+import type { PriceHistory } from './price-history';
+import { readPriceHistory } from './tariff-store';
+
+const MAX_BYTES = 8 * 1024 * 1024;
+/** About what a tariff takes in memory, besides its windows. */
+const TARIFF_BYTES = 1500;
+
+// Every write of tariffs gives the meter a new stamp in the same commit, so no entry is ever stale.
+const byStamp = new LRUCache<string, PriceHistory>({
+  maxSize: MAX_BYTES,
+  sizeCalculation: ({ rows }) =>
+    rows.reduce((bytes, { windows }) => bytes + TARIFF_BYTES + 2 * windows.length, TARIFF_BYTES),
+});
+
+/** The prices of a meter whose row has just been read, outside a transaction. */
+export async function pricesOf(db: Db, { id, tariffStamp }: Pick<MeterRow, 'id' | 'tariffStamp'>) {
+  const key = tariffStamp ?? id;
+  const known = byStamp.get(key);
+  if (known) return known;
+  const prices = await readPriceHistory(db, id);
+  byStamp.set(key, prices);
+  return prices;
+}
