@@ -4,10 +4,6 @@ const untranspiled = [
   'expo',
   '@expo',
   '@react-navigation',
-  'standard-navigation',
-  'gifted-charts-core',
-  '@noble',
-  '@scure',
   '@shopify/flash-list',
 ];
 
@@ -16,7 +12,8 @@ module.exports = {
   // A chart's timer that outlives its test would crash the worker.
   fakeTimers: { enableGlobally: true },
   testTimeout: 60_000,
-  resolver: 'react-native-worklets/jest/resolver',
+  resolver: '<rootDir>/config/jestResolver.js',
+  transform: { 'usedParts\\.mjs$': '<rootDir>/config/jestUsedParts.js' },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],

@@ -1,36 +1,62 @@
 /**
- * Parts of libraries that their entry files re-export and the app never uses. Metro keeps
- * whatever is re-exported, so these resolve to nothing: on every platform and in development too,
- * so that a first use fails at once. To use one, take it off this list.
+ * Parts of native libraries that their entry files re-export and the app never uses. Metro keeps
+ * whatever is re-exported, so these resolve to nothing: on every platform, in development and in
+ * Jest too, so that a first use fails at once. To use one, take it off this list.
  */
-const UNUSED = [
-  // Error messages in other languages.
-  /\/zod\/v4\/locales\/index\./,
-  // Schemas turned into code or data, and back.
-  /\/zod\/v4\/\w+\/(compile|serialize|deserialize|from-json-schema)\./,
-  // All of gesture-handler but its root view: the native stack has its own gestures.
-  /\/react-native-gesture-handler\/(src|lib\/module)\/components\/(?!GestureHandlerRootView)/,
-  /\/react-native-gesture-handler\/(src|lib\/module)\/handlers\/(\w+GestureHandler|createNativeWrapper)\./,
-  /\/react-native-gesture-handler\/.*\/gestures\/(GestureDetector\/|gestureObjects\.)/,
-  // Ready-made animations, and the keyboard's toolbar and chat list.
-  /\/react-native-reanimated\/.*\/(defaultAnimations|defaultTransitions|screenTransition)\/index\./,
-  /\/react-native-keyboard-controller\/.*\/components\/(KeyboardToolbar|KeyboardChatScrollView)\//,
-  // SVG filters, and SVG read from text.
-  /\/react-native-svg\/(src|lib\/module)\/(elements\/filters\/|xml\.)/,
-  // All charts but flat bars.
-  /\/gifted-charts-core\/dist\/(Line|Bubble|Pie|Radar|CandleStick)Chart\//,
-  /\/gifted-charts-core\/dist\/PopulationPyramid\//,
-  /\/react-native-gifted-charts\/.*\/(AnimatedThreeDBar|renderLineInBarChart)\//,
-];
+const UNUSED = {
+  // Remote push, and what is not needed to show a notification now.
+  'expo-notifications': [
+    /(get\w+PushTokenAsync|unregisterFor\w+|topicSubscription|TokenEmitter)\./,
+    /(DevicePushTokenAutoRegistration|\w*registerTaskAsync)\./,
+    /\w+(ChannelGroup|Categor|BadgeCount|ScheduledNotification|TriggerDate)\w*Async\./,
+  ],
+  // Lists are FlashLists, and the rest has no use here.
+  '@react-native/virtualized-lists': [/Lists\/Virtualized(Section)?List\./],
+  'react-native': [
+    /(Lists\/|components\/Animated)(Flat|Section)List\./,
+    /\/(Button|TouchableNativeFeedback|PushNotificationIOS|DrawerLayoutAndroid)\./,
+    /components\/virtual(view|collection)\//,
+  ],
+  '@shopify/flash-list': [/benchmark\//],
+  // All but the root view: the native stack has its own gestures.
+  'react-native-gesture-handler': [
+    /components\/(?!GestureHandlerRootView)/,
+    /handlers\/(\w+GestureHandler|createNativeWrapper)\./,
+    /gestures\/(GestureDetector\/|gesture(Objects|StateManager)\.)/,
+  ],
+  // All but flat bars.
+  'react-native-gifted-charts': [/(AnimatedThreeDBar|renderLineInBarChart)\//, /RenderStackBars\./],
+  'react-native-keyboard-controller': [/components\/(KeyboardToolbar|KeyboardChatScrollView)\//],
+  'react-native-reanimated': [
+    // Layout animations, and the ways to animate other than `withTiming` and CSS.
+    /(defaultAnimations|defaultTransitions|screenTransition)\/index\./,
+    /animationBuilder\/Keyframe\./,
+    /animation\/((spring|decay)\/|(clamp|delay|repeat|sequence|styleAnimation)\.)/,
+    /(interpolateColor|component\/(FlatList|PerformanceMonitor))\./,
+    /hook\/use(AnimatedKeyboard|AnimatedSensor|FrameCallback|Timestamp)\./,
+  ],
+  // Native tabs: ours are drawn by the app.
+  'react-native-screens': [/components\/tabs\//],
+  // Filters, SVG read from text, and elements that no chart draws.
+  'react-native-svg': [
+    /(elements\/filters\/|xml\.|fabric\/(Fe\w+|Filter)NativeComponent\.)/,
+    /elements\/(Ellipse|Image|Marker|Mask|Pattern|RadialGradient|Symbol|TextPath|Use)\./,
+  ],
+};
 
-/** Imported everywhere, but called only in a browser. */
-const WEB_ONLY = /\/react-native-reanimated\/.*\/layoutReanimation\/web\//;
+/** Imported everywhere, but called only in a browser or in Jest. */
+const NOT_ON_PHONES = {
+  'react-native-reanimated': [/(layoutReanimation|common)\/web\//, /(js-reanimated|jestUtils)\//],
+};
 
-function isUnused(filePath = '', platform) {
-  const file = filePath.replaceAll('\\', '/');
-  return (
-    UNUSED.some((pattern) => pattern.test(file)) || (platform !== 'web' && WEB_ONLY.test(file))
-  );
+/** Imported always, but called only in development. */
+const NOT_IN_RELEASES = { 'react-native-reanimated': [/scripts\/validate-/] };
+
+function isUnused(filePath = '', { onPhone, dev }) {
+  const [, library, file] =
+    /.*\/node_modules\/((?:@[^/]+\/)?[^/]+)(.*)/.exec(filePath.replaceAll('\\', '/')) ?? [];
+  const lists = [UNUSED, onPhone && NOT_ON_PHONES, !dev && NOT_IN_RELEASES];
+  return lists.some((list) => list[library]?.some((pattern) => pattern.test(file)));
 }
 
 module.exports = { isUnused };
