@@ -8,17 +8,19 @@ import type { PageProps } from '@/lib/navigation';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { Page } from '@/shared/components/Page';
+import { useStage } from '@/shared/hooks/useStage';
 
 export function MeterSettingsPage({ route, navigation }: PageProps<'MeterSettings'>) {
   const { t } = useTranslation('meterSettings');
   const { data: meter, error, isPending, refetch } = useMeter(route.params.meterId);
+  const stage = useStage(1);
   return (
     <Page title={t('title')} subtitle={meter?.name}>
       {isPending && <LoadingCards height={180} />}
       {error && <ErrorState error={error} onRetry={refetch} />}
-      {meter && (
+      {meter && <GeneralCard meter={meter} />}
+      {meter && stage > 0 && (
         <>
-          <GeneralCard meter={meter} />
           <ClampSettings meter={meter} />
           <AboutCard meter={meter} />
           <OwnershipCard

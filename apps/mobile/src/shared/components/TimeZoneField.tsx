@@ -23,14 +23,16 @@ export function TimeZoneField({ value, onChange, hint, error }: Props) {
         error={error}
         onPress={() => setPicking(true)}
       />
-      <PickerSheet
-        visible={picking}
-        title={t('timeZone')}
-        options={timeZoneOptions()}
-        value={value}
-        onSelect={onChange}
-        onClose={() => setPicking(false)}
-      />
+      {picking && (
+        <PickerSheet
+          visible
+          title={t('timeZone')}
+          options={timeZoneOptions()}
+          value={value}
+          onSelect={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 }

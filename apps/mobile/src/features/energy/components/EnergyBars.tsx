@@ -15,6 +15,11 @@ const MIN_BAR_HEIGHT = 2;
 /** The library's own press target would be a stop without a name for a keyboard. */
 const unfocusable = Platform.select<object>({ web: { inert: true } });
 
+/** Given no array, the library makes one in an effect, and so draws every bar twice. */
+const NO_FOCUS = [-1];
+/** The frame draws the labels. Without this, the library adds an empty text to each bar. */
+const noLabel = () => null;
+
 export interface EnergyBar {
   energyWh: number;
   coverage: Coverage;
@@ -55,6 +60,7 @@ export function EnergyBars({ groups, ...frame }: Props) {
                 ? 0
                 : Math.max(energyWh / 1000, (ceiling * MIN_BAR_HEIGHT) / height),
             spacing: index === perGroup - 1 ? gap : 0,
+            labelComponent: noLabel,
           })),
         );
         const corners = { borderTopLeftRadius: corner, borderTopRightRadius: corner };
@@ -81,6 +87,7 @@ export function EnergyBars({ groups, ...frame }: Props) {
               endSpacing={0}
               frontColor="transparent"
               barInnerComponent={drawBar}
+              focusedBarIndex={NO_FOCUS}
               hideAxesAndRules
               xAxisThickness={0}
               yAxisThickness={0}

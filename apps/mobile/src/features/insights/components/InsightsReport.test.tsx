@@ -10,6 +10,8 @@ async function open(insights: Insights, given: Partial<Meter> = {}) {
   const backend = await fakeBackend();
   const meter = backend.addMeter({ kind: 'solar_6ch', ...given });
   renderInApp(<InsightsReport meter={meter} insights={insights} />);
+  // The lower cards follow one by one.
+  await screen.findByText(/^(Worth knowing|No readings yet)$/);
   return backend;
 }
 

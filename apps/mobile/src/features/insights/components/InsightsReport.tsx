@@ -1,10 +1,10 @@
 import { hasSolar } from '@smart-meter/core/meter';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Explanation } from '@/features/energy/components/Explanation';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { Banner } from '@/shared/components/Banner';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { useStage } from '@/shared/hooks/useStage';
 import type { InsightProps } from '../types';
 import { FactsCard } from './FactsCard';
 import { LifetimeCard } from './LifetimeCard';
@@ -18,8 +18,7 @@ import { TypicalDayCard } from './TypicalDayCard';
 export function InsightsReport(props: InsightProps) {
   const { t } = useTranslation('insights');
   const { meter, insights } = props;
-  // The headline is drawn first. What lies below it follows in slices that hold up no touch.
-  const showsRest = useDeferredValue(true, false);
+  const stage = useStage(5);
   if (insights.lifetime.coverage === 'none') {
     return (
       <EmptyState icon="hourglass-outline" title={t('empty.title')} message={t('empty.message')}>
@@ -33,7 +32,7 @@ export function InsightsReport(props: InsightProps) {
         <>
           <LifetimeCard {...props} />
           <PaybackCard {...props} />
-          {showsRest && (
+          {stage >= 1 && (
             <Section title={t('sections.period')}>
               <PeriodSection {...props} />
             </Section>
@@ -45,25 +44,21 @@ export function InsightsReport(props: InsightProps) {
           <PeriodSection {...props} />
         </>
       )}
-      {showsRest && <LowerSections {...props} />}
-    </>
-  );
-}
-
-function LowerSections(props: InsightProps) {
-  const { t } = useTranslation('insights');
-  const { meter, insights } = props;
-  return (
-    <>
-      <Section title={t('sections.trends')}>
-        <TypicalDayCard {...props} />
-        <MonthComparisonCard {...props} />
-        {insights.solarByMonth && <SolarByMonthCard months={insights.solarByMonth} />}
-      </Section>
-      <Section title={t('sections.facts')}>
-        <FactsCard {...props} />
-      </Section>
-      {!!insights.currency && (
+      {stage >= 2 && (
+        <Section title={t('sections.trends')}>
+          <TypicalDayCard {...props} />
+          {stage >= 3 && <MonthComparisonCard {...props} />}
+          {stage >= 4 && insights.solarByMonth && (
+            <SolarByMonthCard months={insights.solarByMonth} />
+          )}
+        </Section>
+      )}
+      {stage >= 5 && (
+        <Section title={t('sections.facts')}>
+          <FactsCard {...props} />
+        </Section>
+      )}
+      {stage >= 5 && !!insights.currency && (
         <>
           <Explanation center>{t('rounding')}</Explanation>
           <SetTariffButton meterId={meter.id} label={t('editTariff')} />
