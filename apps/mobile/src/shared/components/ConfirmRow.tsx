@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** A row that asks before it acts, and keeps the question open if the action fails. */
-export function ConfirmRow({ question, message, confirmLabel, action, ...row }: Props) {
+export function ConfirmRow({ question, message, confirmLabel, danger, action, ...row }: Props) {
   const [asking, setAsking] = useState(false);
   const close = () => setAsking(false);
   const ask = () => {
@@ -25,13 +25,13 @@ export function ConfirmRow({ question, message, confirmLabel, action, ...row }: 
   };
   return (
     <>
-      <ListRow {...row} onPress={ask} />
+      <ListRow {...row} look={danger ? 'danger' : 'plain'} onPress={ask} />
       <ConfirmSheet
         visible={asking}
         title={question}
         message={message}
         confirmLabel={confirmLabel}
-        danger={row.danger}
+        danger={danger}
         loading={action.isPending}
         error={action.error}
         onConfirm={() => action.mutate(undefined, { onSuccess: close })}

@@ -6,6 +6,13 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
+const LOOKS = {
+  plain: { text: 'ink', color: 'ink', tint: 'well' },
+  danger: { text: 'dangerText', color: 'dangerText', tint: 'dangerTint' },
+  chosen: { text: 'ink', color: 'exportText', tint: 'exportTint' },
+  muted: { text: 'muted', color: 'muted', tint: 'well' },
+} as const;
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -14,21 +21,19 @@ interface Props {
   /** Takes the chevron's place. */
   right?: ReactNode;
   onPress?: () => void;
-  danger?: boolean;
+  look?: keyof typeof LOOKS;
   disabled?: boolean;
   testID?: string;
 }
 
 export function ListRow(props: Props) {
-  const { title, subtitle, icon, value, right, onPress, danger, disabled, testID } = props;
-  const color = danger ? 'dangerText' : 'ink';
+  const { title, subtitle, icon, value, right, onPress, look = 'plain', disabled, testID } = props;
+  const { text, ...tile } = LOOKS[look];
   const content = (
     <>
-      {icon && (
-        <IconTile name={icon} size={40} color={color} tint={danger ? 'dangerTint' : 'well'} />
-      )}
+      {icon && <IconTile name={icon} size={40} {...tile} />}
       <View style={styles.texts}>
-        <AppText variant="strong" color={color}>
+        <AppText variant="strong" color={text}>
           {title}
         </AppText>
         {!!subtitle && (

@@ -13,7 +13,7 @@ export function DeleteRuleRow({ ruleId, onDeleted }: { ruleId: string; onDeleted
   if (!asking)
     return (
       <ListRow
-        danger
+        look="danger"
         icon="trash-outline"
         title={t('form.remove')}
         onPress={() => setAsking(true)}

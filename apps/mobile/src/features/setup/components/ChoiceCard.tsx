@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { Icon, type IconName } from '@/shared/components/Icon';
-import { IconTile } from '@/shared/components/IconTile';
+import { ListRow } from '@/shared/components/ListRow';
 import { Touchable } from '@/shared/components/Touchable';
 
 interface Props {
@@ -18,22 +16,20 @@ interface Props {
   disabled?: boolean;
 }
 
-export function ChoiceCard({ icon, title, subtitle, detail, onPress, disabled }: Props) {
+export function ChoiceCard({ detail, onPress, disabled, ...row }: Props) {
+  const chevron = onPress && !disabled && <Icon name="chevron-forward" size={18} color="muted" />;
   const card = (
     <Card style={styles.card}>
-      <IconTile name={icon} size={40} {...(disabled ? { color: 'muted' } : !onPress && chosen)} />
-      <View style={styles.texts}>
-        <AppText variant="strong" color={disabled ? 'muted' : 'ink'}>
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="caption" color="muted">
-            {subtitle}
-          </AppText>
-        )}
-      </View>
-      {detail}
-      {onPress && !disabled && <Icon name="chevron-forward" size={18} color="muted" />}
+      <ListRow
+        {...row}
+        look={disabled ? 'muted' : onPress ? 'plain' : 'chosen'}
+        right={
+          <>
+            {detail}
+            {chevron}
+          </>
+        }
+      />
     </Card>
   );
   if (!onPress) return card;
@@ -48,9 +44,4 @@ export function ChoiceCard({ icon, title, subtitle, detail, onPress, disabled }:
   return <Touchable onPress={() => onPress()}>{card}</Touchable>;
 }
 
-const chosen = { color: 'exportText', tint: 'exportTint' } as const;
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: 18, paddingVertical: space.md },
-  texts: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { borderRadius: 18, paddingVertical: 10 } });
