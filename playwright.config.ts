@@ -6,7 +6,13 @@ process.env.E2E_OUTPUT_DIR ??= `test-results/run-${process.pid}`;
 
 const screenshots = { testDir: 'e2e/screenshots', testMatch: '*.shots.ts' };
 
-export default defineConfig({
+const largeText = {
+  ...screenshots,
+  testMatch: '{account,alerts,setup}.shots.ts',
+  use: { viewport: { width: 320, height: 568 }, largeText: true },
+};
+
+export default defineConfig<{ largeText: boolean }>({
   outputDir: process.env.E2E_OUTPUT_DIR,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -28,5 +34,7 @@ export default defineConfig({
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'light', ...screenshots, use: { colorScheme: 'light', deviceScaleFactor: 2 } },
     { name: 'dark', ...screenshots, use: { colorScheme: 'dark', deviceScaleFactor: 2 } },
+    { name: 'large-light', ...largeText },
+    { name: 'large-dark', ...largeText, use: { ...largeText.use, colorScheme: 'dark' } },
   ],
 });

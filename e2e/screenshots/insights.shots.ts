@@ -2,18 +2,12 @@ import type { Route } from '@playwright/test';
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
 import { expect, test } from '../support/fixtures';
 import { choose, EUROS, press, TIME_OF_USE, touchChart, unroll } from '../support/money';
+import { addSolarHome, JUNE_AFTERNOON } from './solar-home';
 
-test.use({ startAt: '2026-06-18T14:20:00Z' });
+test.use({ startAt: JUNE_AFTERNOON });
 
-test('insights of a solar meter', async ({ page, site, openApp, account, clock, shot }) => {
-  const historyFrom = clock.now() - 560 * DAY_MS;
-  const meter = await site.addMeter({
-    channels: 6,
-    name: 'Home',
-    serial: 'SM-000123',
-    historyFrom,
-    tariff: TIME_OF_USE,
-  });
+test('insights of a solar meter', async ({ page, site, openApp, account, shot }) => {
+  const meter = await addSolarHome(site, 560);
   await account.patch(`/meters/${meter.id}`, { co2GramsPerKWh: 380 });
   await openApp(`meters/${meter.id}/insights`);
   await press(page, /^Payback/);
@@ -66,7 +60,7 @@ test('insights with little to go on', async ({ page, site, openApp, account, clo
   await account.patch(`/meters/${meters['first-day'].id}`, { systemCost: '9800' });
   for (const [name, meter] of Object.entries(meters)) {
     await openApp(`meters/${meter.id}/insights`);
-    await page.getByText(/Trends|No readings yet/).waitFor();
+    await page.getByText(/^(Worth knowing|No readings yet)$/).waitFor();
     await unroll(page);
     await shot(`insights-${name}`);
   }

@@ -1,18 +1,12 @@
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
 import { test } from '../support/fixtures';
-import { choose, press, TIME_OF_USE, touchChart } from '../support/money';
+import { choose, press, touchChart } from '../support/money';
+import { addSolarHome, JUNE_AFTERNOON } from './solar-home';
 
-test.use({ startAt: '2026-06-18T14:20:00Z' });
+test.use({ startAt: JUNE_AFTERNOON });
 
-test('statistics', async ({ page, site, openApp, clock, shot, context }) => {
-  const historyFrom = clock.now() - 130 * DAY_MS;
-  const meter = await site.addMeter({
-    channels: 6,
-    name: 'Home',
-    serial: 'SM-000123',
-    historyFrom,
-    tariff: TIME_OF_USE,
-  });
+test('statistics', async ({ page, site, openApp, shot, context }) => {
+  const meter = await addSolarHome(site, 130);
   await openApp(`meters/${meter.id}/statistics`);
   await touchChart(page, 'Consumption in kWh', 7, 24);
   await shot('statistics-day');

@@ -9,6 +9,7 @@ import {
   type TestUser,
 } from '@smart-meter/server/testing/test-server';
 import { startVirtualRadio, type VirtualRadio } from '@smart-meter/simulator/setup/virtual-radio';
+import { enlargeText } from './large-text';
 import { RunningClock } from './running-clock';
 import { TestSite } from './test-site';
 
@@ -19,6 +20,8 @@ const ROOT = resolve(import.meta.dirname, '../..');
 interface Fixtures {
   /** With `test.use`: the instant at which the server, the meters and the phone begin. */
   startAt: string | undefined;
+  /** With `test.use`: as if the phone's text size were 200 %. */
+  largeText: boolean;
   clock: RunningClock;
   server: TestServer;
   /** A new account without meters, with a client for the API. */
@@ -29,12 +32,14 @@ interface Fixtures {
   radio: VirtualRadio;
   /** Opens a path under /app/ on a phone that is already signed in. */
   openApp(path?: string, user?: TestUser): Promise<void>;
-  /** Saves the screen as screenshots/<light or dark>/<name>.png. */
+  /** Saves the screen as screenshots/<project>/<name>.png. */
   shot(name: string): Promise<void>;
 }
 
 export const test = base.extend<Fixtures>({
   startAt: [undefined, { option: true }],
+
+  largeText: [false, { option: true }],
 
   clock: async ({ startAt }, use) => {
     const clock = new RunningClock(startAt ? Date.parse(startAt) : Date.now());
@@ -72,6 +77,11 @@ export const test = base.extend<Fixtures>({
     expect(crashes, 'uncaught errors in the page').toEqual([]);
   },
 
+  page: async ({ page, largeText }, use) => {
+    if (largeText) await enlargeText(page);
+    await use(page);
+  },
+
   account: async ({ server }, use) => use(await server.addUser()),
 
   site: async ({ server, account, radio }, use) => {
@@ -88,10 +98,10 @@ export const test = base.extend<Fixtures>({
       await page.goto(`/app/${path}`);
     }),
 
-  shot: ({ page, colorScheme }, use) =>
+  shot: ({ page }, use, { project }) =>
     use(async (name) => {
       await settle(page);
-      await page.screenshot({ path: resolve(ROOT, `screenshots/${colorScheme}/${name}.png`) });
+      await page.screenshot({ path: resolve(ROOT, `screenshots/${project.name}/${name}.png`) });
     }),
 });
 
