@@ -5,7 +5,7 @@ import { openAccessTokens } from './access-tokens';
 import { digestOf, randomSecret } from './secrets';
 
 /** A phone that is not used for this long signs in again. */
-export const SESSION_IDLE_MS = 180 * DAY_MS;
+const SESSION_IDLE_MS = 180 * DAY_MS;
 
 export interface Session {
   userId: string;

@@ -13,7 +13,7 @@ import { ApiError } from '../http/api-error';
 import type { AuthParts } from './auth';
 import { endSession, rotateSession, sessionIdOf, startSession, type Session } from './sessions';
 
-export const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
 
 export function registerTokenRoutes(auth: Api, parts: AuthParts) {
   const { context, accessTokens, limits, codeGrant } = parts;

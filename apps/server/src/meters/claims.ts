@@ -16,8 +16,8 @@ import {
   restoreMeter,
 } from './ownership';
 
-export const NONCE_LIFETIME_MS = 2 * MINUTE_MS;
-export const RESERVATION_MS = 15 * MINUTE_MS;
+const NONCE_LIFETIME_MS = 2 * MINUTE_MS;
+const RESERVATION_MS = 15 * MINUTE_MS;
 
 /** Stands in for an unknown serial's key, so that its refusal takes as long as any other. */
 const DECOY_KEY = randomBytes(32).toString('hex');

@@ -8,7 +8,7 @@ import { runHooks } from './hooks';
 import { announceChange, changeMeter, ownedMeter, presentMeters } from './meter-store';
 import type { EnrollmentRow, MeterRow } from './tables';
 
-export const HISTORY_KEPT_MS = 30 * DAY_MS;
+const HISTORY_KEPT_MS = 30 * DAY_MS;
 
 export function newMeterRow(
   { serial, channels }: Pick<EnrollmentRow, 'serial' | 'channels'>,

@@ -22,7 +22,7 @@ export const THRESHOLD_USE = {
 
 export const MAX_THRESHOLD_W = 100_000_000;
 export const MAX_RULES_PER_METER = 50;
-export const MAX_LISTED_EVENTS = 1000;
+const MAX_LISTED_EVENTS = 1000;
 
 export const thresholdWSchema = z
   .number()
@@ -82,10 +82,9 @@ export const alertEventsQuerySchema = z.strictObject({
 export const markReadSchema = z.strictObject({
   ids: z.array(idSchema).max(MAX_LISTED_EVENTS).optional(),
 });
-export type MarkRead = z.infer<typeof markReadSchema>;
 
 /** A random id of the installation. `DELETE /device-tokens/:token` removes it. */
-export const installationIdSchema = z
+const installationIdSchema = z
   .string()
   .regex(/^[\w-]{8,100}$/, 'expected 8 to 100 letters, digits, - and _');
 

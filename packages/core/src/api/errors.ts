@@ -30,7 +30,6 @@ export const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
 });
-export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** Zod's issues as one line: `grid: expected 3 values; ts: expected a number`. */
 export function describeIssues(issues: readonly { path: PropertyKey[]; message: string }[]) {

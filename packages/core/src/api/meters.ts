@@ -88,7 +88,7 @@ export const TRANSFER_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const TRANSFER_CODE_LENGTH = 8;
 
 /** Takes a code as people type or paste it: any letter case, with spaces or dashes. */
-export const transferCodeSchema = z
+const transferCodeSchema = z
   .string()
   .max(64)
   .overwrite((typed) => typed.replace(/[\s\u2010-\u2015\u2212-]/g, '').toUpperCase())

@@ -12,7 +12,7 @@ import { idSchema, instantSchema } from './fields';
 
 export const MAX_TARIFFS = 1000;
 
-export const effectiveFromSchema = z.union(
+const effectiveFromSchema = z.union(
   [z.literal('start'), localDateSchema],
   'expected a date, such as 2026-07-01, or "start"',
 );
