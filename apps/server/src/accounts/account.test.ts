@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { sqliteFileIn } from '../db/sqlite';
+import { entryAt } from '../energy/testing/logs';
+import { Site } from '../energy/testing/site';
 import { claim } from '../testing/claiming';
 import { dumpTables, furnishAccount } from '../testing/furnished';
 import { startTestServer } from '../testing/test-server';
@@ -13,7 +15,9 @@ test('a deleted account leaves no row in any table, and takes none of a neighbou
   await furnishAccount(server);
   const before = await dumpTables(server.db);
   const { user, meter, tokens } = await furnishAccount(server, 'leaver@example.com');
-  for (let count = 0; count < 45; count++) await server.addMeter({ owner: user });
+  for (let count = 0; count < 105; count++) await server.addMeter({ owner: user });
+  const log = [entryAt('2022-01-01T00:00Z'), entryAt('2025-01-01T00:00Z', { importWh: 9000 })];
+  await Site.add(server, user, { log });
   const furnished = await dumpTables(server.db);
 
   expect((await user.delete('/me')).status).toBe(204);

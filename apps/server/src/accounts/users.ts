@@ -3,12 +3,13 @@ import { emailSchema, passwordSchema, type User } from '@smart-meter/core/api/ac
 import * as z from 'zod';
 import type { ServerContext } from '../context';
 import { lockRows, type Db } from '../db/database';
+import { eraseSomeHistory } from '../energy/erase';
 import { ApiError, parseInput } from '../http/api-error';
 import { announceChange } from '../meters/meter-store';
 import { hashPassword } from './passwords';
 import type { UserRow } from './tables';
 
-const METERS_A_TURN = 20;
+const METERS_A_TURN = 100;
 
 const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
 
@@ -66,13 +67,14 @@ export async function setPassword(
 /** Foreign keys take every other row of the account with it, deleted meters' history included. */
 export async function deleteUser(context: ServerContext, userId: string) {
   const { db, bus } = context;
-  // A few meters a turn: a fleet's history in one statement would stall everybody's live frames.
+  // A little each turn: a fleet's history in one statement would stall everybody's live frames.
   for (let isGone = false; !isGone; await new Promise(setImmediate)) {
     const meters = await db.transaction().execute(async (tx) => {
       const owned = tx.selectFrom('meters').select(['id', 'serial']).where('ownerId', '=', userId);
       // In id order, as every transaction locks meters, so that none of them deadlock.
       const some = await lockRows(tx, owned.orderBy('id').limit(METERS_A_TURN)).execute();
       const ids = some.map(({ id }) => id);
+      if (await eraseSomeHistory(tx, ids)) return [];
       isGone = some.length < METERS_A_TURN;
       if (isGone) await tx.deleteFrom('users').where('id', '=', userId).execute();
       else await tx.deleteFrom('meters').where('id', 'in', ids).execute();

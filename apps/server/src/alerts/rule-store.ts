@@ -7,11 +7,10 @@ import {
   newAlertRuleSchema,
   THRESHOLD_USE,
 } from '@smart-meter/core/api/alerts';
-import { describeIssues } from '@smart-meter/core/api/errors';
 import { hasSolar } from '@smart-meter/core/meter';
 import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
-import { ApiError } from '../http/api-error';
+import { ApiError, parseInput } from '../http/api-error';
 import { ownedMeter, pagesOfMeters } from '../meters/meter-store';
 import type { AlertRuleRow } from './tables';
 
@@ -62,7 +61,7 @@ const firstJudgement = ({ kind }: NewAlertRule, now: number) =>
 /** Oldest first. */
 export async function listRules(db: Db, userId: string) {
   const rows: AlertRuleRow[] = [];
-  for await (const meters of pagesOfMeters(db, userId)) {
+  for await (const meters of pagesOfMeters(db.selectFrom('meters').select('id'), userId)) {
     const meterIds = meters.map(({ id }) => id);
     rows.push(...(await rulesOf(db, userId).where('meters.id', 'in', meterIds).execute()));
   }
@@ -106,12 +105,17 @@ export async function changeRule(
     // Read again, now that its meter is held and it cannot fire meanwhile.
     const before = await ownedRule(tx, userId, ruleId);
     const { kind, thresholdW, enabled } = toAlertRule(before);
-    const merged = newAlertRuleSchema.safeParse({ meterId, kind, thresholdW, enabled, ...change });
-    if (!merged.success) throw new ApiError('invalid_input', describeIssues(merged.error.issues));
+    const merged = parseInput(newAlertRuleSchema, {
+      meterId,
+      kind,
+      thresholdW,
+      enabled,
+      ...change,
+    });
 
-    const after = { ...before, ...(await columnsOf(tx, userId, ruleId, merged.data)) };
+    const after = { ...before, ...(await columnsOf(tx, userId, ruleId, merged)) };
     const retargeted = after.meterId !== before.meterId || after.kind !== before.kind;
-    if (retargeted) after.judgeAt = firstJudgement(merged.data, clock.now());
+    if (retargeted) after.judgeAt = firstJudgement(merged, clock.now());
     if (retargeted || after.thresholdW !== thresholdW || !after.enabled) after.episode = 'none';
     await tx.updateTable('alertRules').set(after).where('id', '=', ruleId).execute();
     return { before, after };

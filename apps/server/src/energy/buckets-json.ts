@@ -54,8 +54,8 @@ export function writeBuckets(
 /** The fields of `totalsSchema`, and the end of their object. */
 function writeTotals(json: FigureWriter, { prices, hasSolar }: MeterHistory, tally: Tally) {
   const hasPrices = prices.currency !== null;
-  json.phrase(CONSUMED).fixed(tally.consumedWh).phrase(SOLAR).fixed(tally.solarWh);
-  json.phrase(IMPORT).fixed(tally.importWh).phrase(EXPORT).fixed(tally.exportWh);
+  json.phrase(CONSUMED).whole(tally.consumedWh).phrase(SOLAR).whole(tally.solarWh);
+  json.phrase(IMPORT).whole(tally.importWh).phrase(EXPORT).whole(tally.exportWh);
   writeMoney(json.phrase(COST), tally.cost, hasPrices);
   writeMoney(json.phrase(EARNINGS), tally.earnings, hasPrices);
   writeMoney(json.phrase(SAVINGS), tally.savings, hasPrices && hasSolar);

@@ -17,8 +17,8 @@ export async function loadPeriods(
     return (period: Period) => totals.tally(period.days);
   }
   const series = await history.quarters(range);
-  return ({ days: { from: day }, start, end }: Period) => {
-    const local = history.calendar.day(day);
+  return ({ days: { from: day }, start, end, within }: Period) => {
+    const local = within ?? history.calendar.day(day);
     const prices = history.prices.on(day);
     const tally = new Tally();
     for (let quarter = start; quarter < end; quarter++) {

@@ -20,7 +20,6 @@ import type { Tally } from './tally';
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Live frames flow between two pieces of the file. */
 const PIECE_BYTES = 64 * 1024;
-const KWH_DECIMALS = 3;
 
 interface Column {
   header: string;
@@ -30,7 +29,7 @@ interface Column {
 // A period without data is not a period of zero.
 const energyColumn = (title: string, energyWh: (tally: Tally) => number): Column => ({
   header: `${title} (kWh)`,
-  write: (csv, tally) => tally.quartersWithData > 0 && csv.fixed(energyWh(tally), KWH_DECIMALS),
+  write: (csv, tally) => tally.quartersWithData > 0 && csv.kWh(energyWh(tally)),
 });
 const moneyColumn = (header: string, amount: (tally: Tally) => Amount): Column => ({
   header,

@@ -13,8 +13,8 @@ const whole = fc.oneof(fc.maxSafeInteger(), fc.integer(), nearRound);
 const text = fc.string({ unit: 'grapheme' });
 
 const step = fc.oneof(
-  whole.map((value): Step => [(writer) => writer.fixed(value), String(value)]),
-  fc.nat().map((wh): Step => [(writer) => writer.fixed(wh, 3), (wh / 1000).toFixed(3)]),
+  whole.map(Math.abs).map((value): Step => [(writer) => writer.whole(value), String(value)]),
+  fc.nat().map((wh): Step => [(writer) => writer.kWh(wh), (wh / 1000).toFixed(3)]),
   fc
     .oneof(whole, fc.bigInt())
     .map((amount): Step => [(writer) => writer.amount(amount), formatAmount(amount)]),

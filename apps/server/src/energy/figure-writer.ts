@@ -2,12 +2,13 @@ import { type Amount, AMOUNT_DECIMALS, formatAmount } from '../tariffs/amounts';
 import { firstDayOf, isoDateOf, isoTimeOf, monthOf, QUARTERS_PER_DAY } from './calendar/dates';
 
 const ZERO = '0'.charCodeAt(0);
-const POINT = '.'.charCodeAt(0);
-const MAX_DIGITS = String(Number.MAX_SAFE_INTEGER).length;
 /** This many digits fit 32-bit arithmetic, whose division is the fast one. */
-const LOW_DIGITS = 8;
-const LOW_LIMIT = 10 ** LOW_DIGITS;
-
+const GROUP_DIGITS = 8;
+const GROUP_LIMIT = 10 ** GROUP_DIGITS;
+const UNIT = 10 ** AMOUNT_DECIMALS;
+/** The decimals of an amount that do not fit the first group. */
+const LOWER_DIGITS = AMOUNT_DECIMALS - GROUP_DIGITS;
+const LOWER_LIMIT = 10 ** LOWER_DIGITS;
 const WORD_BYTES = 4;
 
 const viewOf = ({ buffer, byteOffset, length }: Buffer) => new DataView(buffer, byteOffset, length);
@@ -76,11 +77,7 @@ export class FigureWriter {
     const month = monthOf(day);
     let phrase = monthPhrases.get(month);
     if (!phrase) monthPhrases.set(month, (phrase = phraseOf(isoDateOf(day).slice(0, -2))));
-    const dayOfMonth = day - firstDayOf(month) + 1;
-    const start = this.phrase(phrase).extend(2);
-    this.buffer[start] = ZERO + Math.floor(dayOfMonth / 10);
-    this.buffer[start + 1] = ZERO + (dayOfMonth % 10);
-    return this;
+    return this.phrase(phrase).digits(day - firstDayOf(month) + 1, 2);
   }
 
   /** As `isoTimeOf` gives it. */
@@ -88,34 +85,46 @@ export class FigureWriter {
     return this.phrase(TIMES.at(quarters % QUARTERS_PER_DAY) ?? phraseOf(''));
   }
 
-  /** A safe integer, divided by ten to the power of `decimals`, with all of those decimals. */
-  fixed(scaled: number, decimals = 0) {
-    if (scaled < 0) this.ascii('-');
-    const size = Math.abs(scaled);
+  /** A safe integer of 0 or more. */
+  whole(count: number) {
+    if (count >= GROUP_LIMIT) return this.ascii(String(count));
     let digits = 1;
-    for (let limit = 10; limit <= size && digits < MAX_DIGITS; limit *= 10) digits++;
-    digits = Math.max(digits, decimals + 1);
-    this.extend(decimals > 0 ? digits + 1 : digits);
+    for (let limit = 10; limit <= count; limit *= 10) digits++;
+    return this.digits(count, digits);
+  }
 
-    const { buffer } = this;
-    const high = Math.floor(size / LOW_LIMIT);
-    let rest = (size - high * LOW_LIMIT) | 0;
-    for (let place = 0, position = this.length; place < digits; place++) {
-      if (place === LOW_DIGITS) rest = high | 0;
-      if (place === decimals && place > 0) buffer[--position] = POINT;
-      const next = (rest / 10) | 0;
-      buffer[--position] = ZERO + rest - next * 10;
-      rest = next;
-    }
-    return this;
+  /** In kWh, with three decimals. */
+  kWh(energyWh: number) {
+    const wholeKWh = Math.floor(energyWh / 1000);
+    return this.whole(wholeKWh)
+      .ascii('.')
+      .digits(energyWh - wholeKWh * 1000, 3);
   }
 
   /** As `formatAmount` gives it. */
   amount(amount: Amount) {
-    if (typeof amount === 'bigint') return this.ascii(formatAmount(amount));
-    this.fixed(amount, AMOUNT_DECIMALS);
+    if (typeof amount === 'bigint' || amount < 0) return this.ascii(formatAmount(amount));
+    const units = Math.floor(amount / UNIT);
+    const fraction = amount - units * UNIT;
+    this.whole(units);
+    if (fraction === 0) return this;
+    const upper = Math.floor(fraction / LOWER_LIMIT);
+    const lower = fraction - upper * LOWER_LIMIT;
+    this.ascii('.').digits(upper, GROUP_DIGITS);
+    if (lower > 0) this.digits(lower, LOWER_DIGITS);
     while (this.buffer[this.length - 1] === ZERO) this.length--;
-    if (this.buffer[this.length - 1] === POINT) this.length--;
+    return this;
+  }
+
+  /** With leading zeros. */
+  private digits(value: number, count: number) {
+    const start = this.extend(count);
+    const { buffer } = this;
+    for (let position = start + count - 1, rest = value | 0; position >= start; position--) {
+      const next = (rest / 10) | 0;
+      buffer[position] = ZERO + rest - next * 10;
+      rest = next;
+    }
     return this;
   }
 

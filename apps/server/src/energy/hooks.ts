@@ -1,12 +1,13 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { MeterHooks } from '../meters/hooks';
+import { eraseSomeHistory } from './erase';
 import { headOf, parseLedger } from './ledger/ledger';
 import { writeLedgers } from './log-store';
 
 export const energyHooks: MeterHooks = {
   async historyRestarted(tx, { id }) {
-    for (const table of ['energyLedgers', 'energyDays', 'energyMonths'] as const) {
-      await tx.deleteFrom(table).where('meterId', '=', id).execute();
-    }
+    while (await eraseSomeHistory(tx, [id])) await nextTurn();
+    await tx.deleteFrom('energyLedgers').where('meterId', '=', id).execute();
   },
 
   /** The meter may have served somebody else meanwhile, so that time stays without data. */

@@ -10,7 +10,7 @@ import { toDayRows } from './quarter-store';
 import type { EnergyTables } from './tables';
 
 /** One entry after a long silence fills every day of it. Live frames flow between two such runs. */
-const DAYS_PER_TURN = 200;
+const DAYS_PER_TURN = 128;
 
 export interface LogBatch {
   serial: string;

@@ -75,7 +75,10 @@ describe('the quarter-hour in progress', () => {
 
 describe('changes of the meter', () => {
   test('starting the history again leaves nothing of the old one, in any table', async () => {
-    const site = await ownSite(logOf('2026-11-20T00:00Z', '2027-01-06T12:00Z', STEADY_KW));
+    const site = await ownSite([
+      entryAt('2024-01-01T00:00Z'),
+      ...logOf('2026-11-20T00:00Z', '2027-01-06T12:00Z', STEADY_KW),
+    ]);
     await site.user.post(`${site.path}/history/restart`);
     expect(await site.insights()).toMatchObject({ firstDate: null, lifetime: { importWh: 0 } });
     for (const table of ['energyDays', 'energyMonths'] as const) {

@@ -48,24 +48,11 @@ export class MonthRollup {
 
   /** Adds the days of `range` that lie in this month. The bands must be those it was made with. */
   addTo(tally: Tally, range: DayRange, history: PriceHistory) {
-    const { view } = this;
-    const to = Math.min(range.to, this.days.to);
-    for (let day = Math.max(range.from, this.days.from); day < to; day++) {
-      const position = this.positionOf(day);
-      tally.consumedWh += view.getUint32(position + DAY.consumedWh, true);
-      tally.quartersWithData += view.getUint8(position + DAY.withData);
-      tally.fullQuarters += view.getUint8(position + DAY.full);
-      tally.spreadQuarters += view.getUint8(position + DAY.spread);
-      let bandPosition = position + DAY.bands;
-      for (const rate of history.on(day).rates) {
-        tally.addEnergy(
-          view.getUint32(bandPosition + BAND.importWh, true),
-          view.getUint32(bandPosition + BAND.exportWh, true),
-          view.getUint32(bandPosition + BAND.solarWh, true),
-          rate,
-        );
-        bandPosition += BAND.bytes;
-      }
+    const end = Math.min(range.to, this.days.to);
+    for (let from = Math.max(range.from, this.days.from); from < end;) {
+      const to = Math.min(end, history.nextChangeAfter(from));
+      this.addAlike(tally, this.positionOf(from), this.positionOf(to), history.on(from));
+      from = to;
     }
   }
 
@@ -75,6 +62,29 @@ export class MonthRollup {
       solarWh += this.view.getUint32(this.positionOf(day) + offset + BAND.solarWh, true);
     }
     return solarWh;
+  }
+
+  /** Adds the days between two positions, which all have the same prices. */
+  private addAlike(tally: Tally, start: number, end: number, { rates }: DayPrices) {
+    const { view, dayBytes } = this;
+    for (let position = start; position < end; position += dayBytes) {
+      tally.consumedWh += view.getUint32(position + DAY.consumedWh, true);
+      tally.quartersWithData += view.getUint8(position + DAY.withData);
+      tally.fullQuarters += view.getUint8(position + DAY.full);
+      tally.spreadQuarters += view.getUint8(position + DAY.spread);
+    }
+    for (let band = 0; band < rates.length; band++) {
+      let importWh = 0;
+      let exportWh = 0;
+      let solarWh = 0;
+      const first = start + DAY.bands + band * BAND.bytes;
+      for (let position = first; position < end; position += dayBytes) {
+        importWh += view.getUint32(position + BAND.importWh, true);
+        exportWh += view.getUint32(position + BAND.exportWh, true);
+        solarWh += view.getUint32(position + BAND.solarWh, true);
+      }
+      tally.addEnergy(importWh, exportWh, solarWh, rates[band]);
+    }
   }
 
   private book(day: number, { start, slots }: LocalDay, prices: DayPrices, series: QuarterSeries) {

@@ -1,8 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Meter } from '@smart-meter/core/api/meters';
 import type { MeterConfig } from '@smart-meter/core/meter';
+import type { SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../context';
-import { lockRows, type Db } from '../db/database';
+import { lockRows, type Db, type Tables } from '../db/database';
 import { reusedQuery } from '../db/reused-query';
 import { ApiError } from '../http/api-error';
 import { LIST_PIECE } from '../http/long-list';
@@ -27,9 +28,12 @@ export async function ownedMeter(db: Db, userId: string, meterId: string): Promi
   return meter;
 }
 
-/** A user's meters, a page at a time, with live frames passing in between. No page is empty. */
-export async function* pagesOfMeters(db: Db, userId: string) {
-  const owned = presentMeters(db).where('ownerId', '=', userId).orderBy('id').limit(LIST_PIECE);
+/** A user's rows of `meters`, a page at a time, with live frames in between. No page is empty. */
+export async function* pagesOfMeters<Row extends { id: string }>(
+  meters: SelectQueryBuilder<Tables, 'meters', Row>,
+  userId: string,
+) {
+  const owned = meters.where('ownerId', '=', userId).orderBy('id').limit(LIST_PIECE);
   for (let lastId = ''; ; await nextTurn()) {
     const page = await owned.where('id', '>', lastId).execute();
     if (page.length > 0) yield page;
@@ -41,7 +45,7 @@ export async function* pagesOfMeters(db: Db, userId: string) {
 /** Oldest first. */
 export async function listMeters(db: Db, userId: string) {
   const listed: { ms: number; meter: Meter }[] = [];
-  for await (const page of pagesOfMeters(db, userId)) {
+  for await (const page of pagesOfMeters(presentMeters(db), userId)) {
     for (const row of page) listed.push({ ms: row.createdAt, meter: toMeter(row) });
   }
   listed.sort(

@@ -45,15 +45,21 @@ export class PriceHistory {
   }
 
   on(day: number) {
-    return this.pricesAt(this.indexOn(day));
+    const entry = this.entries[this.indexOn(day)];
+    return entry ? (entry.prices ??= dayPricesOf(entry.row)) : NO_PRICES;
+  }
+
+  /** The day on which the tariff after that of `day` begins. */
+  nextChangeAfter(day: number) {
+    return this.entries[this.indexOn(day) + 1]?.fromDay ?? Infinity;
   }
 
   /** Cuts a range of days wherever the tariff changes. */
   spansOf(range: DayRange) {
     const spans: (DayRange & { prices: DayPrices })[] = [];
-    for (let from = range.from, index = this.indexOn(from); from < range.to; index++) {
-      const to = Math.min(range.to, this.entries[index + 1]?.fromDay ?? Infinity);
-      spans.push({ from, to, prices: this.pricesAt(index) });
+    for (let from = range.from; from < range.to;) {
+      const to = Math.min(range.to, this.nextChangeAfter(from));
+      spans.push({ from, to, prices: this.on(from) });
       from = to;
     }
     return spans;
@@ -75,10 +81,5 @@ export class PriceHistory {
       (sum, { from, to, prices }) => plus(sum, times(prices.standingCharge, to - from)),
       0,
     );
-  }
-
-  private pricesAt(index: number) {
-    const entry = this.entries[index];
-    return entry ? (entry.prices ??= dayPricesOf(entry.row)) : NO_PRICES;
   }
 }

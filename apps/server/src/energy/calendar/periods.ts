@@ -10,7 +10,7 @@ import {
   QUARTERS_PER_DAY,
   QUARTERS_PER_HOUR,
 } from './dates';
-import type { ZoneCalendar } from './zone-calendar';
+import type { LocalDay, ZoneCalendar } from './zone-calendar';
 
 export interface Period {
   /** The local days that it covers, or the one that it lies in. */
@@ -19,6 +19,8 @@ export interface Period {
   /** UTC quarter-hours; `end` is exclusive. */
   start: number;
   end: number;
+  /** Given for a part of a day. */
+  within?: LocalDay;
 }
 
 /** Every period of a range. A month that the range only touches is cut to it. */
@@ -43,7 +45,8 @@ export function* periodsOf(calendar: ZoneCalendar, granularity: Granularity, ran
 }
 
 function partsOfDay(calendar: ZoneCalendar, granularity: 'quarter_hour' | 'hour', day: number) {
-  const { start, slots } = calendar.day(day);
+  const within = calendar.day(day);
+  const { start, slots } = within;
   const days = { from: day, to: day + 1 };
   const parts: Period[] = [];
   slots.forEach((slot, index) => {
@@ -54,7 +57,7 @@ function partsOfDay(calendar: ZoneCalendar, granularity: 'quarter_hour' | 'hour'
       current.end++;
     } else {
       const label = isoTimeOf(slot).slice(0, granularity === 'hour' ? 2 : 5);
-      parts.push({ days, label, start: start + index, end: start + index + 1 });
+      parts.push({ days, label, start: start + index, end: start + index + 1, within });
     }
   });
   if (slots.length > QUARTERS_PER_DAY) letterRepeats(parts);

@@ -5,42 +5,46 @@ import { QUARTERS_PER_DAY } from './dates';
 const PROBE_STEP = 4 * QUARTERS_PER_DAY;
 const BLOCK_LENGTH = 8 * PROBE_STEP;
 
-/** The offset from UTC, in quarter-hours, that holds from a quarter-hour on. */
-interface Shift {
+/** The offset from UTC, in quarter-hours, that holds from one quarter-hour up to another. */
+interface Stretch {
   from: number;
+  to: number;
   offset: number;
 }
 
 /** A zone's offsets. Intl takes microseconds to give one, so its changes are found once and kept. */
 export class ZoneOffsets {
   private readonly format: Intl.DateTimeFormat;
-  private readonly blocks = new Map<number, Shift[]>();
+  private readonly blocks = new Map<number, Stretch[]>();
+  /** Most questions are about the same stretch as the one before. */
+  private last: Stretch = { from: 0, to: 0, offset: 0 };
 
   constructor(timeZone: string) {
     this.format = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
   }
 
   at(quarter: number) {
-    const block = Math.floor(quarter / BLOCK_LENGTH);
-    let offset = 0;
-    for (const shift of this.blocks.get(block) ?? this.scan(block)) {
-      if (shift.from <= quarter) offset = shift.offset;
+    if (quarter < this.last.from || quarter >= this.last.to) {
+      const block = Math.floor(quarter / BLOCK_LENGTH);
+      const stretches = this.blocks.get(block) ?? this.scan(block);
+      this.last = stretches.find(({ to }) => quarter < to) ?? this.last;
     }
-    return offset;
+    return this.last.offset;
   }
 
   private scan(block: number) {
     const start = block * BLOCK_LENGTH;
-    let offset = this.probe(start);
-    const shifts = [{ from: start, offset }];
-    for (let end = start + PROBE_STEP; end <= start + BLOCK_LENGTH; end += PROBE_STEP) {
-      const next = this.probe(end);
-      if (next !== offset)
-        shifts.push({ from: this.findShift(end - PROBE_STEP, end), offset: next });
-      offset = next;
+    const to = start + BLOCK_LENGTH;
+    let stretch = { from: start, to, offset: this.probe(start) };
+    const stretches = [stretch];
+    for (let end = start + PROBE_STEP; end <= to; end += PROBE_STEP) {
+      const offset = this.probe(end);
+      if (offset === stretch.offset) continue;
+      stretch.to = this.findShift(end - PROBE_STEP, end);
+      stretches.push((stretch = { from: stretch.to, to, offset }));
     }
-    this.blocks.set(block, shifts);
-    return shifts;
+    this.blocks.set(block, stretches);
+    return stretches;
   }
 
   private findShift(before: number, after: number) {
