@@ -10,7 +10,7 @@ export interface Route {
 }
 
 /** From the OpenAPI document, so that a new route is covered without being listed. */
-export async function allRoutes(server: TestServer): Promise<Route[]> {
+export async function allRoutes(server: Pick<TestServer, 'client'>): Promise<Route[]> {
   const { paths } = (await server.client().get('/openapi.json')).body;
   return Object.entries<object>(paths).flatMap(([path, operations]) =>
     Object.entries(operations).map(([lowerCase, operation]) => {

@@ -1,12 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import { claimProof } from '@smart-meter/provisioning/claim';
 import { confirmSetupSession } from '../meters/link-access';
+import type { ApiClient } from './api-client';
 import type { TestMeter, TestServer, TestUser } from './test-server';
 
 export const randomSession = () => randomBytes(32).toString('hex');
 
 /** The body of POST /meters, as the wizard has it after a Bluetooth session with the meter. */
-export async function provenClaim(user: TestUser, meter: TestMeter, timezone = 'Europe/Berlin') {
+export async function provenClaim(
+  user: ApiClient,
+  meter: Pick<TestMeter, 'serial' | 'channels' | 'claimKey'>,
+  timezone = 'Europe/Berlin',
+) {
   const { serial, channels } = meter;
   const { nonce } = (await user.post('/claims', { serial })).body;
   const claim = { serial, nonce, session: randomSession(), channels, firmware: '1.4.2' };
