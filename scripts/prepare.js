@@ -27,7 +27,9 @@ if (isGlobal && isInCheckout && env._PACOTE_NO_PREPARE_) {
   undoLinkToClone();
 } else if (isGlobal || isPacking || !isInCheckout) {
   // These are meant for the finished package. The build's own installs stay in this folder.
-  for (const name of ['global', 'location', 'allow_scripts']) delete env[`npm_config_${name}`];
+  delete env.npm_config_global;
+  delete env.npm_config_location;
+  delete env.npm_config_allow_scripts;
   await import('./install.js');
   await import('./build.js');
 }
