@@ -4,6 +4,7 @@ import { useAwaitsFrame } from '@/features/live/hooks/useAwaitsFrame';
 import { WiringStatus } from '@/features/wiring/components/WiringStatus';
 import { WiringWarnings } from '@/features/wiring/components/WiringWarnings';
 import { LoadingCards } from '@/shared/components/LoadingCards';
+import { useStage } from '@/shared/hooks/useStage';
 import { PowerChartCard } from './chart/PowerChartCard';
 import { FlowCard } from './flow/FlowCard';
 import { PhaseTable } from './phases/PhaseTable';
@@ -13,6 +14,7 @@ import { TodayStrip } from './TodayStrip';
 export function LiveOverview({ meter }: { meter: Meter }) {
   const navigation = useNavigation();
   const meterId = meter.id;
+  const stage = useStage(2);
   if (useAwaitsFrame(meterId)) return <LoadingCards height={200} />;
   return (
     <>
@@ -28,8 +30,8 @@ export function LiveOverview({ meter }: { meter: Meter }) {
       >
         <WiringStatus meter={meter} />
       </PhaseTable>
-      <PowerChartCard meter={meter} />
-      <TodayStrip meter={meter} />
+      {stage >= 1 && <PowerChartCard meter={meter} />}
+      {stage >= 2 && <TodayStrip meter={meter} />}
     </>
   );
 }

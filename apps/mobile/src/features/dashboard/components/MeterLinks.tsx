@@ -5,7 +5,7 @@ import { floatingShadow, radius, space, TAB_BAR_HEIGHT, themedStyles } from '@/l
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
-import { useRoom } from '../hooks/useRoom';
+import { useRoom } from '@/shared/hooks/useRoom';
 
 const LINKS = [
   { page: 'Statistics', icon: 'bar-chart' },

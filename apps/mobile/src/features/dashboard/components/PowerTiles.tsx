@@ -10,7 +10,7 @@ import type { Quantity } from '@/features/live/powerColors';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { useRoom } from '../hooks/useRoom';
+import { useRoom } from '@/shared/hooks/useRoom';
 import { quantitiesOf, quantityName, spokenFigures } from '../quantities';
 
 const LARGEST_FONT = 32;

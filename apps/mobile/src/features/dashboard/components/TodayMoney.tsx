@@ -7,7 +7,7 @@ import { Figure } from '@/features/energy/components/Figure';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { moneyText } from '@/features/energy/figures';
 import { space } from '@/lib/theme';
-import { useRoom } from '../hooks/useRoom';
+import { useRoom } from '@/shared/hooks/useRoom';
 
 /** What solar saved and the grid cost today; without a tariff, the way to set one. */
 export function TodayMoney({ meter, today }: { meter: Meter; today: Summary }) {

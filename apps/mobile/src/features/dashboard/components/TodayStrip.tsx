@@ -13,7 +13,7 @@ import { space, type ColorName } from '@/lib/theme';
 import { Card } from '@/shared/components/Card';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { Skeleton } from '@/shared/components/Skeleton';
-import { useRoom } from '../hooks/useRoom';
+import { useRoom } from '@/shared/hooks/useRoom';
 import { TodayMoney } from './TodayMoney';
 
 const MARKS: Record<keyof Energy, ColorName> = {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { StyleSheet, View } from 'react-native';
-import { useRoom } from '@/features/dashboard/hooks/useRoom';
 import { GridWord } from '@/features/live/components/GridWord';
 import { LiveBadge } from '@/features/live/components/LiveBadge';
 import { LivePower } from '@/features/live/components/LivePower';
@@ -15,6 +14,7 @@ import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';
 import { IconTile } from '@/shared/components/IconTile';
 import { Touchable } from '@/shared/components/Touchable';
+import { useRoom } from '@/shared/hooks/useRoom';
 
 const LOOKS = {
   single_phase: { name: 'flash', color: 'importText', tint: 'importTint' },

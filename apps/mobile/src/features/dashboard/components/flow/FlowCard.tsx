@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LiveStatus } from '@/features/live/components/LiveStatus';
 import { Card } from '@/shared/components/Card';
-import { useRoom } from '../../hooks/useRoom';
+import { useRoom } from '@/shared/hooks/useRoom';
 import { FlowChannel } from './FlowChannel';
 import { flowLayout } from './flowLayout';
 import { FlowNode } from './FlowNode';

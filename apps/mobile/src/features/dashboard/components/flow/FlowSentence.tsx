@@ -11,9 +11,9 @@ import { figuresIn } from '@/features/live/shownFigures';
 import { quickText } from '@/lib/quickText';
 import { typography } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
+import { useRoom } from '@/shared/hooks/useRoom';
 import { useIsOffline } from '@/stores/connectionStore';
 import { useFleetStore } from '@/stores/liveStore';
-import { useRoom } from '../../hooks/useRoom';
 
 function sentenceFor(meter: Meter, figures: Figures) {
   const situation = situationOf(figures);

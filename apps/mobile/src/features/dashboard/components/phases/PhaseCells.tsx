@@ -5,7 +5,7 @@ import { GridWord } from '@/features/live/components/GridWord';
 import { LivePower } from '@/features/live/components/LivePower';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
-import { useRoom } from '../../hooks/useRoom';
+import { useRoom } from '@/shared/hooks/useRoom';
 import { quantitiesOf, quantityName } from '../../quantities';
 import { PhaseBar } from './PhaseBar';
 import { columnOf, phaseColumns } from './phaseColumns';

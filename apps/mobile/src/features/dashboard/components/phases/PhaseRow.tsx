@@ -8,7 +8,7 @@ import { useIsLive } from '@/features/live/hooks/useLive';
 import { space, TAP_SIZE } from '@/lib/theme';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
-import { useRoom } from '../../hooks/useRoom';
+import { useRoom } from '@/shared/hooks/useRoom';
 import { quantitiesOf, spokenFigures } from '../../quantities';
 import { PhaseCells } from './PhaseCells';
 import { CHEVRON_SIZE, phaseColumns } from './phaseColumns';

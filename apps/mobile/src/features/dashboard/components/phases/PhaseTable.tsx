@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { space, themedStyles } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { useRoom } from '../../hooks/useRoom';
+import { useRoom } from '@/shared/hooks/useRoom';
 import { quantitiesOf, quantityName } from '../../quantities';
 import { PhaseCells } from './PhaseCells';
 import { columnOf, phaseColumns } from './phaseColumns';

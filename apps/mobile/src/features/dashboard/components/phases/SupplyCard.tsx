@@ -8,8 +8,8 @@ import { quickText } from '@/lib/quickText';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
+import { useRoom } from '@/shared/hooks/useRoom';
 import type { MeterLive } from '@/stores/liveStore';
-import { useRoom } from '../../hooks/useRoom';
 
 const DECIMALS = { volts: 1, amps: 2, pf: 2 };
 type Measure = keyof typeof DECIMALS;
