@@ -111,6 +111,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await openApp(`meters/${meter.id}/insights`);
     await choose(page, 'Dates');
     await expect(page.getByText('Saved on these dates')).toBeVisible();
+    await page.getByRole('heading', { name: 'Worth knowing' }).waitFor();
 
     await expectAccessible(page);
     const overflowing = await page

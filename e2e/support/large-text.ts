@@ -18,7 +18,8 @@ export async function enlargeText(page: Page) {
         while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
         if (!fiber || grown.get(element) === element.style.fontSize) continue;
         const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-        if (fontFamily.includes('ionicons')) continue;
+        const inherits = element.tagName === 'SPAN' && !element.className;
+        if (inherits || fontFamily.includes('ionicons')) continue;
         const scale = Math.min(2, fiber.memoizedProps.maxFontSizeMultiplier);
         if (!grown.has(element)) element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
         element.style.fontSize = `${parseFloat(fontSize) * scale}px`;

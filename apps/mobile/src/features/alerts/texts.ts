@@ -45,7 +45,7 @@ export const alertsTexts = {
     threshold: 'Threshold',
     watts: 'W',
     hint: {
-      required: 'In watts: 1 kW is 1000 W.',
+      required: 'In watts: 1\u00a0kW is 1000\u00a0W.',
       optional: 'Leave it empty for half of your usual midday power.',
     },
     silence: 'After it fires, a rule stays quiet for 30 minutes.',

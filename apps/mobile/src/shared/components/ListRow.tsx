@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space, TAP_SIZE } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { RowIcon } from './RowIcon';
 import { Touchable } from './Touchable';
 
 const LOOKS = {
@@ -31,7 +31,7 @@ export function ListRow(props: Props) {
   const { text, ...tile } = LOOKS[look];
   const content = (
     <>
-      {icon && <IconTile name={icon} size={40} {...tile} />}
+      {icon && <RowIcon name={icon} size={40} {...tile} />}
       <View style={styles.texts}>
         <AppText variant="strong" color={text}>
           {title}

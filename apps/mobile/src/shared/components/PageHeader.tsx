@@ -28,7 +28,7 @@ export function PageHeader({ title, subtitle, action, onBack, tab }: PageHeaderP
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="muted" center={!tab} numberOfLines={1}>
+          <AppText variant="caption" color="muted" center={!tab} numberOfLines={tab ? 2 : 1}>
             {subtitle}
           </AppText>
         )}

@@ -5,7 +5,7 @@ import { formatMoment } from '@/lib/locale';
 import { radius, space, themedStyles } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { IconTile } from '@/shared/components/IconTile';
+import { RowIcon } from '@/shared/components/RowIcon';
 import { Touchable } from '@/shared/components/Touchable';
 import { describeEvent, KIND_TILES } from '../wording';
 
@@ -15,7 +15,7 @@ export function EventCard({ event, onPress }: { event: AlertEvent; onPress: () =
   return (
     <Touchable testID="alert-event" onPress={onPress}>
       <Card style={styles.card}>
-        <IconTile {...KIND_TILES[event.kind]} />
+        <RowIcon {...KIND_TILES[event.kind]} />
         <View style={styles.texts}>
           <AppText variant="strong">{event.meterName}</AppText>
           <AppText color={event.read ? 'muted' : 'ink'}>{describeEvent(event)}</AppText>

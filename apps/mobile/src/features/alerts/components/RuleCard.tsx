@@ -4,7 +4,7 @@ import type { AlertRule } from '@smart-meter/core/api/alerts';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { IconTile } from '@/shared/components/IconTile';
+import { RowIcon } from '@/shared/components/RowIcon';
 import { Toggle } from '@/shared/components/Toggle';
 import { Touchable } from '@/shared/components/Touchable';
 import { describeRule, KIND_TILES } from '../wording';
@@ -22,7 +22,7 @@ export function RuleCard({ rule, meterName, onEdit, onToggle }: Props) {
   return (
     <Card style={styles.row}>
       <Touchable onPress={onEdit} style={[styles.row, styles.fill]}>
-        <IconTile {...KIND_TILES[rule.kind]} />
+        <RowIcon {...KIND_TILES[rule.kind]} />
         <View style={styles.fill}>
           <AppText variant="strong">{title}</AppText>
           <AppText variant="caption" color="muted">

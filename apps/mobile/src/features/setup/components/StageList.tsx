@@ -41,7 +41,13 @@ export function StageList({ labels, doneCount }: { labels: string[]; doneCount: 
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stage: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
   mark: { width: 28, alignItems: 'center' },
   empty: { width: 21, height: 21, borderRadius: 11, borderWidth: 2, borderColor: colors.line },
   label: { flex: 1 },

@@ -10,6 +10,9 @@ import { Page } from '@/shared/components/Page';
 import { useWizard } from '../hooks/useWizard';
 import { StepProgress, type StepNumber } from './StepProgress';
 
+/** Any larger, and "Connecting" breaks in two on a small phone. */
+const TITLE_SCALE = 1.5;
+
 interface Props {
   number: StepNumber;
   title: string;
@@ -46,7 +49,7 @@ export function StepPage({ number, title, message, dirty, footer, children }: Pr
     >
       <View style={styles.heading}>
         <StepProgress number={number} />
-        <AppText variant="title" heading={2}>
+        <AppText variant="title" heading={2} maxFontSizeMultiplier={TITLE_SCALE}>
           {title}
         </AppText>
         {!!message && <AppText color="muted">{message}</AppText>}
