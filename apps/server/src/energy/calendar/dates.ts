@@ -9,28 +9,20 @@ export const QUARTERS_PER_DAY = 96;
 export const quarterAt = (ms: number) => Math.floor(ms / QUARTER_HOUR_MS);
 export const utcDayOf = (quarter: number) => Math.floor(quarter / QUARTERS_PER_DAY);
 
-const DAYS_BEFORE_MONTH = [0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334];
 const MEAN_MONTH_DAYS = 365.2425 / 12;
 const TIMES = Array.from({ length: QUARTERS_PER_DAY }, (_, slot) => timeOfSlot(slot));
 
 /** The `| 0` makes it a small integer to V8, and with it all that is counted from it. */
-export const dayOf = (isoDate: string) => (Date.parse(isoDate) / DAY_MS) | 0;
+const dayAtUtc = (midnightMs: number) => (midnightMs / DAY_MS) | 0;
 
-const yearOf = (month: number) => 1970 + Math.floor(month / 12);
-/** 1 for January. */
-const monthOfYear = (month: number) => month - januaryOf(month) + 1;
+export const dayOf = (isoDate: string) => dayAtUtc(Date.parse(isoDate));
 export const januaryOf = (month: number) => 12 * Math.floor(month / 12);
 
-const leapYearsUpTo = (year: number) =>
-  Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);
+// A table, since a `Date` for each bucket took a sixth of a request.
+const findFirstDay = (month: number) => dayAtUtc(Date.UTC(1970, month));
+const FIRST_DAYS = Int32Array.from({ length: 100 * 12 }, (_, month) => findFirstDay(month));
 
-// These two are plain arithmetic, since a `Date` for each bucket took a sixth of a request.
-export function firstDayOf(month: number) {
-  const year = yearOf(month);
-  const index = monthOfYear(month) - 1;
-  const leapDays = leapYearsUpTo(index < 2 ? year - 1 : year) - leapYearsUpTo(1969);
-  return 365 * (year - 1970) + leapDays + (DAYS_BEFORE_MONTH[index] ?? NaN);
-}
+export const firstDayOf = (month: number) => FIRST_DAYS[month] ?? findFirstDay(month);
 
 export function monthOf(day: number) {
   const nearestStart = Math.round(day / MEAN_MONTH_DAYS);
@@ -38,11 +30,11 @@ export function monthOf(day: number) {
 }
 
 const TWO_DIGITS = Array.from({ length: 32 }, (_, count) => String(count).padStart(2, '0'));
-export const isoMonthOf = (month: number) => TWO_DIGITS[monthOfYear(month)] ?? '';
+export const isoMonthOf = (month: number) => TWO_DIGITS[month - januaryOf(month) + 1] ?? '';
 export const isoDayOf = (day: number) => TWO_DIGITS[day - firstDayOf(monthOf(day)) + 1] ?? '';
 
 export const isoDateOf = (day: number) =>
-  `${yearOf(monthOf(day))}-${isoMonthOf(monthOf(day))}-${isoDayOf(day)}`;
+  `${1970 + januaryOf(monthOf(day)) / 12}-${isoMonthOf(monthOf(day))}-${isoDayOf(day)}`;
 
 /** The time, as `14:15`, that lies so many quarter-hours after a midnight. */
 export const isoTimeOf = (quarters: number) => TIMES.at(quarters % QUARTERS_PER_DAY) ?? '';
