@@ -110,3 +110,14 @@ test('only the origin of a registered redirect may call the API from a browser',
   expect(await allowed('http://localhost:8081')).toBe('http://localhost:8081');
   expect(await allowed('http://localhost:9000')).toBeNull();
 });
+
+test('no kind of reply lacks the headers that protect it', async () => {
+  const server = await startTestServer();
+  const user = await server.addUser();
+  const { page } = await openSignIn(server);
+  for (const { headers } of [page, await user.get('/meters'), await user.get('/nothing')]) {
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+    expect(headers.get('content-security-policy')).toContain("frame-ancestors 'none'");
+  }
+  expect(page.headers.get('referrer-policy')).toBe('no-referrer');
+});
