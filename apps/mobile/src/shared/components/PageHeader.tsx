@@ -33,7 +33,8 @@ export function PageHeader({ title, subtitle, action, onBack, tab }: PageHeaderP
           </AppText>
         )}
       </View>
-      <View style={styles.action}>{action}</View>
+      {/* Empty, it balances the back button. */}
+      {(!tab || !!action) && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
