@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@smart-meter/core/clock';
 import { defaultMeterConfig, KIND_BY_CHANNELS } from '@smart-meter/core/meter';
 import type { ServerContext } from '../context';
-import { lockRows, type Db } from '../db/database';
+import { isPostgres, lockRows, type Db } from '../db/database';
 import { ApiError } from '../http/api-error';
 import { runHooks } from './hooks';
 import { announceChange, changeMeter, ownedMeter, presentMeters } from './meter-store';
@@ -102,7 +102,11 @@ export const releaseMeter = (context: ServerContext, serial: string) =>
     return lockMeterOf(tx, serial);
   });
 
+/**
+ * Inside a transaction, it also holds the row, but not its key: PostgreSQL checks that again when
+ * another transaction changes a meter twice, and that one holds the meter which this one needs next.
+ */
 export function findEnrollment(db: Db, serial: string) {
   const query = db.selectFrom('enrollments').selectAll().where('serial', '=', serial);
-  return (db.isTransaction ? lockRows(db, query) : query).executeTakeFirst();
+  return (db.isTransaction && isPostgres(db) ? query.forNoKeyUpdate() : query).executeTakeFirst();
 }
