@@ -21,7 +21,7 @@ function shakeLibraries({ platform, dev }) {
     write: false,
     format: 'cjs',
     resolveExtensions: [`.${platform}.js`, ...(platform === 'web' ? [] : ['.native.js']), '.js'],
-    external: ['i18next', 'react', 'react-native'],
+    external: ['react', 'react-native'],
     define: { 'process.env.NODE_ENV': dev ? '"development"' : '"production"' },
     // The React Compiler is for our code, and these libraries are not written for it.
     banner: { js: '"use no memo";' },

@@ -65,6 +65,7 @@ export {
   useRenderBars,
   yAxisSides,
 } from 'gifted-charts-core';
+export { createInstance } from 'i18next';
 export { Controller, useController, useForm, useFormState, useWatch } from 'react-hook-form';
 export { initReactI18next, useTranslation } from 'react-i18next';
 export {
