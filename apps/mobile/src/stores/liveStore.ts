@@ -2,6 +2,7 @@ import type { RecentPower } from '@smart-meter/core/api/recent';
 import { SECOND_MS } from '@smart-meter/core/clock';
 import type { LiveFrame } from '@smart-meter/core/frame';
 import { LIVE_WINDOW_MS } from '@smart-meter/core/link/phone-link';
+import { barScaleOf, SMALLEST_BAR_SCALE_W } from '@smart-meter/core/power/bars';
 import {
   backfillTrail,
   extendTrail,
@@ -19,6 +20,7 @@ export interface MeterLive {
   /** The frame that screen-reader labels describe. */
   spokenFrame: LiveFrame | null;
   isLive: boolean;
+  barScaleW: number;
   /** When the frame reached the server, on the phone's clock. */
   heardAtMs: number;
   /** Add this to the phone's clock to get the server's. */
@@ -37,6 +39,7 @@ const unheard: MeterLive = {
   frame: null,
   spokenFrame: null,
   isLive: false,
+  barScaleW: SMALLEST_BAR_SCALE_W,
   heardAtMs: 0,
   serverAheadMs: 0,
   trail: null,
@@ -65,7 +68,7 @@ export const useFleetStore = create<Fleet>(() => ({ liveIds: new Set(), settled:
 
 export function takeFrame(frame: LiveFrame, ageMs: number, nowMs: number) {
   const store = liveStoreOf(frame.meterId);
-  const { trail: before, drawnTrail, spokenFrame, isLive: wasLive } = store.getState();
+  const { trail: before, drawnTrail, spokenFrame, barScaleW, isLive: wasLive } = store.getState();
   const atMs = Date.parse(frame.ts);
   const isLive = ageMs <= LIVE_WINDOW_MS;
   const trail = before && extendTrail(before, { atMs, phases: frame.phases });
@@ -75,6 +78,7 @@ export function takeFrame(frame: LiveFrame, ageMs: number, nowMs: number) {
     frame,
     spokenFrame: keepSpoken ? spokenFrame : frame,
     isLive,
+    barScaleW: barScaleOf(frame.phases, barScaleW),
     heardAtMs: nowMs - ageMs,
     serverAheadMs: atMs + ageMs - nowMs,
     trail,
@@ -86,7 +90,8 @@ export function takeFrame(frame: LiveFrame, ageMs: number, nowMs: number) {
 /** A frame from an earlier run fills an empty screen, and never makes a meter Live. */
 export function takeCachedFrame(frame: LiveFrame) {
   const store = liveStoreOf(frame.meterId);
-  if (!store.getState().frame) store.setState({ frame, spokenFrame: frame });
+  if (store.getState().frame) return;
+  store.setState({ frame, spokenFrame: frame, barScaleW: barScaleOf(frame.phases) });
 }
 
 /** Turns silent meters Offline, or all of them without a network, and recounts the fleet. */

@@ -23,6 +23,11 @@ describe('flows', () => {
     expect(Object.values(flowsOf(figures))).toEqual(flows);
     expect(solarSharePercent(figures)).toBe(share);
   });
+
+  it('does not describe totals that one reversed solar clamp has spoilt', () => {
+    const figures = figuresOf(reading([-130, -40, -90], [220, 220, -220]));
+    expect(situationOf(figures)).toBe('solarBackwards');
+  });
 });
 
 describe('paceOf', () => {

@@ -1,4 +1,4 @@
-import type { Figures } from './figures';
+import type { Figures, MeterFigures } from './figures';
 
 /** Watts along each channel of the flow card. */
 export interface Flows {
@@ -30,8 +30,10 @@ export type Situation =
   | 'unexplainedExport';
 
 /** Picks the one sentence that describes a moment. */
-export function situationOf(figures: Figures): Situation {
-  if (figures.solarW < 0) return 'solarBackwards';
+export function situationOf(figures: MeterFigures): Situation {
+  // One reversed clamp of three leaves the totals plausible, and wrong.
+  const hasReversedPhase = figures.phases.some((row) => row.solarW < 0 && row.loadW === null);
+  if (figures.solarW < 0 || hasReversedPhase) return 'solarBackwards';
   if (figures.loadW === null) return 'unexplainedExport';
   const { solarToHome, solarToGrid, gridToHome } = flowsOf(figures);
   if (solarToGrid > 0) return solarToHome > 0 ? 'solarSurplus' : 'solarAllExported';

@@ -1,5 +1,7 @@
 import type { LiveFrame } from '@smart-meter/core/frame';
+import type { Phase } from '@smart-meter/core/meter';
 import { figuresOf, type MeterFigures } from '@smart-meter/core/power/figures';
+import type { Quantity } from './powerColors';
 
 const rounded = new WeakMap<LiveFrame, MeterFigures>();
 
@@ -8,4 +10,11 @@ export function figuresIn(frame: LiveFrame) {
   let figures = rounded.get(frame);
   if (!figures) rounded.set(frame, (figures = figuresOf(frame.phases)));
   return figures;
+}
+
+/** One phase's power as it is shown, or without a phase the total; null where it is not known. */
+export function wattsIn(frame: LiveFrame | null, quantity: Quantity, phase?: Phase) {
+  if (!frame) return null;
+  const figures = figuresIn(frame);
+  return (phase ? figures.phases.find((row) => row.phase === phase) : figures)?.[quantity] ?? null;
 }

@@ -2,7 +2,7 @@ import type { Phase } from '@smart-meter/core/meter';
 import { gridDirection } from '@smart-meter/core/power/figures';
 import { quickText } from '@/lib/quickText';
 import { AppText, type AppTextProps } from '@/shared/components/AppText';
-import { useFigure } from '../hooks/useFigure';
+import { useSign } from '../hooks/useFigure';
 import { useIsLive } from '../hooks/useLive';
 import { paintOf } from '../powerColors';
 
@@ -13,9 +13,7 @@ interface Props extends AppTextProps {
 
 /** "import" or "export", so that neither the sign nor the colour has to say it alone. */
 export function GridWord({ meterId, phase, ...text }: Props) {
-  const sign = useFigure(meterId, (figures) =>
-    Math.sign((figures.phases.find((row) => row.phase === phase) ?? figures).gridW),
-  );
+  const sign = useSign(meterId, 'gridW', phase);
   const { text: color } = paintOf('gridW', sign, useIsLive(meterId));
   return (
     <AppText variant="caption" color={color} {...text}>

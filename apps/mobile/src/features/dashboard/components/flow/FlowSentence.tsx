@@ -1,5 +1,5 @@
 import type { Meter } from '@smart-meter/core/api/meters';
-import type { Figures } from '@smart-meter/core/power/figures';
+import type { MeterFigures } from '@smart-meter/core/power/figures';
 import { situationOf, solarSharePercent } from '@smart-meter/core/power/flows';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,7 @@ import { useRoom } from '@/shared/hooks/useRoom';
 import { useIsOffline } from '@/stores/connectionStore';
 import { useFleetStore } from '@/stores/liveStore';
 
-function sentenceFor(meter: Meter, figures: Figures) {
+function sentenceFor(meter: Meter, figures: MeterFigures) {
   const situation = situationOf(figures);
   const explained = situation === 'unexplainedExport' && meter.unmeteredSolar;
   return quickText(`dashboard:situation.${explained ? 'unmeteredExport' : situation}`, {

@@ -2,10 +2,10 @@ import type { Phase } from '@smart-meter/core/meter';
 import { barPercent } from '@smart-meter/core/power/bars';
 import { View } from 'react-native';
 import { LiveBar } from '@/features/live/components/LiveLeaves';
-import { useFigure } from '@/features/live/hooks/useFigure';
+import { useFigure, useSign } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
 import { paintOf, type Quantity } from '@/features/live/powerColors';
-import { figuresIn } from '@/features/live/shownFigures';
+import { wattsIn } from '@/features/live/shownFigures';
 import { radius, themedStyles, useColors } from '@/lib/theme';
 import type { MeterLive } from '@/stores/liveStore';
 
@@ -26,10 +26,10 @@ export function PhaseBar({ meterId, phase, quantity }: Props) {
     meterId,
     ({ phases }) => quantity === 'gridW' || phases.some((row) => (row[quantity] ?? 0) < 0),
   );
-  const sign = useFigure(meterId, (figures) => Math.sign(barPercent(figures, phase, quantity)));
+  const sign = useSign(meterId, quantity, phase);
   const { mark } = paintOf(quantity, sign, isLive);
-  const width = ({ frame }: MeterLive) =>
-    frame ? Math.abs(barPercent(figuresIn(frame), phase, quantity)) / (twoWay ? 2 : 1) : 0;
+  const width = ({ frame, barScaleW }: MeterLive) =>
+    barPercent(wattsIn(frame, quantity, phase) ?? 0, barScaleW) / (twoWay ? 2 : 1);
   const side = twoWay && (sign === -1 ? styles.left : styles.right);
   return (
     <View style={styles.track}>
