@@ -230,3 +230,25 @@ test('an installer finds meters by name and by status, over one socket', async (
   await expect(page.getByRole('radio', { name: 'All (5)' })).toBeVisible();
   expect(sockets).toEqual([expect.stringMatching(/\/live$/)]);
 });
+
+test('the list keeps its place and its few rows under a dashboard', async ({
+  page,
+  site,
+  openApp,
+}) => {
+  for (let number = 1; number <= 40; number++)
+    await site.addMeter({ name: `Site ${number}`, channels: 1, hasNetwork: false });
+  await openApp();
+  const cards = page.getByTestId('meter-card');
+  await cards.filter({ hasText: /^.?Site 1\D/ }).hover();
+  await page.mouse.wheel(0, 2000);
+  const opened = cards.filter({ hasText: 'Site 20' });
+  await expect(opened).toBeInViewport();
+  await opened.click();
+  await expect(page.getByTestId('today-strip')).toBeVisible();
+  await expect(opened).toBeHidden();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(opened).toBeInViewport();
+  expect(await cards.count()).toBeLessThan(25);
+});

@@ -8,6 +8,7 @@ import { useColors } from '@/lib/theme';
 import { useAuthStore } from '@/stores/authStore';
 import { SignInPage } from './(auth)/SignInPage';
 import { TabNavigator } from './(tabs)/TabNavigator';
+import { coveredScreens } from './coveredScreens';
 import { linking } from './linking';
 import { InsightsPage } from './meter/InsightsPage';
 import { LivePowerPage } from './meter/LivePowerPage';
@@ -32,7 +33,14 @@ export function RootNavigator() {
     >
       {signedIn && <LiveConnection />}
       {/* From iOS 26 a swipe anywhere goes back, and would take over a finger on a chart. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Navigator
+        screenLayout={coveredScreens.screenLayout}
+        screenOptions={{
+          headerShown: false,
+          fullScreenGestureEnabled: false,
+          presentation: coveredScreens.presentation,
+        }}
+      >
         {signedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
