@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { i18n } from './i18n';
 
-type Key = ParseKeys<['common', 'dashboard', 'live', 'meterList']>;
+type Key = ParseKeys<['common', 'dashboard', 'energy', 'live', 'meterList']>;
 
 const pieces = new Map<Key, string[]>();
 

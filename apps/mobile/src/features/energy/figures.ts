@@ -7,6 +7,7 @@ import {
 } from '@smart-meter/core/money/format';
 import { i18n } from '@/lib/i18n';
 import { phoneLocale } from '@/lib/locale';
+import { quickText } from '@/lib/quickText';
 
 /** Stands for a figure that is not known, which is never the same as 0. */
 export const UNKNOWN = '—';
@@ -17,7 +18,7 @@ export const numberText = (value: number | string, maxDigits?: number) =>
 const kWhNumberText = (energyWh: number) => formatKWh(energyWh, phoneLocale());
 
 export const kWhText = (energyWh: number | null) =>
-  energyWh === null ? UNKNOWN : i18n.t('energy:kWh', { value: kWhNumberText(energyWh) });
+  energyWh === null ? UNKNOWN : quickText('energy:kWh', { value: kWhNumberText(energyWh) });
 
 export const moneyText = (amount: string | null, currency: string | null) =>
   amount === null || currency === null ? UNKNOWN : formatMoney(amount, currency, phoneLocale());

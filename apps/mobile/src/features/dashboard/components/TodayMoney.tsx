@@ -1,17 +1,16 @@
 import type { Summary } from '@smart-meter/core/api/energy';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { hasSolar } from '@smart-meter/core/meter';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '@/features/energy/components/Figure';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { moneyText } from '@/features/energy/figures';
+import { quickText } from '@/lib/quickText';
 import { space } from '@/lib/theme';
 import { useRoom } from '@/shared/hooks/useRoom';
 
 /** What solar saved and the grid cost today; without a tariff, the way to set one. */
 export function TodayMoney({ meter, today }: { meter: Meter; today: Summary }) {
-  const { t } = useTranslation('dashboard');
   const { isStacked, isTight } = useRoom();
   const amounts = hasSolar(meter.kind) ? (['savings', 'cost'] as const) : (['cost'] as const);
   const hasTariff = today.currency !== null;
@@ -25,7 +24,7 @@ export function TodayMoney({ meter, today }: { meter: Meter; today: Summary }) {
               testID={`today-${name}`}
               size={isTight ? 'heading' : 'figure'}
               color={name === 'savings' && amount !== null ? 'exportText' : 'ink'}
-              label={t(`today.${name}`)}
+              label={quickText(`dashboard:today.${name}`)}
               value={moneyText(amount, today.currency)}
             />
           </View>

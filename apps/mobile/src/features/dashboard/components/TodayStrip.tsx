@@ -9,6 +9,7 @@ import { Divider } from '@/features/energy/components/Divider';
 import { Figure } from '@/features/energy/components/Figure';
 import { kWhText } from '@/features/energy/figures';
 import { useTodayTotals } from '@/features/energy/hooks/useTodayTotals';
+import { quickText } from '@/lib/quickText';
 import { space, type ColorName } from '@/lib/theme';
 import { Card } from '@/shared/components/Card';
 import { ErrorState } from '@/shared/components/ErrorState';
@@ -41,7 +42,6 @@ export function TodayStrip({ meter }: { meter: Meter }) {
 }
 
 function TodayFigures({ meter, today }: { meter: Meter; today: Summary }) {
-  const { t } = useTranslation('dashboard');
   const { isStacked, isTight } = useRoom();
   const withSolar = hasSolar(meter.kind);
   const shown = (['solarWh', 'consumedWh', 'importWh', 'exportWh'] as const).filter(
@@ -57,8 +57,8 @@ function TodayFigures({ meter, today }: { meter: Meter; today: Summary }) {
               testID={`today-${name}`}
               size={isTight ? 'heading' : 'figure'}
               mark={MARKS[name]}
-              label={t(
-                `today.${name === 'consumedWh' && meter.unmeteredSolar ? 'gridPartConsumed' : name}`,
+              label={quickText(
+                `dashboard:today.${name === 'consumedWh' && meter.unmeteredSolar ? 'gridPartConsumed' : name}`,
               )}
               value={kWhText(known ? today[name] : null)}
             />

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { measureRoute, type Point } from './flowLayout';
 
@@ -10,6 +10,11 @@ const LOOKS = [
   { pointsPerSecond: 68, size: 9, spacing: 38 },
   { pointsPerSecond: 96, size: 10, spacing: 32 },
 ];
+
+// React would search its whole tree for a handler each time that a dot starts over.
+if (Platform.OS === 'web') {
+  addEventListener('animationiteration', (event) => event.stopPropagation(), { capture: true });
+}
 
 interface Props {
   route: readonly Point[];
