@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { Temporal } from 'temporal-polyfill';
 import { expect, test } from 'vitest';
 import { logOf, STEADY_KW } from './testing/logs';
 import { type Site, sitesAt } from './testing/site';
@@ -34,6 +35,29 @@ test('the hour that comes twice has two offsets, and every figure its unit', asy
     'Savings (EUR)': '0.05912',
   });
   expect(rows[4]).toMatchObject({ Coverage: 'none', 'Import (kWh)': '', 'Grid cost (EUR)': '' });
+});
+
+test.each([
+  ['America/St_Johns', '2026-11-01'],
+  ['America/Santiago', '2026-09-06'],
+  ['Australia/Lord_Howe', '2026-10-04'],
+  ['Pacific/Chatham', '2026-09-27'],
+  ['Europe/London', '2026-10-25'],
+])('times in %s read as Temporal says, through the change on %s', async (timezone, date) => {
+  const log = logOf('2026-09-01T00:00Z', '2026-09-01T01:00Z', STEADY_KW);
+  const site = await addSite({ timezone, log });
+  const day = Temporal.PlainDate.from(date);
+  const rows = await rowsOf(site, 'quarter_hour', date, String(day.add({ days: 1 })));
+
+  const start = day.toZonedDateTime(timezone);
+  const timeAt = (quarter: number) =>
+    start
+      .add({ minutes: 15 * quarter })
+      .toString({ smallestUnit: 'minute', timeZoneName: 'never' });
+  const length = 4 * start.hoursInDay;
+  expect(rows.map(({ Start, End }) => [Start, End])).toEqual(
+    Array.from({ length }, (_, quarter) => [timeAt(quarter), timeAt(quarter + 1)]),
+  );
 });
 
 test('a long export is not held to the limit on buckets, and adds up to the lifetime', async () => {
