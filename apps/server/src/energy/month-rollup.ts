@@ -1,6 +1,6 @@
 import type { DayPrices } from '../tariffs/day-prices';
 import type { PriceHistory } from '../tariffs/price-history';
-import type { DayRange } from './calendar/dates';
+import { type DayRange, overlapOf } from './calendar/dates';
 import type { LocalDay, ZoneCalendar } from './calendar/zone-calendar';
 import {
   consumedOf,
@@ -48,11 +48,8 @@ export class MonthRollup {
 
   /** Adds the days of `range` that lie in this month. The bands must be those it was made with. */
   addTo(tally: Tally, range: DayRange, history: PriceHistory) {
-    const end = Math.min(range.to, this.days.to);
-    for (let from = Math.max(range.from, this.days.from); from < end;) {
-      const to = Math.min(end, history.nextChangeAfter(from));
-      this.addAlike(tally, this.positionOf(from), this.positionOf(to), history.on(from));
-      from = to;
+    for (const { from, to, prices } of history.spansOf(overlapOf(range, this.days))) {
+      this.addAlike(tally, this.positionOf(from), this.positionOf(to), prices);
     }
   }
 

@@ -49,16 +49,11 @@ export class PriceHistory {
     return entry ? (entry.prices ??= dayPricesOf(entry.row)) : NO_PRICES;
   }
 
-  /** The day on which the tariff after that of `day` begins. */
-  nextChangeAfter(day: number) {
-    return this.entries[this.indexOn(day) + 1]?.fromDay ?? Infinity;
-  }
-
   /** Cuts a range of days wherever the tariff changes. */
   spansOf(range: DayRange) {
     const spans: (DayRange & { prices: DayPrices })[] = [];
     for (let from = range.from; from < range.to;) {
-      const to = Math.min(range.to, this.nextChangeAfter(from));
+      const to = Math.min(range.to, this.entries[this.indexOn(from) + 1]?.fromDay ?? Infinity);
       spans.push({ from, to, prices: this.on(from) });
       from = to;
     }
