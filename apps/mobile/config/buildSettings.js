@@ -1,4 +1,4 @@
-/** What a phone build is told through the environment. See docs/phone-build.md. */
+/** What a phone build is told through the environment. See docs/operator/phone-build.md. */
 
 const DEVELOPMENT_SERVER = 'http://localhost:4100';
 /** The simulator's root, whose private key is public. */

@@ -7,7 +7,7 @@ import { setupGrant } from './claim';
 import { PhoneSession } from './phone-session';
 import { benchMeter, linkTo, recorded, SERIAL } from './testing/bench-meter';
 
-const DOC = fileURLToPath(new URL('../../../docs/setup-protocol.md', import.meta.url));
+const DOC = fileURLToPath(new URL('../../../docs/firmware/setup-protocol.md', import.meta.url));
 
 /** Keys of one repeated byte, which are easy to type into a firmware test. */
 function keysFrom(firstByte: number) {

@@ -8,7 +8,7 @@ export const MAX_BODY_DEPTH = 8;
 
 export type Limits = ReturnType<typeof createLimits>;
 
-/** Counted in each node's memory. docs/api.md lists them. */
+/** Counted in each node's memory. docs/operator/api.md lists them. */
 export const createLimits = ({ clock, settings }: ServerContext) => ({
   addressOf: createAddressOf(settings.trustedProxies),
   callsByAccount: new RateLimit(clock, settings.apiCallsPerMinute, MINUTE_MS),

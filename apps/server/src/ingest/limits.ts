@@ -1,6 +1,6 @@
 import type { Rate } from '../sockets/allowance';
 
-/** A full log message takes about 110 KiB. docs/meter-link.md lists these limits. */
+/** A full log message takes about 110 KiB. docs/firmware/meter-link.md lists these limits. */
 export const MAX_MESSAGE_BYTES = 256 * 1024;
 
 /** Everything but valid logs. The burst covers the readings that pile up behind a network stall. */

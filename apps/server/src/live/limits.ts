@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@smart-meter/core/clock';
 import type { Rate } from '../sockets/allowance';
 
-// docs/phone-link.md lists these limits.
+// docs/operator/phone-link.md lists these limits.
 export const MAX_MESSAGE_BYTES = 4096;
 export const MESSAGE_RATE: Rate = { burst: 60, perSecond: 2 };
 export const AUTH_DEADLINE_MS = 10 * SECOND_MS;
