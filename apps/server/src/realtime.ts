@@ -10,7 +10,7 @@ import { judgeSolarRules } from './alerts/solar-alerts';
 import { repeat } from './background/repeat';
 import type { ServerContext } from './context';
 import { watchOtherWriters } from './db/other-writers';
-import type { LogWriter } from './energy/log-writer';
+import type { LogWriter } from './history/log-writer';
 import type { Limits } from './http/limits';
 import { MeterLinks } from './ingest/meter-links';
 import { OFFLINE_CHECK_MS, OfflineWatch } from './ingest/offline-watch';

@@ -6,7 +6,7 @@ import { registerAccountRoutes } from './accounts/routes';
 import { registerAlertRoutes } from './alerts/routes';
 import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
 import { checkSessionAndMeter } from './energy/history-row';
-import { createLogWriter } from './energy/log-writer';
+import { createLogWriter } from './history/log-writer';
 import { registerEnergyRoutes } from './energy/routes';
 import type { Api } from './http/api';
 import { createApp, type ReplyCheck } from './http/app';

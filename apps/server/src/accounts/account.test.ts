@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { sqliteFileIn } from '../db/sqlite';
-import { entryAt } from '../energy/testing/logs';
+import { entryAt } from '../ledger/testing/logs';
 import { Site } from '../energy/testing/site';
 import { claim } from '../testing/claiming';
 import { dumpTables, furnishAccount } from '../testing/furnished';

@@ -3,7 +3,7 @@ import { emailSchema, passwordSchema, type User } from '@smart-meter/core/api/ac
 import * as z from 'zod';
 import type { ServerContext } from '../context';
 import { lockRows, type Db } from '../db/database';
-import { eraseSomeHistory } from '../energy/erase';
+import { eraseSomeHistory } from '../history/erase';
 import { ApiError, parseInput } from '../http/api-error';
 import { announceChange } from '../meters/meter-store';
 import { hashPassword } from './passwords';

@@ -2,8 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import type { ServerContext } from '../context';
 import { batchesOf, type Db } from '../db/database';
-import { calendarOf } from '../energy/calendar/zone-calendar';
-import { readQuarterHours } from '../energy/quarter-store';
+import { calendarOf } from '../calendar/zone-calendar';
+import { readQuarterHours } from '../history/quarter-store';
 import { withAlerts } from './episodes';
 
 const FROM_HOUR = 10;

@@ -1,6 +1,6 @@
-import type { Amount } from '../tariffs/amounts';
-import { type DayRange, utcDayOf } from './calendar/dates';
-import type { Period } from './calendar/periods';
+import type { Amount } from '../money/amounts';
+import { type DayRange, utcDayOf } from '../calendar/dates';
+import type { Period } from '../calendar/periods';
 import { FigureWriter, phraseOf } from './figure-writer';
 import type { MeterHistory } from './meter-history';
 import { describePeriod } from './summary';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { entryAt, logOf, STEADY_KW, withGap } from './testing/logs';
+import { entryAt, logOf, STEADY_KW, withGap } from '../ledger/testing/logs';
 import { FLAT_TARIFF, sitesAt } from './testing/site';
 
 const addSite = sitesAt('2027-01-06T12:05Z');

@@ -1,8 +1,8 @@
 import { type Granularity, MAX_BUCKETS } from '@smart-meter/core/api/energy';
 import { ApiError } from '../http/api-error';
 import { writeBuckets } from './buckets-json';
-import type { DayRange } from './calendar/dates';
-import { type Period, periodsOf } from './calendar/periods';
+import type { DayRange } from '../calendar/dates';
+import { type Period, periodsOf } from '../calendar/periods';
 import type { MeterHistory } from './meter-history';
 import { Tally } from './tally';
 

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { Temporal } from 'temporal-polyfill';
 import { expect, test } from 'vitest';
-import { logOf, STEADY_KW } from './testing/logs';
+import { logOf, STEADY_KW } from '../ledger/testing/logs';
 import { type Site, sitesAt } from './testing/site';
 
 const addSite = sitesAt('2027-01-06T12:00Z');

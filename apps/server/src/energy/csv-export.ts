@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Granularity } from '@smart-meter/core/api/energy';
-import type { Amount } from '../tariffs/amounts';
+import type { Amount } from '../money/amounts';
 import { loadPeriods } from './buckets';
 import {
   type DayRange,
@@ -9,9 +9,9 @@ import {
   monthsIn,
   overlapOf,
   utcDayOf,
-} from './calendar/dates';
-import { type Period, periodsOf } from './calendar/periods';
-import type { ZoneCalendar } from './calendar/zone-calendar';
+} from '../calendar/dates';
+import { type Period, periodsOf } from '../calendar/periods';
+import type { ZoneCalendar } from '../calendar/zone-calendar';
 import { FigureWriter, phraseOf } from './figure-writer';
 import type { MeterHistory } from './meter-history';
 import type { Tally } from './tally';

@@ -1,5 +1,5 @@
-import type { PriceHistory } from '../tariffs/price-history';
-import type { DayRange } from './calendar/dates';
+import type { PriceHistory } from '../money/price-history';
+import type { DayRange } from '../calendar/dates';
 import type { MonthRollup } from './month-rollup';
 import { Tally } from './tally';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatAmount } from '../tariffs/amounts';
-import { isoDateOf } from './calendar/dates';
+import { formatAmount } from '../money/amounts';
+import { isoDateOf } from '../calendar/dates';
 import { FigureWriter, phraseOf } from './figure-writer';
 
 type Step = [write: (writer: FigureWriter) => unknown, expected: string];

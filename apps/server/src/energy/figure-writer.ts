@@ -1,5 +1,5 @@
-import { type Amount, AMOUNT_DECIMALS, formatAmount } from '../tariffs/amounts';
-import { firstDayOf, isoDateOf, isoTimeOf, monthOf, QUARTERS_PER_DAY } from './calendar/dates';
+import { type Amount, AMOUNT_DECIMALS, formatAmount } from '../money/amounts';
+import { firstDayOf, isoDateOf, isoTimeOf, monthOf, QUARTERS_PER_DAY } from '../calendar/dates';
 
 const ZERO = '0'.charCodeAt(0);
 /** This many digits fit 32-bit arithmetic, whose division is the fast one. */

@@ -6,7 +6,7 @@ import { closeContext, openContext } from '../context';
 import { releaseMeter } from '../meters/ownership';
 import { readSettings } from '../settings';
 import { startTestServer } from '../testing/test-server';
-import { entryAt, logOf, msOf, STEADY_KW } from './testing/logs';
+import { entryAt, logOf, msOf, STEADY_KW } from '../ledger/testing/logs';
 import { Site } from './testing/site';
 
 const ROUTES = ['buckets?granularity=month', 'summary', 'insights', 'export?granularity=day'];

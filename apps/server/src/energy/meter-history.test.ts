@@ -3,7 +3,7 @@ import { ManualClock } from '@smart-meter/core/testing/manual-clock';
 import { describe, expect, test } from 'vitest';
 import { enrollMeters } from '../meters/enroll';
 import { hasCluster, startTestServer } from '../testing/test-server';
-import { entryAt, logOf, msOf, STEADY_KW } from './testing/logs';
+import { entryAt, logOf, msOf, STEADY_KW } from '../ledger/testing/logs';
 import { Site, sitesAt } from './testing/site';
 
 const NOW = '2027-01-06T12:10Z';

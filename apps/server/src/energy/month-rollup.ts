@@ -1,14 +1,14 @@
-import type { DayPrices } from '../tariffs/day-prices';
-import type { PriceHistory } from '../tariffs/price-history';
-import { type DayRange, overlapOf } from './calendar/dates';
-import type { LocalDay, ZoneCalendar } from './calendar/zone-calendar';
+import type { DayPrices } from '../money/day-prices';
+import type { PriceHistory } from '../money/price-history';
+import { type DayRange, overlapOf } from '../calendar/dates';
+import type { LocalDay, ZoneCalendar } from '../calendar/zone-calendar';
 import {
   consumedOf,
   HAS_DATA,
   IS_SPREAD,
   isFull,
   type QuarterSeries,
-} from './ledger/quarter-series';
+} from '../ledger/quarter-series';
 import type { Tally } from './tally';
 
 /**

@@ -2,7 +2,7 @@ import { DAY_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { findWindowProblems, timeOfSlot } from '@smart-meter/core/tariff/windows';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { entryAt, msOf } from './testing/logs';
+import { entryAt, msOf } from '../ledger/testing/logs';
 import { naiveQuarters, naiveTotals } from './testing/naive-reference';
 import { sitesAt } from './testing/site';
 

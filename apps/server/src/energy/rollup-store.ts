@@ -3,11 +3,11 @@ import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../context';
 import { batchesOf } from '../db/database';
 import { reusedQuery } from '../db/reused-query';
-import type { PriceHistory } from '../tariffs/price-history';
-import type { ZoneCalendar } from './calendar/zone-calendar';
+import type { PriceHistory } from '../money/price-history';
+import type { ZoneCalendar } from '../calendar/zone-calendar';
 import { MonthRollup } from './month-rollup';
-import { readQuarters } from './quarter-store';
-import type { EnergyTables } from './tables';
+import { readQuarters } from '../history/quarter-store';
+import type { EnergyTables } from '../history/tables';
 
 /** Live frames flow between two steps of a long roll-up. */
 const MONTHS_PER_STEP = 3;

@@ -22,7 +22,7 @@ import {
   januaryOf,
   monthOf,
   overlapOf,
-} from './calendar/dates';
+} from '../calendar/dates';
 import { csvFileNameOf, csvOf } from './csv-export';
 import { type LiveReadings, MeterHistory } from './meter-history';
 import { summarise } from './summary';

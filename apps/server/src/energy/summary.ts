@@ -1,6 +1,6 @@
 import type { PeriodSummary } from '@smart-meter/core/api/energy';
-import { minus, plus } from '../tariffs/amounts';
-import { type DayRange, isoDateOf } from './calendar/dates';
+import { minus, plus } from '../money/amounts';
+import { type DayRange, isoDateOf } from '../calendar/dates';
 import type { MeterHistory } from './meter-history';
 import type { Tally } from './tally';
 

@@ -1,7 +1,7 @@
 import type { Coverage, Energy } from '@smart-meter/core/api/energy';
-import { type Amount, plus, times } from '../tariffs/amounts';
-import type { Rate } from '../tariffs/day-prices';
-import { HAS_DATA, IS_SPREAD, isFull, type QuarterSeries } from './ledger/quarter-series';
+import { type Amount, plus, times } from '../money/amounts';
+import type { Rate } from '../money/day-prices';
+import { HAS_DATA, IS_SPREAD, isFull, type QuarterSeries } from '../ledger/quarter-series';
 
 /** A sum of quarter-hours. */
 export class Tally {

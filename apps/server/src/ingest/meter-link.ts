@@ -15,7 +15,7 @@ import type { WebSocket } from 'ws';
 import * as z from 'zod';
 import { carryOver, type PowerAlerts, type PowerRule } from '../alerts/power-alerts';
 import type { ServerContext } from '../context';
-import type { LogWriter } from '../energy/log-writer';
+import type { LogWriter } from '../history/log-writer';
 import type { Feed } from '../live/feed';
 import type { Feeds } from '../live/feeds';
 import type { FrameRelay } from '../live/frame-relay';

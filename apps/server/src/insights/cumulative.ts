@@ -1,5 +1,5 @@
 import type { Cumulative } from '@smart-meter/core/api/insights';
-import { type DayRange, firstDayOf, isoDateOf, monthOf } from '../energy/calendar/dates';
+import { type DayRange, firstDayOf, isoDateOf, monthOf } from '../calendar/dates';
 import type { DayTotals } from '../energy/day-totals';
 import type { MeterHistory } from '../energy/meter-history';
 import { Tally } from '../energy/tally';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { entryAt, type Flows, logOf, STEADY_KW, withGap } from '../energy/testing/logs';
+import { entryAt, type Flows, logOf, STEADY_KW, withGap } from '../ledger/testing/logs';
 import { sitesAt } from '../energy/testing/site';
 
 const NOW = '2026-07-10T23:59Z';

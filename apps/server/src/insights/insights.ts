@@ -6,7 +6,7 @@ import {
   isoDateOf,
   januaryOf,
   monthOf,
-} from '../energy/calendar/dates';
+} from '../calendar/dates';
 import type { DayTotals } from '../energy/day-totals';
 import type { MeterHistory } from '../energy/meter-history';
 import { summarise } from '../energy/summary';

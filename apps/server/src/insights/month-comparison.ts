@@ -1,7 +1,7 @@
 import type { MonthComparison } from '@smart-meter/core/api/insights';
-import { daysOfMonths, monthOf } from '../energy/calendar/dates';
+import { daysOfMonths, monthOf } from '../calendar/dates';
 import type { DayTotals } from '../energy/day-totals';
-import { isFull, type QuarterSeries } from '../energy/ledger/quarter-series';
+import { isFull, type QuarterSeries } from '../ledger/quarter-series';
 import type { MeterHistory } from '../energy/meter-history';
 import { Tally } from '../energy/tally';
 

@@ -1,8 +1,8 @@
 import type { Payback } from '@smart-meter/core/api/insights';
-import { daysOfMonths, isoDateOf, monthOf, monthsIn } from '../energy/calendar/dates';
+import { daysOfMonths, isoDateOf, monthOf, monthsIn } from '../calendar/dates';
 import type { DayTotals } from '../energy/day-totals';
 import type { MeterHistory } from '../energy/meter-history';
-import { type Amount, formatAmount, parseAmount, plus } from '../tariffs/amounts';
+import { type Amount, formatAmount, parseAmount, plus } from '../money/amounts';
 
 const HORIZON_MONTHS = 50 * 12;
 /** How much of a month must be covered for it to stand for its season. */

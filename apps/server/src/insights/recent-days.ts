@@ -1,6 +1,6 @@
 import { type AlwaysOn, RECENT_DAYS, type TypicalDay } from '@smart-meter/core/api/insights';
-import { QUARTERS_PER_HOUR } from '../energy/calendar/dates';
-import { isMeasured, type QuarterSeries } from '../energy/ledger/quarter-series';
+import { QUARTERS_PER_HOUR } from '../calendar/dates';
+import { isMeasured, type QuarterSeries } from '../ledger/quarter-series';
 import type { MeterHistory } from '../energy/meter-history';
 
 // Both figures leave out spread energy, which has lost the shape of the day.

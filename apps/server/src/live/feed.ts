@@ -1,6 +1,6 @@
 import type { Reading } from '@smart-meter/core/link/meter-link';
 import type { Arrival, ArrivedRegisters } from '../bus/topics';
-import { quarterAt } from '../energy/calendar/dates';
+import { quarterAt } from '../calendar/dates';
 import { RecentWatts } from './recent-watts';
 
 // Offsets into `Feed.values`. Registers take five numbers, the others one for each phase.

@@ -1,6 +1,6 @@
 import { alertHooks } from '../alerts/hooks';
 import type { Db } from '../db/database';
-import { energyHooks } from '../energy/hooks';
+import { energyHooks } from '../history/hooks';
 import { tariffHooks } from '../tariffs/hooks';
 import type { MeterRow } from './tables';
 

@@ -1,6 +1,6 @@
 import type { MeterHooks } from '../meters/hooks';
-import { PriceHistory } from './price-history';
-import { readPriceHistory, setNeedsConfirmation, writeTariffs } from './tariff-store';
+import { PriceHistory } from '../money/price-history';
+import { readPriceHistory, setNeedsConfirmation, writeTariffs } from '../prices/tariff-store';
 
 export const tariffHooks: MeterHooks = {
   transferred: (tx, { id }) => setNeedsConfirmation(tx, id, 1),

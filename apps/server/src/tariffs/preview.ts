@@ -1,8 +1,8 @@
 import type { Bill, TariffChange, TariffPreview } from '@smart-meter/core/api/tariffs';
-import { daysOfMonths, isoDateOf, monthOf } from '../energy/calendar/dates';
+import { daysOfMonths, isoDateOf, monthOf } from '../calendar/dates';
 import type { MeterHistory } from '../energy/meter-history';
-import { formatAmount, minus, plus } from './amounts';
-import { PriceHistory } from './price-history';
+import { formatAmount, minus, plus } from '../money/amounts';
+import { PriceHistory } from '../money/price-history';
 import { applyChange } from './tariff-change';
 
 export async function previewChange(

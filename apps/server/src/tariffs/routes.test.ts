@@ -1,6 +1,6 @@
 import { formatMoney } from '@smart-meter/core/money/format';
 import { describe, expect, test } from 'vitest';
-import { entryAt, type Flows, logOf, STEADY_KW } from '../energy/testing/logs';
+import { entryAt, type Flows, logOf, STEADY_KW } from '../ledger/testing/logs';
 import { FLAT_TARIFF, type Site, sitesAt } from '../energy/testing/site';
 
 const addSite = sitesAt('2027-01-06T12:00Z');

@@ -8,7 +8,7 @@ import {
 } from '@smart-meter/core/api/tariffs';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
-import { calendarOf } from '../energy/calendar/zone-calendar';
+import { calendarOf } from '../calendar/zone-calendar';
 import { readHistoryRow } from '../energy/history-row';
 import { type LiveReadings, MeterHistory } from '../energy/meter-history';
 import type { Api } from '../http/api';
@@ -16,10 +16,15 @@ import { ApiError } from '../http/api-error';
 import { ownedMeter } from '../meters/meter-store';
 import type { MeterRow } from '../meters/tables';
 import { previewChange } from './preview';
-import { pricesOf } from './price-cache';
-import { PriceHistory } from './price-history';
+import { pricesOf } from '../prices/price-cache';
+import { PriceHistory } from '../money/price-history';
 import { applyChange } from './tariff-change';
-import { readPriceHistory, setNeedsConfirmation, toTariff, writeTariffs } from './tariff-store';
+import {
+  readPriceHistory,
+  setNeedsConfirmation,
+  toTariff,
+  writeTariffs,
+} from '../prices/tariff-store';
 
 const response = { 200: tariffSchema };
 const noContent = { 204: z.null() };

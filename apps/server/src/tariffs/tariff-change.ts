@@ -1,10 +1,10 @@
 import { MAX_TARIFFS, type TariffChange } from '@smart-meter/core/api/tariffs';
-import { isoDateOf } from '../energy/calendar/dates';
-import { calendarOf } from '../energy/calendar/zone-calendar';
+import { isoDateOf } from '../calendar/dates';
+import { calendarOf } from '../calendar/zone-calendar';
 import { ApiError } from '../http/api-error';
 import type { MeterRow } from '../meters/tables';
-import { firstDayOfTariff, PriceHistory } from './price-history';
-import type { TariffRow } from './tables';
+import { firstDayOfTariff, PriceHistory } from '../money/price-history';
+import type { TariffRow } from '../money/tables';
 
 /** The price history as a change would leave it, and the change's own entry in it. */
 export function applyChange(

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { sql } from 'kysely';
 import { isPostgres, type Db } from '../db/database';
-import { createLogWriter } from '../energy/log-writer';
+import { createLogWriter } from '../history/log-writer';
 import { openSignIn, signInAs } from './browser-sign-in';
 import { claim } from './claiming';
 import type { TestMeter, TestServer, TestUser } from './test-server';

@@ -1,6 +1,6 @@
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import Big from 'big.js';
-import type { TimedRegisters } from '../ledger/fewest-faults';
+import type { TimedRegisters } from '../../ledger/fewest-faults';
 
 // The rules once more, as plainly as they can be written. It shares no code with the server.
 

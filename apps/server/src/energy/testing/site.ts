@@ -14,8 +14,8 @@ import {
   type TestServer,
   type TestUser,
 } from '../../testing/test-server';
-import type { TimedRegisters } from '../ledger/fewest-faults';
-import { entryAt, msOf } from './logs';
+import type { TimedRegisters } from '../../ledger/fewest-faults';
+import { entryAt, msOf } from '../../ledger/testing/logs';
 
 export const FLAT_TARIFF = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08' };
 

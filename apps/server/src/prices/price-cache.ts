@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/database';
 import type { MeterRow } from '../meters/tables';
-import type { PriceHistory } from './price-history';
+import type { PriceHistory } from '../money/price-history';
 import { readPriceHistory } from './tariff-store';
 
 const MAX_BYTES = 8 * 1024 * 1024;

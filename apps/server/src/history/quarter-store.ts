@@ -1,10 +1,10 @@
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import type { Db } from '../db/database';
 import { reusedQuery } from '../db/reused-query';
-import { quarterAt, QUARTERS_PER_DAY, utcDayOf } from './calendar/dates';
-import { QuarterSeries } from './ledger/quarter-series';
+import { quarterAt, QUARTERS_PER_DAY, utcDayOf } from '../calendar/dates';
+import { QuarterSeries } from '../ledger/quarter-series';
 import type { EnergyTables } from './tables';
-import { Tally } from './tally';
+import { Tally } from '../energy/tally';
 
 const selectDays = reusedQuery((db, meterId: string, first: number, last: number) =>
   db

@@ -5,8 +5,8 @@ import { connectMeter } from '../sockets/testing/links';
 import { startTestServer } from '../testing/test-server';
 import { storeLogs } from './log-store';
 import { createLogWriter } from './log-writer';
-import { entryAt, logOf, STEADY_KW } from './testing/logs';
-import { Site, sitesAt } from './testing/site';
+import { entryAt, logOf, STEADY_KW } from '../ledger/testing/logs';
+import { Site, sitesAt } from '../energy/testing/site';
 
 const addSite = sitesAt('2027-01-06T12:00Z');
 const numbered = <Entry>(log: Entry[]) => log.map((entry, index) => ({ ...entry, seq: index + 1 }));

@@ -2,10 +2,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { LogEntry } from '@smart-meter/core/link/meter-link';
 import type { ServerContext } from '../context';
 import { BatchQueue } from '../background/batch-queue';
-import { monthOf } from './calendar/dates';
-import { calendarOf } from './calendar/zone-calendar';
+import { monthOf } from '../calendar/dates';
+import { calendarOf } from '../calendar/zone-calendar';
 import { type LedgerChange, type LogBatch, storeLogs } from './log-store';
-import { MeterHistory } from './meter-history';
+import { MeterHistory } from '../energy/meter-history';
 
 // A commit runs on the thread that relays live frames, so these keep it to a few milliseconds.
 const MAX_MESSAGES_PER_COMMIT = 64;

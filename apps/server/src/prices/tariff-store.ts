@@ -3,8 +3,8 @@ import type { Tariff, TariffWindow } from '@smart-meter/core/api/tariffs';
 import type { Db } from '../db/database';
 import { reusedQuery } from '../db/reused-query';
 import { changeMeter } from '../meters/meter-store';
-import { firstDayOfTariff, PriceHistory } from './price-history';
-import type { TariffRow } from './tables';
+import { firstDayOfTariff, PriceHistory } from '../money/price-history';
+import type { TariffRow } from '../money/tables';
 
 const selectTariffs = reusedQuery((db, meterId: string) =>
   db.selectFrom('tariffs').selectAll().where('meterId', '=', meterId),

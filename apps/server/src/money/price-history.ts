@@ -1,4 +1,4 @@
-import { dayOf, type DayRange } from '../energy/calendar/dates';
+import { dayOf, type DayRange } from '../calendar/dates';
 import { type Amount, plus, times } from './amounts';
 import { type DayPrices, dayPricesOf, NO_PRICES } from './day-prices';
 import type { TariffRow } from './tables';

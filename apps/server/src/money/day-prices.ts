@@ -1,7 +1,7 @@
 import type { TariffWindow } from '@smart-meter/core/api/tariffs';
 import { bandsOfWeek, SLOTS_PER_DAY } from '@smart-meter/core/tariff/windows';
 import { LRUCache } from 'lru-cache';
-import { weekdayOf } from '../energy/calendar/dates';
+import { weekdayOf } from '../calendar/dates';
 import { type Amount, parseAmount, perWh } from './amounts';
 import type { TariffRow } from './tables';
 

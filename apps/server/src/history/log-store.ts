@@ -4,8 +4,8 @@ import { hasSolar } from '@smart-meter/core/meter';
 import { type Db, isPostgres } from '../db/database';
 import { presentMeters } from '../meters/meter-store';
 import type { MeterRow } from '../meters/tables';
-import { quarterAt, utcDayOf } from './calendar/dates';
-import { advance, boundsOf, type Ledger, parseLedger } from './ledger/ledger';
+import { quarterAt, utcDayOf } from '../calendar/dates';
+import { advance, boundsOf, type Ledger, parseLedger } from '../ledger/ledger';
 import { toDayRows } from './quarter-store';
 import type { EnergyTables } from './tables';
 

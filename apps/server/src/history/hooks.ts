@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { MeterHooks } from '../meters/hooks';
 import { eraseSomeHistory } from './erase';
-import { headOf, parseLedger } from './ledger/ledger';
+import { headOf, parseLedger } from '../ledger/ledger';
 import { writeLedgers } from './log-store';
 
 export const energyHooks: MeterHooks = {

@@ -1,5 +1,5 @@
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import type { TimedRegisters } from '../ledger/fewest-faults';
+import type { TimedRegisters } from '../fewest-faults';
 
 export type Flows = { importWh?: number; exportWh?: number; solarWh?: number };
 
