@@ -11,7 +11,7 @@ import { TabNavigator } from './(tabs)/TabNavigator';
 import { coveredScreens } from './coveredScreens';
 import { linking } from './linking';
 import { InsightsPage } from './meter/InsightsPage';
-import { LivePowerPage } from './meter/LivePowerPage';
+import { DashboardPage } from './meter/DashboardPage';
 import { MeterSettingsPage } from './meter/MeterSettingsPage';
 import { MeterSetupPage } from './meter/MeterSetupPage';
 import { PhasePage } from './meter/PhasePage';
@@ -44,7 +44,7 @@ export function RootNavigator() {
         {signedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Dashboard" component={LivePowerPage} />
+            <Stack.Screen name="Dashboard" component={DashboardPage} />
             <Stack.Screen name="Phase" component={PhasePage} />
             <Stack.Screen name="Statistics" component={StatisticsPage} />
             <Stack.Screen name="Insights" component={InsightsPage} />

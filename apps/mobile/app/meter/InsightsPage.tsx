@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { AsOf } from '@/features/energy/components/AsOf';
+import { AsOf } from '@/shared/components/AsOf';
 import { ExportButton } from '@/features/energy/components/ExportButton';
-import { PendingPage } from '@/features/energy/components/PendingPage';
+import { PendingPage } from '@/shared/components/PendingPage';
 import { InsightsReport } from '@/features/insights/components/InsightsReport';
 import { useInsights } from '@/features/insights/hooks/useInsights';
 import { useMeter } from '@/features/meters/hooks/useMeter';

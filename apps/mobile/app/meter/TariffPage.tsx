@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PendingPage } from '@/features/energy/components/PendingPage';
+import { PendingPage } from '@/shared/components/PendingPage';
 import { useMeter } from '@/features/meters/hooks/useMeter';
 import { TariffEditor } from '@/features/tariffs/components/TariffEditor';
 import { usePriceHistory } from '@/features/tariffs/hooks/usePriceHistory';

@@ -1,52 +1,13 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { accountTexts } from '@/features/account/texts';
-import { alertsTexts } from '@/features/alerts/texts';
-import { authTexts } from '@/features/auth/texts';
-import { dashboardTexts } from '@/features/dashboard/texts';
-import { energyTexts } from '@/features/energy/texts';
-import { insightsTexts } from '@/features/insights/texts';
-import { liveTexts } from '@/features/live/texts';
-import { meterListTexts } from '@/features/meter-list/texts';
-import { meterSettingsTexts } from '@/features/meter-settings/texts';
-import { metersTexts } from '@/features/meters/texts';
-import { setupTexts } from '@/features/setup/texts';
-import { statisticsTexts } from '@/features/statistics/texts';
-import { tariffsTexts } from '@/features/tariffs/texts';
-import { wiringTexts } from '@/features/wiring/texts';
-import { commonTexts } from './texts';
 
-const english = {
-  common: commonTexts,
-  account: accountTexts,
-  alerts: alertsTexts,
-  auth: authTexts,
-  dashboard: dashboardTexts,
-  energy: energyTexts,
-  insights: insightsTexts,
-  live: liveTexts,
-  meterList: meterListTexts,
-  meterSettings: meterSettingsTexts,
-  meters: metersTexts,
-  setup: setupTexts,
-  statistics: statisticsTexts,
-  tariffs: tariffsTexts,
-  wiring: wiringTexts,
-};
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    defaultNS: 'common';
-    resources: typeof english;
-  }
-}
-
+/** Filled by `src/texts.ts`, which lists every feature's texts. */
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',
   defaultNS: 'common',
-  resources: { en: english },
+  resources: {},
   initAsync: false,
   // Texts are never parsed as markup.
   interpolation: { escapeValue: false },

@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot import */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import '@/lib/i18n';
+import '@/texts';
 import { queryClient } from '@/lib/queryClient';
 import { endedTokenVault, refreshTokenVault } from '@/lib/refreshTokenVault';
 import { useAuthStore } from '@/stores/authStore';

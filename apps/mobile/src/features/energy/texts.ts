@@ -1,9 +1,4 @@
 export const energyTexts = {
-  kWh: '{{value}}\u00a0kWh',
-  inCredit: '{{amount}} credit',
-  asOf: 'As of {{time}}',
-  firstDay: 'First day',
-  lastDay: 'Last day',
   setTariff: 'Set a tariff',
   standingCharge: 'Standing charge',
   standingChargeOnTop: 'Standing charge, on top',

@@ -1,5 +1,5 @@
 import type { Bucket } from '@smart-meter/core/api/energy';
-import { dateText, type DateUnit } from '@/features/energy/dates';
+import { dateText, type DateUnit } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 import type { Tick } from '@/shared/components/charts/axis';
 

@@ -1,6 +1,6 @@
 import type { Tariff } from '@smart-meter/core/api/tariffs';
-import { dateText, shiftDate } from '@/features/energy/dates';
-import { priceText } from '@/features/energy/figures';
+import { dateText, shiftDate } from '@/lib/dates';
+import { priceText } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
 
 export const currentTariff = (history: readonly Tariff[] | undefined) =>
@@ -32,7 +32,7 @@ export function extrasText(windowCount: number, standingChargePerDay: string, cu
   return [
     windowCount > 0 && i18n.t('tariffs:more.windows', { count: windowCount }),
     Number(standingChargePerDay) > 0 &&
-      i18n.t('tariffs:number.echo.dailyCharge', {
+      i18n.t('number.echo.dailyCharge', {
         value: priceText(standingChargePerDay, currency),
       }),
   ]

@@ -1,6 +1,6 @@
 import type { TariffWindow } from '@smart-meter/core/api/tariffs';
 import { bandsOfWeek, SLOTS_PER_DAY } from '@smart-meter/core/tariff/windows';
-import { weekdayText } from '@/features/energy/dates';
+import { weekdayText } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];

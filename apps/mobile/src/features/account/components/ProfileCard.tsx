@@ -6,7 +6,7 @@ import {
   displayNameSchema,
   type User,
 } from '@smart-meter/core/api/account';
-import { CurrencyField } from '@/features/tariffs/components/CurrencyField';
+import { CurrencyField } from '@/shared/components/CurrencyField';
 import { describeFailure } from '@/lib/failure';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';

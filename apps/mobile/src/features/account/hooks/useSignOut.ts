@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { pushGateway } from '@/features/alerts/services/pushGateway';
+import { pushGateway } from '@/features/live/services/pushGateway';
 import { signOut } from '@/lib/tokens';
 import { useIsOffline } from '@/stores/connectionStore';
 

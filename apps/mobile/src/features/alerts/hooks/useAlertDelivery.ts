@@ -8,7 +8,11 @@ import { HISTORY_LENGTH } from '../services/alerts.service';
 import { announce } from '../services/announce';
 import { backgroundCatchUp } from '../services/backgroundCatchUp';
 import { notifier } from '../services/notifier';
-import { installationId, pushGateway, type PushGateway } from '../services/pushGateway';
+import {
+  installationId,
+  pushGateway,
+  type PushGateway,
+} from '@/features/live/services/pushGateway';
 import { eventsQuery } from './useAlertEvents';
 import { useMarkEventsRead } from './useMarkEventsRead';
 

@@ -2,7 +2,6 @@ import type {
   AlertEvent,
   AlertRule,
   AlertRuleChange,
-  DeviceToken,
   NewAlertRule,
 } from '@smart-meter/core/api/alerts';
 import { http } from '@/lib/http';
@@ -22,9 +21,4 @@ export const eventsService = {
   list: async () =>
     (await http.get<AlertEvent[]>(routes.alertEvents, { params: { limit: HISTORY_LENGTH } })).data,
   markRead: async (ids: string[]) => void (await http.post(routes.readAlertEvents, { ids })),
-};
-
-export const installationService = {
-  register: async (device: DeviceToken) => void (await http.put(routes.deviceTokens, device)),
-  unregister: async (token: string) => void (await http.delete(routes.deviceToken(token))),
 };

@@ -1,4 +1,4 @@
-import { createEventFeed, type PushGateway } from '../services/pushGateway';
+import { createEventFeed, type PushGateway } from '@/features/live/services/pushGateway';
 
 /** Records the registration, and lets a test inject events. */
 export function createLocalPushGateway() {

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { useAwaitsFrame } from '@/features/live/hooks/useAwaitsFrame';
-import { WiringStatus } from '@/features/wiring/components/WiringStatus';
-import { WiringWarnings } from '@/features/wiring/components/WiringWarnings';
+import { WiringStatus, WiringWarnings } from '@/features/wiring';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { useStage } from '@/shared/hooks/useStage';
 import { PowerChartCard } from './chart/PowerChartCard';

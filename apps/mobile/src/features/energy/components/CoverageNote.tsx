@@ -1,7 +1,7 @@
 import type { Coverage } from '@smart-meter/core/api/energy';
 import { useTranslation } from 'react-i18next';
 import { NoteLine } from '@/shared/components/NoteLine';
-import { dateText } from '../dates';
+import { dateText } from '@/lib/dates';
 
 interface Props {
   coverage: Coverage;

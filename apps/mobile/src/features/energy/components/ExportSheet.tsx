@@ -7,10 +7,10 @@ import { FailureBanner } from '@/shared/components/FailureBanner';
 import { FieldFrame } from '@/shared/components/FieldFrame';
 import { Segments } from '@/shared/components/Segments';
 import { Sheet } from '@/shared/components/Sheet';
-import type { DateSpan } from '../dates';
+import type { DateSpan } from '@/lib/dates';
 import { useCsvExport } from '../hooks/useCsvExport';
-import { DateSpanFields } from './DateSpanFields';
-import { Explanation } from './Explanation';
+import { DateSpanFields } from '@/shared/components/DateSpanFields';
+import { Explanation } from '@/shared/components/Explanation';
 
 export interface ExportProps {
   meter: Meter;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { moneyText } from '../figures';
-import { FigureLine } from './FigureLine';
+import { moneyText } from '@/lib/figures';
+import { FigureLine } from '@/shared/components/FigureLine';
 
 /** A line of its own, outside cost and savings. Nothing when the tariff has no such charge. */
 export function StandingChargeLine({

@@ -2,7 +2,7 @@ import type { BucketsQuery } from '@smart-meter/core/api/energy';
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/queryKeys';
 import { energyService } from '../services/energy.service';
-import { useRefreshInterval } from './useRefreshInterval';
+import { useRefreshInterval } from '@/shared/hooks/useRefreshInterval';
 
 /** A query without dates is the running period, and refreshes itself. */
 export function useBuckets(meterId: string, query: BucketsQuery, refreshMs?: number) {

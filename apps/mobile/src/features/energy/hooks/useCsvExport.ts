@@ -2,7 +2,7 @@ import type { Granularity } from '@smart-meter/core/api/energy';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { useMutation } from '@tanstack/react-query';
 import { shareCsv } from '@/lib/csvFiles';
-import { toApiRange, type DateSpan } from '../dates';
+import { toApiRange, type DateSpan } from '@/lib/dates';
 import { energyService } from '../services/energy.service';
 
 export function useCsvExport(meter: Meter) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { FigureLine } from '@/features/energy/components/FigureLine';
+import { FigureLine } from '@/shared/components/FigureLine';
 import { space, type ColorName } from '@/lib/theme';
 import { AmountBar } from './AmountBar';
 

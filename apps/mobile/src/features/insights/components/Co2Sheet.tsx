@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { NumberField } from '@/features/tariffs/components/NumberField';
-import { entryOf } from '@/features/tariffs/schemas/numberEntry.schema';
+import { NumberField } from '@/shared/components/NumberField';
+import { entryOf } from '@/lib/numberEntry';
 import { co2FormSchema } from '../schemas/assumptions.schema';
 import { AssumptionSheet } from './AssumptionSheet';
 

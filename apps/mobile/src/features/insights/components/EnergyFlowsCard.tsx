@@ -1,9 +1,9 @@
 import type { PeriodSummary } from '@smart-meter/core/api/energy';
 import { useTranslation } from 'react-i18next';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
-import { Divider } from '@/features/energy/components/Divider';
-import { Explanation } from '@/features/energy/components/Explanation';
-import { kWhText } from '@/features/energy/figures';
+import { Divider } from '@/shared/components/Divider';
+import { Explanation } from '@/shared/components/Explanation';
+import { kWhText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
 import { BarLines } from './BarLines';

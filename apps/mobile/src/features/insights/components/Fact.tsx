@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Explanation } from '@/features/energy/components/Explanation';
-import { Figure } from '@/features/energy/components/Figure';
+import { Explanation } from '@/shared/components/Explanation';
+import { Figure } from '@/shared/components/Figure';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Icon, type IconName } from '@/shared/components/Icon';

@@ -1,9 +1,9 @@
 import { hasSolar } from '@smart-meter/core/meter';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from '@/features/energy/components/Divider';
-import { dateText } from '@/features/energy/dates';
-import { kWhText, moneyText, numberText } from '@/features/energy/figures';
+import { Divider } from '@/shared/components/Divider';
+import { dateText } from '@/lib/dates';
+import { kWhText, moneyText, numberText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import type { InsightProps } from '../types';
 import { Co2Sheet } from './Co2Sheet';

@@ -1,12 +1,12 @@
 import type { PeriodSummary } from '@smart-meter/core/api/energy';
 import { useTranslation } from 'react-i18next';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
-import { Divider } from '@/features/energy/components/Divider';
-import { Figure } from '@/features/energy/components/Figure';
-import { FigureLine } from '@/features/energy/components/FigureLine';
+import { Divider } from '@/shared/components/Divider';
+import { Figure } from '@/shared/components/Figure';
+import { FigureLine } from '@/shared/components/FigureLine';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
-import { kWhText, moneyText } from '@/features/energy/figures';
+import { kWhText, moneyText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import type { InsightProps, Period } from '../types';
 

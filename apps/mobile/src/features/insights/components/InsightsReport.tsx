@@ -1,6 +1,6 @@
 import { hasSolar } from '@smart-meter/core/meter';
 import { useTranslation } from 'react-i18next';
-import { Explanation } from '@/features/energy/components/Explanation';
+import { Explanation } from '@/shared/components/Explanation';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { Banner } from '@/shared/components/Banner';
 import { EmptyState } from '@/shared/components/EmptyState';

@@ -1,10 +1,10 @@
 import type { Payback } from '@smart-meter/core/api/insights';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Explanation } from '@/features/energy/components/Explanation';
-import { FigureLine } from '@/features/energy/components/FigureLine';
-import { dateText } from '@/features/energy/dates';
-import { moneyText, shareText } from '@/features/energy/figures';
+import { Explanation } from '@/shared/components/Explanation';
+import { FigureLine } from '@/shared/components/FigureLine';
+import { dateText } from '@/lib/dates';
+import { moneyText, shareText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import type { InsightProps } from '../types';
 import { AmountBar } from './AmountBar';

@@ -1,10 +1,10 @@
 import type { PeriodSummary } from '@smart-meter/core/api/energy';
 import { useTranslation } from 'react-i18next';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
-import { Explanation } from '@/features/energy/components/Explanation';
-import { Figure } from '@/features/energy/components/Figure';
+import { Explanation } from '@/shared/components/Explanation';
+import { Figure } from '@/shared/components/Figure';
 import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
-import { balanceText, isCredit, moneyText } from '@/features/energy/figures';
+import { balanceText, isCredit, moneyText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import type { Period } from '../types';
 import { BarLines } from './BarLines';

@@ -1,7 +1,7 @@
 import type { PeriodSummary } from '@smart-meter/core/api/energy';
 import { useTranslation } from 'react-i18next';
-import { Figure } from '@/features/energy/components/Figure';
-import { moneyText } from '@/features/energy/figures';
+import { Figure } from '@/shared/components/Figure';
+import { moneyText } from '@/lib/figures';
 import { Columns } from '@/shared/components/Columns';
 
 export function SavingsSplit({ summary, currency }: { summary: PeriodSummary; currency: string }) {

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { shareText } from '@/features/energy/figures';
+import { shareText } from '@/lib/figures';
 import { MAX_FONT_SCALE, space, useColors, type ColorName } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 

@@ -1,10 +1,10 @@
 import type { SolarMonth } from '@smart-meter/core/api/insights';
 import { useTranslation } from 'react-i18next';
-import { EnergyBars, type EnergyBar } from '@/features/energy/components/EnergyBars';
-import { Explanation } from '@/features/energy/components/Explanation';
+import { EnergyBars, type EnergyBar } from '@/shared/components/charts/EnergyBars';
+import { Explanation } from '@/shared/components/Explanation';
 import { coverageLegend, coverageText } from '@/features/energy/coverage';
-import { dateText, shiftDate } from '@/features/energy/dates';
-import { kWhText } from '@/features/energy/figures';
+import { dateText, shiftDate } from '@/lib/dates';
+import { kWhText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import { ChartLegend } from '@/shared/components/charts/ChartLegend';
 

@@ -1,8 +1,8 @@
 import { hasSolar } from '@smart-meter/core/meter';
 import { timeOfSlot } from '@smart-meter/core/tariff/windows';
 import { useTranslation } from 'react-i18next';
-import { Explanation } from '@/features/energy/components/Explanation';
-import { numberText } from '@/features/energy/figures';
+import { Explanation } from '@/shared/components/Explanation';
+import { numberText } from '@/lib/figures';
 import { kwText } from '@/features/live/powerText';
 import { Card } from '@/shared/components/Card';
 import { ChartFrame } from '@/shared/components/charts/ChartFrame';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useRefreshInterval } from '@/features/energy/hooks/useRefreshInterval';
+import { useRefreshInterval } from '@/shared/hooks/useRefreshInterval';
 import { queryKeys } from '@/lib/queryKeys';
 import { insightsService } from '../services/insights.service';
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { entryReader, numberEntrySchema } from '@/features/tariffs/schemas/numberEntry.schema';
+import { entryReader, numberEntrySchema } from '@/lib/numberEntry';
 import { i18n } from '@/lib/i18n';
 
 export const paybackFormSchema = (currency: string) =>

@@ -1,6 +1,6 @@
 import type { MeterState } from '@smart-meter/core/api/meters';
 import type { ToPhone } from '@smart-meter/core/link/phone-link';
-import { pushGateway } from '@/features/alerts/services/pushGateway';
+import { pushGateway } from './pushGateway';
 import { forgetMeter, metersQuery } from '@/features/meters/services/meterCache';
 import { queryClient } from '@/lib/queryClient';
 import { queryKeys } from '@/lib/queryKeys';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PendingPage } from '@/features/energy/components/PendingPage';
+import { PendingPage } from '@/shared/components/PendingPage';
 import { useMeter } from '@/features/meters/hooks/useMeter';
 import { SetupFlow } from './SetupFlow';
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { useForm } from 'react-hook-form';
 import { useUpdateMeter } from '@/features/meters/hooks/useUpdateMeter';
-import { useSimpleTariff } from '@/features/tariffs/hooks/useSimpleTariff';
+import { useSimpleTariff } from '@/features/tariffs';
 import { meterDetailsSchema } from '../schemas/details.schema';
 
 /** The last step's two forms, saved by one button. A tariff that was left alone is skipped. */

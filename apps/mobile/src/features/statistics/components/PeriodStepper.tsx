@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DatePicker } from '@/features/energy/components/DatePicker';
-import { dateText, shiftDate, startOf, type DateUnit } from '@/features/energy/dates';
+import { DatePicker } from '@/shared/components/DatePicker';
+import { dateText, shiftDate, startOf, type DateUnit } from '@/lib/dates';
 import { radius, space, TAP_SIZE } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';

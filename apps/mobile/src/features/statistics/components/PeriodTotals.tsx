@@ -1,7 +1,7 @@
 import type { Buckets } from '@smart-meter/core/api/energy';
 import { useTranslation } from 'react-i18next';
-import { Figure } from '@/features/energy/components/Figure';
-import { kWhText, moneyText, UNKNOWN } from '@/features/energy/figures';
+import { Figure } from '@/shared/components/Figure';
+import { kWhText, moneyText, UNKNOWN } from '@/lib/figures';
 import { Columns } from '@/shared/components/Columns';
 import { VIEWS, type StatisticsView } from '../views';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { startOf, type DateUnit } from '@/features/energy/dates';
+import { startOf, type DateUnit } from '@/lib/dates';
 import { useBuckets } from '@/features/energy/hooks/useBuckets';
 import { GRANULARITY_OF } from '../bucketLabels';
 

@@ -2,9 +2,9 @@ import type { Bill, TariffInput, TariffPreview } from '@smart-meter/core/api/tar
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
-import { Explanation } from '@/features/energy/components/Explanation';
-import { FigureLine } from '@/features/energy/components/FigureLine';
-import { balanceText, isCredit, kWhText, moneyText, sizeOf } from '@/features/energy/figures';
+import { Explanation } from '@/shared/components/Explanation';
+import { FigureLine } from '@/shared/components/FigureLine';
+import { balanceText, isCredit, kWhText, moneyText, sizeOf } from '@/lib/figures';
 import { radius, space, themedStyles } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { useTariffPreview } from '../hooks/useTariffPreview';

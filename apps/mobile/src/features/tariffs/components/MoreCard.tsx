@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from '@/features/energy/components/Divider';
-import { Explanation } from '@/features/energy/components/Explanation';
+import { Divider } from '@/shared/components/Divider';
+import { Explanation } from '@/shared/components/Explanation';
 import { space, TAP_SIZE } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
@@ -11,8 +11,8 @@ import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { extrasText } from '../history';
 import type { TariffForm } from '../hooks/useTariffForm';
-import { decimalOf } from '../schemas/numberEntry.schema';
-import { NumberField } from './NumberField';
+import { decimalOf } from '@/lib/numberEntry';
+import { NumberField } from '@/shared/components/NumberField';
 import { WindowList } from './WindowList';
 
 /** Time-of-use windows and the standing charge. Folded, it still says what is in force. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Tariff } from '@smart-meter/core/api/tariffs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Explanation } from '@/features/energy/components/Explanation';
+import { Explanation } from '@/shared/components/Explanation';
 import type { PageProps } from '@/lib/navigation';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';

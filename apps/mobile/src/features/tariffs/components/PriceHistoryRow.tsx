@@ -1,7 +1,7 @@
 import type { Tariff } from '@smart-meter/core/api/tariffs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Explanation } from '@/features/energy/components/Explanation';
+import { Explanation } from '@/shared/components/Explanation';
 import { space, TAP_SIZE } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Badge } from '@/shared/components/Badge';

@@ -1,8 +1,8 @@
 import type { Tariff, TariffInput } from '@smart-meter/core/api/tariffs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '@/features/energy/components/DateField';
-import { dateText } from '@/features/energy/dates';
+import { DateField } from '@/shared/components/DateField';
+import { dateText } from '@/lib/dates';
 import { useSummary } from '@/features/energy/hooks/useSummary';
 import { AppText } from '@/shared/components/AppText';
 import { Banner } from '@/shared/components/Banner';

@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Explanation } from '@/features/energy/components/Explanation';
+import { Explanation } from '@/shared/components/Explanation';
 import { space } from '@/lib/theme';
 import type { TariffForm } from '../hooks/useTariffForm';
-import { CurrencyField } from './CurrencyField';
-import { NumberField } from './NumberField';
+import { CurrencyField } from '@/shared/components/CurrencyField';
+import { NumberField } from '@/shared/components/NumberField';
 
 interface Props {
   control: TariffForm['control'];

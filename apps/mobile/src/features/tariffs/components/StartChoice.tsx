@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
 import type { Start } from '../saving';
-import { ChoiceRow } from './ChoiceRow';
+import { ChoiceRow } from '@/shared/components/ChoiceRow';
 
 interface Props {
   value: Start['when'];

@@ -4,7 +4,7 @@ import { slotOf } from '@smart-meter/core/tariff/windows';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { weekdayText } from '@/features/energy/dates';
+import { weekdayText } from '@/lib/dates';
 import { space } from '@/lib/theme';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
@@ -14,7 +14,7 @@ import { FieldFrame } from '@/shared/components/FieldFrame';
 import { Sheet } from '@/shared/components/Sheet';
 import { windowFormSchema, type WindowDraft } from '../schemas/window.schema';
 import { WEEKDAYS } from '../week';
-import { NumberField } from './NumberField';
+import { NumberField } from '@/shared/components/NumberField';
 import { TimeField } from './TimeField';
 
 interface Props {

@@ -3,7 +3,7 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import type { Tariff } from '@smart-meter/core/api/tariffs';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import { useMe } from '@/features/account/hooks/useMe';
+import { useMe } from '@/features/account';
 import { draftOf, tariffFormSchema } from '../schemas/tariff.schema';
 
 /** The form follows `tariff` as it loads or changes, until the user edits it. */

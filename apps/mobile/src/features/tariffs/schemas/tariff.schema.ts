@@ -3,7 +3,7 @@ import { tariffWindowSchema, type Tariff } from '@smart-meter/core/api/tariffs';
 import { hasSolar } from '@smart-meter/core/meter';
 import { currencySchema } from '@smart-meter/core/money/currencies';
 import * as z from 'zod';
-import { entryOf, entryReader, numberEntrySchema } from './numberEntry.schema';
+import { entryOf, entryReader, numberEntrySchema } from '@/lib/numberEntry';
 
 export const tariffFormSchema = z
   .object({

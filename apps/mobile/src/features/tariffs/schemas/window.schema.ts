@@ -1,10 +1,10 @@
 import type { TariffWindow } from '@smart-meter/core/api/tariffs';
 import { findWindowProblems } from '@smart-meter/core/tariff/windows';
 import * as z from 'zod';
-import { weekdayText } from '@/features/energy/dates';
+import { weekdayText } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 import { windowTimesText } from '../week';
-import { entryReader, numberEntrySchema } from './numberEntry.schema';
+import { entryReader, numberEntrySchema } from '@/lib/numberEntry';
 
 /** `others` are the tariff's remaining windows, which this one may not overlap. */
 export const windowFormSchema = (currency: string, others: readonly TariffWindow[]) =>

@@ -2,7 +2,7 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { hasSolar, nettingSchema, phasesOf } from '@smart-meter/core/meter';
 import { clampChannel } from '@smart-meter/core/power/wiring';
 import { useTranslation } from 'react-i18next';
-import { Divider } from '@/features/energy/components/Divider';
+import { Divider } from '@/shared/components/Divider';
 import { useUpdateMeter } from '@/features/meters/hooks/useUpdateMeter';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';

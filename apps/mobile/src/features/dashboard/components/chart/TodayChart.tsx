@@ -1,6 +1,6 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { useTranslation } from 'react-i18next';
-import { AsOf } from '@/features/energy/components/AsOf';
+import { AsOf } from '@/shared/components/AsOf';
 import { useTodayQuarterHours } from '@/features/energy/hooks/useTodayQuarterHours';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { quarterHourLines } from './powerLines';

@@ -1,12 +1,11 @@
 import { METER_NAME_MAX_LENGTH } from '@smart-meter/core/api/meters';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PhaseTable } from '@/features/dashboard/components/phases/PhaseTable';
-import { PowerTiles } from '@/features/dashboard/components/PowerTiles';
+import { PhaseTable, PowerTiles } from '@/features/dashboard';
 import { LiveStatus } from '@/features/live/components/LiveStatus';
 import { useMeter } from '@/features/meters/hooks/useMeter';
-import { SimpleTariffFields } from '@/features/tariffs/components/SimpleTariffFields';
-import { WiringCheck } from '@/features/wiring/components/WiringCheck';
+import { SimpleTariffFields } from '@/features/tariffs';
+import { WiringCheck } from '@/features/wiring';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';

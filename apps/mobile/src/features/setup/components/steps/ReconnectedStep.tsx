@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LiveReading } from '@/features/dashboard/components/LiveReading';
+import { LiveReading } from '@/features/dashboard';
 import { Button } from '@/shared/components/Button';
 import { useWizard } from '../../hooks/useWizard';
 import type { StateOf } from '../../machine/state';

@@ -12,9 +12,9 @@ import {
 } from '@smart-meter/core/money/typed-number';
 import { priceSchema } from '@smart-meter/core/tariff/price';
 import * as z from 'zod';
-import { numberText, priceText } from '@/features/energy/figures';
-import { i18n } from '@/lib/i18n';
-import { phoneLocale } from '@/lib/locale';
+import { numberText, priceText } from './figures';
+import { i18n } from './i18n';
+import { phoneLocale } from './locale';
 
 /** A number field's state. `settled` is a stored value or an answer, and is not asked about again. */
 export const numberEntrySchema = z.object({
@@ -65,18 +65,18 @@ export const shownOf = (value: string, kind: NumberKind, currency: string) =>
 
 /** The number as the app understood it, with its unit. */
 export const echoOf = (value: string, kind: NumberKind, currency: string) =>
-  i18n.t(`tariffs:number.echo.${kind}`, { value: shownOf(value, kind, currency) });
+  i18n.t(`number.echo.${kind}`, { value: shownOf(value, kind, currency) });
 
 function problemOf(typed: TypedNumber, kind: NumberKind, currency: string) {
   if (typed.kind === 'invalid') {
-    const example = toTypedText(i18n.t(`tariffs:number.examples.${kind}`), phoneLocale());
-    return i18n.t(`tariffs:number.${typed.problem}`, { example });
+    const example = toTypedText(i18n.t(`number.examples.${kind}`), phoneLocale());
+    return i18n.t(`number.${typed.problem}`, { example });
   }
   if (typed.kind === 'ambiguous') {
-    return i18n.t('tariffs:number.ambiguous', { value: echoOf(typed.choices[0], kind, currency) });
+    return i18n.t('number.ambiguous', { value: echoOf(typed.choices[0], kind, currency) });
   }
   const fits = NUMBER_KINDS[kind].limits.safeParse(typed.value).success;
-  return fits ? null : i18n.t(`tariffs:number.limits.${kind}`);
+  return fits ? null : i18n.t(`number.limits.${kind}`);
 }
 
 /** For a form's transform: gives each field's decimal, or reports its problem at that field. */

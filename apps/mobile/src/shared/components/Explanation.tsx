@@ -1,4 +1,4 @@
-import { AppText } from '@/shared/components/AppText';
+import { AppText } from './AppText';
 
 /** The quiet line that says how a figure is worked out. */
 export function Explanation({ center, children }: { center?: boolean; children: string }) {

@@ -1,8 +1,8 @@
 import { CURRENCIES, findCurrency } from '@smart-meter/core/money/currencies';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerSheet } from '@/shared/components/PickerSheet';
-import { SelectField } from '@/shared/components/SelectField';
+import { PickerSheet } from './PickerSheet';
+import { SelectField } from './SelectField';
 
 const options = CURRENCIES.map(({ code, name, countries }) => ({
   value: code,
@@ -21,7 +21,7 @@ interface Props {
 
 /** Searchable by code, name and country. */
 export function CurrencyField({ value, onChange, ...field }: Props) {
-  const { t } = useTranslation('tariffs');
+  const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
   const shown = [value, findCurrency(value)?.name].filter(Boolean).join(' · ');
   return (

@@ -5,9 +5,9 @@ import {
   formatPrice,
   formatShare,
 } from '@smart-meter/core/money/format';
-import { i18n } from '@/lib/i18n';
-import { phoneLocale } from '@/lib/locale';
-import { quickText } from '@/lib/quickText';
+import { i18n } from './i18n';
+import { phoneLocale } from './locale';
+import { quickText } from './quickText';
 
 /** Stands for a figure that is not known, which is never the same as 0. */
 export const UNKNOWN = '—';
@@ -18,7 +18,7 @@ export const numberText = (value: number | string, maxDigits?: number) =>
 const kWhNumberText = (energyWh: number) => formatKWh(energyWh, phoneLocale());
 
 export const kWhText = (energyWh: number | null) =>
-  energyWh === null ? UNKNOWN : quickText('energy:kWh', { value: kWhNumberText(energyWh) });
+  energyWh === null ? UNKNOWN : quickText('kWh', { value: kWhNumberText(energyWh) });
 
 export const moneyText = (amount: string | null, currency: string | null) =>
   amount === null || currency === null ? UNKNOWN : formatMoney(amount, currency, phoneLocale());
@@ -35,5 +35,5 @@ export const sizeOf = (balance: string) => balance.replace('-', '');
 /** What a bill comes to. A minus sign is easy to miss, so a negative one is "in credit". */
 export const balanceText = (balance: string, currency: string) =>
   isCredit(balance)
-    ? i18n.t('energy:inCredit', { amount: moneyText(sizeOf(balance), currency) })
+    ? i18n.t('inCredit', { amount: moneyText(sizeOf(balance), currency) })
     : moneyText(balance, currency);

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
-import type { AlertEvent } from '@smart-meter/core/api/alerts';
-import { installationService } from './alerts.service';
+import type { AlertEvent, DeviceToken } from '@smart-meter/core/api/alerts';
+import { http } from '@/lib/http';
+import { routes } from '@/lib/routes';
 
 export interface PushGateway {
   register(token: string): Promise<void>;
@@ -10,6 +11,11 @@ export interface PushGateway {
   /** Returns the function that removes the handler. */
   onEvent(handler: (event: AlertEvent) => void): () => void;
 }
+
+const installationService = {
+  register: async (device: DeviceToken) => void (await http.put(routes.deviceTokens, device)),
+  unregister: async (token: string) => void (await http.delete(routes.deviceToken(token))),
+};
 
 const INSTALLATION_KEY = 'installationId';
 

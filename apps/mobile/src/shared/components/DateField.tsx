@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { space } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
-import { FieldFrame, useFieldStyles } from '@/shared/components/FieldFrame';
-import { Icon } from '@/shared/components/Icon';
-import { dateText } from '../dates';
+import { AppText } from './AppText';
+import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { Icon } from './Icon';
+import { dateText } from '@/lib/dates';
 import { DatePicker } from './DatePicker';
 import type { DatePickerProps } from './DatePicker.types';
 

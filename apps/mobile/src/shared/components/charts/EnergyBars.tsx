@@ -3,9 +3,9 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 // The package's index would bring every other kind of chart into the bundle.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { useColors, type ColorName } from '@/lib/theme';
-import { ChartFrame, type ChartFrameProps } from '@/shared/components/charts/ChartFrame';
-import { PALE_OPACITY } from '@/shared/components/charts/Swatch';
-import { numberText } from '../figures';
+import { ChartFrame, type ChartFrameProps } from './ChartFrame';
+import { PALE_OPACITY } from './Swatch';
+import { numberText } from '@/lib/figures';
 
 const FAINT_ALPHA = '1F';
 const MAX_BAR_WIDTH = 28;

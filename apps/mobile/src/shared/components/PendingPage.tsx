@@ -1,6 +1,6 @@
-import { ErrorState } from '@/shared/components/ErrorState';
-import { LoadingCards } from '@/shared/components/LoadingCards';
-import { Page } from '@/shared/components/Page';
+import { ErrorState } from './ErrorState';
+import { LoadingCards } from './LoadingCards';
+import { Page } from './Page';
 
 interface Props {
   title: string;

@@ -1,5 +1,5 @@
 import { openLiveMeter, pass } from '@/features/live/testing/liveMeter';
-import { LivePowerPage } from './LivePowerPage';
+import { DashboardPage } from './DashboardPage';
 
 // React tells its developer tools of each commit. This hook must be there before React loads.
 jest.mock('react', () => {
@@ -33,7 +33,7 @@ const TIME = expect.stringMatching(/^Last update /);
 async function rendersFor(next: { grid: number[]; solar: number[] }) {
   // The start of a chart step, so that the frames below fall into one.
   jest.setSystemTime(new Date('2027-06-15T12:00:00Z'));
-  const { send } = await openLiveMeter(LivePowerPage);
+  const { send } = await openLiveMeter(DashboardPage);
   for (let second = 0; second < 2; second++) {
     await send({ grid: [-400, -350, -250], solar: [1000, 1000, 1000] });
     await pass(1000);

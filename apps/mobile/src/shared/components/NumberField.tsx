@@ -9,9 +9,9 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
-import { Button } from '@/shared/components/Button';
-import { Columns } from '@/shared/components/Columns';
-import { TextField } from '@/shared/components/TextField';
+import { Button } from './Button';
+import { Columns } from './Columns';
+import { TextField } from './TextField';
 import {
   echoOf,
   entryOf,
@@ -19,7 +19,7 @@ import {
   shownOf,
   type NumberEntry,
   type NumberKind,
-} from '../schemas/numberEntry.schema';
+} from '@/lib/numberEntry';
 
 interface Props<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;
@@ -34,7 +34,7 @@ interface Props<Values extends FieldValues, Parsed> {
 /** Echoes what was typed as the app reads it, and asks when it could mean two things. */
 export function NumberField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>) {
   const { control, name, kind, currency = '', label, hint } = props;
-  const { t } = useTranslation('tariffs');
+  const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

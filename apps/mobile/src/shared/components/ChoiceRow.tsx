@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
-import { Icon } from '@/shared/components/Icon';
-import { Touchable } from '@/shared/components/Touchable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
-import { Swatch } from '@/shared/components/charts/Swatch';
+import { AppText } from './AppText';
+import { Swatch } from './charts/Swatch';
 
 /** A long figure shrinks on a phone. A browser cannot do that and would cut it off, so it wraps. */
 const fitted = Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit: true };

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space, type ColorName } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
+import { AppText } from './AppText';
 
 interface Props {
   label: string;

@@ -8,7 +8,7 @@ interface Props {
 
 /** A "today" that could not be refreshed may be another day by now, so it carries its time. */
 export function AsOf({ query: { data, isError, dataUpdatedAt } }: Props) {
-  const { t } = useTranslation('energy');
+  const { t } = useTranslation();
   if (!data || !isError) return null;
   return <Explanation>{t('asOf', { time: formatMoment(dataUpdatedAt) })}</Explanation>;
 }

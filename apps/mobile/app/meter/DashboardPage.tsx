@@ -7,7 +7,7 @@ import { ErrorState } from '@/shared/components/ErrorState';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { Page } from '@/shared/components/Page';
 
-export function LivePowerPage({ route }: PageProps<'Dashboard'>) {
+export function DashboardPage({ route }: PageProps<'Dashboard'>) {
   const { t } = useTranslation(['dashboard', 'common']);
   const { data: meter, error, refetch } = useMeter(route.params.meterId);
   if (!meter) {

@@ -3,10 +3,10 @@ import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { SchemeContext, useColors } from '@/lib/theme';
-import { Button } from '@/shared/components/Button';
-import { Sheet } from '@/shared/components/Sheet';
-import { Touchable } from '@/shared/components/Touchable';
-import { dateText } from '../dates';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Touchable } from './Touchable';
+import { dateText } from '@/lib/dates';
 import type { DatePickerProps } from './DatePicker.types';
 
 // The system's calendar works in the phone's zone, so a date goes in and out as that zone's noon.

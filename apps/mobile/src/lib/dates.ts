@@ -1,4 +1,4 @@
-import { phoneLocale } from '@/lib/locale';
+import { phoneLocale } from './locale';
 
 // Dates here are the meter's own, written 2026-10-25. They are counted and shown in UTC, where
 // every day has 24 hours, so the phone's zone never moves one.

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Columns } from '@/shared/components/Columns';
-import type { DateSpan } from '../dates';
+import { Columns } from './Columns';
+import type { DateSpan } from '@/lib/dates';
 import { DateField } from './DateField';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 
 /** An end that is moved past the other takes it along, so the span is never reversed. */
 export function DateSpanFields({ value: { first, last }, today, onChange }: Props) {
-  const { t } = useTranslation('energy');
+  const { t } = useTranslation();
   return (
     <Columns minWidth={140}>
       <DateField

@@ -1,0 +1,1 @@
+export { useMe } from './hooks/useMe';

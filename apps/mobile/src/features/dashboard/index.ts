@@ -1,0 +1,3 @@
+export { LiveReading } from './components/LiveReading';
+export { PhaseTable } from './components/phases/PhaseTable';
+export { PowerTiles } from './components/PowerTiles';

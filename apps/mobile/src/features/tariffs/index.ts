@@ -1,0 +1,2 @@
+export { SimpleTariffFields } from './components/SimpleTariffFields';
+export { useSimpleTariff } from './hooks/useSimpleTariff';

@@ -1,0 +1,3 @@
+export { WiringCheck } from './components/WiringCheck';
+export { WiringStatus } from './components/WiringStatus';
+export { WiringWarnings } from './components/WiringWarnings';

@@ -1,0 +1,45 @@
+import { accountTexts } from '@/features/account/texts';
+import { alertsTexts } from '@/features/alerts/texts';
+import { authTexts } from '@/features/auth/texts';
+import { dashboardTexts } from '@/features/dashboard/texts';
+import { energyTexts } from '@/features/energy/texts';
+import { insightsTexts } from '@/features/insights/texts';
+import { liveTexts } from '@/features/live/texts';
+import { meterListTexts } from '@/features/meter-list/texts';
+import { meterSettingsTexts } from '@/features/meter-settings/texts';
+import { metersTexts } from '@/features/meters/texts';
+import { setupTexts } from '@/features/setup/texts';
+import { statisticsTexts } from '@/features/statistics/texts';
+import { tariffsTexts } from '@/features/tariffs/texts';
+import { wiringTexts } from '@/features/wiring/texts';
+import { i18n } from '@/lib/i18n';
+import { commonTexts } from '@/lib/texts';
+
+const english = {
+  common: commonTexts,
+  account: accountTexts,
+  alerts: alertsTexts,
+  auth: authTexts,
+  dashboard: dashboardTexts,
+  energy: energyTexts,
+  insights: insightsTexts,
+  live: liveTexts,
+  meterList: meterListTexts,
+  meterSettings: meterSettingsTexts,
+  meters: metersTexts,
+  setup: setupTexts,
+  statistics: statisticsTexts,
+  tariffs: tariffsTexts,
+  wiring: wiringTexts,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof english;
+  }
+}
+
+for (const [namespace, texts] of Object.entries(english)) {
+  i18n.addResourceBundle('en', namespace, texts);
+}
