@@ -102,6 +102,7 @@ test('one tap fixes a reversed solar clamp', async ({ page, site, clock, openApp
   await page.getByRole('button', { name: 'Flip this clamp' }).click();
   await expect(page.getByTestId('solar-power')).toHaveText('2.40');
   await page.getByRole('button', { name: 'Meter settings' }).click();
+  await page.getByRole('button', { name: 'Installer settings' }).click();
   await expect(page.getByRole('switch', { name: 'Flip Solar clamp B' })).toBeChecked();
   await page.getByRole('radio', { name: 'Per phase' }).click();
   await expect.poll(() => meter.config.netting).toBe('per_phase');

@@ -101,7 +101,7 @@ test.describe(() => {
     await page.getByTestId('phase-Y').click();
     await expect(page.getByTestId('volts')).toBeVisible();
     await shot('dashboard-phase');
-    await openApp(`meters/${meter.id}/settings`);
+    await openApp(`meters/${meter.id}/installer`);
     await page.getByRole('radio', { name: 'Per phase' }).scrollIntoViewIfNeeded();
     await shot('meter-settings-clamps');
   });

@@ -12,6 +12,7 @@ import { coveredScreens } from './coveredScreens';
 import { linking } from './linking';
 import { InsightsPage } from './meter/InsightsPage';
 import { DashboardPage } from './meter/DashboardPage';
+import { InstallerSettingsPage } from './meter/InstallerSettingsPage';
 import { MeterSettingsPage } from './meter/MeterSettingsPage';
 import { MeterSetupPage } from './meter/MeterSetupPage';
 import { PhasePage } from './meter/PhasePage';
@@ -50,6 +51,7 @@ export function RootNavigator() {
             <Stack.Screen name="Insights" component={InsightsPage} />
             <Stack.Screen name="Tariff" component={TariffPage} />
             <Stack.Screen name="MeterSettings" component={MeterSettingsPage} />
+            <Stack.Screen name="InstallerSettings" component={InstallerSettingsPage} />
             <Stack.Screen name="Setup" component={MeterSetupPage} />
           </>
         ) : (

@@ -19,6 +19,7 @@ export const linking: LinkingOptions<StackParams> = {
       Statistics: 'meters/:meterId/statistics',
       Insights: 'meters/:meterId/insights',
       Tariff: 'meters/:meterId/tariff',
+      InstallerSettings: 'meters/:meterId/installer',
       MeterSettings: 'meters/:meterId/settings',
     },
   },

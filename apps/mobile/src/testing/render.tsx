@@ -14,6 +14,7 @@ const DESTINATIONS = [
   'Insights',
   'Tariff',
   'MeterSettings',
+  'InstallerSettings',
   'Setup',
 ];
 const Elsewhere = () => null;

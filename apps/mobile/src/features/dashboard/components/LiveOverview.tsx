@@ -19,7 +19,7 @@ export function LiveOverview({ meter }: { meter: Meter }) {
     <>
       <WiringWarnings
         meter={meter}
-        onSeeClamps={() => navigation.navigate('MeterSettings', { meterId })}
+        onSeeClamps={() => navigation.navigate('InstallerSettings', { meterId })}
       />
       <FlowCard meter={meter} />
       <PowerTiles meter={meter} />

@@ -30,12 +30,6 @@ export function GeneralCard({ meter }: { meter: Meter }) {
         subtitle={t('tariff.subtitle')}
         onPress={() => navigation.navigate('Tariff', params)}
       />
-      <ListRow
-        icon="wifi"
-        title={t('wifi.title')}
-        subtitle={t('wifi.subtitle')}
-        onPress={() => navigation.navigate('Setup', params)}
-      />
       <TimeZoneField
         value={(setZone.isPending && setZone.variables.timezone) || meter.timezone}
         hint={t('timeZoneHint')}

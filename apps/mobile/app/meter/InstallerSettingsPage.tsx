@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { useMeter } from '@/features/meters/hooks/useMeter';
+import { ClampSettings } from '@/features/wiring/components/ClampSettings';
+import type { PageProps } from '@/lib/navigation';
+import { Page } from '@/shared/components/Page';
+import { PendingPage } from '@/shared/components/PendingPage';
+
+export function InstallerSettingsPage({ route }: PageProps<'InstallerSettings'>) {
+  const { t } = useTranslation('meterSettings');
+  const query = useMeter(route.params.meterId);
+  const meter = query.data;
+  if (!meter) return <PendingPage title={t('installer.title')} queries={[query]} />;
+  return (
+    <Page title={t('installer.title')} subtitle={meter.name}>
+      <ClampSettings meter={meter} />
+    </Page>
+  );
+}
