@@ -29,6 +29,18 @@ test('a line with an owner is assigned at once, named after its serial', async (
   ]);
 });
 
+test('a missing zone is marked as assumed until the owner gives one, even UTC itself', async () => {
+  const { owner, enroll } = await prepare();
+  const assigned = { owner: owner.email };
+  await enroll(`${line('SM-1', assigned)}\n${line('SM-2', { ...assigned, timezone: 'UTC' })}`);
+  const [unzoned, zoned] = (await owner.get('/meters')).body;
+  expect([unzoned.timezoneAssumed, zoned.timezoneAssumed]).toEqual([true, false]);
+
+  const patch = async (body: object) => (await owner.patch(`/meters/${unzoned.id}`, body)).body;
+  expect(await patch({ name: 'Barn' })).toMatchObject({ timezoneAssumed: true });
+  expect(await patch({ timezone: 'UTC' })).toMatchObject({ timezoneAssumed: false });
+});
+
 test('a file saved on Windows, with blank lines and capital hex, reads as a clean one', async () => {
   const { server, enroll } = await prepare();
   const capitals = { ingestKey: keys.ingestKey.toUpperCase(), channels: '6', owner: null };

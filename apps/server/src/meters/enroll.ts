@@ -122,12 +122,12 @@ async function assignOwners(tx: Db, batch: Line[], now: number) {
       throw refuse(line.number, `${line.serial} belongs to another account; release it first`);
     }
     const earlier = kept.find((row) => row.serial === line.serial && row.ownerId === ownerId);
+    const zone = line.timezone ? ({ timezone: line.timezone, timezoneAssumed: 0 } as const) : {};
     if (earlier) {
-      const timezone = line.timezone ?? earlier.timezone;
-      restored.push(await restoreMeter(tx, earlier.id, { timezone, purgeAt: null }, now));
+      restored.push(await restoreMeter(tx, earlier.id, { ...zone, purgeAt: null }, now));
     } else {
-      const timezone = line.timezone ?? 'UTC';
-      added.push(newMeterRow(line, { ownerId, timezone, createdAt: line.since ?? now }));
+      const given = { ownerId, timezone: 'UTC', createdAt: line.since ?? now };
+      added.push({ ...newMeterRow(line, given), timezoneAssumed: 1, ...zone });
     }
   }
   if (added.length > 0) await tx.insertInto('meters').values(added).execute();

@@ -82,6 +82,7 @@ export const toMeter = (row: MeterRow): Meter => ({
   lastSeenAt: row.lastSeenAt === null ? null : new Date(row.lastSeenAt).toISOString(),
   createdAt: new Date(row.createdAt).toISOString(),
   timezone: row.timezone,
+  timezoneAssumed: row.timezoneAssumed === 1,
   setupSession: row.setupSession,
   ...configOf(row),
   systemCost: row.systemCost,

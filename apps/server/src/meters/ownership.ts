@@ -23,6 +23,7 @@ export function newMeterRow(
     firmware: 'unknown',
     state: 'offline',
     lastSeenAt: null,
+    timezoneAssumed: 0,
     invert: JSON.stringify(invert),
     netting,
     systemCost: null,

@@ -56,6 +56,7 @@ export function registerMeterRoutes(api: Api, context: ServerContext, limits: Li
         if (Object.keys(request.body).length === 0) return meter;
         return changeMeter(tx, meter.id, {
           ...asStored,
+          ...(asStored.timezone && { timezoneAssumed: 0 }),
           ...(invert && { invert: JSON.stringify(invert) }),
           ...(unmeteredSolar !== undefined && { unmeteredSolar: toFlag(unmeteredSolar) }),
         });

@@ -22,6 +22,8 @@ export interface MeterRow {
   /** History starts here. */
   createdAt: number;
   timezone: string;
+  /** 1 while the zone is a stand-in that nobody chose. */
+  timezoneAssumed: 0 | 1;
   /** A JSON array of flags. */
   invert: string;
   netting: Netting;

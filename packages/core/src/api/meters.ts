@@ -33,6 +33,8 @@ export const meterSchema = z.object({
   lastSeenAt: instantSchema.nullable(),
   createdAt: instantSchema,
   timezone: z.string(),
+  /** Nobody has given a zone, so days are counted in UTC until the owner sets `timezone`. */
+  timezoneAssumed: z.boolean(),
   /** The last Bluetooth session whose Wi-Fi credentials reached the server. */
   setupSession: z.string().nullable(),
   ...meterConfigSchema.shape,

@@ -24,6 +24,7 @@ export function insertMeter(state: State, given: Partial<Meter> & { ownerId: str
     lastSeenAt: null,
     createdAt: new Date().toISOString(),
     timezone: 'UTC',
+    timezoneAssumed: false,
     setupSession: null,
     ...defaultMeterConfig(CHANNELS_BY_KIND[kind]),
     systemCost: null,
