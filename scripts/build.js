@@ -10,7 +10,13 @@ const SHARED_SOURCES = ['scripts', 'packages/core', 'packages/provisioning'];
 
 const PARTS = {
   bin: {
-    sources: [...SHARED_SOURCES, 'packages/simulator', 'apps/server', 'apps/cli'],
+    sources: [
+      ...SHARED_SOURCES,
+      'packages/tables',
+      'packages/simulator',
+      'apps/server',
+      'apps/cli',
+    ],
     output: 'dist/bin/smart-meter.js',
     build: async () => (await import('./bundle-command.js')).bundleCommand('dist/bin'),
   },

@@ -1,115 +1,67 @@
 import { readFile, stat } from 'node:fs/promises';
 import { PHASES, type Channels } from '@smart-meter/core/meter';
-import { parse } from 'csv-parse/sync';
+import { FileError } from '@smart-meter/tables/file-error';
+import { clockFor, instantsOf, inTimeOrder, usualGap } from '@smart-meter/tables/instants';
+import { readTable, type Table } from '@smart-meter/tables/read-table';
 import type { Recording } from './recording';
-import { instantReader } from './recording-times';
-import { wattsReader } from './recording-watts';
 
 const MAX_RECORDING_BYTES = 200_000_000;
-const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_TITLE_LINES = 20;
+const MAX_CELLS = 50_000_000;
+const MAX_WATTS = 5_000_000;
 const EXPECTED_HEADER =
   'start, grid_w (or grid_r_w, grid_y_w, grid_b_w) and optionally solar_w (or solar_r_w, ...)';
 
-// Rows that spreadsheets add: sums at the end, and units under the header.
-const TOTALS = /^(grand )?(totals?|sum):?$/i;
-const isUnitOfWatts = (cell: string) => /^[[(]?(w|watts?)[)\]]?$/i.test(cell);
+const lettersOf = (cell: string) => cell.toLowerCase().replace(/[^a-z]/g, '');
 
-const columnName = (cell: string) => cell.toLowerCase().replace(/[^a-z]/g, '');
+/** A quantity's watts, by column and row: one total, one per phase, or none. */
+function wattsOf(quantity: 'grid' | 'solar', { numbers, decimalMark, lines }: Table) {
+  const own = numbers.filter(({ header }) => lettersOf(header).startsWith(quantity));
+  const named = (name: string) => own.filter(({ header }) => lettersOf(header) === name);
+  const perPhase = PHASES.flatMap((phase) => named(`${quantity}${phase.toLowerCase()}w`));
+  const columns = perPhase.length === PHASES.length ? perPhase : named(`${quantity}w`).slice(0, 1);
+  if (columns.length < own.length || (quantity === 'grid' && columns.length === 0)) {
+    throw new FileError(`unexpected ${quantity} columns. Expected ${EXPECTED_HEADER}`);
+  }
 
-/** The header is the first line with a `start` column. It tells the delimiter too. */
-function findHeader(text: string) {
-  const lines = text.split(/\r\n|\r|\n/, MAX_TITLE_LINES);
-  for (const [index, line] of lines.entries()) {
-    for (const delimiter of DELIMITERS) {
-      const names = line.split(delimiter).map(columnName);
-      if (names.length > 1 && names.includes('start')) return { names, delimiter, line: index + 1 };
+  return columns.map((column) => {
+    if (!/^(w|watts?)?$/.test(lettersOf(column.unit))) {
+      throw new FileError(`${column.header} is in ${column.unit}, and must be in W`);
     }
-  }
-  throw new Error(`no header found. Expected a UTF-8 file with the columns ${EXPECTED_HEADER}`);
-}
-
-/** The positions of a quantity's columns: one total, one per phase, or none. */
-function columnsOf(quantity: 'grid' | 'solar', names: string[]) {
-  const own = names.filter((name) => name.startsWith(quantity));
-  const perPhase = PHASES.map((phase) => `${quantity}${phase.toLowerCase()}w`);
-  const layout = [perPhase, [`${quantity}w`], ...(quantity === 'solar' ? [[]] : [])].find(
-    (wanted) => wanted.length === own.length && wanted.every((name) => own.includes(name)),
-  );
-  if (!layout) throw new Error(`unexpected ${quantity} columns. Expected ${EXPECTED_HEADER}`);
-  return layout.map((name) => names.indexOf(name));
-}
-
-/** `cells` holds each row's line, start and watts, `width` numbers in all. */
-function toRecording(cells: number[], width: number, gridCount: number): Recording {
-  const startAt = (row: number) => cells[row + 1] ?? NaN;
-  const wattsAt = (row: number) => cells.slice(row + 2, row + width);
-  const rows = Uint32Array.from({ length: cells.length / width }, (_, index) => index * width)
-    .sort((one, other) => startAt(one) - startAt(other))
-    .filter((row, index, all) => {
-      const previous = all[index - 1];
-      if (previous === undefined || startAt(previous) !== startAt(row)) return true;
-      if (String(wattsAt(previous)) === String(wattsAt(row))) return false;
-      const lines = `${cells[previous]} and ${cells[row]}`;
-      throw new Error(`lines ${lines} have the same start but other watts`);
-    });
-
-  const startsMs = new Float64Array(rows).map(startAt);
-  const gaps = startsMs.subarray(1).map((startMs, index) => startMs - (startsMs[index] ?? 0));
-  // The median, which missing rows do not change.
-  const intervalMs = gaps.sort()[(gaps.length - 1) >> 1];
-  const [startMs, lastMs] = [startsMs[0], startsMs.at(-1)];
-  if (!startMs || !lastMs || !intervalMs) throw new Error('at least two rows are needed');
-
-  function rowAt(index: number) {
-    const row = rows[index] ?? 0;
-    const gridW = wattsAt(row);
-    return { startMs: startAt(row), solarW: gridW.splice(gridCount), gridW };
-  }
-  return { startsMs, rowAt, intervalMs, startMs, endMs: lastMs + intervalMs };
+    const watts = column.values(decimalMark);
+    const row = watts.findIndex((value) => !(Math.abs(value) <= MAX_WATTS));
+    if (row < 0) return watts;
+    const missing = 'a value is missing. Fill it in, or remove the row';
+    throw FileError.at(lines[row], watts[row] ? `${watts[row]} W is more than 5 MW` : missing);
+  });
 }
 
 /** `timezone` is for times that are written without an offset. */
-export function parseRecording(text: string, timezone?: string): Recording {
-  const { names, delimiter, line: headerLine } = findHeader(text);
-  const startColumn = names.indexOf('start');
-  const gridColumns = columnsOf('grid', names);
-  const wattColumns = [...gridColumns, ...columnsOf('solar', names)];
-  const [readInstant, readWatts] = [instantReader(timezone), wattsReader()];
-  const cells: number[] = [];
-  /** Rows with a value that only later ones can explain. Its reader gives the doubt as text. */
-  const doubtful: [record: string[], line: number][] = [];
-
-  function read(record: string[], line: number, mayWait: boolean) {
-    const start = record[startColumn] ?? '';
-    const written = wattColumns.map((column) => record[column] ?? '');
-    if (TOTALS.test(start) || (!/\d/.test(start) && written.every(isUnitOfWatts))) return;
-    try {
-      if (record.slice(names.length).some(Boolean)) {
-        throw new Error(`${record.length} values under ${names.length} columns`);
-      }
-      const values = [readInstant(start), ...written.map(readWatts)];
-      const doubt = values.find((value) => typeof value === 'string');
-      if (doubt === undefined) cells.push(line, ...(values as number[]));
-      else if (mayWait) doubtful.push([record, line]);
-      else throw new Error(doubt);
-    } catch (cause) {
-      throw new Error(`line ${line}: ${(cause as Error).message}`, { cause });
-    }
+export async function parseRecording(bytes: Uint8Array, timezone?: string): Promise<Recording> {
+  const table = await readTable(bytes, MAX_CELLS);
+  const [grid, solar] = [wattsOf('grid', table), wattsOf('solar', table)];
+  const clock = clockFor(table, timezone);
+  const local = table.time.offsetsMs.findIndex(Number.isNaN);
+  if (local >= 0 && !clock && table.time.order) {
+    throw FileError.at(table.lines[local], 'the time has no offset. Add one, or give --timezone');
   }
 
-  parse(text, {
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    from_line: headerLine + 1,
-    trim: true,
-    relax_column_count: true,
-    relax_quotes: true,
-    skip_records_with_empty_values: true,
-    on_record: (record, { lines }) => void read(record, lines, true),
-  });
-  for (const [record, line] of doubtful) read(record, line, false);
-  return toRecording(cells, 2 + wattColumns.length, gridColumns.length);
+  const instants = await instantsOf(table, { clock });
+  const rows = inTimeOrder(instants, (one, other) =>
+    [...grid, ...solar].every((watts) => watts[one] === watts[other])
+      ? undefined
+      : new FileError(
+          `lines ${table.lines[one]} and ${table.lines[other]} have the same start but other watts`,
+        ),
+  );
+  const startsMs = Float64Array.from(rows, (row) => instants[row] ?? NaN);
+  const [startMs, lastMs, intervalMs] = [startsMs[0], startsMs.at(-1), usualGap(startsMs)];
+  if (!startMs || !lastMs || !intervalMs) throw new FileError('at least two rows are needed');
+
+  function rowAt(index: number) {
+    const inRow = (column: Float64Array) => column[rows[index] ?? 0] ?? NaN;
+    return { startMs: inRow(instants), solarW: solar.map(inRow), gridW: grid.map(inRow) };
+  }
+  return { startsMs, rowAt, intervalMs, startMs, endMs: lastMs + intervalMs };
 }
 
 export async function readRecording(path: string, timezone?: string) {
@@ -117,7 +69,7 @@ export async function readRecording(path: string, timezone?: string) {
     if ((await stat(path)).size > MAX_RECORDING_BYTES) {
       throw new Error(`larger than ${MAX_RECORDING_BYTES / 1e6} MB. Replay it in parts`);
     }
-    return parseRecording(new TextDecoder().decode(await readFile(path)), timezone);
+    return await parseRecording(await readFile(path), timezone);
   } catch (cause) {
     throw new Error(`${path}: ${(cause as Error).message}`, { cause });
   }
