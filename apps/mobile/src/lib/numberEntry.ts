@@ -26,10 +26,22 @@ export type NumberEntry = z.infer<typeof numberEntrySchema>;
 export const entryOf = (value: string | null | undefined, currency = ''): NumberEntry =>
   value ? { text: toTypedText(value, phoneLocale()), settled: { value, currency } } : { text: '' };
 
+const plainNumber = (limits: z.ZodType) => ({
+  read: (text: string, _currency: string, locale: string) => readTypedNumber(text, locale),
+  limits,
+  show: (value: string) => numberText(value),
+});
+const upTo = (max: number) => priceSchema.refine((value) => Number(value) <= max);
+
 const NUMBER_KINDS = {
   price: { read: readTypedPrice, limits: priceSchema, show: priceText },
   dailyCharge: { read: readTypedDailyCharge, limits: priceSchema, show: priceText },
   amount: { read: readTypedAmount, limits: amountSchema, show: priceText },
+  demandPrice: { ...plainNumber(priceSchema), show: priceText },
+  kWh: plainNumber(priceSchema),
+  kW: plainNumber(priceSchema),
+  percent: plainNumber(upTo(100)),
+  factor: plainNumber(upTo(100)),
   co2Factor: {
     read: (text: string, _currency: string, locale: string): TypedNumber => {
       const typed = readTypedNumber(text, locale);
@@ -79,6 +91,17 @@ function problemOf(typed: TypedNumber, kind: NumberKind, currency: string) {
   return fits ? null : i18n.t(`number.limits.${kind}`);
 }
 
+/** A field's decimal, or what is wrong with it in the user's words. */
+export function checkEntry(entry: NumberEntry, kind: NumberKind, currency: string) {
+  const typed = readEntry(entry, kind, currency);
+  return {
+    value: typed.kind === 'number' ? typed.value : '',
+    problem: problemOf(typed, kind, currency),
+  };
+}
+
+export const isBlank = ({ text }: NumberEntry) => text.trim() === '';
+
 /** For a form's transform: gives each field's decimal, or reports its problem at that field. */
 export function entryReader<Name extends string>(
   entries: Record<Name, NumberEntry>,
@@ -86,12 +109,11 @@ export function entryReader<Name extends string>(
   context: z.RefinementCtx,
 ) {
   const required = (name: Name, kind: NumberKind) => {
-    const typed = readEntry(entries[name], kind, currency);
-    const message = problemOf(typed, kind, currency);
-    if (message) context.addIssue({ code: 'custom', path: [name], message });
-    return typed.kind === 'number' ? typed.value : '';
+    const { value, problem } = checkEntry(entries[name], kind, currency);
+    if (problem) context.addIssue({ code: 'custom', path: [name], message: problem });
+    return value;
   };
   const optional = (name: Name, kind: NumberKind) =>
-    entries[name].text.trim() === '' ? null : required(name, kind);
+    isBlank(entries[name]) ? null : required(name, kind);
   return { required, optional };
 }

@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
-  detail: string;
+  detail?: string;
   selected: boolean;
   onPress: () => void;
 }
@@ -27,9 +27,11 @@ export function ChoiceRow({ title, detail, selected, onPress }: Props) {
       />
       <View style={styles.texts}>
         <AppText variant="strong">{title}</AppText>
-        <AppText variant="caption" color="muted">
-          {detail}
-        </AppText>
+        {!!detail && (
+          <AppText variant="caption" color="muted">
+            {detail}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
