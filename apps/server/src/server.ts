@@ -3,6 +3,7 @@ import { SECOND_MS } from '@smart-meter/core/clock';
 import { openAccessTokens } from './accounts/access-tokens';
 import { registerAuth } from './accounts/auth';
 import { registerAccountRoutes } from './accounts/routes';
+import { runWritesOnce } from './accounts/write-once';
 import { registerAlertRoutes } from './alerts/routes';
 import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
 import { checkSessionAndMeter } from './energy/history-row';
@@ -69,6 +70,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await registerAuth(app, { context, accessTokens, limits, servesWebApp: Boolean(webAppDir) });
     const guard = { db: context.db, accessTokens, limits };
     await app.register(async (api: Api) => {
+      runWritesOnce(api, context);
       requireBearer(api, guard);
       registerAccountRoutes(api, context, limits);
       registerMeterRoutes(api, context, limits);

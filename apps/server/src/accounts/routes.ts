@@ -56,7 +56,10 @@ export function registerAccountRoutes(api: Api, context: ServerContext, limits: 
 
   api.delete(
     '/me',
-    { schema: { summary: 'Delete your account and all its data', response: noContent } },
+    {
+      schema: { summary: 'Delete your account and all its data', response: noContent },
+      config: { endsAccount: true },
+    },
     async ({ userId }, reply) => {
       await deleteUser(context, userId);
       return reply.code(204).send(null);

@@ -20,5 +20,16 @@ export interface AccountTables {
   };
   /** One sign-in on one device. Its access tokens work only while the row exists. */
   sessions: { id: string; userId: string; expiresAt: number };
+  writeReceipts: {
+    id: string;
+    userId: string | null;
+    fingerprint: string;
+    /** Null while the write runs. */
+    status: number | null;
+    contentType: string | null;
+    sealedBody: string | null;
+    aliveAt: number;
+    expiresAt: number;
+  };
   refreshTokens: { sessionId: string; hash: string; used: 0 | 1 };
 }

@@ -4,7 +4,13 @@ import type { ServerContext } from '../context';
 import { undoLapsedReservations } from '../meters/claims';
 
 const RESERVATION_CHECK_MS = 15 * SECOND_MS;
-const EXPIRING = ['authorizationCodes', 'sessions', 'claimNonces', 'transferCodes'] as const;
+const EXPIRING = [
+  'authorizationCodes',
+  'sessions',
+  'claimNonces',
+  'transferCodes',
+  'writeReceipts',
+] as const;
 
 /** Nothing depends on when this runs: whatever has lapsed is refused where it is read. */
 async function purgeLapsed({ db, clock }: ServerContext) {

@@ -12,11 +12,25 @@ export async function readAnswer(response: Response): Promise<Answer> {
   return { status, headers, body: isJson ? JSON.parse(text) : text };
 }
 
-export type ApiClient = ReturnType<typeof apiClient>;
+export interface ApiClient {
+  call(method: string, path: string, body?: unknown): Promise<Answer>;
+  /** The same caller, whose writes carry this Idempotency-Key. */
+  withKey(key: string): ApiClient;
+  get(path: string): Promise<Answer>;
+  post(path: string, body?: unknown): Promise<Answer>;
+  put(path: string, body?: unknown): Promise<Answer>;
+  patch(path: string, body?: unknown): Promise<Answer>;
+  delete(path: string): Promise<Answer>;
+}
 
-export function apiClient(url: () => string, token?: string) {
+export function apiClient(
+  url: () => string,
+  token?: string,
+  more: Record<string, string> = {},
+): ApiClient {
   async function call(method: string, path: string, body?: unknown) {
     const headers = {
+      ...more,
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body !== undefined && { 'content-type': 'application/json' }),
     };
@@ -24,6 +38,7 @@ export function apiClient(url: () => string, token?: string) {
   }
   return {
     call,
+    withKey: (key: string) => apiClient(url, token, { 'idempotency-key': key }),
     get: (path: string) => call('GET', path),
     post: (path: string, body?: unknown) => call('POST', path, body),
     put: (path: string, body?: unknown) => call('PUT', path, body),

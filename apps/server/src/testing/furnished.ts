@@ -56,7 +56,7 @@ export async function furnishAccount(server: TestServer, email?: string) {
     .values({ ...event, ts: now, meterName: 'Barn', valueW: 6000, read: 0 })
     .execute();
   const deviceToken = randomUUID();
-  await user.put('/device-tokens', { token: deviceToken, platform: 'ios' });
+  await user.withKey(randomUUID()).put('/device-tokens', { token: deviceToken, platform: 'ios' });
 
   const deleted = await server.addMeter({ owner: user, since });
   await logSteadily(server, deleted, since, now);

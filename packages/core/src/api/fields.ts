@@ -7,12 +7,23 @@ export const instantSchema = z.iso.datetime();
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'expected an id');
 export const idParamsSchema = z.object({ id: idSchema });
 
+export const IDEMPOTENCY_HEADER = 'idempotency-key';
+/** Bare, or in the quotes that the IETF's draft puts around it. */
+export const idempotencyKeySchema = z
+  .string()
+  .overwrite((key) => key.replace(/^"(.*)"$/, '$1'))
+  .regex(/^[\w-]{16,128}$/, 'Idempotency-Key: expected 16 to 128 random letters, digits, - or _');
+
+/** Something that leaves ink: not a space, a joiner, a filler or an accent on its own. */
+const VISIBLE = /[^\s\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 /** One line of a user's text, counted in characters, so that an emoji is not two. */
 export const lineSchema = (maxCharacters: number) =>
   z
     .string()
     .trim()
-    .min(1, 'must not be empty')
+    .min(1, { error: 'must not be empty', abort: true })
+    .regex(VISIBLE, 'must not be empty')
     .refine((text) => [...text].length <= maxCharacters, `at most ${maxCharacters} characters`)
     .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), 'must not hold control characters');
 

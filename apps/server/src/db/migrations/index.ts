@@ -5,6 +5,7 @@ import * as alerts from './003-alerts';
 import * as energy from './004-energy';
 import * as tariffs from './005-tariffs';
 import * as tariffStamp from './006-tariff-stamp';
+import * as access from './008-access';
 import * as assumedZone from './014-assumed-zone';
 
 /** In order. A released migration is never edited: a change of format is a new one. */
@@ -15,5 +16,6 @@ export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void>
   '004-energy': energy,
   '005-tariffs': tariffs,
   '006-tariff-stamp': tariffStamp,
+  '008-access': access,
   '014-assumed-zone': assumedZone,
 };
