@@ -11,6 +11,9 @@ export const phaseFrameSchema = z.object({
   volts: z.number().optional(),
   amps: z.number().optional(),
   pf: z.number().optional(),
+  /** Reactive power: + when the current lags. */
+  gridVar: z.number().optional(),
+  solarVar: z.number().optional(),
 });
 export type PhaseFrame = z.infer<typeof phaseFrameSchema>;
 
@@ -26,7 +29,7 @@ export const liveFrameSchema = z.object({
 });
 export type LiveFrame = z.infer<typeof liveFrameSchema>;
 
-export type ChannelValues = Pick<Reading, 'grid' | 'solar' | 'volts' | 'amps' | 'pf'>;
+export type ChannelValues = Pick<Reading, 'grid' | 'solar' | 'volts' | 'amps' | 'pf' | 'vars'>;
 
 /** The most that an idle inverter draws through one solar channel. */
 export const STANDBY_W = 50;
@@ -54,6 +57,8 @@ export function toFrame(meterId: string, arrivedAtMs: number, reading: ChannelVa
       volts: reading.volts?.[index],
       amps: reading.amps?.[index],
       pf: reading.pf?.[index],
+      gridVar: reading.vars?.[index],
+      solarVar: reading.vars?.[PHASES.length + index],
     });
   }
   return {

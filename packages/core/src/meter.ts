@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 export const PHASES = ['R', 'Y', 'B'] as const;
 export type Phase = (typeof PHASES)[number];
+export const phaseSchema = z.enum(PHASES);
 
 export const meterKindSchema = z.enum(['single_phase', 'three_phase', 'solar_6ch']);
 export type MeterKind = z.infer<typeof meterKindSchema>;
@@ -23,10 +24,26 @@ export const serialSchema = z
 export const nettingSchema = z.enum(['net', 'per_phase']);
 export type Netting = z.infer<typeof nettingSchema>;
 
+/** The config fields that a meter gets only if its `hello` lists them. */
+export const METER_FEATURES = ['phaseOf', 'gridClamps'] as const;
+export type MeterFeature = (typeof METER_FEATURES)[number];
+
+export const wiringSchema = z.object({
+  /** The voltage phase of each clamp, grid first. */
+  phaseOf: z.array(phaseSchema).max(6),
+  /** At `load`, the grid clamps measure the load, and the meter subtracts the solar. */
+  gridClamps: z.enum(['grid', 'load']),
+});
+export type Wiring = z.infer<typeof wiringSchema>;
+
+export const defaultPhaseOf = (channels: Channels): Phase[] =>
+  [...PHASES, ...PHASES].slice(0, channels);
+
 export const meterConfigSchema = z.object({
   /** One flag per channel, grid first. */
   invert: z.array(z.boolean()).max(6),
   netting: nettingSchema,
+  ...wiringSchema.partial().shape,
 });
 export type MeterConfig = z.infer<typeof meterConfigSchema>;
 

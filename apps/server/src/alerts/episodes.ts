@@ -41,6 +41,7 @@ export class Episodes {
       ts: this.now,
       kind: rule.kind,
       meterName: meter.name,
+      findingKind: null,
       ...measure,
       read: 0,
     };

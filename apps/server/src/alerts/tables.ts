@@ -1,4 +1,5 @@
 import type { AlertKind, DeviceToken } from '@smart-meter/core/api/alerts';
+import type { FindingKind } from '@smart-meter/core/health/kinds';
 
 export interface AlertRuleRow {
   id: string;
@@ -25,6 +26,7 @@ export interface AlertEventRow {
   meterName: string;
   thresholdW: number | null;
   valueW: number | null;
+  findingKind: FindingKind | null;
   read: 0 | 1;
 }
 

@@ -7,6 +7,7 @@ import { lockRows, type Db, type Tables } from '../db/database';
 import { reusedQuery } from '../db/reused-query';
 import { ApiError } from '../http/api-error';
 import { LIST_PIECE } from '../http/long-list';
+import { healthOf, helloOf, siteOf } from './site';
 import type { MeterRow } from './tables';
 
 /** Every meter but the deleted ones. */
@@ -85,6 +86,9 @@ export const toMeter = (row: MeterRow): Meter => ({
   timezoneAssumed: row.timezoneAssumed === 1,
   setupSession: row.setupSession,
   ...configOf(row),
+  ...siteOf(row),
+  ...helloOf(row),
+  ...healthOf(row),
   systemCost: row.systemCost,
   savedBefore: row.savedBefore,
   co2GramsPerKWh: row.co2GramsPerKWh,

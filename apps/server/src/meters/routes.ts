@@ -9,15 +9,14 @@ import {
   redeemSchema,
   transferSchema,
 } from '@smart-meter/core/api/meters';
-import { CHANNELS_BY_KIND } from '@smart-meter/core/meter';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
-import { ApiError } from '../http/api-error';
 import type { Limits } from '../http/limits';
 import { listBody } from '../http/long-list';
 import { addMeter, issueNonce } from './claims';
 import { runHooks } from './hooks';
+import { columnsOfPatch } from './meter-patch';
 import { announceChange, changeMeter, listMeters, ownedMeter, toMeter } from './meter-store';
 import { deleteMeter } from './ownership';
 import { knownTimezoneSchema } from './timezone';
@@ -45,21 +44,10 @@ export function registerMeterRoutes(api: Api, context: ServerContext, limits: Li
     '/meters/:id',
     { schema: { summary: 'Change a meter', params, body: patchSchema, response } },
     async (request) => {
-      const { invert, unmeteredSolar, ...asStored } = request.body;
       const changed = await db.transaction().execute(async (tx) => {
         const meter = await ownedMeter(tx, request.userId, request.params.id);
-        const channels = CHANNELS_BY_KIND[meter.kind];
-        if (invert && invert.length !== channels) {
-          const message = `invert: expected ${channels} flags, got ${invert.length}`;
-          throw new ApiError('invalid_input', message);
-        }
-        if (Object.keys(request.body).length === 0) return meter;
-        return changeMeter(tx, meter.id, {
-          ...asStored,
-          ...(asStored.timezone && { timezoneAssumed: 0 }),
-          ...(invert && { invert: JSON.stringify(invert) }),
-          ...(unmeteredSolar !== undefined && { unmeteredSolar: toFlag(unmeteredSolar) }),
-        });
+        const columns = columnsOfPatch(meter, request.body);
+        return Object.keys(columns).length > 0 ? changeMeter(tx, meter.id, columns) : meter;
       });
       announceChange(context, changed);
       return toMeter(changed);
@@ -136,5 +124,3 @@ function registerOwnershipRoutes(api: Api, context: ServerContext, limits: Limit
       ),
   );
 }
-
-const toFlag = (answer: boolean | null) => (answer === null ? null : answer ? 1 : 0);

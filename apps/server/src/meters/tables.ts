@@ -31,6 +31,12 @@ export interface MeterRow {
   savedBefore: string | null;
   co2GramsPerKWh: number | null;
   unmeteredSolar: 0 | 1 | null;
+  /** JSON, or null while nothing is known: see `site.ts`. */
+  site: string | null;
+  hello: string | null;
+  health: string | null;
+  /** The severity of its worst open finding, or 0. */
+  attentionRank: number;
   setupSession: string | null;
   /** Set while the state is `provisioning`. */
   reservedUntil: number | null;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema } from './fields';
+import { findingKindSchema } from './health';
 
 export const ALERT_KINDS = [
   'meter_offline',
@@ -7,6 +8,7 @@ export const ALERT_KINDS = [
   'import_above',
   'export_above',
   'solar_below_expected',
+  'new_finding',
 ] as const;
 export const alertKindSchema = z.enum(ALERT_KINDS);
 export type AlertKind = z.infer<typeof alertKindSchema>;
@@ -18,6 +20,7 @@ export const THRESHOLD_USE = {
   import_above: 'required',
   export_above: 'required',
   solar_below_expected: 'optional',
+  new_finding: 'none',
 } as const satisfies Record<AlertKind, string>;
 
 export const MAX_THRESHOLD_W = 100_000_000;
@@ -70,8 +73,25 @@ export const alertEventSchema = z.object({
   /** The level that was crossed, and the power that crossed it; null for offline and online. */
   thresholdW: z.number().nullable(),
   valueW: z.number().nullable(),
+  /** Set on `new_finding`. */
+  findingKind: findingKindSchema.nullable(),
 });
 export type AlertEvent = z.infer<typeof alertEventSchema>;
+
+/** The `ruleId` of the events that come from `allMeters`. */
+export const ALL_METERS_RULE_ID = 'all-meters';
+
+/** `GET /alert-settings`. `PUT` and `DELETE /meters/:id/silence` reply with it too. */
+export const alertSettingsSchema = z.object({
+  /** Hear of findings and outages on every meter, without a rule for each. */
+  allMeters: z.boolean(),
+  /** Left out of `allMeters`. Their own rules still fire. */
+  silencedMeterIds: z.array(z.string()),
+});
+export type AlertSettings = z.infer<typeof alertSettingsSchema>;
+
+/** `PUT /alert-settings` */
+export const alertSettingsChangeSchema = z.strictObject({ allMeters: z.boolean() });
 
 /** `GET /alert-events`, newest first. */
 export const alertEventsQuerySchema = z.strictObject({

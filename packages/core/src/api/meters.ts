@@ -4,9 +4,13 @@ import {
   meterConfigSchema,
   meterKindSchema,
   nettingSchema,
+  phaseSchema,
   serialSchema,
+  wiringSchema,
 } from '../meter';
 import { amountSchema, instantSchema, lineSchema } from './fields';
+import { findingKindSchema, healthSummarySchema } from './health';
+import { sitePatchSchema, siteSchema } from './site';
 
 export const METER_NAME_MAX_LENGTH = 40;
 export const meterNameSchema = lineSchema(METER_NAME_MAX_LENGTH);
@@ -38,6 +42,14 @@ export const meterSchema = z.object({
   /** The last Bluetooth session whose Wi-Fi credentials reached the server. */
   setupSession: z.string().nullable(),
   ...meterConfigSchema.shape,
+  ...wiringSchema.shape,
+  ...siteSchema.shape,
+  /** From the meter's last `hello`. Null on firmware that sends none. */
+  features: z.array(z.string()).nullable(),
+  rssi: z.number().nullable(),
+  /** The kinds of its open findings, worst first. */
+  attention: z.array(findingKindSchema),
+  health: healthSummarySchema,
   /** In the tariff's currency, like `savedBefore`. */
   systemCost: z.string().nullable(),
   savedBefore: z.string().nullable(),
@@ -47,12 +59,22 @@ export const meterSchema = z.object({
 });
 export type Meter = z.infer<typeof meterSchema>;
 
+/** Sets one clamp, and leaves the others as they are. Channels count from 0, grid first. */
+const clampPatchSchema = z.strictObject({
+  channel: z.int().min(0).max(5),
+  invert: z.boolean().optional(),
+  phaseOf: phaseSchema.optional(),
+});
+
 export const meterPatchSchema = z
   .strictObject({
     name: meterNameSchema,
     timezone: timezoneSchema,
     invert: meterConfigSchema.shape.invert,
     netting: nettingSchema,
+    ...wiringSchema.shape,
+    ...sitePatchSchema.shape,
+    clamps: z.array(clampPatchSchema).max(6),
     systemCost: amountSchema.nullable(),
     savedBefore: amountSchema.nullable(),
     co2GramsPerKWh: co2FactorSchema.nullable(),

@@ -26,7 +26,28 @@ export const registersSchema = z.object({
 export type Registers = z.infer<typeof registersSchema>;
 
 const seq = z.int().positive();
-export const logEntrySchema = z.object({ seq, ts: z.int(), ...registersSchema.shape });
+const electrical = z.number().min(0).max(1_000_000).optional();
+
+/** One phase's cumulative registers, and its extremes since the entry before. */
+export const phaseEntrySchema = z.object({
+  importWh: registerWh,
+  exportWh: registerWh,
+  solarWh: registerWh.optional(),
+  minV: electrical,
+  meanV: electrical,
+  maxV: electrical,
+  maxA: electrical,
+});
+export type PhaseEntry = z.infer<typeof phaseEntrySchema>;
+
+export const logEntrySchema = z.object({
+  seq,
+  ts: z.int(),
+  ...registersSchema.shape,
+  /** On a boot entry: when the supply went. */
+  offAt: z.int().optional(),
+  phases: z.array(phaseEntrySchema).max(3).optional(),
+});
 export type LogEntry = z.infer<typeof logEntrySchema>;
 
 const inSeqOrder = (entries: { seq: number }[]) =>
@@ -63,6 +84,7 @@ function readingSchemaOf(phases: number, solarChannels: number) {
     volts: perPhase,
     amps: perPhase,
     pf: perPhase,
+    vars: values(phases + solarChannels, z.number()).optional(),
     ...registersSchema.shape,
   });
 }
@@ -77,7 +99,22 @@ export interface Reading extends Registers {
   volts?: number[];
   amps?: number[];
   pf?: number[];
+  /** Reactive power of each clamp, grid first: + when the current lags. */
+  vars?: number[];
 }
+
+/** Sent after each welcome, and then hourly. */
+export const helloSchema = z.object({
+  type: z.literal('hello'),
+  firmware: z
+    .string()
+    .regex(/^[ -~]{1,128}$/, 'expected 1 to 128 printable ASCII characters')
+    .optional(),
+  features: z.array(z.string().max(64)).max(64).optional(),
+  rssi: z.number().min(-150).max(0).optional(),
+  uptimeS: z.number().nonnegative().optional(),
+});
+export type Hello = z.infer<typeof helloSchema>;
 
 export const READING_SCHEMAS: Record<Channels, z.ZodType<Reading>> = {
   1: readingSchemaOf(1, 0),
@@ -89,6 +126,7 @@ export const meterErrorCodeSchema = z.enum([
   'invalid_json',
   'unknown_type',
   'invalid_reading',
+  'invalid_hello',
   'invalid_log',
   'invalid_entry',
   'too_large',

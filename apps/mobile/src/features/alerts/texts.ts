@@ -13,6 +13,10 @@ export const alertsTexts = {
     import_above: { name: 'High import', detail: 'Above your threshold for 30 seconds' },
     export_above: { name: 'High export', detail: 'Above your threshold for 30 seconds' },
     solar_below_expected: { name: 'Low solar', detail: 'Judged daily, from 10:00 to 14:00' },
+    new_finding: {
+      name: 'Something is wrong',
+      detail: 'Wiring, voltage, power cuts or solar loss',
+    },
   },
   withThreshold: {
     import_above: 'Import above {{threshold}} W',
@@ -26,6 +30,7 @@ export const alertsTexts = {
     export_above: 'Exporting {{value}} W, above your {{threshold}} W.',
     solar_below_expected:
       'Solar averaged {{value}} W around midday, below the expected {{threshold}} W.',
+    new_finding: 'The meter needs attention.',
   },
   rules: {
     add: 'Add rule',

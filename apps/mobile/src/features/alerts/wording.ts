@@ -12,12 +12,18 @@ export const KIND_TILES: Record<AlertKind, { name: IconName; color: ColorName; t
     import_above: { name: 'arrow-down', color: 'importText', tint: 'importTint' },
     export_above: { name: 'arrow-up', color: 'exportText', tint: 'exportTint' },
     solar_below_expected: { name: 'partly-sunny', color: 'solarText', tint: 'solarTint' },
+    new_finding: { name: 'warning', color: 'dangerText', tint: 'dangerTint' },
   };
 
 export const formatWatts = (watts: number | null) => formatDecimal(watts ?? 0, phoneLocale(), 1);
 
 export function describeRule({ kind, thresholdW }: AlertRule) {
-  if (thresholdW === null || kind === 'meter_offline' || kind === 'meter_online') {
+  if (
+    thresholdW === null ||
+    kind === 'meter_offline' ||
+    kind === 'meter_online' ||
+    kind === 'new_finding'
+  ) {
     return i18n.t(`alerts:kinds.${kind}.name`);
   }
   return i18n.t(`alerts:withThreshold.${kind}`, { threshold: formatWatts(thresholdW) });

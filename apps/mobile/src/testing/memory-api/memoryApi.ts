@@ -82,6 +82,7 @@ export function createMemoryApi() {
         ruleId: 'rule',
         meterId,
         meterName: name,
+        findingKind: null,
         kind: 'meter_offline',
         ts: new Date().toISOString(),
         message: `${name} is offline.`,

@@ -7,7 +7,14 @@ import {
   type Meter,
 } from '@smart-meter/core/api/meters';
 import { DAY_MS } from '@smart-meter/core/clock';
-import { CHANNELS_BY_KIND, defaultMeterConfig, KIND_BY_CHANNELS } from '@smart-meter/core/meter';
+import { checksOf } from '@smart-meter/core/health/kinds';
+import {
+  CHANNELS_BY_KIND,
+  defaultMeterConfig,
+  defaultPhaseOf,
+  KIND_BY_CHANNELS,
+  phasesOf,
+} from '@smart-meter/core/meter';
 import { claimProof, setupGrant } from '@smart-meter/provisioning/claim';
 import { nextId, ownMeter, owns, parse, refuse, type Handlers, type State } from './state';
 
@@ -31,6 +38,24 @@ export function insertMeter(state: State, given: Partial<Meter> & { ownerId: str
     savedBefore: null,
     co2GramsPerKWh: null,
     unmeteredSolar: null,
+    phaseOf: defaultPhaseOf(CHANNELS_BY_KIND[kind]),
+    gridClamps: 'grid',
+    latitude: null,
+    solarKWp: null,
+    nominalVolts: 230,
+    fuseAmps: null,
+    phasesInUse: [...phasesOf(kind)],
+    battery: null,
+    phaseNames: ['R', 'Y', 'B'],
+    features: ['phaseOf', 'gridClamps'],
+    rssi: -55,
+    attention: [],
+    health: {
+      state: 'unchecked',
+      passedChecks: 0,
+      totalChecks: checksOf(kind).length,
+      since: null,
+    },
     ...given,
   };
   state.meters.push(meter);

@@ -6,6 +6,7 @@ import * as energy from './004-energy';
 import * as tariffs from './005-tariffs';
 import * as tariffStamp from './006-tariff-stamp';
 import * as access from './008-access';
+import * as health from './011-health';
 import * as assumedZone from './014-assumed-zone';
 
 /** In order. A released migration is never edited: a change of format is a new one. */
@@ -17,5 +18,6 @@ export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void>
   '005-tariffs': tariffs,
   '006-tariff-stamp': tariffStamp,
   '008-access': access,
+  '011-health': health,
   '014-assumed-zone': assumedZone,
 };
