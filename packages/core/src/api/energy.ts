@@ -37,6 +37,42 @@ export const totalsSchema = energySchema.extend({
 });
 export type Totals = z.infer<typeof totalsSchema>;
 
+/** What qualifies a period's figures. Each is left out unless it applies to some of the period. */
+export const marksSchema = z.object({
+  /** The wiring was wrong. That energy saves nothing. */
+  suspect: z.literal(true).optional(),
+  imported: z.literal(true).optional(),
+  /** From daily or monthly totals, which say nothing about the hours. */
+  coarse: z.literal(true).optional(),
+  /** Fields that an imported file lacked for all of the period. They hold 0. */
+  unknown: z.array(z.enum(['consumedWh', 'solarWh', 'importWh', 'exportWh'])).optional(),
+  /** The same for only a part of it, so that these fields are too low. */
+  partlyUnknown: z.array(z.enum(['consumedWh', 'solarWh', 'importWh', 'exportWh'])).optional(),
+  /** The prices of that time, or the hours of its energy, are not known. */
+  moneyEstimated: z.literal(true).optional(),
+});
+export type Marks = z.infer<typeof marksSchema>;
+
+/** Why a bucket's money is not simply its energy times a price. */
+export const MONEY_REASONS = [
+  'tier_crossed',
+  /** The bill without solar crossed one. */
+  'tier_avoided',
+  /** Export cancelled import of the same cycle or hour, or import cancelled export. */
+  'netted',
+  'banked',
+  'bank_used',
+  'bank_paid_out',
+  'credited',
+  'credit_used',
+  'new_peak',
+  /** The bill without solar had one. */
+  'peak_avoided',
+  /** The bill is at its minimum, so using less saves nothing. */
+  'minimum',
+] as const;
+export type MoneyReason = (typeof MONEY_REASONS)[number];
+
 /** What a client needs to show and pick periods without knowing any time zone. */
 export const meterCalendarSchema = z.object({
   timezone: z.string(),
@@ -55,6 +91,7 @@ const periodSchema = z.object({
   coverage: coverageSchema,
   /** For the period's days from `firstDate` to today. Outside cost and savings. */
   standingCharge: moneySchema,
+  ...marksSchema.shape,
 });
 
 const rangeQuery = { from: localDateSchema.optional(), to: localDateSchema.optional() };
@@ -79,6 +116,8 @@ export const bucketSchema = z.object({
   /** Of the whole bucket, so the one in progress is `partial` and those to come are `none`. */
   coverage: coverageSchema,
   ...totalsSchema.shape,
+  ...marksSchema.shape,
+  reasons: z.array(z.enum(MONEY_REASONS)).optional(),
 });
 export type Bucket = z.infer<typeof bucketSchema>;
 
