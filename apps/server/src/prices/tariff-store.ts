@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Tariff, TariffWindow } from '@smart-meter/core/api/tariffs';
+import { NO_RULES } from '@smart-meter/core/tariff/terms';
 import type { Db } from '../db/database';
 import { reusedQuery } from '../db/reused-query';
 import { changeMeter } from '../meters/meter-store';
@@ -61,6 +62,7 @@ export function toTariff(history: PriceHistory, row: TariffRow, today: number): 
   const current = history.indexOn(today);
   return {
     ...row,
+    ...NO_RULES,
     windows: JSON.parse(row.windows) as TariffWindow[],
     effectiveTo: history.rows[index + 1]?.effectiveFrom ?? null,
     status: index === current ? 'current' : index < current ? 'past' : 'future',

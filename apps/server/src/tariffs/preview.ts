@@ -1,15 +1,11 @@
-import type { Bill, TariffChange, TariffPreview } from '@smart-meter/core/api/tariffs';
+import type { Bill, TariffChange } from '@smart-meter/core/api/tariffs';
 import { daysOfMonths, isoDateOf, monthOf } from '../calendar/dates';
 import type { MeterHistory } from '../energy/meter-history';
 import { formatAmount, minus, plus } from '../money/amounts';
 import { PriceHistory } from '../money/price-history';
 import { applyChange } from './tariff-change';
 
-export async function previewChange(
-  history: MeterHistory,
-  change: TariffChange,
-  now: number,
-): Promise<TariffPreview> {
+export async function previewChange(history: MeterHistory, change: TariffChange, now: number) {
   const month = daysOfMonths(monthOf(history.today));
   const { after, entry } = applyChange(history.prices, change, history.meter, now);
 

@@ -3,7 +3,7 @@ import {
   type TariffChange,
   tariffInputSchema,
   tariffParamsSchema,
-  tariffPreviewSchema,
+  monthPreviewSchema,
   tariffSchema,
 } from '@smart-meter/core/api/tariffs';
 import * as z from 'zod';
@@ -91,7 +91,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
         summary: 'What this month would cost with a tariff, without saving it',
         params,
         body: tariffInputSchema,
-        response: { 200: tariffPreviewSchema },
+        response: { 200: monthPreviewSchema },
       },
     },
     async (request) => {

@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { currencySchema } from '../money/currencies';
 import { priceSchema } from '../tariff/price';
+import { findTariffProblems, TARIFF_PROBLEMS } from '../tariff/problems';
 import {
+  rulesAfter,
   rulesSchema,
   type TariffRules,
   windowPriceNameSchema,
@@ -21,11 +23,7 @@ const effectiveFromSchema = z.union(
 
 const rules = rulesSchema.shape;
 
-/**
- * The body of `PUT /meters/:id/tariff` and `POST /meters/:id/tariff/preview`. The tariff that
- * results must also pass `findTariffProblems`.
- */
-export const tariffInputSchema = z.strictObject({
+const changeSchema = z.strictObject({
   /** A change of currency needs `effectiveFrom: "start"` and no `replaces`; otherwise it is 409. */
   currency: currencySchema,
   importPrice: priceSchema,
@@ -57,7 +55,21 @@ export const tariffInputSchema = z.strictObject({
   taxes: rules.taxes.nullish(),
   dynamic: rules.dynamic.optional(),
 });
-export type TariffChange = z.output<typeof tariffInputSchema>;
+export type TariffChange = z.output<typeof changeSchema>;
+
+/**
+ * The body of `PUT /meters/:id/tariff` and `POST /meters/:id/tariff/preview`. An issue about a
+ * combination has its kind in `params`. The server checks again with the fields left in force.
+ */
+export const tariffInputSchema = changeSchema.superRefine(
+  (change, context) => {
+    const terms = { ...change, ...rulesAfter(change), windows: change.windows ?? [] };
+    for (const { kind, path } of findTariffProblems(terms)) {
+      context.addIssue({ code: 'custom', path, message: TARIFF_PROBLEMS[kind], params: { kind } });
+    }
+  },
+  { when: ({ issues }) => issues.length === 0 },
+);
 export type TariffInput = Omit<TariffChange, 'windows'> & { windows?: WindowTerms[] | null };
 
 // Replies have schemas of their own, since those of the input transform what they are given.

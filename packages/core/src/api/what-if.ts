@@ -10,7 +10,16 @@ export const MAX_WHAT_IF_DAYS = 3 * 366;
 /** A decimal string is accepted too, as it is for money. */
 const quantity = (expected: string, isInRange: (value: number) => boolean) =>
   z
-    .union([z.number(), z.string().regex(/^\d+(\.\d+)?$/).transform(Number)], expected)
+    .union(
+      [
+        z.number(),
+        z
+          .string()
+          .regex(/^\d+(\.\d+)?$/)
+          .transform(Number),
+      ],
+      expected,
+    )
     .refine(isInRange, expected);
 
 export const batterySchema = z.strictObject({

@@ -158,6 +158,17 @@ export const NO_RULES: TariffRules = {
   dynamic: null,
 };
 
+/** A rule that a change leaves out stays in force, and null clears it. */
+export function rulesAfter(
+  change: { [Name in keyof TariffRules]?: TariffRules[Name] | null },
+  inForce = NO_RULES,
+) {
+  const names = Object.keys(NO_RULES) as (keyof TariffRules)[];
+  const valueOf = (name: keyof TariffRules) =>
+    change[name] === undefined ? inForce[name] : (change[name] ?? NO_RULES[name]);
+  return Object.fromEntries(names.map((name) => [name, valueOf(name)])) as TariffRules;
+}
+
 export interface WindowTerms extends Omit<z.output<typeof windowInputSchema>, 'days'> {
   days: number[];
 }
