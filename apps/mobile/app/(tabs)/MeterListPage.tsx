@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { MeterList } from '@/features/meter-list/components/MeterList';
 import { RedeemCodeSheet } from '@/features/meters/components/RedeemCodeSheet';
 import { useMeters } from '@/features/meters/hooks/useMeters';
+import { LeftSetupNotice } from '@/features/setup';
+import { space } from '@/lib/theme';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorState } from '@/shared/components/ErrorState';
@@ -32,6 +34,7 @@ export function MeterListPage() {
           </>
         }
       >
+        {!meters?.length && <LeftSetupNotice />}
         {!meters ? (
           error ? (
             <ErrorState error={error} onRetry={refetch} />
@@ -39,7 +42,11 @@ export function MeterListPage() {
             <LoadingCards />
           )
         ) : meters.length > 0 ? (
-          <MeterList meters={meters} onRefresh={refetch} />
+          <MeterList
+            meters={meters}
+            onRefresh={refetch}
+            notice={<LeftSetupNotice style={{ marginBottom: space.md }} />}
+          />
         ) : (
           <EmptyState
             icon="speedometer-outline"

@@ -4,6 +4,7 @@ import { GeneralCard } from '@/features/meter-settings/components/GeneralCard';
 import { InstallationCard } from '@/features/meter-settings/components/InstallationCard';
 import { OwnershipCard } from '@/features/meter-settings/components/OwnershipCard';
 import { useMeter } from '@/features/meters/hooks/useMeter';
+import { LeftSetupNotice } from '@/features/setup';
 import type { PageProps } from '@/lib/navigation';
 import { Page } from '@/shared/components/Page';
 import { PendingPage } from '@/shared/components/PendingPage';
@@ -16,6 +17,7 @@ export function MeterSettingsPage({ route, navigation }: PageProps<'MeterSetting
   const leave = () => navigation.popTo('Tabs', { screen: 'Meters' });
   return (
     <Page title={t('title')} subtitle={meter.name}>
+      <LeftSetupNotice meterId={meter.id} />
       <GeneralCard meter={meter} />
       <InstallationCard meter={meter} />
       <AboutCard meter={meter} />

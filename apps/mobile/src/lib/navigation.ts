@@ -15,8 +15,8 @@ export type StackParams = {
   Tariff: { meterId: string; confirm?: boolean; correct?: string };
   MeterSettings: { meterId: string };
   InstallerSettings: { meterId: string };
-  /** With `meterId`, gives that meter a new Wi-Fi network. */
-  Setup: { meterId?: string } | undefined;
+  /** With `meterId`, gives that meter a new Wi-Fi network, or resumes its unfinished setup. */
+  Setup: { meterId?: string; resume?: boolean } | undefined;
 };
 
 export type PageProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -84,14 +84,18 @@ test('a nonce is of no use to another account, or for another serial', async () 
 test("another account's meter or reservation gives 409 and no grant", async () => {
   const [[user, reserved], owner] = [await userAndMeter(), await server.addUser()];
   await claim(owner, reserved);
-  for (const meter of [reserved, await server.addMeter({ owner })]) {
-    const { status, body } = await claim(user, meter);
-    expect(status).toBe(409);
-    expect(body).toEqual({
+  const answers = [
+    await claim(user, reserved),
+    await claim(user, await server.addMeter({ owner })),
+  ];
+  expect(answers.map(({ status }) => status)).toEqual([409, 409]);
+  expect(answers.map(({ body }) => body)).toEqual([
+    { code: 'meter_reserved', message: 'Another account is setting this meter up' },
+    {
       code: 'meter_owned',
       message: 'This meter belongs to another account; ask for a transfer code',
-    });
-  }
+    },
+  ]);
 });
 
 test('of several accounts that claim at once, exactly one wins', async () => {

@@ -47,6 +47,10 @@ export async function addMeter(
 
     const present = lapsed ? undefined : before;
     if (present && present.ownerId !== userId) {
+      // No transfer code can be made for a meter whose setup is unfinished.
+      if (present.state === 'provisioning') {
+        throw new ApiError('meter_reserved', 'Another account is setting this meter up');
+      }
       const message = 'This meter belongs to another account; ask for a transfer code';
       throw new ApiError('meter_owned', message);
     }

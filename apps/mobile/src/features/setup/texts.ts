@@ -54,6 +54,10 @@ export const setupTexts = {
       message:
         'This step needs your phone online. If there is no signal here, join the site’s Wi-Fi on your phone.',
     },
+    server_down: {
+      title: 'The server has a problem',
+      message: 'Your phone and the meter are not the cause.',
+    },
   },
   signal: {
     weak: 'Weak signal',
@@ -64,9 +68,11 @@ export const setupTexts = {
   meters: {
     title: 'Choose your meter',
     message: 'Pick the serial that is printed on the meter’s label.',
-    rerunTitle: 'Press the meter’s button',
-    rerunMessage:
-      '{{serial}} will appear here. It keeps its present network until a new one works.',
+    waiting: {
+      title: 'Press the meter’s button',
+      newWifi: '{{serial}} will appear here. It keeps its present network until a new one works.',
+      resume: 'The setup of {{serial}} was not finished. It will appear here.',
+    },
     searching: 'Looking for meters nearby…',
     ready: 'In setup mode',
     yours: 'Already yours: {{name}}',
@@ -115,6 +121,11 @@ export const setupTexts = {
       title: 'This meter is not registered',
       message: 'The server does not recognise it. Give your supplier the serial, then try again.',
     },
+    reserved: {
+      title: 'Someone else is setting it up',
+      message:
+        'Another account began adding this meter and has not finished. If they cancel, or leave it for 15 minutes, you can add it.',
+    },
     unexpected: {
       title: 'Setup stopped',
       message:
@@ -156,6 +167,7 @@ export const setupTexts = {
       message: 'This network is open. The meter cannot use one that shows a sign-in page.',
     },
     other: { title: 'Other network', message: 'Type its name exactly. Capitals and spaces count.' },
+    againTitle: 'Try again',
     name: 'Network name',
     label: 'Wi-Fi password',
     optional: 'Leave it empty for an open network.',
@@ -196,15 +208,46 @@ export const setupTexts = {
       'The router accepted the password but gave the meter no address. Check that the router’s DHCP is on and has addresses left.',
     no_server:
       'It joined the network but could not reach the server. Check that the network has internet access, with no sign-in page or firewall in the way.',
+    server_down:
+      'The server has a problem, so the app cannot tell whether the meter arrived. Your phone and the Wi-Fi are not the cause.',
     phone_offline:
       'Your phone is offline, so the app cannot tell whether the meter arrived. Join the site’s Wi-Fi on your phone.',
     stillTrying:
       'The meter keeps trying for five minutes. If it gets through, setup continues by itself.',
     fallsBack: 'If not, it returns to its old network.',
   },
+  leaveJoining: {
+    title: 'The meter goes on',
+    message:
+      'It has the Wi-Fi details already, and keeps trying for five minutes. The app will tell you what became of it.',
+    confirm: 'Leave setup',
+    keep: 'Keep waiting',
+  },
+  left: {
+    added: {
+      trying: '{{name}} is still trying to join the Wi-Fi.',
+      joined: '{{name}} came online after you left, and is in your account.',
+      failed: '{{name}} did not come online, so its setup was not finished.',
+    },
+    newWifi: {
+      trying: '{{name}} is still trying its new network.',
+      joined: '{{name}} is on its new network.',
+      failed: '{{name}} did not reach the server on the new network, and keeps its old one.',
+    },
+    finish: 'Finish its setup',
+    again: 'Try again',
+  },
   details: {
-    title: 'Your meter is online',
-    message: 'Check the reading, then give it a name.',
+    live: { title: 'Your meter is online', message: 'Check the reading, then give it a name.' },
+    silent: {
+      title: 'Your meter is added',
+      message: 'No reading has arrived yet. You can give it a name meanwhile.',
+    },
+    offline: {
+      title: 'The readings have stopped',
+      message:
+        'The meter was online a moment ago. Check its power, its Wi-Fi signal and your phone’s connection, or go back and choose another network.',
+    },
     name: 'Meter name',
     nameInvalid: 'Enter a name of up to {{max}} characters.',
     zoneHint: 'Days and months are counted in this zone.',

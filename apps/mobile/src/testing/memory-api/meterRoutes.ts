@@ -110,7 +110,8 @@ export const meterRoutes: Handlers = {
         kind,
         state: 'provisioning',
       });
-    if (meter.ownerId !== user.id) refuse('meter_owned');
+    if (meter.ownerId !== user.id)
+      refuse(meter.state === 'provisioning' ? 'meter_reserved' : 'meter_owned');
     return { ...meter, grant: setupGrant(key, claim) };
   },
 

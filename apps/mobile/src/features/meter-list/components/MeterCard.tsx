@@ -36,7 +36,7 @@ export function MeterCard({ meter }: { meter: Meter }) {
     <Touchable
       testID="meter-card"
       aria-label={[meter.name, kind, status, power].filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Dashboard', { meterId: meter.id })}
+      onPress={() => navigation.navigate(unfinished ? 'Setup' : 'Dashboard', { meterId: meter.id })}
       style={styles.target}
     >
       <Card aria-hidden style={styles.card}>

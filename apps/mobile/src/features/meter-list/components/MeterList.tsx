@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Meter } from '@smart-meter/core/api/meters';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ListCell } from '@/shared/components/ListCell';
@@ -19,9 +19,11 @@ const fromTheTop = { disabled: true };
 interface Props {
   meters: readonly Meter[];
   onRefresh: () => Promise<unknown>;
+  /** Stands above the cards. */
+  notice?: ReactElement;
 }
 
-export function MeterList({ meters, onRefresh }: Props) {
+export function MeterList({ meters, onRefresh, notice }: Props) {
   const { t } = useTranslation(['meterList', 'common']);
   const contentStyle = usePageContentStyle({ tab: true });
   const { shown, controls } = useMeterFilter(meters);
@@ -45,6 +47,7 @@ export function MeterList({ meters, onRefresh }: Props) {
           setRefreshing(true);
           void onRefresh().finally(() => setRefreshing(false));
         }}
+        ListHeaderComponent={notice}
         ListEmptyComponent={
           controls.counts.all > 0 ? (
             <EmptyState

@@ -2,6 +2,7 @@ import { phone } from '../testing/fakeBlePlx';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { fakeBackend } from '@/testing/fakeBackend';
+import { refuse } from '@/testing/memory-api/state';
 import { renderPage } from '@/testing/render';
 import { MeterSetupPage } from '../../../../app/meter/MeterSetupPage';
 import { phoneBluetooth } from '../bluetooth/phoneBluetooth';
@@ -150,4 +151,39 @@ it('shows a failed save and keeps the name, then finishes without a tariff', asy
     params: { meterId: record()!.id },
   });
   expect([record()!.name, backend.state.tariffs.size]).toEqual(['Barn', 0]);
+});
+
+async function bringOnline() {
+  const site = await openWizard();
+  await tap('Home');
+  await connectWith({ [PASSWORD]: HOME.password });
+  await see('Your meter is online');
+  return site;
+}
+
+it('stops saying that the meter is online once its readings stop', async () => {
+  const { uplink } = await bringOnline();
+  uplink.isOnline = false;
+  await see('The readings have stopped', 20_000);
+  fireEvent.press(screen.getByLabelText('Back'));
+  await see('Choose a Wi-Fi network');
+  expect(screen.queryByText('The meter is online already')).toBeNull();
+});
+
+it('saves nothing while a price is missing, and never puts the serial over a saved name', async () => {
+  const { backend, record } = await bringOnline();
+  fireEvent.changeText(screen.getByLabelText('Meter name'), 'Barn');
+  fireEvent.changeText(screen.getByLabelText('Export price'), '0.08');
+  await tap('Finish');
+  await passInApp(500);
+  expect(record()!.name).toBe(SERIAL);
+
+  backend.on('PUT /meters/:id/tariff', () => refuse('internal'));
+  fireEvent.changeText(screen.getByLabelText('Import price'), '0.31');
+  await tap('Finish');
+  await see(/server has a problem/);
+  fireEvent.press(screen.getByLabelText('Back'));
+  await tap('Discard');
+  await tap('Keep its present network');
+  expect(screen.getByLabelText('Meter name')).toHaveDisplayValue('Barn');
 });

@@ -1,24 +1,29 @@
+import type { Meter } from '@smart-meter/core/api/meters';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { WizardContext } from '../hooks/useWizard';
 import { SetupWizard } from '../machine/SetupWizard';
+import type { Finished } from '../machine/state';
 import { phonePorts } from '../services/phonePorts';
 import { CurrentStep } from './CurrentStep';
 
 interface Props {
-  /** Re-runs Wi-Fi setup for this meter. */
-  onlySerial?: string;
-  /** Gets the meter's id if the wizard was finished. */
-  onClosed: (meterId: string | undefined) => void;
+  only?: SetupWizard['only'];
+  /** The meter of a resumed setup, once it is online: it needs no Bluetooth any more. */
+  online?: Meter;
+  onClosed: (finished: Finished | undefined) => void;
 }
 
-export function SetupFlow({ onlySerial, onClosed }: Props) {
-  const [wizard] = useState(() => new SetupWizard(phonePorts, onlySerial));
+export function SetupFlow({ only, online, onClosed }: Props) {
+  const [wizard] = useState(() => new SetupWizard(phonePorts, only));
   const state = useSyncExternalStore(wizard.subscribe, wizard.getState);
   const close = useEffectEvent(onClosed);
 
   useEffect(() => wizard.start(), [wizard]);
   useEffect(() => {
-    if (state.step === 'closed') close(state.showMeterId);
+    if (online) wizard.act({ type: 'resumeOnline', meter: online });
+  }, [wizard, online]);
+  useEffect(() => {
+    if (state.step === 'closed') close(state.finished);
   }, [state]);
 
   return (

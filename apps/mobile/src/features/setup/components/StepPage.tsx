@@ -19,19 +19,22 @@ interface Props {
   message?: string;
   /** Something has been typed, so leaving asks first. */
   dirty?: boolean;
+  /** The meter has its credentials, so leaving asks first and says that it goes on. */
+  isJoining?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 }
 
 /** The frame of every step. The system's back button and gesture go back one step, as ours does. */
-export function StepPage({ number, title, message, dirty, footer, children }: Props) {
+export function StepPage({ number, title, message, dirty, isJoining, footer, children }: Props) {
   const { t } = useTranslation(['setup', 'common']);
   const wizard = useWizard();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<{ go: () => void }>();
 
-  const leave = (go: () => void) => (dirty ? setLeaving({ go }) : go());
-  const back = () => leave(() => wizard.act({ type: 'back' }));
+  const leave = (go: () => void, asks = dirty || isJoining) => (asks ? setLeaving({ go }) : go());
+  const back = () => leave(() => wizard.act({ type: 'back' }), !!dirty);
+  const question = isJoining ? 'leaveJoining' : 'common:discard';
   const cancel = () => leave(() => wizard.act({ type: 'cancel' }));
   usePreventRemove(true, ({ data: { action } }) => {
     if (action.type === 'GO_BACK' || action.type === 'POP') back();
@@ -42,7 +45,7 @@ export function StepPage({ number, title, message, dirty, footer, children }: Pr
 
   return (
     <Page
-      title={t(wizard.onlySerial ? 'rerunTitle' : 'title')}
+      title={t(wizard.isNewWifi ? 'rerunTitle' : 'title')}
       onBack={back}
       action={<IconButton icon="close" label={t('common:cancel')} onPress={cancel} />}
       footer={footer}
@@ -56,12 +59,12 @@ export function StepPage({ number, title, message, dirty, footer, children }: Pr
       </View>
       {children}
       <ConfirmSheet
-        danger
+        danger={!isJoining}
         visible={!!leaving}
-        title={t('common:discard.title')}
-        message={t('common:discard.message')}
-        confirmLabel={t('common:discard.confirm')}
-        cancelLabel={t('common:discard.keep')}
+        title={t(`${question}.title`)}
+        message={t(`${question}.message`)}
+        confirmLabel={t(`${question}.confirm`)}
+        cancelLabel={t(`${question}.keep`)}
         onConfirm={() => leaving?.go()}
         onClose={() => setLeaving(undefined)}
       />

@@ -25,10 +25,10 @@ afterEach(() => {
 
 function recordErrors() {
   const errors: unknown[] = [];
-  const { persist } = Activity.prototype;
-  jest.spyOn(Activity.prototype, 'persist').mockImplementation(function (link, work, report) {
+  const { keepTrying } = Activity.prototype;
+  jest.spyOn(Activity.prototype, 'keepTrying').mockImplementation(function (link, work, report) {
     const watched = () => work().catch((error) => Promise.reject(errors[errors.push(error) - 1]));
-    return persist.call(this, link, watched, report);
+    return keepTrying.call(this, link, watched, report);
   });
   return errors;
 }
@@ -60,7 +60,7 @@ async function leaksOfASetup(plant?: (site: Awaited<ReturnType<typeof openWizard
 
   // The first try of each join is lost, so that errors are raised with the password in flight.
   let joins = 0;
-  site.bluetooth.mishap = (_, { length }) =>
+  site.bluetooth.radioFault = (_, { length }) =>
     length === 480 && joins++ % 2 === 0 ? 'lose_reply' : undefined;
   await tap('Home');
   await connectWith({ 'Wi-Fi password': CANARIES.wrong });

@@ -5,24 +5,26 @@ import { useUpdateMeter } from '@/features/meters/hooks/useUpdateMeter';
 import { useSimpleTariff } from '@/features/tariffs';
 import { meterDetailsSchema } from '../schemas/details.schema';
 
-/** The last step's two forms, saved by one button. A tariff that was left alone is skipped. */
+/** The last step's two forms. Neither is saved while one has a wrong field. */
 export function useMeterDetails(meter: Meter, onSaved: () => void) {
   const update = useUpdateMeter(meter.id);
   const tariff = useSimpleTariff(meter);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(meterDetailsSchema),
     defaultValues: { name: meter.name, timezone: meter.timezone },
   });
 
   const save = (withTariff: boolean) =>
-    handleSubmit((details) =>
+    handleSubmit(async (details) => {
+      if (withTariff && !(await tariff.validate())) return;
       // The zone goes first: it decides which day the tariff starts on.
       update.mutate(details, {
         onSuccess: async () => {
+          reset(details);
           if (!withTariff || (await tariff.save())) onSaved();
         },
-      }),
-    )();
+      });
+    })();
 
   return {
     control,

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@smart-meter/core/clock';
 import { SetupError, type SetupErrorCode } from '@smart-meter/provisioning/errors';
 import { BluetoothFailure, type BluetoothProblem, type BluetoothState } from '../bluetooth/port';
 import { Refusal, type MeterLink } from './MeterLink';
-import { ServerFailure, type WizardPorts } from './ports';
+import { ServerFailure, type ServerOutage, type WizardPorts } from './ports';
 import type { Obstacle, RefusalReason, WizardEvent } from './state';
 
 const RETRY_MS = 2 * SECOND_MS;
@@ -20,8 +20,10 @@ export const problemIn = (state: BluetoothState): BluetoothProblem | undefined =
   return state === 'unasked' ? 'denied' : state;
 };
 
-export const isUnreachable = (error: unknown) =>
-  error instanceof ServerFailure && error.kind === 'unreachable';
+export function outageIn(error: unknown): ServerOutage | undefined {
+  const kind = error instanceof ServerFailure ? error.kind : undefined;
+  return kind === 'no_network' || kind === 'server_down' ? kind : undefined;
+}
 
 const isLinkLost = (error: unknown) =>
   error instanceof BluetoothFailure ||
@@ -34,6 +36,7 @@ function eventFor(error: unknown): WizardEvent {
   if (error instanceof SetupError) reason = REFUSALS[error.code];
   if (error instanceof ServerFailure) {
     if (error.kind === 'owned') return { type: 'ownedByAnother' };
+    if (error.kind === 'reserved') reason = 'reserved';
     if (error.kind === 'bad_proof') reason = 'not_registered';
   }
   return { type: 'refused', reason: reason ?? 'unexpected' };
@@ -87,7 +90,7 @@ export class Activity {
   }
 
   /** Repeats `work` through a dropped link or a lost network, saying what is in the way. */
-  async persist<T>(
+  async keepTrying<T>(
     link: MeterLink,
     work: () => Promise<T>,
     report = (obstacle: Obstacle | undefined) => this.report(obstacle),
@@ -100,8 +103,9 @@ export class Activity {
         return result;
       } catch (error) {
         this.throwIfStopped();
-        if (isUnreachable(error)) {
-          report('no_network');
+        const outage = outageIn(error);
+        if (outage) {
+          report(outage);
         } else if (isLinkLost(error)) {
           link.release();
           // A link that has lapsed is common and quickly made again: not worth a word.

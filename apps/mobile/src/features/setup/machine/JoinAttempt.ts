@@ -2,8 +2,9 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { SECOND_MS } from '@smart-meter/core/clock';
 import type { JoinStatus } from '@smart-meter/provisioning/messages';
 import type { WifiCredentials } from '@smart-meter/provisioning/wifi';
-import { isUnreachable, type Activity } from './Activity';
+import { outageIn, type Activity } from './Activity';
 import type { MeterLink } from './MeterLink';
+import type { ServerOutage } from './ports';
 import type { TimeoutCause } from './state';
 
 export const JOIN_TIMEOUT_MS = 60 * SECOND_MS;
@@ -40,7 +41,7 @@ export class JoinAttempt {
     const { activity, link } = this;
     while (!this.#isConfirmed) {
       // Once the countdown runs, a dropped link stops nothing and is not worth the user's worry.
-      const hasNews = await activity.persist(
+      const hasNews = await activity.keepTrying(
         link,
         () => this.#hearFromMeter(),
         (obstacle) => this.#deadlineMs === undefined && activity.report(obstacle),
@@ -67,7 +68,7 @@ export class JoinAttempt {
     }
     this.#status = status;
     if (status === 'auth_failed' || status === 'not_found') {
-      this.link.mayBeJoining = false;
+      this.link.joining = undefined;
       this.activity.send({ type: 'rejected', rejection: status });
     } else if (status === 'no_server' || status === 'online') {
       this.activity.send({ type: 'progressed', awaiting: 'server' });
@@ -86,7 +87,7 @@ export class JoinAttempt {
     // Recorded first: the meter may act on a message whose reply is lost.
     this.#meterId = meter.id;
     submission.sessions.add(session.id);
-    link.mayBeJoining = true;
+    link.joining = { meter, sentAtMs: activity.ports.clock.now() };
     if (this.#deadlineMs === undefined) {
       this.#deadlineMs = activity.ports.clock.now() + JOIN_TIMEOUT_MS;
       activity.report(undefined);
@@ -103,24 +104,25 @@ export class JoinAttempt {
       await this.activity.wait(this.#isOverdue() ? POLL_AFTER_TIMEOUT_MS : SERVER_POLL_MS);
       // Judged before asking, so that an app back from the background hears the server first.
       const wasOverdue = this.#isOverdue();
-      const wasReached = await this.#askServer();
+      const outage = await this.#askServer();
       if (this.#isConfirmed) return;
-      const onlyLacksTheNews = !wasReached && this.#status === 'online';
+      const onlyLacksTheNews = outage && this.#status === 'online';
       if (wasOverdue && !onlyLacksTheNews) {
-        this.activity.send({ type: 'timedOut', cause: this.#cause(wasReached) });
+        this.activity.send({ type: 'timedOut', cause: this.#cause(outage) });
       }
     }
   }
 
-  /** Tells whether the server answered. */
+  /** Gives the outage that kept the server from answering, if any. */
   async #askServer() {
     let meter;
     try {
       meter = await this.activity.ports.server.findMeter(this.#meterId);
     } catch (error) {
-      if (!isUnreachable(error)) throw error;
-      this.activity.report('no_network');
-      return false;
+      const outage = outageIn(error);
+      if (!outage) throw error;
+      this.activity.report(outage);
+      return outage;
     }
     this.activity.report(undefined);
     // Being online is not enough: a working meter may be back on its old network.
@@ -129,7 +131,7 @@ export class JoinAttempt {
       this.#isConfirmed = true;
       this.activity.run(this.#awaitFirstReading(meter));
     }
-    return true;
+    return undefined;
   }
 
   /** Not for ever: the next step shows the reading, or that there is none yet. */
@@ -148,9 +150,11 @@ export class JoinAttempt {
     return this.activity.ports.clock.now() >= (this.#deadlineMs ?? Infinity);
   }
 
-  #cause(serverWasReached: boolean): TimeoutCause {
+  #cause(outage: ServerOutage | undefined): TimeoutCause {
     if (this.#status === 'no_ip') return 'no_ip';
+    // A server that is down turns the meter away too, which is no fault of the site's network.
+    if (outage === 'server_down') return 'server_down';
     if (this.#status === 'no_server' || this.#status === 'online') return 'no_server';
-    return serverWasReached ? 'silence' : 'phone_offline';
+    return outage ? 'phone_offline' : 'silence';
   }
 }

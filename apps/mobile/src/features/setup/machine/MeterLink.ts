@@ -4,7 +4,7 @@ import { channelsSchema, type Channels } from '@smart-meter/core/meter';
 import type { GattLink } from '@smart-meter/provisioning/gatt';
 import { PhoneSession } from '@smart-meter/provisioning/phone-session';
 import { BluetoothFailure } from '../bluetooth/port';
-import { ServerFailure, type WizardPorts } from './ports';
+import { ServerFailure, type PendingJoin, type WizardPorts } from './ports';
 import type { RefusalReason, Target } from './state';
 
 /** Long enough for a Wi-Fi scan, which the meter makes before it replies. */
@@ -33,8 +33,8 @@ interface OpenMeter {
 export class MeterLink {
   /** The id of the new meter that the server has reserved for this user. */
   reservation: string | undefined;
-  /** Whether the meter may still be trying credentials that were sent to it. */
-  mayBeJoining = false;
+  /** Set while the meter may still be trying credentials that were sent to it. */
+  joining: PendingJoin | undefined;
   #current: { lifetime: AbortController; opened: Promise<OpenMeter> } | undefined;
 
   constructor(

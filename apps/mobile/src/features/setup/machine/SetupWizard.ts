@@ -2,7 +2,7 @@ import type { WifiCredentials } from '@smart-meter/provisioning/wifi';
 import { Activity } from './Activity';
 import { findMeters, gainAccess } from './findMeters';
 import { JoinAttempt, type Submission } from './JoinAttempt';
-import { meetMeter, scanNetworks } from './meetMeter';
+import { claimMeter, scanNetworks } from './claimMeter';
 import { MeterLink } from './MeterLink';
 import type { WizardPorts } from './ports';
 import { INITIAL_STATE, targetOf, type Action, type WizardEvent, type WizardState } from './state';
@@ -28,9 +28,13 @@ export class SetupWizard {
 
   constructor(
     readonly ports: WizardPorts,
-    /** Re-running Wi-Fi setup accepts only that meter. */
-    readonly onlySerial?: string,
+    /** Resuming a setup, or giving a working meter a new network, accepts only that meter. */
+    readonly only?: { serial: string; purpose: 'resume' | 'newWifi' },
   ) {}
+
+  get isNewWifi() {
+    return this.only?.purpose === 'newWifi';
+  }
 
   getState = () => this.#state;
 
@@ -72,6 +76,7 @@ export class SetupWizard {
     // mistaken for the success of the next ones.
     if (event.type === 'back' || STEPS_WITHOUT_CONNECTION.includes(state.step))
       this.#link?.release();
+    if (state.step === 'online' && this.#link) this.#link.joining = undefined;
     if (targetOf(state) !== this.#link?.target) this.#changeMeter();
     if (restarts) this.#startActivity();
     for (const listener of this.#listeners) listener();
@@ -80,7 +85,8 @@ export class SetupWizard {
   #changeMeter() {
     const left = this.#link;
     left?.release();
-    if (left?.reservation && !left.mayBeJoining) {
+    if (left?.joining) this.ports.onLeftJoining(left.joining);
+    if (left?.reservation && !left.joining) {
       // Should this fail, the server undoes the reservation after 15 minutes.
       this.ports.server.dropReservation(left.reservation).catch(() => undefined);
     }
@@ -101,9 +107,9 @@ export class SetupWizard {
     if (state.step === 'access' && state.prompt !== 'explaining') {
       return gainAccess(activity, state.prompt === 'asking');
     }
-    if (state.step === 'meters') return findMeters(activity, this.onlySerial);
+    if (state.step === 'meters') return findMeters(activity, this.only?.serial);
     if (!link) return undefined;
-    if (state.step === 'connecting') return meetMeter(activity, link);
+    if (state.step === 'connecting') return claimMeter(activity, link);
     if (state.step === 'networks' && state.isScanning) return scanNetworks(activity, link);
     if (state.step !== 'joining') return undefined;
     return new JoinAttempt(activity, link, () => this.#submission).run();

@@ -17,9 +17,9 @@ it.each([
 ])('adds a meter of %i channels as %s, stage by stage', async (channels, kind) => {
   const rig = await startWizard({ channels });
   await rig.join();
-  const { site } = await rig.reach('online');
+  const { meter: added } = await rig.reach('online');
 
-  expect(site.meter).toMatchObject({ serial: SERIAL, kind, state: 'live' });
+  expect(added).toMatchObject({ serial: SERIAL, kind, state: 'live' });
   const stages = rig.history.flatMap((state) => (state.step === 'joining' ? state.awaiting : []));
   expect([...new Set(stages)]).toEqual(['sent', 'wifi', 'server', 'reading']);
   expect(rig.meter.isConnected).toBe(false);

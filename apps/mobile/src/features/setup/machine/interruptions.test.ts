@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@smart-meter/core/clock';
 import { MAX_MESSAGE_BYTES } from '@smart-meter/provisioning/gatt';
 import { credentialsOf } from '@smart-meter/simulator/setup/simulated-wifi';
 import fc from 'fast-check';
-import type { Mishap } from '../testing/FakeBluetooth';
+import type { RadioFault } from '../testing/FakeBluetooth';
 import { HOME, OLD, pass, startWizard } from '../testing/rig';
 
 afterEach(() => jest.clearAllTimers());
@@ -15,9 +15,9 @@ const obstacle = (rig: Rig, expected?: string) =>
 
 describe('cutting the link', () => {
   /** A wrong password and then the right one, on a meter that works. */
-  async function rerun(mishap: Rig['bluetooth']['mishap']) {
+  async function rerun(radioFault: Rig['bluetooth']['radioFault']) {
     const rig = await startWizard({ working: true });
-    rig.bluetooth.mishap = mishap;
+    rig.bluetooth.radioFault = radioFault;
     await rig.join(wrong);
     expect((await rig.reach('password', 90_000)).rejection).toBe('auth_failed');
     expect(rig.meter.wifi.saved).toEqual(credentialsOf(OLD));
@@ -38,17 +38,17 @@ describe('cutting the link', () => {
 
   it.each(['lose_request', 'lose_reply', 'silence'] as const)(
     'recovers from %s at every message, without starting over',
-    async (mishap) => {
+    async (radioFault) => {
       const messages = await rerun(() => undefined);
       expect(messages).toBeGreaterThan(12);
       for (let cutAt = 0; cutAt < messages; cutAt++) {
-        await rerun((exchange) => (exchange === cutAt ? mishap : undefined));
+        await rerun((exchange) => (exchange === cutAt ? radioFault : undefined));
       }
     },
   );
 
-  it('recovers or explains under any mishaps, and never strands a working meter', async () => {
-    const mishap = fc.constantFrom<Mishap>(
+  it('recovers or explains under any radio faults, and never strands a working meter', async () => {
+    const radioFault = fc.constantFrom<RadioFault>(
       'lose_request',
       'lose_reply',
       'garble_request',
@@ -56,17 +56,17 @@ describe('cutting the link', () => {
       'silence',
     );
     const world = fc.record({
-      mishaps: fc.array(mishap, { maxLength: 4 }),
+      radioFaults: fc.array(radioFault, { maxLength: 4 }),
       at: fc.uniqueArray(fc.nat(16), { minLength: 4, maxLength: 4 }),
       goneAt: fc.option(fc.nat(16), { freq: 2 }),
       typed: fc.constantFrom(HOME, wrong),
       stuckAt: fc.constantFrom(undefined, undefined, 'no_server' as const),
     });
-    const holds = fc.asyncProperty(world, async ({ mishaps, at, goneAt, typed, stuckAt }) => {
+    const holds = fc.asyncProperty(world, async ({ radioFaults, at, goneAt, typed, stuckAt }) => {
       const rig = await startWizard({ working: true, networks: [{ ...HOME, stuckAt }] });
-      rig.bluetooth.mishap = (exchange) => {
+      rig.bluetooth.radioFault = (exchange) => {
         if (exchange === goneAt) rig.bluetooth.inRange = false;
-        return mishaps[at.indexOf(exchange)];
+        return radioFaults[at.indexOf(exchange)];
       };
       await rig.join(typed).catch(() => undefined);
       await pass(2 * MINUTE_MS);
@@ -90,7 +90,7 @@ describe('cutting the link', () => {
 
   it('learns of success from the server when Bluetooth goes for good with the reply', async () => {
     const rig = await startWizard();
-    rig.bluetooth.mishap = (_, request) => {
+    rig.bluetooth.radioFault = (_, request) => {
       if (!isJoin(request)) return;
       void Promise.resolve().then(() => (rig.bluetooth.inRange = false));
       return 'lose_reply';
@@ -124,6 +124,15 @@ describe('goes on by itself', () => {
     expect(connect).toHaveBeenCalledTimes(1);
   });
 
+  it('when the server is back, without blaming the phone', async () => {
+    const rig = await startWizard();
+    const failing = jest.spyOn(rig.backend, 'request').mockReturnValue({ status: 500, body: {} });
+    await rig.pickMeter();
+    await obstacle(rig, 'server_down');
+    failing.mockRestore();
+    await rig.listNetworks();
+  });
+
   it('without blaming a meter that is online while the phone is not', async () => {
     const rig = await startWizard();
     await rig.join();
@@ -143,7 +152,7 @@ describe('goes on by itself', () => {
     await rig.join();
     await obstacle(rig, 'out_of_reach');
     rig.meter.pressButton();
-    expect((await rig.reach('online')).site.meter.id).toBe(rig.record()!.id);
+    expect((await rig.reach('online')).meter.id).toBe(rig.record()!.id);
   });
 
   it('when the app was suspended past the countdown', async () => {
@@ -167,7 +176,8 @@ describe('goes on by itself', () => {
 
   it('when the nonce lapsed on its way to the server', async () => {
     const rig = await startWizard();
-    rig.bluetooth.mishap = (exchange) => void (exchange === 2 && rig.backend.state.nonces.clear());
+    rig.bluetooth.radioFault = (exchange) =>
+      void (exchange === 2 && rig.backend.state.nonces.clear());
     expect(await rig.listNetworks()).toHaveLength(1);
   });
 });
@@ -179,7 +189,7 @@ it('does not take the late success of abandoned credentials for that of the next
   rig.wizard.act({ type: 'back' });
   rig.uplink.joinNetwork({ setupSession: rig.meter.wifi.latest.session });
   await rig.join({ ...HOME, password: 'another try' });
-  rig.bluetooth.mishap = (_, request) => (isJoin(request) ? 'silence' : undefined);
+  rig.bluetooth.radioFault = (_, request) => (isJoin(request) ? 'silence' : undefined);
   await pass(10_000);
   expect(rig.stepsSeen()).not.toContain('online');
 });

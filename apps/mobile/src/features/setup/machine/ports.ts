@@ -13,12 +13,21 @@ export interface SetupServer {
   dropReservation(meterId: string): Promise<void>;
 }
 
+/** `no_network` is no answer at all. `server_down` is an answer that says to try later. */
+export type ServerOutage = 'no_network' | 'server_down';
+
 export class ServerFailure extends Error {
   override name = 'ServerFailure';
 
-  constructor(readonly kind: 'unreachable' | 'owned' | 'bad_proof' | 'refused') {
+  constructor(readonly kind: ServerOutage | 'owned' | 'reserved' | 'bad_proof' | 'refused') {
     super(kind);
   }
+}
+
+/** Credentials that went to a meter, with the meter as it was before. */
+export interface PendingJoin {
+  meter: Meter;
+  sentAtMs: number;
 }
 
 export interface WizardPorts {
@@ -26,6 +35,8 @@ export interface WizardPorts {
   server: SetupServer;
   /** Whether the app is getting this meter's readings. */
   isLive(meterId: string): boolean;
+  /** The user has left a meter that goes on trying to join. */
+  onLeftJoining(join: PendingJoin): void;
   trustedRoots: readonly string[];
   random: RandomBytes;
   clock: Clock;

@@ -3,11 +3,12 @@ import type { MeterKind } from '@smart-meter/core/meter';
 import type { JoinStatus } from '@smart-meter/provisioning/messages';
 import type { AccessPoint } from '@smart-meter/provisioning/wifi';
 import type { Advertisement, BluetoothProblem } from '../bluetooth/port';
+import type { ServerOutage } from './ports';
 
 // No state and no event holds the Wi-Fi password: they are rendered, and may be inspected.
 
 /** Something that holds a step up. The step goes on by itself once it is gone. */
-export type Obstacle = BluetoothProblem | 'out_of_reach' | 'no_network';
+export type Obstacle = BluetoothProblem | 'out_of_reach' | ServerOutage;
 
 export type RefusalReason =
   | 'unsupported_version'
@@ -15,12 +16,13 @@ export type RefusalReason =
   | 'not_genuine'
   | 'wrong_serial'
   | 'not_registered'
+  | 'reserved'
   | 'unexpected';
 
 export type Target = Pick<Advertisement, 'id' | 'serial'>;
 
 /** A meter that has proved itself, and that the server lets this user set up. */
-export interface Site {
+export interface ClaimedMeter {
   target: Target;
   meter: Meter;
   bands: string[];
@@ -34,12 +36,18 @@ export const JOIN_STAGES = ['sent', 'wifi', 'server', 'reading'] as const;
 export type JoinStage = (typeof JOIN_STAGES)[number];
 
 export type JoinRejection = Extract<JoinStatus, 'auth_failed' | 'not_found'>;
-export type TimeoutCause = 'silence' | 'no_ip' | 'no_server' | 'phone_offline';
+export type TimeoutCause = 'silence' | 'no_ip' | 'no_server' | 'server_down' | 'phone_offline';
 
 interface Joining {
-  site: Site;
+  claimed: ClaimedMeter;
   choice: NetworkChoice;
   ssid: string;
+}
+
+/** The meter that was set up, and whether its installation is to be checked next. */
+export interface Finished {
+  meterId: string;
+  checkNext: boolean;
 }
 
 export type Step =
@@ -48,19 +56,22 @@ export type Step =
   | { step: 'connecting'; target: Target; kind?: MeterKind }
   | { step: 'refused'; target: Target; reason: RefusalReason }
   | { step: 'owned'; target: Target; kind?: MeterKind }
-  | { step: 'networks'; site: Site; isScanning: boolean }
-  | { step: 'password'; site: Site; choice: NetworkChoice; rejection?: JoinRejection }
+  | { step: 'networks'; claimed: ClaimedMeter; isScanning: boolean }
+  | { step: 'password'; claimed: ClaimedMeter; choice: NetworkChoice; rejection?: JoinRejection }
   | ({ step: 'joining'; awaiting: JoinStage; deadlineMs?: number } & Joining)
   | ({ step: 'timedOut'; cause: TimeoutCause } & Joining)
-  | { step: 'online'; site: Site }
-  | { step: 'closed'; showMeterId?: string };
+  /** Without `claimed`, an earlier run of the wizard brought the meter online. */
+  | { step: 'online'; meter: Meter; claimed?: ClaimedMeter }
+  | { step: 'closed'; finished?: Finished };
 
 export type WizardState = Step & { obstacle?: Obstacle };
 export type StateOf<Name extends Step['step']> = Extract<WizardState, { step: Name }>;
 
 /** What the user does. */
 export type Action =
-  | { type: 'back' | 'cancel' | 'allow' | 'retry' | 'rescan' | 'keepWifi' | 'finish' }
+  | { type: 'back' | 'cancel' | 'allow' | 'retry' | 'rescan' | 'keepWifi' }
+  | { type: 'finish'; checkNext?: boolean }
+  | { type: 'resumeOnline'; meter: Meter }
   | { type: 'pickMeter'; target: Target }
   | { type: 'pickNetwork'; choice: NetworkChoice };
 
@@ -85,8 +96,8 @@ export type WizardEvent =
 export const INITIAL_STATE: WizardState = { step: 'access', prompt: 'checking' };
 
 export function targetOf(state: WizardState): Target | undefined {
-  if ('site' in state) return state.site.target;
+  if ('claimed' in state) return state.claimed?.target;
   return 'target' in state ? state.target : undefined;
 }
 
-export const lacks5GHz = (site: Site) => !site.bands.includes('5');
+export const lacks5GHz = (claimed: ClaimedMeter) => !claimed.bands.includes('5');

@@ -12,6 +12,9 @@ export function transition(state: WizardState, event: WizardEvent): WizardState 
       return { step: 'closed' };
     case 'back':
       return stepBack(state);
+    case 'resumeOnline':
+      // Once a meter is chosen, the wizard finds out by itself.
+      return target || state.step === 'online' ? state : { step: 'online', meter: event.meter };
     case 'obstacle':
       return state.obstacle === event.obstacle ? state : { ...state, obstacle: event.obstacle };
     case 'refused':
@@ -38,10 +41,12 @@ function stepBack(state: WizardState): WizardState {
       return SEARCHING;
     case 'password':
     case 'online':
-      return { step: 'networks', site: state.site, isScanning: false };
+      return state.claimed
+        ? { step: 'networks', claimed: state.claimed, isScanning: false }
+        : { step: 'closed' };
     case 'joining':
     case 'timedOut':
-      return { step: 'password', site: state.site, choice: state.choice };
+      return { step: 'password', claimed: state.claimed, choice: state.choice };
   }
 }
 
@@ -61,8 +66,13 @@ function stepForward(state: WizardState, event: WizardEvent): WizardState | unde
     case 'connecting': {
       if (event.type === 'described') return { ...state, kind: event.kind };
       if (event.type !== 'authorized') return;
-      const site = { target: state.target, meter: event.meter, bands: event.bands, networks: [] };
-      return { step: 'networks', site, isScanning: true };
+      const claimed = {
+        target: state.target,
+        meter: event.meter,
+        bands: event.bands,
+        networks: [],
+      };
+      return { step: 'networks', claimed, isScanning: true };
     }
 
     case 'refused':
@@ -70,22 +80,27 @@ function stepForward(state: WizardState, event: WizardEvent): WizardState | unde
       return event.type === 'retry' ? { step: 'connecting', target: state.target } : undefined;
 
     case 'networks': {
-      const { site } = state;
+      const { claimed } = state;
       if (event.type === 'rescan') return { ...state, isScanning: true };
       if (event.type === 'pickNetwork') {
         const { choice } = event;
         const isEnterprise = choice !== 'other' && choice.security === 'enterprise';
-        return isEnterprise ? undefined : { step: 'password', site, choice };
+        return isEnterprise ? undefined : { step: 'password', claimed, choice };
       }
-      if (event.type === 'keepWifi' && site.meter.state === 'live') return { step: 'online', site };
+      if (event.type === 'keepWifi' && claimed.meter.state === 'live')
+        return { step: 'online', meter: claimed.meter, claimed };
       if (event.type !== 'scanned') return;
-      return { step: 'networks', site: { ...site, networks: event.networks }, isScanning: false };
+      return {
+        step: 'networks',
+        claimed: { ...claimed, networks: event.networks },
+        isScanning: false,
+      };
     }
 
     case 'password': {
       if (event.type !== 'submitted') return;
-      const { site, choice } = state;
-      return { step: 'joining', site, choice, ssid: event.ssid, awaiting: 'sent' };
+      const { claimed, choice } = state;
+      return { step: 'joining', claimed, choice, ssid: event.ssid, awaiting: 'sent' };
     }
 
     case 'joining':
@@ -93,7 +108,11 @@ function stepForward(state: WizardState, event: WizardEvent): WizardState | unde
       return whileJoining(state, event);
 
     case 'online':
-      if (event.type === 'finish') return { step: 'closed', showMeterId: state.site.meter.id };
+      if (event.type !== 'finish') return;
+      return {
+        step: 'closed',
+        finished: { meterId: state.meter.id, checkNext: !!event.checkNext },
+      };
   }
 }
 
@@ -102,18 +121,18 @@ function whileJoining(
   state: StateOf<'joining' | 'timedOut'>,
   event: WizardEvent,
 ): WizardState | undefined {
-  const { site, choice, ssid } = state;
+  const { claimed, choice, ssid } = state;
   switch (event.type) {
     case 'cameOnline':
-      return { step: 'online', site: { ...site, meter: event.meter } };
+      return { step: 'online', meter: event.meter, claimed: { ...claimed, meter: event.meter } };
     case 'rejected':
-      return { step: 'password', site, choice, rejection: event.rejection };
+      return { step: 'password', claimed, choice, rejection: event.rejection };
     case 'timedOut':
       if (state.step === 'timedOut' && state.cause === event.cause) return;
-      return { step: 'timedOut', site, choice, ssid, cause: event.cause };
+      return { step: 'timedOut', claimed, choice, ssid, cause: event.cause };
   }
   if (state.step === 'timedOut') {
-    if (event.type === 'retry') return { step: 'joining', site, choice, ssid, awaiting: 'sent' };
+    if (event.type === 'retry') return { step: 'joining', claimed, choice, ssid, awaiting: 'sent' };
   } else if (event.type === 'countdown') {
     return { ...state, deadlineMs: event.deadlineMs };
   } else if (event.type === 'progressed') {

@@ -10,9 +10,11 @@ import { ServerFailure, type SetupServer } from '../machine/ports';
 function rethrow(error: unknown): never {
   if (!(error instanceof RequestFailure)) throw error;
   if (hasCode(error, 'meter_owned')) throw new ServerFailure('owned');
+  if (hasCode(error, 'meter_reserved')) throw new ServerFailure('reserved');
   if (hasCode(error, 'invalid_proof')) throw new ServerFailure('bad_proof');
-  const mayPass = error.status === undefined || error.status === 429 || error.status >= 500;
-  throw new ServerFailure(mayPass ? 'unreachable' : 'refused');
+  if (error.status === undefined) throw new ServerFailure('no_network');
+  const mayPass = error.status === 429 || error.status >= 500;
+  throw new ServerFailure(mayPass ? 'server_down' : 'refused');
 }
 
 export const setupService: SetupServer = {

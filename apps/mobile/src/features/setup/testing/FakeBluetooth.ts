@@ -2,7 +2,8 @@ import type { SetupMode } from '@smart-meter/simulator/setup/setup-mode';
 import { BluetoothFailure, type Bluetooth, type BluetoothState } from '../bluetooth/port';
 
 /** What becomes of one message. `silence` loses it without a word, as a failing radio does. */
-export type Mishap = 'lose_request' | 'lose_reply' | 'garble_request' | 'garble_reply' | 'silence';
+export type RadioFault =
+  'lose_request' | 'lose_reply' | 'garble_request' | 'garble_reply' | 'silence';
 
 const garbled = (bytes: Uint8Array) => bytes.map((byte, at) => (at === 0 ? byte ^ 1 : byte));
 
@@ -18,7 +19,7 @@ export class FakeBluetooth implements Bluetooth {
   /** Every byte that crossed the air. */
   readonly air: Uint8Array[] = [];
   exchanges = 0;
-  mishap: (exchange: number, request: Uint8Array) => Mishap | undefined = () => undefined;
+  radioFault: (exchange: number, request: Uint8Array) => RadioFault | undefined = () => undefined;
   alterInfo = (info: Uint8Array) => info;
 
   state = async () => this.current;
@@ -55,14 +56,16 @@ export class FakeBluetooth implements Bluetooth {
     return {
       readInfo: async () => this.alterInfo(connection.info),
       exchange: async (request: Uint8Array) => {
-        const mishap = this.mishap(this.exchanges++, request);
+        const radioFault = this.radioFault(this.exchanges++, request);
         this.air.push(request);
-        if (!isOpen || !this.isUsable || mishap === 'lose_request') drop();
-        if (mishap === 'silence') return new Promise<never>(() => {});
-        const reply = connection.answer(mishap === 'garble_request' ? garbled(request) : request);
+        if (!isOpen || !this.isUsable || radioFault === 'lose_request') drop();
+        if (radioFault === 'silence') return new Promise<never>(() => {});
+        const reply = connection.answer(
+          radioFault === 'garble_request' ? garbled(request) : request,
+        );
         this.air.push(reply);
-        if (mishap === 'lose_reply') drop();
-        return mishap === 'garble_reply' ? garbled(reply) : reply;
+        if (radioFault === 'lose_reply') drop();
+        return radioFault === 'garble_reply' ? garbled(reply) : reply;
       },
     };
   }

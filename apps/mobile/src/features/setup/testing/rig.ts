@@ -65,6 +65,7 @@ export async function createSite({ channels = 3, working = false, ...options }: 
     bluetooth,
     server: setupService,
     isLive: () => uplink.isOnline,
+    onLeftJoining: () => {},
     trustedRoots: [DEVELOPMENT_ROOT_PUBLIC_KEY],
     random: randomBytes,
     clock: systemClock,
@@ -79,7 +80,10 @@ export async function startWizard(
 ) {
   const site = await createSite(options);
   const ports = { ...site.ports, bluetooth: adapt?.(site.meter) ?? site.bluetooth };
-  const wizard = new SetupWizard(ports, options.working ? SERIAL : undefined);
+  const wizard = new SetupWizard(
+    ports,
+    options.working ? { serial: SERIAL, purpose: 'newWifi' } : undefined,
+  );
   const history = [wizard.getState()];
   wizard.subscribe(() => history.push(wizard.getState()));
   wizard.start();
@@ -101,7 +105,7 @@ export async function startWizard(
   }
   async function listNetworks() {
     if (['access', 'meters'].includes(wizard.getState().step)) await pickMeter();
-    return (await reach('networks', 90_000)).site.networks;
+    return (await reach('networks', 90_000)).claimed.networks;
   }
   /** Picks the network, or types its name if it is not listed, and submits the password. */
   async function join({ name, password = '' }: SimulatedNetwork = HOME) {

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { toFrame } from '@smart-meter/core/frame';
+import { expireFrames, takeFrame } from '@/stores/liveStore';
 import { renderPage } from '@/testing/render';
 import { MeterSetupPage } from '../../../../app/meter/MeterSetupPage';
 import { phonePorts } from '../services/phonePorts';
@@ -31,6 +33,13 @@ export async function openWizard(options?: SiteOptions) {
   const site = await createSite(options);
   jest.replaceProperty(phonePorts, 'bluetooth', site.bluetooth);
   jest.spyOn(phonePorts, 'random').mockImplementation(site.ports.random);
+  // The meter's readings, which a phone gets over its live link.
+  setInterval(() => {
+    const id = site.record()?.id;
+    if (id && site.uplink.isOnline)
+      takeFrame(toFrame(id, Date.now(), { grid: [1, 2, 3] }), 0, Date.now());
+    expireFrames(Date.now(), true);
+  }, 500);
   const view = renderPage(MeterSetupPage);
   await tap(SERIAL);
   await see('Other network');

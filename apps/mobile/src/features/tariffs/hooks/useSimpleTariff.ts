@@ -16,6 +16,13 @@ export function useSimpleTariff(meter: Meter) {
     isDirty ? tariffService.save(id, prices) : tariffService.confirm(id),
   );
 
+  /** Marks the wrong fields, and saves nothing. */
+  async function validate() {
+    let isValid = !isDirty && !current;
+    if (!isValid) await handleSubmit(() => void (isValid = true))();
+    return isValid;
+  }
+
   /** An untouched, empty form is skipped. False when a field is wrong or the server refused. */
   const save = () =>
     new Promise<boolean>((resolve) => {
@@ -32,6 +39,7 @@ export function useSimpleTariff(meter: Meter) {
     isDirty,
     isSaving: write.isPending,
     error: write.error,
+    validate,
     save,
   };
 }

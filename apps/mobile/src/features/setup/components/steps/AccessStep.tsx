@@ -5,7 +5,7 @@ import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
 import { useWizard } from '../../hooks/useWizard';
 import type { StateOf } from '../../machine/state';
-import { Emblem } from '../Emblem';
+import { StepIllustration } from '@/shared/components/StepIllustration';
 import { StepPage } from '../StepPage';
 
 const POINTS = [
@@ -35,7 +35,7 @@ export function AccessStep({ prompt }: StateOf<'access'>) {
         </>
       }
     >
-      <Emblem icon="bluetooth" tone="info" />
+      <StepIllustration icon="bluetooth" tone="info" />
       <Card>
         {POINTS.map(({ key, icon }) => (
           <ListRow

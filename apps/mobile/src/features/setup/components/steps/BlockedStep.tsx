@@ -3,7 +3,7 @@ import { Button } from '@/shared/components/Button';
 import type { IconName } from '@/shared/components/Icon';
 import { useObstacle } from '../../hooks/useObstacle';
 import type { Obstacle } from '../../machine/state';
-import { Emblem } from '../Emblem';
+import { StepIllustration } from '@/shared/components/StepIllustration';
 import { StepPage } from '../StepPage';
 import { Waiting } from '../Waiting';
 
@@ -22,7 +22,7 @@ export function BlockedStep({ obstacle }: { obstacle: Obstacle }) {
       message={message}
       footer={action && <Button icon="settings-outline" {...action} />}
     >
-      <Emblem icon={ICONS[obstacle] ?? 'bluetooth'} tone="warning" />
+      <StepIllustration icon={ICONS[obstacle] ?? 'bluetooth'} tone="warning" />
       {obstacle !== 'unsupported' && <Waiting label={t('continues')} />}
     </StepPage>
   );

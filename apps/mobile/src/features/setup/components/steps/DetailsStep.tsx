@@ -12,24 +12,26 @@ import { Card } from '@/shared/components/Card';
 import { FailureBanner } from '@/shared/components/FailureBanner';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { TimeZoneField } from '@/shared/components/TimeZoneField';
+import { useArrivalStatus } from '../../hooks/useArrivalStatus';
 import { useMeterDetails } from '../../hooks/useMeterDetails';
 import { useWizard } from '../../hooks/useWizard';
 import type { StateOf } from '../../machine/state';
 import { StepPage } from '../StepPage';
 
-export function DetailsStep({ site }: StateOf<'online'>) {
+export function DetailsStep({ meter: arrived }: StateOf<'online'>) {
   const { t } = useTranslation('setup');
   const { act } = useWizard();
-  // The wiring check can flip a clamp, so it needs the meter as it is now.
-  const meter = useMeter(site.meter.id).data ?? site.meter;
-  const { control, tariff, ...form } = useMeterDetails(site.meter, () => act({ type: 'finish' }));
+  // An earlier visit to this step may have saved a name.
+  const meter = useMeter(arrived.id).data ?? arrived;
+  const status = useArrivalStatus(meter.id);
+  const { control, tariff, ...form } = useMeterDetails(meter, () => act({ type: 'finish' }));
   const cameWithPrices = tariff.fields.currencyLocked;
 
   return (
     <StepPage
       number={7}
-      title={t('details.title')}
-      message={t('details.message')}
+      title={t(`details.${status}.title`)}
+      message={t(`details.${status}.message`)}
       dirty={form.isDirty}
       footer={
         <>

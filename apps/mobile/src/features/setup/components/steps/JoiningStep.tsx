@@ -14,7 +14,12 @@ export function JoiningStep({ ssid, awaiting, deadlineMs, obstacle }: StateOf<'j
     t(`joining.${stage}.${index < doneCount ? 'done' : 'pending'}`, { name: nameOfSsid(ssid) }),
   );
   return (
-    <StepPage number={6} title={t('joining.title')} message={t('joining.message')}>
+    <StepPage
+      number={6}
+      title={t('joining.title')}
+      message={t('joining.message')}
+      isJoining={deadlineMs !== undefined}
+    >
       {obstacle && <ObstacleBanner obstacle={obstacle} />}
       <Card large>
         <Countdown deadlineMs={deadlineMs} />

@@ -6,7 +6,7 @@ import { useWizard } from '../../hooks/useWizard';
 import type { StateOf } from '../../machine/state';
 import { ChoiceCard } from '../ChoiceCard';
 import { ChoiceList } from '../ChoiceList';
-import { Emblem } from '../Emblem';
+import { StepIllustration } from '@/shared/components/StepIllustration';
 import { SignalBars } from '../SignalBars';
 import { StepPage } from '../StepPage';
 import { Waiting } from '../Waiting';
@@ -20,22 +20,24 @@ const HELP = [
 
 export function MetersStep({ nearby, needsHelp }: StateOf<'meters'>) {
   const { t } = useTranslation('setup');
-  const { act, onlySerial } = useWizard();
+  const { act, only } = useWizard();
   const owned = useMeters().data?.filter(({ state }) => state !== 'provisioning');
   const names = new Map(owned?.map(({ serial, name }) => [serial, name]));
   const newFirst = [...nearby].sort((a, b) => +names.has(a.serial) - +names.has(b.serial));
-  const isWaitingForButton = onlySerial && nearby.length === 0;
+  const isWaitingForButton = only && nearby.length === 0;
 
   return (
     <StepPage
       number={2}
-      title={t(isWaitingForButton ? 'meters.rerunTitle' : 'meters.title')}
+      title={t(isWaitingForButton ? 'meters.waiting.title' : 'meters.title')}
       message={
-        isWaitingForButton ? t('meters.rerunMessage', { serial: onlySerial }) : t('meters.message')
+        isWaitingForButton
+          ? t(`meters.waiting.${only.purpose}`, { serial: only.serial })
+          : t('meters.message')
       }
     >
       {nearby.length === 0 ? (
-        <Emblem icon="bluetooth" tone="info" />
+        <StepIllustration icon="bluetooth" tone="info" />
       ) : (
         <ChoiceList>
           {newFirst.map(({ id, serial, rssi }) => (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsLive } from '@/features/live/hooks/useLive';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { NoteLine } from '@/shared/components/NoteLine';
@@ -16,10 +17,12 @@ import { Waiting } from '../Waiting';
 /** The site's own network is nearly always among the strongest, even in a block of flats. */
 const SHOWN_AT_FIRST = 8;
 
-export function NetworksStep({ site, isScanning, obstacle }: StateOf<'networks'>) {
+export function NetworksStep({ claimed, isScanning, obstacle }: StateOf<'networks'>) {
   const { t } = useTranslation('setup');
-  const { act, onlySerial } = useWizard();
-  const { meter, networks } = site;
+  const { act, isNewWifi } = useWizard();
+  const { meter, networks } = claimed;
+  // The server calls a meter live for two minutes after its last reading.
+  const isLive = useIsLive(meter.id);
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? networks : networks.slice(0, SHOWN_AT_FIRST);
   const none = isScanning ? (
@@ -46,7 +49,7 @@ export function NetworksStep({ site, isScanning, obstacle }: StateOf<'networks'>
       {obstacle && <ObstacleBanner obstacle={obstacle} />}
       {networks.length === 0 && none}
       <ChoiceList>
-        {meter.state === 'live' && !onlySerial && (
+        {isLive && meter.state === 'live' && !isNewWifi && (
           <ChoiceCard
             icon="checkmark"
             title={t('networks.keep')}
@@ -75,7 +78,9 @@ export function NetworksStep({ site, isScanning, obstacle }: StateOf<'networks'>
           onPress={() => act({ type: 'pickNetwork', choice: 'other' })}
         />
       </ChoiceList>
-      {lacks5GHz(site) && <NoteLine icon="information-circle-outline" text={t('networks.band')} />}
+      {lacks5GHz(claimed) && (
+        <NoteLine icon="information-circle-outline" text={t('networks.band')} />
+      )}
     </StepPage>
   );
 }

@@ -25,7 +25,7 @@ const verbatim = {
   textContentType: 'none',
 } as const;
 
-export function PasswordStep({ site, choice, rejection }: StateOf<'password'>) {
+export function PasswordStep({ claimed, choice, rejection }: StateOf<'password'>) {
   const { t } = useTranslation('setup');
   const wizard = useWizard();
   const isTyped = choice === 'other';
@@ -46,11 +46,14 @@ export function PasswordStep({ site, choice, rejection }: StateOf<'password'>) {
   }, [rejection, setError, t]);
 
   const form = isTyped ? 'other' : isOpen ? 'open' : 'locked';
+  // The field and its error then come first, so that a small screen shows them without scrolling.
+  const isWrong = rejection === 'auth_failed' && !isOpen;
+  const network = !isTyped && <NetworkCard network={choice} />;
   return (
     <StepPage
       number={5}
-      title={t(`password.${form}.title`)}
-      message={t(`password.${form}.message`)}
+      title={t(isWrong ? 'password.againTitle' : `password.${form}.title`)}
+      message={isWrong ? undefined : t(`password.${form}.message`)}
       dirty={typed.name !== defaultValues.name || typed.password !== defaultValues.password}
       footer={<Button label={t('password.connect')} onPress={submit} />}
     >
@@ -58,13 +61,13 @@ export function PasswordStep({ site, choice, rejection }: StateOf<'password'>) {
         <Banner
           tone="danger"
           title={t('password.notFound', { name: defaultValues.name })}
-          message={`${t('password.notFoundHint')} ${lacks5GHz(site) ? t('networks.band') : ''}`}
+          message={`${t('password.notFoundHint')} ${lacks5GHz(claimed) ? t('networks.band') : ''}`}
         />
       )}
       {rejection === 'auth_failed' && isOpen && (
         <Banner tone="danger" message={t('password.turnedAway')} />
       )}
-      {!isTyped && <NetworkCard network={choice} />}
+      {!isWrong && network}
       {!isOpen && (
         <>
           <Card>
@@ -92,6 +95,10 @@ export function PasswordStep({ site, choice, rejection }: StateOf<'password'>) {
               onSubmitEditing={() => submit()}
             />
           </Card>
+          {isWrong && network}
+          {isWrong && (
+            <NoteLine icon="information-circle-outline" text={t('password.locked.message')} />
+          )}
           <NoteLine icon="shield-checkmark-outline" text={t('password.privacy')} />
         </>
       )}

@@ -3,13 +3,13 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { useWizard } from '../../hooks/useWizard';
 import type { StateOf } from '../../machine/state';
-import { Emblem } from '../Emblem';
+import { StepIllustration } from '@/shared/components/StepIllustration';
 import { StepPage } from '../StepPage';
 
 export function RefusedStep({ target, reason }: StateOf<'refused'>) {
   const { t } = useTranslation(['setup', 'common']);
   const { act } = useWizard();
-  const mayPass = reason === 'not_registered' || reason === 'unexpected';
+  const mayPass = ['not_registered', 'reserved', 'unexpected'].includes(reason);
   return (
     <StepPage
       number={3}
@@ -26,7 +26,11 @@ export function RefusedStep({ target, reason }: StateOf<'refused'>) {
         </>
       }
     >
-      <Emblem icon="alert-circle" tone="danger" />
+      {reason === 'reserved' ? (
+        <StepIllustration icon="hourglass" tone="warning" />
+      ) : (
+        <StepIllustration icon="alert-circle" tone="danger" />
+      )}
       <AppText variant="heading" center selectable>
         {target.serial}
       </AppText>

@@ -3,14 +3,15 @@ import { Button } from '@/shared/components/Button';
 import { NoteLine } from '@/shared/components/NoteLine';
 import { useWizard } from '../../hooks/useWizard';
 import type { StateOf } from '../../machine/state';
-import { Emblem } from '../Emblem';
+import { StepIllustration } from '@/shared/components/StepIllustration';
 import { StepPage } from '../StepPage';
 
-export function TimedOutStep({ site, cause }: StateOf<'timedOut'>) {
+export function TimedOutStep({ claimed, cause }: StateOf<'timedOut'>) {
   const { t } = useTranslation(['setup', 'common']);
   const { act } = useWizard();
   return (
     <StepPage
+      isJoining
       number={6}
       title={t('timedOut.title')}
       message={t(`timedOut.${cause}`)}
@@ -25,9 +26,9 @@ export function TimedOutStep({ site, cause }: StateOf<'timedOut'>) {
         </>
       }
     >
-      <Emblem icon="cloud-offline" tone="warning" />
+      <StepIllustration icon="cloud-offline" tone="warning" />
       <NoteLine icon="time-outline" text={t('timedOut.stillTrying')} />
-      {site.meter.state !== 'provisioning' && (
+      {claimed.meter.state !== 'provisioning' && (
         <NoteLine icon="arrow-undo-outline" text={t('timedOut.fallsBack')} />
       )}
     </StepPage>

@@ -3,8 +3,8 @@ import { listNetworks } from '@smart-meter/provisioning/wifi';
 import type { Activity } from './Activity';
 import type { MeterLink } from './MeterLink';
 
-export async function meetMeter(activity: Activity, link: MeterLink) {
-  const { meter, bands } = await activity.persist(link, async () => {
+export async function claimMeter(activity: Activity, link: MeterLink) {
+  const { meter, bands } = await activity.keepTrying(link, async () => {
     const { channels } = await link.open();
     activity.send({ type: 'described', kind: KIND_BY_CHANNELS[channels] });
     activity.throwIfStopped();
@@ -14,6 +14,8 @@ export async function meetMeter(activity: Activity, link: MeterLink) {
 }
 
 export async function scanNetworks(activity: Activity, link: MeterLink) {
-  const found = await activity.persist(link, async () => (await link.authorize()).session.scan());
+  const found = await activity.keepTrying(link, async () =>
+    (await link.authorize()).session.scan(),
+  );
   activity.send({ type: 'scanned', networks: listNetworks(found) });
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space, useColors } from '@/lib/theme';
-import type { IconName } from '@/shared/components/Icon';
-import { IconTile } from '@/shared/components/IconTile';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 
 const tones = {
   info: { color: 'importText', tint: 'importTint' },
@@ -10,7 +10,7 @@ const tones = {
 } as const;
 
 /** The picture of a step that has no list or form: an icon sending out rings. */
-export function Emblem({ icon, tone }: { icon: IconName; tone: keyof typeof tones }) {
+export function StepIllustration({ icon, tone }: { icon: IconName; tone: keyof typeof tones }) {
   const ring = { borderColor: useColors()[tones[tone].tint] };
   return (
     <View aria-hidden style={[styles.ring, styles.outer, ring]}>

@@ -1,0 +1,1 @@
+export { LeftSetupNotice } from './components/LeftSetupNotice';
