@@ -5,6 +5,10 @@ const untranspiled = [
   '@expo',
   '@react-navigation',
   '@shopify/flash-list',
+  '@noble',
+  '@scure',
+  'gifted-charts-core',
+  'standard-navigation',
 ];
 
 module.exports = {
@@ -12,8 +16,7 @@ module.exports = {
   // A chart's timer that outlives its test would crash the worker.
   fakeTimers: { enableGlobally: true },
   testTimeout: 60_000,
-  resolver: '<rootDir>/config/jestResolver.js',
-  transform: { 'usedParts\\.mjs$': '<rootDir>/config/jestUsedParts.js' },
+  resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],

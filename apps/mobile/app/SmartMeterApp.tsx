@@ -10,6 +10,7 @@ import { queryPersistence } from '@/lib/queryPersistence';
 import { palettes, SchemeContext } from '@/lib/theme';
 import { restoreSession } from '@/lib/tokens';
 import { watchConnection } from '@/lib/watchConnection';
+import { Toast } from '@/shared/components/Toast';
 import { useAuthStore } from '@/stores/authStore';
 import { CrashBoundary } from './CrashBoundary';
 import { RootNavigator } from './RootNavigator';
@@ -38,6 +39,7 @@ export function SmartMeterApp() {
             >
               <StatusBar style="auto" />
               <CrashBoundary>{sessionRestored && cacheRestored && <RootNavigator />}</CrashBoundary>
+              <Toast />
             </PersistQueryClientProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -12,7 +12,7 @@ test('figures from an earlier day do not pass for today’s when the server is o
   const updatedAt = new Date(2026, 5, 18, 14, 5).getTime();
   jest.setSystemTime(new Date(2026, 5, 20));
   queryClient.setQueryData(queryKeys.meters, [meter]);
-  queryClient.setQueryData([...queryKeys.meter(meter.id), 'insights'], insightsOf(), { updatedAt });
+  queryClient.setQueryData(queryKeys.ofMeter(meter.id, 'insights'), insightsOf(), { updatedAt });
   backend.reachable = false;
 
   renderPage(InsightsPage, { meterId: meter.id });

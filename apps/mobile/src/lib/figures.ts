@@ -7,7 +7,6 @@ import {
 } from '@smart-meter/core/money/format';
 import { i18n } from './i18n';
 import { phoneLocale } from './locale';
-import { quickText } from './quickText';
 
 /** Stands for a figure that is not known, which is never the same as 0. */
 export const UNKNOWN = '—';
@@ -18,7 +17,7 @@ export const numberText = (value: number | string, maxDigits?: number) =>
 const kWhNumberText = (energyWh: number) => formatKWh(energyWh, phoneLocale());
 
 export const kWhText = (energyWh: number | null) =>
-  energyWh === null ? UNKNOWN : quickText('kWh', { value: kWhNumberText(energyWh) });
+  energyWh === null ? UNKNOWN : i18n.t('kWh', { value: kWhNumberText(energyWh) });
 
 export const moneyText = (amount: string | null, currency: string | null) =>
   amount === null || currency === null ? UNKNOWN : formatMoney(amount, currency, phoneLocale());

@@ -1,15 +1,45 @@
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { useConnectionStore } from '@/stores/connectionStore';
-import { hasStatus, RequestFailure } from './failure';
+import { hasCode, hasStatus, RequestFailure, UnconfirmedWrite } from './failure';
 import { renewAccessToken, validAccessToken } from './tokens';
 import { transport } from './transport';
+import { idempotencyKeyFor, markAnswered } from './unansweredWrites';
 
-async function request<Body>(config: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
-  if (config.method !== 'get' && !useConnectionStore.getState().hasNetwork) {
-    throw new RequestFailure('offline');
+type Request = AxiosRequestConfig & { url: string };
+
+/** A phone gives a file as its address, and a browser as a `File`, which has no JSON. */
+const identityOf = (body: unknown) =>
+  typeof File !== 'undefined' && body instanceof File
+    ? [body.name, body.size, body.lastModified]
+    : body;
+
+/** No answer, or one that may be a proxy's: the server may have done the work all the same. */
+const leavesDoubt = (error: unknown) =>
+  error instanceof RequestFailure &&
+  !hasCode(error, 'cancelled') &&
+  ((error.status ?? 500) >= 500 || hasCode(error, 'in_progress'));
+
+async function write<Body>(config: Request) {
+  const { method, url, params, data } = config;
+  const key = idempotencyKeyFor(url, [method, params, identityOf(data)]);
+  try {
+    const headers = { ...config.headers, 'Idempotency-Key': key };
+    const response = await transport.request<Body>({ ...config, headers });
+    markAnswered(url);
+    return response;
+  } catch (error) {
+    if (leavesDoubt(error)) throw new UnconfirmedWrite(error as RequestFailure);
+    // These two are given before the server looks at the key.
+    if (!hasStatus(error, 401) && !hasStatus(error, 429)) markAnswered(url);
+    throw error;
   }
+}
+
+async function request<Body>(config: Request): Promise<AxiosResponse<Body>> {
+  const isRead = config.method === 'get';
+  if (!isRead && !useConnectionStore.getState().hasNetwork) throw new RequestFailure('offline');
   const send = (token: string) =>
-    transport.request<Body>({
+    (isRead ? transport.request : write)<Body>({
       ...config,
       headers: { ...config.headers, Authorization: `Bearer ${token}` },
     });
@@ -28,9 +58,10 @@ const withoutBody =
   <Body = unknown>(url: string, config?: AxiosRequestConfig) =>
     request<Body>({ ...config, method, url });
 
+/** Always with a body: some phones' network stacks mishandle a POST without one. */
 const withBody =
   (method: string) =>
-  <Body = unknown>(url: string, data?: unknown, config?: AxiosRequestConfig) =>
+  <Body = unknown>(url: string, data: unknown = {}, config?: AxiosRequestConfig) =>
     request<Body>({ ...config, method, url, data });
 
 /** The API as the signed-in user: adds the token, and on a 401 refreshes it and tries once more. */

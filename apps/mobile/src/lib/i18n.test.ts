@@ -1,10 +1,12 @@
-import { i18n } from './i18n';
-
-test('plurals do not need Intl.PluralRules, which Hermes lacks', () => {
-  const rules = jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
-    throw new TypeError('not a constructor');
+test('plural rules are real where the engine has none, as in Hermes', () => {
+  const builtIn = Intl.PluralRules;
+  delete Intl.PluralRules;
+  jest.isolateModules(() => {
+    const { i18n } = jest.requireActual('./i18n');
+    const meters = { meters_one: 'licznik', meters_few: 'liczniki', meters_many: 'liczników' };
+    i18n.addResourceBundle('pl', 'common', meters);
+    const words = [1, 3, 5].map((count) => i18n.t('meters', { count, lng: 'pl' }));
+    expect(words).toEqual(['licznik', 'liczniki', 'liczników']);
   });
-  const titles = [0, 1, 3].map((count) => i18n.t('dashboard:phases.title', { count }));
-  expect(rules).toHaveBeenCalled();
-  expect(titles).toEqual(['Phases', 'Phase', 'Phases']);
+  Intl.PluralRules = builtIn;
 });

@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 

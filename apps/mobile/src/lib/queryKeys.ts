@@ -1,9 +1,15 @@
+const meter = (meterId: string) => ['meter', meterId] as const;
+
 export const queryKeys = {
   me: ['me'],
   meters: ['meters'],
-  /** Every key about one meter starts with this, so that its data can be dropped at once. */
-  meter: (meterId: string) => ['meter', meterId] as const,
   leftJoin: ['leftJoin'],
   alertRules: ['alertRules'],
   alertEvents: ['alertEvents'],
+  notificationPermission: ['notificationPermission'],
+  everyMeter: ['meter'],
+  /** Every key about one meter starts with this, so that its data can be dropped at once. */
+  meter,
+  ofMeter: (meterId: string, subject: string, ...params: unknown[]) =>
+    [...meter(meterId), subject, ...params] as const,
 } as const;

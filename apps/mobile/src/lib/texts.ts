@@ -8,6 +8,7 @@ export const commonTexts = {
   done: 'Done',
   retry: 'Retry',
   save: 'Save',
+  saved: 'Saved',
   search: 'Search',
   loading: 'Loading',
   showSecret: 'Show password',
@@ -85,7 +86,7 @@ export const commonTexts = {
   noMatch: { title: 'Nothing matches', message: 'Check the spelling, or try a shorter word.' },
   discard: {
     title: 'Discard changes?',
-    message: 'What you entered has not been saved.',
+    message: 'What you entered here will be lost.',
     confirm: 'Discard',
     keep: 'Keep editing',
   },
@@ -96,6 +97,9 @@ export const commonTexts = {
   failure: {
     offline: 'You are offline, so nothing was changed. Try again when you are connected.',
     unreachable: 'The server could not be reached. Check your connection and try again.',
+    unconfirmed:
+      'The server did not confirm this, so it may or may not have been done. Try again: it will not be done twice.',
+    outcomeUnknown: 'The server was interrupted. Check whether this was done before you try again.',
     rateLimited: 'Too many attempts. Wait a few minutes and try again.',
     notFound: 'This is no longer in your account. It may have been deleted or handed over.',
     server: 'The server has a problem. Try again in a moment.',

@@ -9,6 +9,7 @@ import { queryClient } from './queryClient';
 import { endedTokenVault, refreshTokenVault } from './refreshTokenVault';
 import { routes } from './routes';
 import { transport } from './transport';
+import { forgetUnansweredWrites } from './unansweredWrites';
 
 const RENEW_AHEAD_MS = MINUTE_MS;
 const SIGNED_IN_MARK = 'signedIn';
@@ -28,6 +29,7 @@ function holdAccessToken(accessToken: string) {
 
 async function clearPhoneData() {
   queryClient.clear();
+  forgetUnansweredWrites();
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
   eraseSharedCsvs();
 }

@@ -5,7 +5,16 @@ import { createMemoryApi, fixedTokens, type MemoryRequest } from './memory-api/m
 
 /** Points the app's real HTTP client at the in-memory routes, and signs their user in. */
 export async function fakeBackend({ signedIn = true } = {}) {
-  const backend = { ...createMemoryApi(), reachable: true, calls: [] as MemoryRequest[] };
+  const backend = {
+    ...createMemoryApi(),
+    reachable: true,
+    /** This many of the next writes are done, and their replies lost. */
+    repliesToLose: 0,
+    /** While set, replies wait for it. */
+    held: null as Promise<unknown> | null,
+    calls: [] as MemoryRequest[],
+  };
+  const replies = new Map<unknown, ReturnType<typeof backend.request>>();
 
   transport.defaults.adapter = async (config) => {
     const url = new URL(transport.getUri(config));
@@ -13,12 +22,20 @@ export async function fakeBackend({ signedIn = true } = {}) {
       method: config.method!.toUpperCase(),
       path: url.pathname,
       query: Object.fromEntries(url.searchParams),
-      body: config.data && JSON.parse(config.data),
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       token: config.headers.Authorization?.toString().replace('Bearer ', ''),
     };
     backend.calls.push(request);
-    if (!backend.reachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    const { status, body } = backend.request(request);
+    const noAnswer = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    if (!backend.reachable) throw noAnswer;
+    const key = config.headers['Idempotency-Key'];
+    const { status, body } = replies.get(key) ?? backend.request(request);
+    if (key && status < 500 && status !== 401 && status !== 429) replies.set(key, { status, body });
+    if (backend.held) await backend.held;
+    if (key && backend.repliesToLose > 0) {
+      backend.repliesToLose -= 1;
+      throw noAnswer;
+    }
     const headers = { 'content-type': typeof body === 'string' ? 'text/html' : 'application/json' };
     const response = { status, statusText: '', data: body, headers, config };
     if (status >= 400) throw new AxiosError('Refused', undefined, config, undefined, response);

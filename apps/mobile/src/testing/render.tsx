@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { queryClient } from '@/lib/queryClient';
+import { Toast } from '@/shared/components/Toast';
 
 const Stack = createNativeStackNavigator();
 const DESTINATIONS = [
@@ -35,6 +36,7 @@ export function renderPage(Page: ComponentType<any>, params?: object) {
           ))}
         </Stack.Navigator>
       </NavigationContainer>
+      <Toast />
     </QueryClientProvider>,
   );
   return { ...view, navigation };

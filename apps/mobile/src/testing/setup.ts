@@ -5,6 +5,7 @@ import { queryClient } from '@/lib/queryClient';
 import { endedTokenVault, refreshTokenVault } from '@/lib/refreshTokenVault';
 import { useAuthStore } from '@/stores/authStore';
 import { useConnectionStore } from '@/stores/connectionStore';
+import { hideToast } from '@/stores/toastStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -35,6 +36,11 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: { extra: { serverUrl: 'https://server.test', trustedRoots: [] } } },
 }));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => 'installation-id',
+  getRandomBytes: (count) => require('node:crypto').randomBytes(count),
+}));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]),
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/Berlin' }]),
@@ -50,6 +56,7 @@ jest.mock('expo-secure-store', () => {
 
 beforeEach(async () => {
   queryClient.clear();
+  hideToast();
   useAuthStore.setState(useAuthStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
   await Promise.all([AsyncStorage.clear(), refreshTokenVault.erase(), endedTokenVault.erase()]);

@@ -3,15 +3,15 @@ import { hasSolar } from '@smart-meter/core/meter';
 import type { Figures } from '@smart-meter/core/power/figures';
 import type { Quantity } from '@/features/live/powerColors';
 import { spokenGrid, spokenPower } from '@/features/live/powerText';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 
 export const quantitiesOf = (meter: Meter): Quantity[] =>
   hasSolar(meter.kind) ? ['solarW', 'gridW', 'loadW'] : ['gridW', 'loadW'];
 
 export const quantityName = (meter: Meter, quantity: Quantity) =>
   quantity === 'loadW' && meter.unmeteredSolar
-    ? quickText('dashboard:gridPartLoad')
-    : quickText(`dashboard:quantity.${quantity}`);
+    ? i18n.t('dashboard:gridPartLoad')
+    : i18n.t(`dashboard:quantity.${quantity}`);
 
 /** Such as "Solar: 3.00 kilowatts, Grid: exporting 1.00 kilowatts". */
 export function spokenFigures(
@@ -22,7 +22,7 @@ export function spokenFigures(
 ) {
   const spoken = quantities
     .map((quantity) =>
-      quickText('dashboard:spoken', {
+      i18n.t('dashboard:spoken', {
         name: quantityName(meter, quantity),
         value:
           figures && quantity === 'gridW'
@@ -31,5 +31,5 @@ export function spokenFigures(
       }),
     )
     .join(', ');
-  return isLive || !figures ? spoken : quickText('live:spoken.stale', { figures: spoken });
+  return isLive || !figures ? spoken : i18n.t('live:spoken.stale', { figures: spoken });
 }

@@ -2,7 +2,7 @@ import { gridDirection } from '@smart-meter/core/power/figures';
 import { formatFixed, formatKw, roundForDisplay } from '@smart-meter/core/power/kilowatts';
 import { getLocales } from 'expo-localization';
 import { phoneClockFormat } from '@/lib/locale';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 
 // Read once: these are needed for every frame, and looking them up is slow.
 let decimalMark: string | undefined;
@@ -18,15 +18,15 @@ export const fixedDigits = (value: number, decimals: number) =>
   formatFixed(value, decimals, localDecimalMark());
 
 export const kwText = (watts: number | null, signed = false) =>
-  kwDigits(watts, signed) + (watts === null ? '' : `\u00a0${quickText('live:unit')}`);
+  kwDigits(watts, signed) + (watts === null ? '' : `\u00a0${i18n.t('live:unit')}`);
 
 export const spokenPower = (watts: number | null) =>
   watts === null
-    ? quickText('live:spoken.unknown')
-    : quickText('live:spoken.power', { value: kwDigits(watts) });
+    ? i18n.t('live:spoken.unknown')
+    : i18n.t('live:spoken.power', { value: kwDigits(watts) });
 
 export const spokenGrid = (gridW: number) =>
-  quickText(`live:spoken.${gridDirection(roundForDisplay(gridW))}`, {
+  i18n.t(`live:spoken.${gridDirection(roundForDisplay(gridW))}`, {
     value: kwDigits(Math.abs(gridW)),
   });
 

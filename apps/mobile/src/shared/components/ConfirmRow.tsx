@@ -1,5 +1,5 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import type { Write } from '../hooks/useWrite';
 import { ConfirmSheet } from './ConfirmSheet';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -12,7 +12,7 @@ interface Props {
   message: string;
   confirmLabel: string;
   danger?: boolean;
-  action: UseMutationResult<unknown, Error, void>;
+  action: Write;
 }
 
 /** A row that asks before it acts, and keeps the question open if the action fails. */

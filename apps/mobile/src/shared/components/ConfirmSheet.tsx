@@ -24,7 +24,7 @@ interface Props {
 export function ConfirmSheet({ visible, title, message, onClose, children, ...confirm }: Props) {
   const { t } = useTranslation();
   return (
-    <Sheet visible={visible} title={title} onClose={onClose}>
+    <Sheet visible={visible} title={title} busy={confirm.loading} onClose={onClose}>
       <AppText color="muted">{message}</AppText>
       {children}
       <FailureBanner error={confirm.error} />
@@ -35,7 +35,12 @@ export function ConfirmSheet({ visible, title, message, onClose, children, ...co
           loading={confirm.loading}
           onPress={confirm.onConfirm}
         />
-        <Button variant="secondary" label={confirm.cancelLabel ?? t('cancel')} onPress={onClose} />
+        <Button
+          variant="secondary"
+          label={confirm.cancelLabel ?? t('cancel')}
+          disabled={confirm.loading}
+          onPress={onClose}
+        />
       </View>
     </Sheet>
   );

@@ -8,7 +8,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
     <EmptyState
       icon="cloud-offline-outline"
       title={t('couldNotLoad')}
-      message={describeFailure(error)}
+      message={describeFailure(error, { changing: false })}
       action={{ label: t('retry'), icon: 'refresh', variant: 'secondary', onPress: onRetry }}
     />
   );

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space, themedStyles } from '@/lib/theme';
 import { useFocusedFieldInView } from '../hooks/useFocusedFieldInView';
+import { useIsWriting } from '../hooks/useWrite';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -15,18 +16,26 @@ interface Props {
   onClose: () => void;
   /** Something was typed: closing asks first. */
   dirty?: boolean;
+  /** Its action is under way, and closing would not stop it. */
+  busy?: boolean;
   /** False gives the full height to a list that scrolls by itself. */
   scroll?: boolean;
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, dirty, scroll = true, children }: Props) {
+export function Sheet({ visible, title, onClose, dirty, busy, scroll = true, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const focusedFieldInView = useFocusedFieldInView();
   const [asking, setAsking] = useState(false);
-  const requestClose = () => (dirty ? setAsking(true) : onClose());
+  const writing = useIsWriting();
+  const mustWait = busy || (dirty && writing);
+  const requestClose = () => {
+    if (mustWait) return;
+    if (dirty) setAsking(true);
+    else onClose();
+  };
   const discard = () => {
     setAsking(false);
     onClose();
@@ -59,7 +68,15 @@ export function Sheet({ visible, title, onClose, dirty, scroll = true, children 
             <AppText variant="figure" heading={2} style={styles.fill}>
               {asking ? t('discard.title') : title}
             </AppText>
-            {!asking && <IconButton bare icon="close" label={t('close')} onPress={requestClose} />}
+            {!asking && (
+              <IconButton
+                bare
+                icon="close"
+                label={t('close')}
+                disabled={mustWait}
+                onPress={requestClose}
+              />
+            )}
           </View>
           {asking && (
             <View style={content}>

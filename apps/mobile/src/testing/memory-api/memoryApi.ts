@@ -28,7 +28,10 @@ export const fixedTokens = (userId: string): Tokens => ({
   refresh_token: `refresh-${userId}`,
 });
 
-/** The server's routes in memory, for app tests. A contract test holds it to the real server. */
+/**
+ * The server's core routes in memory, for app tests. A contract test holds it to the real server.
+ * It takes no further routes: a test scripts their answers with `on`.
+ */
 export function createMemoryApi() {
   const state = createState();
   const handlers: Handlers = { ...accountRoutes, ...meterRoutes, ...alertRoutes, ...historyRoutes };
@@ -64,8 +67,16 @@ export function createMemoryApi() {
     if (openRoutes[route]) return openRoutes[route](body);
     const caller = holderOf('access_token', token) ?? refuse('unauthorized');
     for (const [pattern, handler] of Object.entries(handlers)) {
-      const match = new RegExp(`^${pattern.replace(':id', '([^/]+)')}$`).exec(route);
-      if (match) return handler({ state, user: caller, id: match[1] ?? '', query, body });
+      const match = new RegExp(`^${pattern.replace(/:\w+/g, '([^/]+)')}$`).exec(route);
+      if (match)
+        return handler({
+          state,
+          user: caller,
+          id: match[1] ?? '',
+          params: match.slice(1),
+          query,
+          body,
+        });
     }
     return refuse('not_found');
   }

@@ -25,6 +25,8 @@ export interface Call {
   user: State['users'][number];
   /** The path's `:id`. */
   id: string;
+  /** All the path's `:names`, in order. */
+  params: string[];
   query: Record<string, string>;
   body: unknown;
 }
@@ -43,8 +45,8 @@ export class Refusal extends Error {
   }
 }
 
-export function refuse(code: ErrorCode): never {
-  throw new Refusal(code);
+export function refuse(code: ErrorCode, message?: string): never {
+  throw new Refusal(code, message);
 }
 
 export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown) {

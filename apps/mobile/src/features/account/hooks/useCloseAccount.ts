@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { endSession } from '@/lib/tokens';
+import { useWrite } from '@/shared/hooks/useWrite';
 import { meService } from '../services/me.service';
 
 export const useCloseAccount = () =>
-  useMutation({ mutationFn: meService.remove, onSuccess: () => endSession() });
+  useWrite({ mutationFn: meService.remove, onSuccess: () => endSession() });

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useWrite } from '@/shared/hooks/useWrite';
 import { meService } from '../services/me.service';
 
-export const usePasswordChange = () => useMutation({ mutationFn: meService.changePassword });
+export const usePasswordChange = () => useWrite({ mutationFn: meService.changePassword });

@@ -9,7 +9,6 @@ import { createLocalPushGateway } from '../testing/localPushGateway';
 import { useAlertDelivery } from './useAlertDelivery';
 import { useUnreadAlertCount } from './useAlertEvents';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'installation-id' }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/queryKeys';
 import { notifier } from '../services/notifier';
 
 export function useNotificationPermission() {
   // Never fresh, so that it is read again on the way back from the system's settings.
   const { data: permission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
+    queryKey: queryKeys.notificationPermission,
     queryFn: () => notifier.permission(),
     staleTime: 0,
     meta: { persist: false },

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { AlertRule } from '@smart-meter/core/api/alerts';
 import { queryClient } from '@/lib/queryClient';
+import { useWrite } from '@/shared/hooks/useWrite';
 import type { RuleDraft } from '../schemas/rule.schema';
 import { rulesService } from '../services/alerts.service';
 import { rulesQuery } from './useAlertRules';
@@ -20,14 +20,14 @@ const listRule = (saved: AlertRule) =>
   );
 
 export const useSaveRule = (id?: string) =>
-  useMutation({
+  useWrite({
     mutationFn: (draft: RuleDraft) =>
       id ? rulesService.change(id, draft) : rulesService.create({ ...draft, enabled: true }),
     onSuccess: listRule,
   });
 
 export const useToggleRule = () =>
-  useMutation({
+  useWrite({
     mutationFn: ({ id, enabled }: Pick<AlertRule, 'id' | 'enabled'>) =>
       rulesService.change(id, { enabled }),
     onSuccess: listRule,
@@ -36,7 +36,7 @@ export const useToggleRule = () =>
   });
 
 export const useDeleteRule = (id: string, onDeleted: () => void) =>
-  useMutation({
+  useWrite({
     mutationFn: () => rulesService.remove(id),
     onSuccess: () => editList((rules) => rules.filter((rule) => rule.id !== id)).then(onDeleted),
   });

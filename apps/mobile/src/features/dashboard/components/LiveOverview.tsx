@@ -3,7 +3,6 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { useAwaitsFrame } from '@/features/live/hooks/useAwaitsFrame';
 import { WiringStatus, WiringWarnings } from '@/features/wiring';
 import { LoadingCards } from '@/shared/components/LoadingCards';
-import { useStage } from '@/shared/hooks/useStage';
 import { PowerChartCard } from './chart/PowerChartCard';
 import { FlowCard } from './flow/FlowCard';
 import { PhaseTable } from './phases/PhaseTable';
@@ -13,7 +12,6 @@ import { TodayStrip } from './TodayStrip';
 export function LiveOverview({ meter }: { meter: Meter }) {
   const navigation = useNavigation();
   const meterId = meter.id;
-  const stage = useStage(2);
   if (useAwaitsFrame(meterId)) return <LoadingCards height={200} />;
   return (
     <>
@@ -29,8 +27,8 @@ export function LiveOverview({ meter }: { meter: Meter }) {
       >
         <WiringStatus meter={meter} />
       </PhaseTable>
-      {stage >= 1 && <PowerChartCard meter={meter} />}
-      {stage >= 2 && <TodayStrip meter={meter} />}
+      <PowerChartCard meter={meter} />
+      <TodayStrip meter={meter} />
     </>
   );
 }

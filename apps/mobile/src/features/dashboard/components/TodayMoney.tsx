@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Figure } from '@/shared/components/Figure';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { moneyText } from '@/lib/figures';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useRoom } from '@/shared/hooks/useRoom';
 
@@ -24,7 +24,7 @@ export function TodayMoney({ meter, today }: { meter: Meter; today: Summary }) {
               testID={`today-${name}`}
               size={isTight ? 'heading' : 'figure'}
               color={name === 'savings' && amount !== null ? 'exportText' : 'ink'}
-              label={quickText(`dashboard:today.${name}`)}
+              label={i18n.t(`dashboard:today.${name}`)}
               value={moneyText(amount, today.currency)}
             />
           </View>

@@ -9,7 +9,7 @@ import { Divider } from '@/shared/components/Divider';
 import { Figure } from '@/shared/components/Figure';
 import { kWhText } from '@/lib/figures';
 import { useTodayTotals } from '@/features/energy/hooks/useTodayTotals';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { space, type ColorName } from '@/lib/theme';
 import { Card } from '@/shared/components/Card';
 import { ErrorState } from '@/shared/components/ErrorState';
@@ -57,7 +57,7 @@ function TodayFigures({ meter, today }: { meter: Meter; today: Summary }) {
               testID={`today-${name}`}
               size={isTight ? 'heading' : 'figure'}
               mark={MARKS[name]}
-              label={quickText(
+              label={i18n.t(
                 `dashboard:today.${name === 'consumedWh' && meter.unmeteredSolar ? 'gridPartConsumed' : name}`,
               )}
               value={kWhText(known ? today[name] : null)}

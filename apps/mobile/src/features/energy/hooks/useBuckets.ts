@@ -8,7 +8,7 @@ import { useRefreshInterval } from '@/shared/hooks/useRefreshInterval';
 export function useBuckets(meterId: string, query: BucketsQuery, refreshMs?: number) {
   const interval = useRefreshInterval(refreshMs);
   return useQuery({
-    queryKey: [...queryKeys.meter(meterId), 'buckets', query],
+    queryKey: queryKeys.ofMeter(meterId, 'buckets', query),
     queryFn: () => energyService.buckets(meterId, query),
     refetchInterval: query.from === undefined && interval,
   });

@@ -1,12 +1,12 @@
 import type { Granularity } from '@smart-meter/core/api/energy';
 import type { Meter } from '@smart-meter/core/api/meters';
-import { useMutation } from '@tanstack/react-query';
 import { shareCsv } from '@/lib/csvFiles';
 import { toApiRange, type DateSpan } from '@/lib/dates';
+import { useWrite } from '@/shared/hooks/useWrite';
 import { energyService } from '../services/energy.service';
 
 export function useCsvExport(meter: Meter) {
-  return useMutation({
+  return useWrite({
     mutationFn: async ({ span, granularity }: { span: DateSpan; granularity: Granularity }) => {
       const content = await energyService.csv(meter.id, { granularity, ...toApiRange(span) });
       // The serial, unlike the meter's name, is safe in a file name.

@@ -7,7 +7,7 @@ import { useRefreshInterval } from '@/shared/hooks/useRefreshInterval';
 /** Without dates: today in the meter's zone, which also tells what that date is. */
 export function useSummary(meterId: string, range: SummaryQuery = {}, refreshMs?: number) {
   return useQuery({
-    queryKey: [...queryKeys.meter(meterId), 'summary', range],
+    queryKey: queryKeys.ofMeter(meterId, 'summary', range),
     queryFn: () => energyService.summary(meterId, range),
     refetchInterval: useRefreshInterval(refreshMs),
   });

@@ -93,7 +93,7 @@ test('a refused system cost keeps the sheet and what was typed', async () => {
   backend.reachable = false;
   fireEvent.changeText(screen.getByLabelText('System cost'), '3,50,000');
   fireEvent.press(screen.getByText('Save'));
-  expect(await screen.findByText(/could not be reached/)).toBeOnTheScreen();
+  expect(await screen.findByText(/did not confirm this/)).toBeOnTheScreen();
   expect(backend.calls.at(-1)?.body).toEqual({ systemCost: '350000', savedBefore: null });
   expect(screen.getByLabelText('System cost')).toHaveDisplayValue('3,50,000');
 });

@@ -4,7 +4,6 @@ import { Explanation } from '@/shared/components/Explanation';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { Banner } from '@/shared/components/Banner';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { useStage } from '@/shared/hooks/useStage';
 import type { InsightProps } from '../types';
 import { FactsCard } from './FactsCard';
 import { LifetimeCard } from './LifetimeCard';
@@ -18,7 +17,6 @@ import { TypicalDayCard } from './TypicalDayCard';
 export function InsightsReport(props: InsightProps) {
   const { t } = useTranslation('insights');
   const { meter, insights } = props;
-  const stage = useStage(5);
   if (insights.lifetime.coverage === 'none') {
     return (
       <EmptyState icon="hourglass-outline" title={t('empty.title')} message={t('empty.message')}>
@@ -32,11 +30,9 @@ export function InsightsReport(props: InsightProps) {
         <>
           <LifetimeCard {...props} />
           <PaybackCard {...props} />
-          {stage >= 1 && (
-            <Section title={t('sections.period')}>
-              <PeriodSection {...props} />
-            </Section>
-          )}
+          <Section title={t('sections.period')}>
+            <PeriodSection {...props} />
+          </Section>
         </>
       ) : (
         <>
@@ -44,21 +40,15 @@ export function InsightsReport(props: InsightProps) {
           <PeriodSection {...props} />
         </>
       )}
-      {stage >= 2 && (
-        <Section title={t('sections.trends')}>
-          <TypicalDayCard {...props} />
-          {stage >= 3 && <MonthComparisonCard {...props} />}
-          {stage >= 4 && insights.solarByMonth && (
-            <SolarByMonthCard months={insights.solarByMonth} />
-          )}
-        </Section>
-      )}
-      {stage >= 5 && (
-        <Section title={t('sections.facts')}>
-          <FactsCard {...props} />
-        </Section>
-      )}
-      {stage >= 5 && !!insights.currency && (
+      <Section title={t('sections.trends')}>
+        <TypicalDayCard {...props} />
+        <MonthComparisonCard {...props} />
+        {insights.solarByMonth && <SolarByMonthCard months={insights.solarByMonth} />}
+      </Section>
+      <Section title={t('sections.facts')}>
+        <FactsCard {...props} />
+      </Section>
+      {!!insights.currency && (
         <>
           <Explanation center>{t('rounding')}</Explanation>
           <SetTariffButton meterId={meter.id} label={t('editTariff')} />

@@ -5,7 +5,7 @@ import { insightsService } from '../services/insights.service';
 
 export function useInsights(meterId: string) {
   return useQuery({
-    queryKey: [...queryKeys.meter(meterId), 'insights'],
+    queryKey: queryKeys.ofMeter(meterId, 'insights'),
     queryFn: () => insightsService.read(meterId),
     refetchInterval: useRefreshInterval(),
   });

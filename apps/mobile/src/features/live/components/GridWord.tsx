@@ -1,6 +1,6 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { gridDirection } from '@smart-meter/core/power/figures';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { AppText, type AppTextProps } from '@/shared/components/AppText';
 import { useSign } from '../hooks/useFigure';
 import { useIsLive } from '../hooks/useLive';
@@ -17,7 +17,7 @@ export function GridWord({ meterId, phase, ...text }: Props) {
   const { text: color } = paintOf('gridW', sign, useIsLive(meterId));
   return (
     <AppText variant="caption" color={color} {...text}>
-      {quickText(`live:direction.${gridDirection(sign ?? 0)}`)}
+      {i18n.t(`live:direction.${gridDirection(sign ?? 0)}`)}
     </AppText>
   );
 }

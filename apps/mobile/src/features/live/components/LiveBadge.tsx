@@ -1,4 +1,4 @@
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { radius } from '@/lib/theme';
 import { Badge } from '@/shared/components/Badge';
 import { Skeleton } from '@/shared/components/Skeleton';
@@ -13,7 +13,7 @@ export function LiveBadge({ meterId }: { meterId: string }) {
       dot
       testID="live-badge"
       tone={isLive ? 'good' : 'neutral'}
-      label={quickText(isLive ? 'live:live' : 'live:offline')}
+      label={i18n.t(isLive ? 'live:live' : 'live:offline')}
     />
   );
 }

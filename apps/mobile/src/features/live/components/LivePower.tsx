@@ -1,6 +1,6 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { StyleSheet } from 'react-native';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { AppText, type AppTextProps } from '@/shared/components/AppText';
 import type { MeterLive } from '@/stores/liveStore';
 import { useSign } from '../hooks/useFigure';
@@ -8,7 +8,7 @@ import { useIsLive } from '../hooks/useLive';
 import { paintOf, type Quantity } from '../powerColors';
 import { kwDigits } from '../powerText';
 import { wattsIn } from '../shownFigures';
-import { LiveText } from './LiveLeaves';
+import { LiveText } from './LiveText';
 
 interface Props extends AppTextProps {
   meterId: string;
@@ -27,7 +27,7 @@ export function LivePower({ meterId, quantity, phase, withUnit, style, ...text }
   return (
     <AppText numberOfLines={1} color={color} style={[styles.digits, style]} {...text}>
       <LiveText meterId={meterId} read={digits} />
-      {withUnit && sign !== null && `\u00a0${quickText('live:unit')}`}
+      {withUnit && sign !== null && `\u00a0${i18n.t('live:unit')}`}
     </AppText>
   );
 }

@@ -1,14 +1,14 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { StyleSheet, View } from 'react-native';
 import { formatMoment } from '@/lib/locale';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { useAwaitsFrame } from '../hooks/useAwaitsFrame';
 import { useIsLive } from '../hooks/useLive';
 import { clockText } from '../powerText';
 import { LiveBadge } from './LiveBadge';
-import { LiveText } from './LiveLeaves';
+import { LiveText } from './LiveText';
 
 /** The badge and the last update time. Screen readers hear of a change of status only. */
 export function LiveStatus({ meter }: { meter: Meter }) {
@@ -42,9 +42,9 @@ function LastUpdate({ meter }: { meter: Meter }) {
 }
 
 function updateText(at: string | null, withSeconds: boolean) {
-  if (at === null) return quickText('live:noUpdate');
+  if (at === null) return i18n.t('live:noUpdate');
   const time = withSeconds ? clockText(Date.parse(at)) : formatMoment(at);
-  return quickText('live:lastUpdate', { time });
+  return i18n.t('live:lastUpdate', { time });
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import { fetchRecentPower, RECENT_KEY } from '../services/recent.service';
 /** Keeps the meter's last 15 minutes in the live store: the server's memory, then each frame. */
 export function useTrail(meterId: string) {
   const { data, dataUpdatedAt, isPending } = useQuery({
-    queryKey: [...queryKeys.meter(meterId), RECENT_KEY],
+    queryKey: queryKeys.ofMeter(meterId, RECENT_KEY),
     queryFn: () => fetchRecentPower(meterId),
     gcTime: 0,
     meta: { persist: false },

@@ -7,7 +7,7 @@ import { LivePower } from '@/features/live/components/LivePower';
 import { useSpokenFigures } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
 import { spokenGrid } from '@/features/live/powerText';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
@@ -28,9 +28,9 @@ export function MeterCard({ meter }: { meter: Meter }) {
   const isLive = useIsLive(meter.id);
   const spoken = useSpokenFigures(meter.id);
 
-  const kind = quickText(`common:kinds.${meter.kind}`);
+  const kind = i18n.t(`common:kinds.${meter.kind}`);
   const unfinished = meter.state === 'provisioning' && !isLive;
-  const status = quickText(isLive ? 'live:live' : 'live:offline');
+  const status = i18n.t(isLive ? 'live:live' : 'live:offline');
   const power = isLive && spoken && spokenGrid(spoken.gridW);
   return (
     <Touchable
@@ -47,8 +47,8 @@ export function MeterCard({ meter }: { meter: Meter }) {
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={isStacked ? 2 : 1}>
             {unfinished
-              ? quickText('meterList:settingUp')
-              : quickText('meterList:details', { kind, serial: meter.serial })}
+              ? i18n.t('meterList:settingUp')
+              : i18n.t('meterList:details', { kind, serial: meter.serial })}
           </AppText>
           <View style={styles.reading}>
             <View style={styles.power}>

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
+import { useWrite } from '@/shared/hooks/useWrite';
 import { metersService } from '../services/meters.service';
 
 export const useCreateTransfer = (meterId: string) =>
-  useMutation({ mutationFn: () => metersService.createTransfer(meterId) });
+  useWrite({ mutationFn: () => metersService.createTransfer(meterId) });

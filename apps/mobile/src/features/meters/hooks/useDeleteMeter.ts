@@ -1,11 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import { hasStatus } from '@/lib/failure';
+import { useWrite } from '@/shared/hooks/useWrite';
 import { forgetMeter } from '../services/meterCache';
 import { metersService } from '../services/meters.service';
 
 /** `leave` runs before the meter's data is dropped, so that no screen shows it as missing. */
 export const useDeleteMeter = (meterId: string, leave: () => void) =>
-  useMutation({
+  useWrite({
     mutationFn: () =>
       metersService.remove(meterId).catch((error: unknown) => {
         // A retry after a lost reply finds it gone already.

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { useWrite } from '@/shared/hooks/useWrite';
 import { rememberMeter } from '../services/meterCache';
 import { metersService } from '../services/meters.service';
 
 export const useRedeemCode = () =>
-  useMutation({ mutationFn: metersService.redeem, onSuccess: rememberMeter });
+  useWrite({ mutationFn: metersService.redeem, onSuccess: rememberMeter });

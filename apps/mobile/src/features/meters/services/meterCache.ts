@@ -17,7 +17,7 @@ export const metersQuery = queryOptions({
 
 function cachedMeterIds() {
   const listed = queryClient.getQueryData<Meter[]>(queryKeys.meters) ?? [];
-  const queries = queryClient.getQueryCache().findAll({ queryKey: ['meter'] });
+  const queries = queryClient.getQueryCache().findAll({ queryKey: queryKeys.everyMeter });
   const withData = queries.filter(({ state }) => state.data !== undefined);
   return new Set([
     ...listed.map(({ id }) => id),

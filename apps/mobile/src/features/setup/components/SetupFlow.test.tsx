@@ -140,7 +140,7 @@ it('shows a failed save and keeps the name, then finishes without a tariff', asy
 
   backend.reachable = false;
   await tap('Finish');
-  await see(/could not be reached/);
+  await see(/did not confirm this/);
   expect(record()!.name).toBe(SERIAL);
 
   backend.reachable = true;

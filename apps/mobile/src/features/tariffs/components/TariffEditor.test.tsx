@@ -86,7 +86,7 @@ test('a failed save is shown, and leaving then asks first', async () => {
   await press('Review and save');
   backend.reachable = false;
   await press('Save prices');
-  expect(await screen.findByText(/could not be reached/)).toBeOnTheScreen();
+  expect(await screen.findByText(/did not confirm this/)).toBeOnTheScreen();
 
   fireEvent.press(screen.getByLabelText('Close'));
   fireEvent.press(screen.getByLabelText('Back'));

@@ -10,7 +10,6 @@ import { Card } from '@/shared/components/Card';
 import { DiscardGuard } from '@/shared/components/DiscardGuard';
 import { FailureBanner } from '@/shared/components/FailureBanner';
 import { Page } from '@/shared/components/Page';
-import { useStage } from '@/shared/hooks/useStage';
 import { currentTariff, periodText } from '../history';
 import { useTariffForm } from '../hooks/useTariffForm';
 import { useTariffMutation } from '../hooks/useTariffMutation';
@@ -37,7 +36,6 @@ export function TariffEditor({ meter, history, correcting, newOwner }: Props) {
   const { control, handleSubmit, isDirty } = useTariffForm(meter, tariff);
   const [reviewing, setReviewing] = useState<TariffPrices | null>(null);
   const [finished, setFinished] = useState(false);
-  const stage = useStage(1);
   const save = useTariffMutation(meter.id, tariffService.save);
   const confirm = useTariffMutation(meter.id, tariffService.confirm);
 
@@ -81,7 +79,7 @@ export function TariffEditor({ meter, history, correcting, newOwner }: Props) {
       </Card>
       <MoreCard control={control} />
       {correcting && <RemoveTariffButton entry={correcting} history={history} onRemoved={finish} />}
-      {stage > 0 && !correcting && history.length > 0 && <PriceHistoryCard history={history} />}
+      {!correcting && history.length > 0 && <PriceHistoryCard history={history} />}
       {reviewing && !finished && (
         <SaveTariffSheet
           meterId={meter.id}

@@ -5,7 +5,7 @@ import { tariffService } from '../services/tariff.service';
 /** Every dated tariff of a meter, oldest first. */
 export function usePriceHistory(meterId: string) {
   return useQuery({
-    queryKey: [...queryKeys.meter(meterId), 'tariffs'],
+    queryKey: queryKeys.ofMeter(meterId, 'tariffs'),
     queryFn: () => tariffService.history(meterId),
     // Prices are edited from this, so it is checked each time that a form opens.
     staleTime: 0,

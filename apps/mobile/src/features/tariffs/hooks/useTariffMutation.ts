@@ -1,5 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/queryKeys';
+import { useWrite } from '@/shared/hooks/useWrite';
 
 /** A write to the price history. It reprices everything that is cached about the meter. */
 export function useTariffMutation<Input = void>(
@@ -7,7 +8,7 @@ export function useTariffMutation<Input = void>(
   write: (meterId: string, input: Input) => Promise<unknown>,
 ) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationFn: (input: Input) => write(meterId, input),
     onSuccess: () => {
       void queryClient.invalidateQueries({ queryKey: queryKeys.meter(meterId) });

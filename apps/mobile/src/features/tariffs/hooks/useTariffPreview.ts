@@ -5,7 +5,7 @@ import { tariffService } from '../services/tariff.service';
 
 export function useTariffPreview(meterId: string, input: TariffInput) {
   return useQuery({
-    queryKey: [...queryKeys.meter(meterId), 'tariffPreview', input],
+    queryKey: queryKeys.ofMeter(meterId, 'tariffPreview', input),
     queryFn: () => tariffService.preview(meterId, input),
     placeholderData: keepPreviousData,
     gcTime: 0,

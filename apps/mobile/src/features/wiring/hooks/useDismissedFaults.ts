@@ -7,7 +7,7 @@ const keysOf = ({ kind, phases }: WiringFault) => phases.map((phase) => `${kind}
 /** Kept with the meter's cached data, so it survives a restart and ends with the meter. */
 export function useDismissedFaults(meterId: string) {
   const queryClient = useQueryClient();
-  const queryKey = [...queryKeys.meter(meterId), 'dismissedFaults'];
+  const queryKey = queryKeys.ofMeter(meterId, 'dismissedFaults');
   const { data: dismissed = [] } = useQuery<string[]>({ queryKey, queryFn: skipToken });
   return {
     isDismissed: (fault: WiringFault) => keysOf(fault).every((key) => dismissed.includes(key)),

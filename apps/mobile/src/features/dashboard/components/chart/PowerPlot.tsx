@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fixedDigits, kwText } from '@/features/live/powerText';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { radius } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import type { Tick } from '@/shared/components/charts/axis';
@@ -59,8 +59,8 @@ export function PowerPlot(props: Props) {
   const legend = lines.flatMap(({ label, color, negativeColor }) =>
     negativeColor
       ? [
-          { label: quickText('dashboard:chart.import'), color },
-          { label: quickText('dashboard:chart.export'), color: negativeColor },
+          { label: i18n.t('dashboard:chart.import'), color },
+          { label: i18n.t('dashboard:chart.export'), color: negativeColor },
         ]
       : { label, color },
   );

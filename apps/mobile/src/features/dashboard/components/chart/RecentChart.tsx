@@ -8,7 +8,7 @@ import { useLive } from '@/features/live/hooks/useLive';
 import { useTrail } from '@/features/live/hooks/useTrail';
 import type { Quantity } from '@/features/live/powerColors';
 import { clockText } from '@/features/live/powerText';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import type { Tick } from '@/shared/components/charts/axis';
 import { phaseLines, totalLines } from './powerLines';
 import { PowerPlot } from './PowerPlot';
@@ -41,12 +41,12 @@ function MovingPlot(props: Props & { ticks: Tick[]; loading: boolean }) {
   return (
     <PowerPlot
       testID="recent-chart"
-      label={quickText('dashboard:chart.recentLabel')}
+      label={i18n.t('dashboard:chart.recentLabel')}
       lines={byPhase ? phaseLines(meter, slots, byPhase) : totalLines(meter, slots, phase)}
       ticks={ticks}
       titleOf={(slot) => clockText(startMs + slot * RECENT_STEP_MS)}
       loading={loading}
-      emptyText={quickText('dashboard:chart.noRecent')}
+      emptyText={i18n.t('dashboard:chart.noRecent')}
     />
   );
 }

@@ -5,7 +5,7 @@ import { phasesOf, type Phase } from '@smart-meter/core/meter';
 import { isImpossibleLoad } from '@smart-meter/core/power/figures';
 import type { TrailStep } from '@smart-meter/core/power/trail';
 import { paintOf, type Quantity } from '@/features/live/powerColors';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import type { Curve } from '@/shared/components/charts/curvePaths';
 import { quantitiesOf, quantityName } from '../../quantities';
 
@@ -49,7 +49,7 @@ export const totalLines = (meter: Meter, slots: Slots, phase?: Phase) =>
 export const phaseLines = (meter: Meter, slots: Slots, quantity: Quantity): PowerLine[] =>
   phasesOf(meter.kind).map((phase) => ({
     quantity,
-    label: quickText('dashboard:phases.name', { phase }),
+    label: i18n.t('dashboard:phases.name', { phase }),
     color: `phase${phase}`,
     values: slots.map((step) => wattsIn(step, quantity, phase)),
   }));

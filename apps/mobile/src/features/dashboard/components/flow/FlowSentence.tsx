@@ -3,12 +3,12 @@ import type { MeterFigures } from '@smart-meter/core/power/figures';
 import { situationOf, solarSharePercent } from '@smart-meter/core/power/flows';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LiveText } from '@/features/live/components/LiveLeaves';
+import { LiveText } from '@/features/live/components/LiveText';
 import { useSpokenFigures } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
 import { kwText } from '@/features/live/powerText';
 import { figuresIn } from '@/features/live/shownFigures';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { typography } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { useRoom } from '@/shared/hooks/useRoom';
@@ -18,7 +18,7 @@ import { useFleetStore } from '@/stores/liveStore';
 function sentenceFor(meter: Meter, figures: MeterFigures) {
   const situation = situationOf(figures);
   const explained = situation === 'unexplainedExport' && meter.unmeteredSolar;
-  return quickText(`dashboard:situation.${explained ? 'unmeteredExport' : situation}`, {
+  return i18n.t(`dashboard:situation.${explained ? 'unmeteredExport' : situation}`, {
     grid: kwText(Math.abs(figures.gridW)),
     percent: solarSharePercent(figures) ?? 0,
   });

@@ -1,7 +1,7 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { barPercent } from '@smart-meter/core/power/bars';
 import { View } from 'react-native';
-import { LiveBar } from '@/features/live/components/LiveLeaves';
+import { LiveBar } from '@/features/live/components/LiveText';
 import { useFigure, useSign } from '@/features/live/hooks/useFigure';
 import { useIsLive } from '@/features/live/hooks/useLive';
 import { paintOf, type Quantity } from '@/features/live/powerColors';

@@ -2,12 +2,12 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { phasesOf } from '@smart-meter/core/meter';
 import { IMBALANCE_FROM_W, imbalanceOf } from '@smart-meter/core/power/imbalance';
 import { useTranslation } from 'react-i18next';
-import { LiveText } from '@/features/live/components/LiveLeaves';
+import { LiveText } from '@/features/live/components/LiveText';
 import { useFigure } from '@/features/live/hooks/useFigure';
 import { useLive } from '@/features/live/hooks/useLive';
 import { kwText } from '@/features/live/powerText';
 import { figuresIn } from '@/features/live/shownFigures';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { NoteLine } from '@/shared/components/NoteLine';
 import type { MeterLive } from '@/stores/liveStore';
 
@@ -32,8 +32,8 @@ export function PhaseNote({ meter }: { meter: Meter }) {
 
 function imbalanceText({ frame }: MeterLive) {
   const imbalance = frame && imbalanceOf(figuresIn(frame));
-  if (!imbalance) return quickText('dashboard:phases.tooSmall', { from: kwText(IMBALANCE_FROM_W) });
+  if (!imbalance) return i18n.t('dashboard:phases.tooSmall', { from: kwText(IMBALANCE_FROM_W) });
   const { even, gapW, heaviest, lightest } = imbalance;
   const values = { gap: kwText(gapW), heaviest, lightest };
-  return quickText(`dashboard:phases.${even ? 'even' : 'uneven'}`, values);
+  return i18n.t(`dashboard:phases.${even ? 'even' : 'uneven'}`, values);
 }

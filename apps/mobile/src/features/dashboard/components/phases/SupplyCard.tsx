@@ -1,10 +1,10 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LiveText } from '@/features/live/components/LiveLeaves';
+import { LiveText } from '@/features/live/components/LiveText';
 import { useIsLive, useLive } from '@/features/live/hooks/useLive';
 import { fixedDigits } from '@/features/live/powerText';
-import { quickText } from '@/lib/quickText';
+import { i18n } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
@@ -53,7 +53,7 @@ export function SupplyCard({ meterId, phase }: Props) {
 }
 
 const measureText = (measure: Measure, value = 0) =>
-  quickText(`dashboard:supply.${measure}.value`, { value: fixedDigits(value, DECIMALS[measure]) });
+  i18n.t(`dashboard:supply.${measure}.value`, { value: fixedDigits(value, DECIMALS[measure]) });
 
 function Reading({ meterId, phase, measure }: Props & { measure: Measure }) {
   const { isTight } = useRoom();
