@@ -5,8 +5,7 @@ import { registerAuth } from './accounts/auth';
 import { registerAccountRoutes } from './accounts/routes';
 import { runWritesOnce } from './accounts/write-once';
 import { registerAlertRoutes } from './alerts/routes';
-import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
-import { checkSessionAndMeter } from './energy/history-row';
+import type { ServerContext } from './context';
 import { createLogWriter } from './history/log-writer';
 import { registerEnergyRoutes } from './energy/routes';
 import type { Api } from './http/api';
@@ -16,9 +15,11 @@ import { createLimits } from './http/limits';
 import { serveMetrics } from './http/metrics';
 import { serveWebApp } from './http/web-app';
 import { registerInsightRoutes } from './insights/routes';
+import { announceWrites } from './live/changes';
 import { Feeds } from './live/feeds';
 import { registerRecentRoute } from './live/recent-route';
 import { registerMeterRoutes } from './meters/routes';
+import { closeContext, type ContextOptions, openContext } from './open-context';
 import { startRealtime } from './realtime';
 import { startRetention } from './retention/retention';
 import { refuseCleartext } from './settings';
@@ -68,19 +69,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     );
 
     await registerAuth(app, { context, accessTokens, limits, servesWebApp: Boolean(webAppDir) });
-    const guard = { db: context.db, accessTokens, limits };
     await app.register(async (api: Api) => {
       runWritesOnce(api, context);
-      requireBearer(api, guard);
+      requireBearer(api, accessTokens, limits);
+      announceWrites(api, context.bus);
       registerAccountRoutes(api, context, limits);
       registerMeterRoutes(api, context, limits);
       registerRecentRoute(api, context, feeds);
       registerAlertRoutes(api, context);
       registerTariffRoutes(api, context, feeds);
-    });
-    await app.register(async (api: Api) => {
-      api.decorateRequest('historyRow');
-      requireBearer(api, guard, checkSessionAndMeter);
       registerEnergyRoutes(api, context, feeds);
       registerInsightRoutes(api, context, feeds);
     });

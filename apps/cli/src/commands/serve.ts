@@ -1,4 +1,3 @@
-import { limitHeapGrowth } from '@smart-meter/server/heap-growth';
 import { describeSettings, readSettings } from '@smart-meter/server/settings';
 import type { Command } from 'commander';
 
@@ -9,7 +8,6 @@ export function registerServe(program: Command) {
     .addHelpText('after', () => `\nSettings, from the environment:\n${describeSettings()}`)
     .action(async () => {
       const settings = readSettings(process.env);
-      limitHeapGrowth();
       const { startServer } = await import('@smart-meter/server/server');
       const { stopRequested } = await import('../stop-requested');
       const stopping = stopRequested();

@@ -4,7 +4,6 @@ import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../context';
 import { batchesOf, type Db } from '../db/database';
-import { reusedQuery } from '../db/reused-query';
 
 const AUDIENCE = 'smart-meter';
 const TOKEN_TYPE = 'at+jwt';
@@ -15,12 +14,10 @@ export interface Access {
   expiresAtMs: number;
 }
 
-const selectSession = reusedQuery((db, sessionId: string) =>
-  db.selectFrom('sessions').select('id').where('id', '=', sessionId),
-);
-
-export const hasSession = async (db: Db, sessionId: string) =>
-  (await selectSession(db, sessionId)).length > 0;
+const hasSession = async (db: Db, sessionId: string) =>
+  Boolean(
+    await db.selectFrom('sessions').select('id').where('id', '=', sessionId).executeTakeFirst(),
+  );
 
 export type AccessTokens = Awaited<ReturnType<typeof openAccessTokens>>;
 
@@ -44,15 +41,7 @@ export async function openAccessTokens({ db, clock }: Pick<ServerContext, 'db' |
     return access;
   }
 
-  /** Undefined for a bad or lapsed token. Its session may have ended. */
-  async function readClaims(token: string) {
-    const access = verified.get(token) ?? (await checkSignature(token));
-    return access && access.expiresAtMs > clock.now() ? access : undefined;
-  }
-
   return {
-    readClaims,
-
     sign: ({ userId, sessionId, expiresAtMs }: Access) =>
       new SignJWT({ sid: sessionId })
         .setProtectedHeader({ alg: 'EdDSA', typ: TOKEN_TYPE })
@@ -64,8 +53,9 @@ export async function openAccessTokens({ db, clock }: Pick<ServerContext, 'db' |
 
     /** Undefined for a bad, lapsed or revoked token. Rejects only if the database fails. */
     async verify(token: string): Promise<Access | undefined> {
-      const access = await readClaims(token);
-      return access && (await hasSession(db, access.sessionId)) ? access : undefined;
+      const access = verified.get(token) ?? (await checkSignature(token));
+      if (!access || access.expiresAtMs <= clock.now()) return undefined;
+      return (await hasSession(db, access.sessionId)) ? access : undefined;
     },
   };
 }

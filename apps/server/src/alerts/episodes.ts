@@ -8,7 +8,7 @@ import type { AlertEventRow, AlertRuleRow } from './tables';
 
 export const SILENCE_MS = 30 * MINUTE_MS;
 
-export type HeldMeter = Pick<MeterRow, 'id' | 'ownerId' | 'name' | 'state' | 'lastSeenAt'>;
+export type HeldMeter = Pick<MeterRow, 'id' | 'name' | 'state' | 'lastSeenAt'>;
 type Measure = Pick<AlertEventRow, 'thresholdW' | 'valueW'>;
 
 /** Starts and ends the episodes of rules whose meters are held by the transaction `tx`. */
@@ -35,7 +35,7 @@ export class Episodes {
     await this.change(rule, { episode: 'announced', silentUntil: this.now + SILENCE_MS });
     const event: AlertEventRow = {
       id: randomUUID(),
-      userId: meter.ownerId,
+      userId: rule.userId,
       meterId: meter.id,
       ruleId: rule.id,
       ts: this.now,
@@ -62,7 +62,7 @@ export class Episodes {
 
 /**
  * Runs `work` in a transaction that holds these meters, and publishes its events after the commit.
- * Holding the meter makes each alert fire once, and for the present owner, however many nodes try.
+ * Holding the meter makes each alert fire once, and only for someone who still has it, however many nodes try.
  */
 export async function withAlerts<Result>(
   { db, bus, clock }: ServerContext,
@@ -72,7 +72,7 @@ export async function withAlerts<Result>(
   const { result, events } = await db.transaction().execute(async (tx) => {
     const query = tx
       .selectFrom('meters')
-      .select(['id', 'ownerId', 'name', 'state', 'lastSeenAt'])
+      .select(['id', 'name', 'state', 'lastSeenAt'])
       .where('id', 'in', meterIds)
       .where('deletedAt', 'is', null)
       // Everything that holds several meters takes them in this order, so none can deadlock.

@@ -1,9 +1,23 @@
 import type { Db } from '../db/database';
 import type { MeterHooks } from '../meters/hooks';
 
-async function forgetAlerts(tx: Db, meter: { id: string }) {
-  await tx.deleteFrom('alertRules').where('meterId', '=', meter.id).execute();
-  await tx.deleteFrom('alertEvents').where('meterId', '=', meter.id).execute();
+async function forgetAlerts(tx: Db, meterId: string, userIds?: string[]) {
+  for (const table of ['alertRules', 'alertEvents'] as const) {
+    const all = tx.deleteFrom(table).where('meterId', '=', meterId);
+    await (userIds ? all.where('userId', 'in', userIds) : all).execute();
+  }
 }
 
-export const alertHooks: MeterHooks = { transferred: forgetAlerts, deleted: forgetAlerts };
+export const alertHooks: MeterHooks = {
+  transferred: (tx, { id }) => forgetAlerts(tx, id),
+  deleted: (tx, { id }) => forgetAlerts(tx, id),
+  /** Midday has moved, so the low-solar rules work out anew when they are due. */
+  zoneChanged: (tx, { id }, now) =>
+    tx
+      .updateTable('alertRules')
+      .set({ judgeAt: now })
+      .where('meterId', '=', id)
+      .where('judgeAt', 'is not', null)
+      .execute(),
+  membersRemoved: (tx, { id }, userIds) => forgetAlerts(tx, id, userIds),
+};

@@ -26,7 +26,7 @@ export function registerAlertRoutes(api: Api, context: ServerContext) {
   api.get(
     '/alert-rules',
     { schema: { summary: 'List alert rules', response: { 200: z.array(alertRuleSchema) } } },
-    async ({ userId }, reply) => listBody(reply, await listRules(db, userId)),
+    ({ userId }, reply) => listBody(reply, listRules(db, userId)),
   );
 
   api.post(

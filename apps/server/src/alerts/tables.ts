@@ -3,6 +3,8 @@ import type { FindingKind } from '@smart-meter/core/health/kinds';
 
 export interface AlertRuleRow {
   id: string;
+  /** The meter's owner or one of its members. Nobody else sees the rule or its events. */
+  userId: string;
   meterId: string;
   kind: AlertKind;
   thresholdW: number | null;

@@ -27,6 +27,8 @@ export interface Topics {
   meterChanged: { meterId: string; serial: string };
   /** Some of this user's tokens were revoked, or the account is gone. */
   accessChanged: { userId: string };
+  /** For open phones: those of one user if given, and else of everyone who has the meter. */
+  changed: { what: string; meterId?: string; userId?: string };
   rulesChanged: { meterId: string };
   stateChanged: { meterId: string };
   alert: { userId: string; event: AlertEvent };

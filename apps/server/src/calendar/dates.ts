@@ -39,6 +39,10 @@ export const isoDateOf = (day: number) =>
 /** The time, as `14:15`, that lies so many quarter-hours after a midnight. */
 export const isoTimeOf = (quarters: number) => TIMES.at(quarters % QUARTERS_PER_DAY) ?? '';
 
+/** The start of a quarter-hour, as `2025-10-26T02:00`. */
+export const isoMinuteOf = (quarter: number) =>
+  `${isoDateOf(utcDayOf(quarter))}T${isoTimeOf(quarter)}`;
+
 /** 0 for Monday. The first of January 1970 was a Thursday. */
 export const weekdayOf = (day: number) => (day + 3) % 7;
 

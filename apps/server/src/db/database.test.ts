@@ -7,7 +7,6 @@ import { dumpTables } from '../testing/furnished';
 import { createTestStorage } from '../testing/test-storage';
 import { openDatabase } from './database';
 import { migrations } from './migrations';
-import { reusedQuery } from './reused-query';
 import { sqliteFileIn } from './sqlite';
 
 async function newPlace(onPostgres?: boolean) {
@@ -90,15 +89,4 @@ test('a query outside a transaction never sees or joins its uncommitted rows', a
   const outside = db.insertInto('secrets').values({ name: 'outside', value: '' }).execute();
   await Promise.allSettled([rolledBack, outside]);
   expect(await db.selectFrom('secrets').select('name').execute()).toEqual([{ name: 'outside' }]);
-});
-
-test('a reused query never sees the uncommitted rows of another', async () => {
-  const db = await open(await newPlace());
-  const selectSecrets = reusedQuery((db) => db.selectFrom('secrets').select('name'));
-  const tx = await db.startTransaction().execute();
-  await tx.insertInto('secrets').values({ name: 'inside', value: '' }).execute();
-  const outside = selectSecrets(db);
-  expect(await selectSecrets(tx)).toEqual([{ name: 'inside' }]);
-  await tx.rollback().execute();
-  expect(await outside).toEqual([]);
 });

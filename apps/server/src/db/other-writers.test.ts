@@ -1,6 +1,6 @@
 import { PHONE_CLOSE } from '@smart-meter/core/link/phone-link';
 import { expect, test } from 'vitest';
-import { closeContext, openContext } from '../context';
+import { closeContext, openContext } from '../open-context';
 import { releaseMeter } from '../meters/ownership';
 import { connectPhone, startSite } from '../sockets/testing/links';
 import { markingChanges } from './other-writers';

@@ -4,11 +4,9 @@ import { setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
-  SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
-  type SqliteDatabase,
   type SqliteStatement,
   type TransactionSettings,
 } from 'kysely';
@@ -84,70 +82,19 @@ class SharedFileDriver extends SqliteDriver {
   }
 }
 
-type OpenFile = SqliteDatabase & Pick<Sqlite.Database, 'inTransaction'>;
-
-export class SharedFileAdapter extends SqliteAdapter {
-  constructor(private readonly file: OpenFile) {
-    super();
-  }
-
-  /**
-   * Runs a select without Kysely's dozen promises. Undefined if it has to wait its turn: outside
-   * its transaction, nobody may see uncommitted rows.
-   */
-  readIfFree(sql: string, parameters: unknown[]) {
-    try {
-      return this.file.inTransaction ? undefined : this.file.prepare(sql).all(parameters);
-    } catch (error) {
-      if (isBusy(error)) return undefined;
-      throw error;
-    }
-  }
-}
-
-/** Building row objects here takes half the time that the native module needs for it. */
-function withFastRows(statement: Sqlite.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
-  statement.raw();
-  let names: string[] = [];
-  let blank = {};
-  function toRow(values: unknown[]) {
-    // At the first row, and again if a migration has changed the table.
-    if (names.length !== values.length) {
-      names = statement.columns().map(({ name }) => name);
-      blank = Object.fromEntries(names.map((name) => [name, null]));
-    }
-    const row: Record<string, unknown> = { ...blank };
-    names.forEach((name, index) => (row[name] = values[index]));
-    return row;
-  }
-  return {
-    reader: true,
-    run: (parameters) => statement.run(parameters),
-    all: (parameters) => (statement.all(parameters) as unknown[][]).map(toRow),
-    *iterate(parameters) {
-      for (const values of statement.iterate(parameters)) yield toRow(values as unknown[]);
-    },
-  };
-}
-
 export function sqliteDialect(file: string) {
   const sqlite = new Sqlite(file, { fileMustExist: true, timeout: 0 });
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     maxSize: CACHED_SQL_CHARACTERS,
     sizeCalculation: (_statement, sql) => sql.length,
-    memoMethod: (sql) => withFastRows(sqlite.prepare(sql)),
+    memoMethod: (sql) => sqlite.prepare(sql),
   });
   const database = {
     prepare: (sql: string) => statements.memo(sql),
     close: () => sqlite.close(),
-    get inTransaction() {
-      return sqlite.inTransaction;
-    },
   };
   return new (class extends SqliteDialect {
-    override createAdapter = () => new SharedFileAdapter(database);
     override createDriver = () => new SharedFileDriver({ database });
   })({ database });
 }

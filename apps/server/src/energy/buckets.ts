@@ -1,9 +1,14 @@
-import { type Granularity, MAX_BUCKETS } from '@smart-meter/core/api/energy';
+import {
+  type Buckets,
+  type Granularity,
+  type Totals,
+  MAX_BUCKETS,
+} from '@smart-meter/core/api/energy';
 import { ApiError } from '../http/api-error';
-import { writeBuckets } from './buckets-json';
-import type { DayRange } from '../calendar/dates';
+import { type DayRange, isoDateOf, isoMinuteOf } from '../calendar/dates';
 import { type Period, periodsOf } from '../calendar/periods';
 import type { MeterHistory } from './meter-history';
+import { describePeriod } from './summary';
 import { Tally } from './tally';
 
 /** Loads a range, and gives the function that sums any of its periods. */
@@ -29,12 +34,11 @@ export async function loadPeriods(
   };
 }
 
-/** `Buckets`, as JSON. */
-export async function bucketsJsonOf(
+export async function bucketsOf(
   history: MeterHistory,
   granularity: Granularity,
   range: DayRange,
-) {
+): Promise<Buckets> {
   const periods: Period[] = [];
   for (const period of periodsOf(history.calendar, granularity, range)) {
     if (periods.push(period) <= MAX_BUCKETS) continue;
@@ -43,5 +47,31 @@ export async function bucketsJsonOf(
   }
 
   const tallyOf = await loadPeriods(history, granularity, range);
-  return writeBuckets(history, range, periods, tallyOf);
+  const total = new Tally();
+  const buckets = periods.map((period) => {
+    const { start, end, days, label } = period;
+    const tally = tallyOf(period);
+    total.add(tally);
+    return {
+      start: `${isoMinuteOf(start)}:00.000Z`,
+      end: `${isoMinuteOf(end)}:00.000Z`,
+      date: isoDateOf(days.from),
+      label,
+      coverage: tally.coverage(end - start),
+      ...totalsOf(history, tally),
+    };
+  });
+  return {
+    buckets,
+    totals: totalsOf(history, total),
+    ...history.describeCalendar(),
+    ...describePeriod(history, range, total),
+  };
 }
+
+const totalsOf = (history: MeterHistory, tally: Tally): Totals => ({
+  ...tally.energy,
+  cost: history.money(tally.cost),
+  earnings: history.money(tally.earnings),
+  savings: history.solarMoney(tally.savings),
+});

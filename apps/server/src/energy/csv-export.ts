@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Granularity } from '@smart-meter/core/api/energy';
-import type { Amount } from '../money/amounts';
+import { type Amount, formatAmount } from '../money/amounts';
 import { loadPeriods } from './buckets';
 import {
   type DayRange,
@@ -8,32 +8,32 @@ import {
   isoDateOf,
   monthsIn,
   overlapOf,
-  utcDayOf,
+  isoMinuteOf,
+  isoTimeOf,
 } from '../calendar/dates';
 import { type Period, periodsOf } from '../calendar/periods';
 import type { ZoneCalendar } from '../calendar/zone-calendar';
-import { FigureWriter, phraseOf } from './figure-writer';
 import type { MeterHistory } from './meter-history';
 import type { Tally } from './tally';
 
 /** Without it, Excel reads a name such as "Küche" in a legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Live frames flow between two pieces of the file. */
-const PIECE_BYTES = 64 * 1024;
+const PIECE_LENGTH = 64 * 1024;
 
 interface Column {
   header: string;
-  write(csv: FigureWriter, tally: Tally, period: Period): unknown;
+  cell(tally: Tally, period: Period): string;
 }
 
 // A period without data is not a period of zero.
 const energyColumn = (title: string, energyWh: (tally: Tally) => number): Column => ({
   header: `${title} (kWh)`,
-  write: (csv, tally) => tally.quartersWithData > 0 && csv.kWh(energyWh(tally)),
+  cell: (tally) => (tally.quartersWithData > 0 ? (energyWh(tally) / 1000).toFixed(3) : ''),
 });
 const moneyColumn = (header: string, amount: (tally: Tally) => Amount): Column => ({
   header,
-  write: (csv, tally) => tally.quartersWithData > 0 && csv.amount(amount(tally)),
+  cell: (tally) => (tally.quartersWithData > 0 ? formatAmount(amount(tally)) : ''),
 });
 
 /**
@@ -46,8 +46,8 @@ function textCell(text: string) {
 }
 
 function columnsOf(history: MeterHistory, granularity: Granularity) {
-  const { hasSolar, prices, meter } = history;
-  const unit = `(${prices.currency})`;
+  const { hasSolar, currency, meter } = history;
+  const unit = `(${currency})`;
   const consumed = meter.unmeteredSolar && !hasSolar ? 'Consumed from grid' : 'Consumed';
 
   const columns = [energyColumn(consumed, (tally) => tally.consumedWh)];
@@ -56,7 +56,7 @@ function columnsOf(history: MeterHistory, granularity: Granularity) {
     energyColumn('Import', (tally) => tally.importWh),
     energyColumn('Export', (tally) => tally.exportWh),
   );
-  if (prices.currency === null) return columns;
+  if (currency === null) return columns;
 
   columns.push(
     moneyColumn(`Grid cost ${unit}`, (tally) => tally.cost),
@@ -66,7 +66,7 @@ function columnsOf(history: MeterHistory, granularity: Granularity) {
   if (granularity === 'day' || granularity === 'month') {
     columns.push({
       header: `Standing charge ${unit}`,
-      write: (csv, _, { days }) => csv.amount(history.standingCharge(days)),
+      cell: (_, { days }) => formatAmount(history.standingCharge(days)),
     });
   }
   return columns;
@@ -75,38 +75,33 @@ function columnsOf(history: MeterHistory, granularity: Granularity) {
 /** The file in pieces, read a month at a time, so that its length does not matter. */
 export async function* csvOf(history: MeterHistory, granularity: Granularity, range: DayRange) {
   const { calendar } = history;
-  const name = phraseOf(`${textCell(history.meter.name)},`);
+  const name = textCell(history.meter.name);
   const columns = columnsOf(history, granularity);
   const headers = ['Meter', 'Start', 'End', 'Coverage', ...columns.map(({ header }) => header)];
-  const newPiece = () => new FigureWriter(PIECE_BYTES + 1024);
-  let csv = newPiece().text(`${BYTE_ORDER_MARK}${headers.join()}\r\n`);
+  let csv = `${BYTE_ORDER_MARK}${headers.join()}\r\n`;
 
   for (const month of monthsIn(range)) {
     const days = overlapOf(daysOfMonths(month), range);
     const tallyOf = await loadPeriods(history, granularity, days);
     for (const period of periodsOf(calendar, granularity, days)) {
       const tally = tallyOf(period);
-      writeLocalTime(csv.phrase(name), calendar, period.start);
-      writeLocalTime(csv.ascii(','), calendar, period.end);
-      csv.ascii(',').ascii(tally.coverage(period.end - period.start));
-      for (const { write } of columns) write(csv.ascii(','), tally, period);
-      if (csv.ascii('\r\n').length < PIECE_BYTES) continue;
-      yield csv.written;
-      csv = newPiece();
+      const { start, end } = period;
+      const times = `${localTimeOf(calendar, start)},${localTimeOf(calendar, end)}`;
+      const figures = columns.map(({ cell }) => cell(tally, period)).join();
+      csv += `${name},${times},${tally.coverage(end - start)},${figures}\r\n`;
+      if (csv.length < PIECE_LENGTH) continue;
+      yield csv;
+      csv = '';
       await nextTurn();
     }
   }
-  yield csv.written;
+  yield csv;
 }
 
 /** Such as `2025-10-26T02:00+01:00`. */
-function writeLocalTime(csv: FigureWriter, { offsets }: ZoneCalendar, quarter: number) {
+function localTimeOf({ offsets }: ZoneCalendar, quarter: number) {
   const offset = offsets.at(quarter);
-  csv
-    .date(utcDayOf(quarter + offset))
-    .ascii('T')
-    .time(quarter + offset);
-  csv.ascii(offset < 0 ? '-' : '+').time(Math.abs(offset));
+  return `${isoMinuteOf(quarter + offset)}${offset < 0 ? '-' : '+'}${isoTimeOf(Math.abs(offset))}`;
 }
 
 /** Made of the serial, since a user's text has no place in a header. */

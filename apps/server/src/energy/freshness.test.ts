@@ -2,7 +2,7 @@ import { HOUR_MS } from '@smart-meter/core/clock';
 import { ManualClock } from '@smart-meter/core/testing/manual-clock';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { setPassword } from '../accounts/users';
-import { closeContext, openContext } from '../context';
+import { closeContext, openContext } from '../open-context';
 import { releaseMeter } from '../meters/ownership';
 import { readSettings } from '../settings';
 import { startTestServer } from '../testing/test-server';

@@ -1,8 +1,11 @@
 import type { MeterCalendar } from '@smart-meter/core/api/energy';
 import { MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { hasSolar } from '@smart-meter/core/meter';
+import { may } from '@smart-meter/core/roles';
 import type { ServerContext } from '../context';
-import { noSuchMeter } from '../meters/meter-store';
+import type { Db } from '../db/database';
+import type { SeenMeter } from '../meters/guard';
+import { presentMeters } from '../meters/meter-store';
 import { type Amount, formatAmount } from '../money/amounts';
 import { pricesOf } from '../prices/price-cache';
 import type { PriceHistory } from '../money/price-history';
@@ -10,7 +13,6 @@ import { readPriceHistory } from '../prices/tariff-store';
 import { type DayRange, isoDateOf, monthsIn, overlapOf, quarterAt } from '../calendar/dates';
 import { calendarOf, type ZoneCalendar } from '../calendar/zone-calendar';
 import { DayTotals } from './day-totals';
-import { type HistoryRow, readHistoryRow } from './history-row';
 import type { TimedRegisters } from '../ledger/fewest-faults';
 import { boundsOf, headOf, type Ledger, parseLedger, quartersWithReading } from '../ledger/ledger';
 import { QuarterSeries } from '../ledger/quarter-series';
@@ -27,10 +29,23 @@ export interface LiveReadings {
   recentRegisters(meterId: string): Promise<TimedRegisters[]>;
 }
 
+type HistoryMeter = Awaited<ReturnType<typeof withLedger>>;
+
+async function withLedger(db: Db, meter: SeenMeter) {
+  const stored = await db
+    .selectFrom('energyLedgers')
+    .select(['resumedAt', 'ledger'])
+    .where('meterId', '=', meter.id)
+    .executeTakeFirst();
+  return { ...meter, resumedAt: stored?.resumedAt ?? 0, ledger: stored?.ledger };
+}
+
 /** One meter's energy and prices, as one request sees them. */
 export class MeterHistory {
   readonly calendar: ZoneCalendar;
   readonly hasSolar: boolean;
+  /** Null without a tariff, and for a caller who may see no money. */
+  readonly currency: string | null;
   readonly today: number;
   /** From the first entry's day through today; empty without an entry. */
   readonly lifetime: DayRange;
@@ -40,12 +55,13 @@ export class MeterHistory {
 
   private constructor(
     private readonly context: ServerContext,
-    readonly meter: HistoryRow,
+    readonly meter: HistoryMeter,
     readonly prices: PriceHistory,
     private readonly live?: LiveReadings,
   ) {
     this.calendar = calendarOf(meter.timezone);
     this.hasSolar = hasSolar(meter.kind);
+    this.currency = may(meter.role, 'viewMoney') ? prices.currency : null;
     this.ledger = parseLedger(meter.ledger);
     this.now = context.clock.now();
     this.today = this.calendar.dayAt(this.now);
@@ -53,16 +69,17 @@ export class MeterHistory {
     this.lifetime = { from: this.ledger ? this.calendar.dayAt(this.ledger.startedAt) : to, to };
   }
 
-  static async open(context: ServerContext, meter: HistoryRow | undefined, live: LiveReadings) {
-    if (!meter) throw noSuchMeter();
-    return new MeterHistory(context, meter, await pricesOf(context.db, meter), live);
+  static async open(context: ServerContext, meter: SeenMeter, live: LiveReadings) {
+    const { db } = context;
+    return new MeterHistory(context, await withLedger(db, meter), await pricesOf(db, meter), live);
   }
 
   /** Makes the roll-ups that are missing or stale now, so that no later request has to. */
   static async rollUp(context: ServerContext, meterId: string, sinceMs?: number) {
     try {
-      const meter = await readHistoryRow(context.db, meterId);
-      if (!meter) return;
+      const row = await presentMeters(context.db).where('id', '=', meterId).executeTakeFirst();
+      if (!row) return;
+      const meter = await withLedger(context.db, { ...row, role: 'owner' });
       // Past the cache, which a fleet that closes its month would only flush.
       const history = new MeterHistory(context, meter, await readPriceHistory(context.db, meterId));
       const { calendar, lifetime } = history;
@@ -126,7 +143,7 @@ export class MeterHistory {
   }
 
   money(amount: Amount) {
-    return this.prices.currency === null ? null : formatAmount(amount);
+    return this.currency === null ? null : formatAmount(amount);
   }
 
   solarMoney(amount: Amount) {
@@ -136,7 +153,7 @@ export class MeterHistory {
   describeCalendar(): MeterCalendar {
     return {
       timezone: this.meter.timezone,
-      currency: this.prices.currency,
+      currency: this.currency,
       today: isoDateOf(this.today),
       firstDate: this.ledger ? isoDateOf(Math.min(this.lifetime.from, this.today)) : null,
     };
@@ -167,7 +184,7 @@ export class MeterHistory {
     const reading = readings.findLast(({ ts }) => quarterAt(ts) === quarter);
     if (!reading) return undefined;
     const solarWh = this.hasSolar ? reading.solarWh : 0;
-    const bounds = boundsOf(this.meter.createdAt, this.meter.resumedAt ?? 0, this.now);
+    const bounds = boundsOf(this.meter.createdAt, this.meter.resumedAt, this.now);
     return quartersWithReading(ledger, { ...reading, solarWh }, bounds);
   }
 }

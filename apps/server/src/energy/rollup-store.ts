@@ -2,7 +2,6 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../context';
 import { batchesOf } from '../db/database';
-import { reusedQuery } from '../db/reused-query';
 import type { PriceHistory } from '../money/price-history';
 import type { ZoneCalendar } from '../calendar/zone-calendar';
 import { MonthRollup } from './month-rollup';
@@ -11,15 +10,6 @@ import type { EnergyTables } from '../history/tables';
 
 /** Live frames flow between two steps of a long roll-up. */
 const MONTHS_PER_STEP = 3;
-
-const selectMonths = reusedQuery((db, meterId: string, first: number, last: number) =>
-  db
-    .selectFrom('energyMonths')
-    .select(['month', 'basis', 'days'])
-    .where('meterId', '=', meterId)
-    .where('month', '>=', first)
-    .where('month', '<=', last),
-);
 
 /** Those read lately, by meter and basis. Like a stored one, none of them can be stale. */
 const recent = new LRUCache<string, MonthRollup>({
@@ -55,13 +45,14 @@ export async function settledRollups(
   const missing = months.filter((month) => !rollups.has(month));
   if (missing.length === 0) return rollups;
 
-  const [first, last] = [Math.min(...missing), Math.max(...missing)];
-  for (const { month, basis, days } of await selectMonths(
-    context.db,
-    source.meterId,
-    first,
-    last,
-  )) {
+  const stored = await context.db
+    .selectFrom('energyMonths')
+    .select(['month', 'basis', 'days'])
+    .where('meterId', '=', source.meterId)
+    .where('month', '>=', Math.min(...missing))
+    .where('month', '<=', Math.max(...missing))
+    .execute();
+  for (const { month, basis, days } of stored) {
     if (basis !== basisOf(source, month)) continue;
     const rollup = new MonthRollup(source.calendar.month(month), days);
     recent.set(source.meterId + basis, rollup);

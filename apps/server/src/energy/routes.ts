@@ -13,8 +13,8 @@ import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
-import { asJson } from '../http/long-list';
-import { bucketsJsonOf } from './buckets';
+import { requireMeter } from '../meters/guard';
+import { bucketsOf } from './buckets';
 import {
   dayOf,
   type DayRange,
@@ -28,6 +28,9 @@ import { type LiveReadings, MeterHistory } from './meter-history';
 import { summarise } from './summary';
 
 export function registerEnergyRoutes(api: Api, context: ServerContext, live: LiveReadings) {
+  const openHistory = async (userId: string, meterId: string) =>
+    MeterHistory.open(context, await requireMeter(context.db, userId, meterId, 'view'), live);
+
   api.get(
     '/meters/:id/buckets',
     {
@@ -38,14 +41,11 @@ export function registerEnergyRoutes(api: Api, context: ServerContext, live: Liv
         response: { 200: bucketsSchema },
       },
     },
-    async (request, reply) => {
-      const history = await MeterHistory.open(context, request.historyRow, live);
+    async (request) => {
+      const history = await openHistory(request.userId, request.params.id);
       const { granularity, from } = request.query;
       const usual = usualRangeAround(from ? dayOf(from) : history.today, granularity);
-      return asJson(
-        reply,
-        await bucketsJsonOf(history, granularity, rangeOf(request.query, usual)),
-      );
+      return bucketsOf(history, granularity, rangeOf(request.query, usual));
     },
   );
 
@@ -60,7 +60,7 @@ export function registerEnergyRoutes(api: Api, context: ServerContext, live: Liv
       },
     },
     async (request) => {
-      const history = await MeterHistory.open(context, request.historyRow, live);
+      const history = await openHistory(request.userId, request.params.id);
       const range = rangeOf(request.query, { from: history.today, to: history.today + 1 });
       const tally = (await history.days(range)).tally(range);
       return { ...history.describeCalendar(), ...summarise(history, range, tally) };
@@ -78,7 +78,7 @@ export function registerEnergyRoutes(api: Api, context: ServerContext, live: Liv
       },
     },
     async (request, reply) => {
-      const history = await MeterHistory.open(context, request.historyRow, live);
+      const history = await openHistory(request.userId, request.params.id);
       const { granularity } = request.query;
       const asked = rangeOf(request.query, { from: -Infinity, to: Infinity });
       const range = overlapOf(asked, history.lifetime);

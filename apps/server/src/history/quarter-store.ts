@@ -1,19 +1,9 @@
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import type { Db } from '../db/database';
-import { reusedQuery } from '../db/reused-query';
 import { quarterAt, QUARTERS_PER_DAY, utcDayOf } from '../calendar/dates';
 import { QuarterSeries } from '../ledger/quarter-series';
 import type { EnergyTables } from './tables';
 import { Tally } from '../energy/tally';
-
-const selectDays = reusedQuery((db, meterId: string, first: number, last: number) =>
-  db
-    .selectFrom('energyDays')
-    .select(['day', 'quarters'])
-    .where('meterId', '=', meterId)
-    .where('day', '>=', first)
-    .where('day', '<=', last),
-);
 
 const seriesOfDay = (day: number, bytes?: Buffer) =>
   new QuarterSeries(day * QUARTERS_PER_DAY, (day + 1) * QUARTERS_PER_DAY, bytes);
@@ -22,7 +12,13 @@ const seriesOfDay = (day: number, bytes?: Buffer) =>
 export async function readQuarters(db: Db, meterId: string, start: number, end: number) {
   const series = new QuarterSeries(start, end);
   if (start >= end) return series;
-  const rows = await selectDays(db, meterId, utcDayOf(start), utcDayOf(end - 1));
+  const rows = await db
+    .selectFrom('energyDays')
+    .select(['day', 'quarters'])
+    .where('meterId', '=', meterId)
+    .where('day', '>=', utcDayOf(start))
+    .where('day', '<=', utcDayOf(end - 1))
+    .execute();
   for (const { day, quarters } of rows) series.overwriteWith(seriesOfDay(day, quarters));
   return series;
 }

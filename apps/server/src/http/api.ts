@@ -17,6 +17,12 @@ export type Api = FastifyInstance<
 >;
 
 declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** A POST that only answers, such as a preview. */
+    writesNothing?: boolean;
+    /** A write under a meter that only its caller can see. */
+    isPrivate?: boolean;
+  }
   interface FastifyRequest {
     /** Set on the routes behind the bearer token. */
     userId: string;

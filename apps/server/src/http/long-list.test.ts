@@ -1,5 +1,6 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { expect, test, vi } from 'vitest';
+import { batchesOf } from '../db/database';
 import { LIST_PIECE, listBody } from './long-list';
 
 test.each([LIST_PIECE + 1, 3 * LIST_PIECE])(
@@ -8,7 +9,8 @@ test.each([LIST_PIECE + 1, 3 * LIST_PIECE])(
     const items = Array.from({ length }, (_, index) => ({ index, name: '"Küche", [☀️]' }));
     let hasYielded = false;
     setImmediate(() => (hasYielded = true));
-    const body = listBody({ type: vi.fn() }, items) as unknown as Readable;
+    const pieces = Readable.from([...batchesOf(items, LIST_PIECE), []]).iterator();
+    const body = (await listBody({ type: vi.fn() }, pieces as never)) as unknown as Readable;
 
     expect(JSON.parse(Buffer.concat(await body.toArray()).toString())).toEqual(items);
     expect(hasYielded).toBe(true);

@@ -1,29 +1,30 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FastifyReply } from 'fastify';
-import { batchesOf } from '../db/database';
 
 /** Reading or writing this many items takes a millisecond or two; live frames pass in between. */
 export const LIST_PIECE = 250;
 
-/** Fastify sends bytes and streams as they are, so to a route's schema they stand for any body. */
-export function asJson(reply: Pick<FastifyReply, 'type'>, json: Buffer | Readable) {
-  reply.type('application/json; charset=utf-8');
-  return json as never;
-}
+/** The body of a list reply. A long one is streamed, and never held in memory as a whole. */
+export async function listBody<Item>(
+  reply: Pick<FastifyReply, 'type'>,
+  pieces: AsyncGenerator<Item[], void>,
+) {
+  const { value: first = [] } = await pieces.next();
+  const { value: second } = await pieces.next();
+  if (!second) return first as Item[];
 
-/** The body of a list reply. A fleet's list is turned into JSON a piece at a time. */
-export function listBody<Item>(reply: Pick<FastifyReply, 'type'>, items: Item[]) {
-  if (items.length <= LIST_PIECE) return items;
-  return asJson(reply, Readable.from(jsonPiecesOf(items), { objectMode: false }));
-}
-
-async function* jsonPiecesOf(items: unknown[]) {
-  let lead = '[';
-  for (const piece of batchesOf(items, LIST_PIECE)) {
-    yield lead + JSON.stringify(piece).slice(1, -1);
-    lead = ',';
-    await nextTurn();
+  async function* json(start: Item[]) {
+    yield JSON.stringify(start).slice(0, -1);
+    let isEmpty = start.length === 0;
+    for await (const piece of pieces) {
+      if (piece.length > 0) yield (isEmpty ? '' : ',') + JSON.stringify(piece).slice(1, -1);
+      isEmpty &&= piece.length === 0;
+      await nextTurn();
+    }
+    yield ']';
   }
-  yield ']';
+  reply.type('application/json; charset=utf-8');
+  // Fastify sends a stream as it is, so to the route's schema it stands for the list.
+  return Readable.from(json([...(first as Item[]), ...second]), { objectMode: false }) as never;
 }

@@ -9,8 +9,9 @@ export interface LinkRecord {
   /** Absent for a meter without an owner. */
   meterId: string | undefined;
   /** Changes with the owner, and when the history starts again. Empty without an owner. */
-  tenure: string;
+  historyKey: string;
   config: MeterConfig;
+  pendingConfigStamp: string | null;
   logAfter: number;
   rules: readonly PowerRule[];
 }
@@ -24,7 +25,7 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
     .leftJoin('meterLogs', 'meterLogs.serial', 'enrollments.serial')
     .select(['enrollments.serial', 'enrollments.channels', 'enrollments.ingestKeyHash'])
     .select(['meters.id', 'meters.ownerId', 'meters.createdAt'])
-    .select(['meters.invert', 'meters.netting', 'meterLogs.lastSeq'])
+    .select(['meters.invert', 'meters.netting', 'meters.pendingConfigStamp', 'meterLogs.lastSeq'])
     .where('enrollments.serial', 'in', serials)
     .execute();
   const meterIds = rows.flatMap(({ id }) => id ?? []);
@@ -36,8 +37,9 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
     records.set(serial, {
       ingestKeyHash,
       meterId: id ?? undefined,
-      tenure: id ? [id, row.ownerId, row.createdAt].join() : '',
+      historyKey: id ? [id, row.ownerId, row.createdAt].join() : '',
       config: invert && netting ? configOf({ invert, netting }) : defaultMeterConfig(channels),
+      pendingConfigStamp: row.pendingConfigStamp,
       logAfter: lastSeq ?? 0,
       rules: rules.get(id ?? '') ?? [],
     });

@@ -19,6 +19,7 @@ import type { LogWriter } from '../history/log-writer';
 import type { Feed } from '../live/feed';
 import type { Feeds } from '../live/feeds';
 import type { FrameRelay } from '../live/frame-relay';
+import { confirmConfig } from '../meters/link-access';
 import type { EnrollmentRow } from '../meters/tables';
 import { Allowance, describeRate, type Rate } from '../sockets/allowance';
 import { parseMessage, Unreadable } from '../sockets/json-message';
@@ -56,8 +57,9 @@ export class MeterLink {
   feed: Feed | undefined;
   wasWelcomed = false;
   private welcomeIsDue = true;
-  private tenure = '';
+  private historyKey = '';
   private sentConfig = '';
+  private awaitedPong: string | null = null;
   private rules: readonly PowerRule[] = [];
   private cancelWelcome: (() => void) | undefined;
   private readonly messages = new Allowance(MESSAGE_RATE);
@@ -76,7 +78,10 @@ export class MeterLink {
     this.openedAt = services.context.clock.now();
     const countControlFrame = () => this.spend(this.messages, MESSAGE_RATE, 1);
     ws.on('message', (data: Buffer) => this.receive(data));
-    ws.on('ping', countControlFrame).on('pong', countControlFrame);
+    ws.on('ping', countControlFrame);
+    ws.on('pong', (data) =>
+      String(data) === this.awaitedPong ? this.configArrived() : countControlFrame(),
+    );
     // Until `apply`, nothing is known of the owner.
     ws.pause();
   }
@@ -86,13 +91,13 @@ export class MeterLink {
   }
 
   /** Brings the link in line with the database. */
-  apply({ meterId, tenure, config, logAfter, rules }: LinkRecord) {
+  apply({ meterId, historyKey, config, pendingConfigStamp, logAfter, rules }: LinkRecord) {
     if (meterId !== this.feed?.meterId) {
       if (this.feed) this.services.feeds.forget(this.feed.meterId);
       this.feed = meterId === undefined ? undefined : this.services.feeds.open(meterId);
     }
-    if (tenure !== this.tenure) {
-      this.tenure = tenure;
+    if (historyKey !== this.historyKey) {
+      this.historyKey = historyKey;
       // The entry that a welcome prompts is where the new history begins.
       this.welcomeIsDue ||= meterId !== undefined;
     }
@@ -106,6 +111,9 @@ export class MeterLink {
     } else if (configText !== this.sentConfig) {
       this.send({ type: 'config', config });
     }
+    // Frames arrive in order, so the pong to this ping shows that the config has arrived too.
+    this.awaitedPong = pendingConfigStamp;
+    if (pendingConfigStamp) this.ws.ping(pendingConfigStamp);
     if (!this.wasWelcomed) this.ws.resume();
     this.sentConfig = configText;
     this.welcomeIsDue = false;
@@ -138,6 +146,12 @@ export class MeterLink {
   closed() {
     this.cancelWelcome?.();
     if (this.feed?.link === this) this.feed.link = undefined;
+  }
+
+  private configArrived() {
+    const { feed, awaitedPong, services } = this;
+    this.awaitedPong = null;
+    if (feed && awaitedPong) void confirmConfig(services.context, feed.meterId, awaitedPong);
   }
 
   private receive(data: Buffer) {

@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { closeContext, openContext } from '../context';
+import { closeContext, openContext } from '../open-context';
 import { enrollMeters } from '../meters/enroll';
 import {
   basicAuth,

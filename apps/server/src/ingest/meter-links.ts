@@ -13,7 +13,6 @@ import { loadLinkRecords } from './link-records';
 import { type LinkServices, MeterLink } from './meter-link';
 import { MeterSocket } from './meter-socket';
 import { countIngest } from './metrics';
-import { shortcutFrames } from './short-frames';
 
 /** `/ingest`: the meters that are connected to this node. */
 export class MeterLinks implements SocketRoute {
@@ -71,10 +70,7 @@ export class MeterLinks implements SocketRoute {
     this.connections.require(enrollment.serial, 'This meter connects too often');
     // Before the upgrade: if this fails, the meter has not connected and sends the header again.
     await confirmSetupSession(context, serial, request.headers[SETUP_SESSION_HEADER]);
-    accept((ws, socket) => {
-      shortcutFrames(ws, socket);
-      this.add(ws, enrollment);
-    });
+    accept((ws) => this.add(ws, enrollment));
   }
 
   /** The bus may drop a message, and the command line has none on a single machine. */

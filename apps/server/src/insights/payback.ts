@@ -14,7 +14,7 @@ export function paybackOf(
   savings: Amount,
 ): Payback | null {
   const { systemCost, savedBefore } = history.meter;
-  if (systemCost === null || history.prices.currency === null) return null;
+  if (systemCost === null || history.currency === null) return null;
 
   const cost = BigInt(parseAmount(systemCost));
   const recovered = BigInt(plus(parseAmount(savedBefore ?? '0'), savings));

@@ -3,6 +3,7 @@ import { insightsSchema } from '@smart-meter/core/api/insights';
 import type { ServerContext } from '../context';
 import { type LiveReadings, MeterHistory } from '../energy/meter-history';
 import type { Api } from '../http/api';
+import { requireMeter } from '../meters/guard';
 import { readInsights } from './insights';
 
 export function registerInsightRoutes(api: Api, context: ServerContext, live: LiveReadings) {
@@ -15,6 +16,9 @@ export function registerInsightRoutes(api: Api, context: ServerContext, live: Li
         response: { 200: insightsSchema },
       },
     },
-    async (request) => readInsights(await MeterHistory.open(context, request.historyRow, live)),
+    async ({ userId, params: { id } }) => {
+      const meter = await requireMeter(context.db, userId, id, 'view');
+      return readInsights(await MeterHistory.open(context, meter, live));
+    },
   );
 }

@@ -39,6 +39,7 @@ export class Outbox {
   private slotOf(item: Notice | Arrival) {
     if (!('type' in item)) return `frame ${item.meterId}`;
     if (item.type === 'alert') return `alert ${this.alertCount++ % MAX_HELD_ALERTS}`;
+    if (item.type === 'changed') return `changed ${item.meterId} ${item.what}`;
     return 'meterId' in item ? `state ${item.meterId}` : item.type;
   }
 

@@ -2,6 +2,7 @@ import { idSchema } from '@smart-meter/core/api/fields';
 import { PHONE_CLOSE } from '@smart-meter/core/link/phone-link';
 import { Gauge } from 'prom-client';
 import type { AccessTokens } from '../accounts/access-tokens';
+import type { Topics } from '../bus/topics';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
 import type { Limits } from '../http/limits';
@@ -42,7 +43,11 @@ export class PhoneLinks implements SocketRoute {
     const { checks } = this.views;
     const checkMeter = ({ meterId }: { meterId: string }) => all.size > 0 && checks.add(meterId);
     this.unsubscribes = [
-      context.bus.subscribe('meterChanged', checkMeter),
+      context.bus.subscribe('meterChanged', ({ meterId }) => {
+        checkMeter({ meterId });
+        this.tellChange({ meterId, what: 'meter' });
+      }),
+      context.bus.subscribe('changed', (change) => this.tellChange(change)),
       context.bus.subscribe('stateChanged', checkMeter),
       context.bus.subscribe('accessChanged', ({ userId }) => {
         for (const phone of this.byUser.get(userId)) checks.add(phone);
@@ -86,6 +91,18 @@ export class PhoneLinks implements SocketRoute {
   close() {
     for (const unsubscribe of this.unsubscribes) unsubscribe();
     return this.views.checks.idle();
+  }
+
+  private tellChange({ what, meterId, userId }: Topics['changed']) {
+    const phones = meterId
+      ? this.services.relay.watchers.get(meterId)
+      : this.byUser.get(userId ?? '');
+    for (const phone of phones) {
+      if (!phone.isReady || (userId && phone.access?.userId !== userId)) continue;
+      // A socket for one meter hears nothing of the account.
+      if (meterId || phone.meterId === null)
+        phone.outbox.send({ type: 'changed', meterId: meterId ?? null, what });
+    }
   }
 
   /** Apart from `handle`, so that no closure keeps the HTTP request alive. */

@@ -4,13 +4,14 @@ import { activeSessionIds } from '../accounts/access-tokens';
 import { BatchQueue } from '../background/batch-queue';
 import type { ServerContext } from '../context';
 import { batchesOf } from '../db/database';
+import { metersSeenBy, rolesIn } from '../meters/guard';
 import type { MeterRow } from '../meters/tables';
 import type { Feeds } from './feeds';
 import type { FrameRelay } from './frame-relay';
 import type { PhoneLink } from './phone-link';
 import { SetMap } from './set-map';
 
-type ViewedMeter = Pick<MeterRow, 'id' | 'ownerId' | 'state'>;
+type ViewedMeter = Pick<MeterRow, 'id' | 'state'>;
 const METERS_PER_TURN = 250;
 
 /** Keeps what each phone sees in line with the database: its session, its meters, their states. */
@@ -35,11 +36,18 @@ export class PhoneViews {
     private readonly relay: FrameRelay<PhoneLink>,
   ) {}
 
-  private meters() {
-    return this.context.db
+  /** The meters that are present, each with the users who have it. */
+  private async readMeters(ids: string[]) {
+    const { db } = this.context;
+    const present = db
       .selectFrom('meters')
       .select(['id', 'ownerId', 'state'])
       .where('deletedAt', 'is', null);
+    const rows = ids.length > 0 ? await present.where('id', 'in', ids).execute() : [];
+    const roles = await rolesIn(db, rows);
+    return new Map(
+      rows.map((row) => [row.id, { ...row, userIds: [...(roles.get(row.id)?.keys() ?? [])] }]),
+    );
   }
 
   private async check(items: (PhoneLink | string)[]) {
@@ -48,8 +56,7 @@ export class PhoneViews {
     const sessionIds = phones.map(({ access }) => access?.sessionId ?? '');
     const sessions = await activeSessionIds(this.context.db, sessionIds);
     const ids = [...changedIds, ...phones.flatMap(({ meterId }) => meterId ?? [])];
-    const rows = ids.length > 0 ? await this.meters().where('id', 'in', ids).execute() : [];
-    const byId = new Map(rows.map((row) => [row.id, row]));
+    const byId = await this.readMeters(ids);
 
     for (const [index, phone] of phones.entries()) {
       const sessionId = sessionIds[index] ?? '';
@@ -60,23 +67,27 @@ export class PhoneViews {
     }
     for (const id of changedIds) {
       const meter = byId.get(id);
-      const owners = this.ofAllMeters.get(meter?.ownerId ?? '');
-      for (const phone of new Set([...this.relay.watchers.get(id), ...owners])) {
+      const entitled = meter?.userIds.flatMap((userId) => [...this.ofAllMeters.get(userId)]) ?? [];
+      for (const phone of new Set([...this.relay.watchers.get(id), ...entitled])) {
         if (phone.isReady) this.updateOne(phone, id, meter);
       }
     }
   }
 
-  private updateOne(phone: PhoneLink, meterId: string, meter: ViewedMeter | undefined) {
-    if (meter && meter.ownerId === phone.access?.userId) this.show(phone, [meter]);
+  private updateOne(
+    phone: PhoneLink,
+    meterId: string,
+    meter?: ViewedMeter & { userIds: string[] },
+  ) {
+    if (meter?.userIds.includes(phone.access?.userId ?? '')) this.show(phone, [meter]);
     else this.hide(phone, meterId);
   }
 
   private async updateAll(phone: PhoneLink) {
     const userId = phone.access?.userId ?? '';
-    const meters = await this.meters().where('ownerId', '=', userId).execute();
-    const owned = new Set(meters.map(({ id }) => id));
-    for (const meterId of phone.meters.keys()) if (!owned.has(meterId)) this.hide(phone, meterId);
+    const meters = await metersSeenBy(this.context.db, userId).select(['id', 'state']).execute();
+    const seen = new Set(meters.map(({ id }) => id));
+    for (const meterId of phone.meters.keys()) if (!seen.has(meterId)) this.hide(phone, meterId);
     this.show(phone, []);
     for (const batch of batchesOf(meters, METERS_PER_TURN)) {
       this.show(phone, batch);

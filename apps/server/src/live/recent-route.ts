@@ -8,7 +8,7 @@ import {
 import { CHANNELS_BY_KIND, phasesOf } from '@smart-meter/core/meter';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
-import { ownedMeter } from '../meters/meter-store';
+import { requireMeter } from '../meters/guard';
 import type { Feeds } from './feeds';
 import { stepAt } from './recent-watts';
 
@@ -23,7 +23,7 @@ export function registerRecentRoute(api: Api, { db, clock }: ServerContext, feed
       },
     },
     async (request): Promise<RecentPower> => {
-      const { id, kind } = await ownedMeter(db, request.userId, request.params.id);
+      const { id, kind } = await requireMeter(db, request.userId, request.params.id, 'view');
       const steps = await feeds.recentSteps(id);
       const now = clock.now();
       const firstStep = stepAt(now) - RECENT_STEPS + 1;

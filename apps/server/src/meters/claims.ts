@@ -1,10 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import type { AddedMeter, AddMeter } from '@smart-meter/core/api/meters';
 import { MINUTE_MS } from '@smart-meter/core/clock';
+import { may } from '@smart-meter/core/roles';
 import { claimProof, macsMatch, setupGrant } from '@smart-meter/provisioning/claim';
 import type { ServerContext } from '../context';
 import { lockRows, type Db } from '../db/database';
 import { ApiError } from '../http/api-error';
+import { roleIn } from './guard';
 import { announceChange, changeMeter, presentMeters, toMeter } from './meter-store';
 import {
   findEnrollment,
@@ -38,41 +40,42 @@ export async function addMeter(
   const { claimKey } = await checkProof(context, userId, claim);
   const now = context.clock.now();
 
-  const { meter, before } = await context.db.transaction().execute(async (tx) => {
+  const { meter, before, role } = await context.db.transaction().execute(async (tx) => {
     // The enrollment's lock puts rival claims in a row, though the meter has no row yet.
     await findEnrollment(tx, claim.serial);
     const before = await lockMeterOf(tx, claim.serial);
     const lapsed = before?.reservedUntil != null && before.reservedUntil <= now;
-    if (lapsed) await removeMeter(tx, before, now);
+    if (lapsed) await removeMeter(context, tx, before, now);
 
     const present = lapsed ? undefined : before;
-    if (present && present.ownerId !== userId) {
+    const role = present ? await roleIn(tx, present, userId) : 'owner';
+    if (!role || !may(role, 'install')) {
       // No transfer code can be made for a meter whose setup is unfinished.
-      if (present.state === 'provisioning') {
+      if (present?.state === 'provisioning') {
         throw new ApiError('meter_reserved', 'Another account is setting this meter up');
       }
       const message = 'This meter belongs to another account; ask for a transfer code';
       throw new ApiError('meter_owned', message);
     }
-    if (present && present.state !== 'provisioning') return { meter: present, before };
+    if (present && present.state !== 'provisioning') return { meter: present, before, role };
 
     // A new session renews a reservation, so that a slow setup does not lose its meter halfway.
     const meter = present
       ? await changeMeter(tx, present.id, { reservedUntil: now + RESERVATION_MS })
-      : await reserve(tx, userId, claim, now);
+      : await reserve(context, tx, userId, claim, now);
     await tx
       .insertInto('grantedSessions')
       .values({ meterId: meter.id, session: claim.session })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    return { meter, before };
+    return { meter, before, role };
   });
 
   if (meter.id !== before?.id) {
     if (before) announceChange(context, before);
     announceChange(context, meter);
   }
-  return { ...toMeter(meter), grant: setupGrant(claimKey, claim) };
+  return { ...toMeter(meter, role), grant: setupGrant(claimKey, claim) };
 }
 
 /** Uses the nonce up whatever the outcome, and gives one answer for every kind of failure. */
@@ -92,13 +95,19 @@ async function checkProof({ db, clock }: ServerContext, userId: string, claim: A
   return enrollment;
 }
 
-async function reserve(tx: Db, ownerId: string, claim: AddMeter, now: number) {
+async function reserve(
+  context: ServerContext,
+  tx: Db,
+  ownerId: string,
+  claim: AddMeter,
+  now: number,
+) {
   const { serial, firmware, timezone } = claim;
   const reservedUntil = now + RESERVATION_MS;
   const reservation = { state: 'provisioning', firmware, timezone, reservedUntil } as const;
   const kept = keptMeters(tx, now).where((row) => row.and({ ownerId, serial }));
   const earlier = await lockRows(tx, kept).executeTakeFirst();
-  if (earlier) return restoreMeter(tx, earlier.id, reservation, now);
+  if (earlier) return restoreMeter(context, tx, earlier.id, reservation, now);
 
   const meter = { ...newMeterRow(claim, { ownerId, timezone, createdAt: now }), ...reservation };
   await tx.insertInto('meters').values(meter).execute();

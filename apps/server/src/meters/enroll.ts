@@ -60,7 +60,7 @@ export async function enrollMeters(context: ServerContext, input: readonly unkno
   await context.db.transaction().execute(async (tx) => {
     for (const batch of batchesOf(lines)) {
       enrolled += await storeKeys(tx, batch);
-      assigned.push(...(await assignOwners(tx, batch, now)));
+      assigned.push(...(await assignOwners(context, tx, batch, now)));
     }
   });
   for (const meter of assigned) announceChange(context, meter);
@@ -100,7 +100,7 @@ async function storeKeys(tx: Db, lines: Line[]) {
   return added.length;
 }
 
-async function assignOwners(tx: Db, batch: Line[], now: number) {
+async function assignOwners(context: ServerContext, tx: Db, batch: Line[], now: number) {
   const lines = batch.flatMap(({ owner, ...line }) => (owner ? [{ ...line, owner }] : []));
   if (lines.length === 0) return [];
   const serials = lines.map(({ serial }) => serial);
@@ -124,7 +124,7 @@ async function assignOwners(tx: Db, batch: Line[], now: number) {
     const earlier = kept.find((row) => row.serial === line.serial && row.ownerId === ownerId);
     const zone = line.timezone ? ({ timezone: line.timezone, timezoneAssumed: 0 } as const) : {};
     if (earlier) {
-      restored.push(await restoreMeter(tx, earlier.id, { ...zone, purgeAt: null }, now));
+      restored.push(await restoreMeter(context, tx, earlier.id, { ...zone, purgeAt: null }, now));
     } else {
       const given = { ownerId, timezone: 'UTC', createdAt: line.since ?? now };
       added.push({ ...newMeterRow(line, given), timezoneAssumed: 1, ...zone });

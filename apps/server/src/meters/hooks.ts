@@ -1,7 +1,5 @@
-import { alertHooks } from '../alerts/hooks';
+import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
-import { energyHooks } from '../history/hooks';
-import { tariffHooks } from '../tariffs/hooks';
 import type { MeterRow } from './tables';
 
 type Hook = (tx: Db, meter: MeterRow, nowMs: number) => Promise<unknown>;
@@ -14,10 +12,22 @@ export interface MeterHooks {
   restored?: Hook;
   /** `createdAt` has moved to now. */
   historyRestarted?: Hook;
+  zoneChanged?: Hook;
+  membersRemoved?(tx: Db, meter: MeterRow, userIds: string[]): Promise<unknown>;
 }
 
-const domains: MeterHooks[] = [alertHooks, energyHooks, tariffHooks];
+declare module '../context' {
+  interface ServerContext {
+    meterHooks: readonly MeterHooks[];
+  }
+}
 
-export async function runHooks(change: keyof MeterHooks, tx: Db, meter: MeterRow, nowMs: number) {
-  for (const hooks of domains) await hooks[change]?.(tx, meter, nowMs);
+export async function runHooks(
+  { meterHooks }: ServerContext,
+  change: Exclude<keyof MeterHooks, 'membersRemoved'>,
+  tx: Db,
+  meter: MeterRow,
+  nowMs: number,
+) {
+  for (const hooks of meterHooks) await hooks[change]?.(tx, meter, nowMs);
 }

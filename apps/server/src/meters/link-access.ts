@@ -20,3 +20,22 @@ export async function confirmSetupSession(context: ServerContext, serial: string
   const { data: session } = setupSessionSchema.safeParse(header);
   if (session) await confirmSession(context, serial, session);
 }
+
+/** Never rejects: a config that stays pending is asked about again at the link's next check. */
+export async function confirmConfig(
+  { db, bus, log }: ServerContext,
+  meterId: string,
+  stamp: string,
+) {
+  try {
+    await db
+      .updateTable('meters')
+      .set({ pendingConfigStamp: null })
+      .where('id', '=', meterId)
+      .where('pendingConfigStamp', '=', stamp)
+      .execute();
+    bus.publish('changed', { meterId, what: 'meter' });
+  } catch (err) {
+    log.warn({ err, meterId }, 'could not record that a meter has its config');
+  }
+}

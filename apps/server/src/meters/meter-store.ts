@@ -1,12 +1,12 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { Meter } from '@smart-meter/core/api/meters';
-import type { MeterConfig } from '@smart-meter/core/meter';
-import type { SelectQueryBuilder } from 'kysely';
+import { METER_FEATURES, type MeterConfig } from '@smart-meter/core/meter';
+import { may, type Role } from '@smart-meter/core/roles';
 import type { ServerContext } from '../context';
-import { lockRows, type Db, type Tables } from '../db/database';
-import { reusedQuery } from '../db/reused-query';
-import { ApiError } from '../http/api-error';
+import { batchesOf, type Db } from '../db/database';
 import { LIST_PIECE } from '../http/long-list';
+import { metersSeenBy } from './guard';
 import { healthOf, helloOf, siteOf } from './site';
 import type { MeterRow } from './tables';
 
@@ -14,45 +14,27 @@ import type { MeterRow } from './tables';
 export const presentMeters = (db: Db) =>
   db.selectFrom('meters').selectAll().where('deletedAt', 'is', null);
 
-const ownedQuery = (db: Db, userId: string, meterId: string) =>
-  presentMeters(db).where('ownerId', '=', userId).where('id', '=', meterId);
-const selectOwned = reusedQuery(ownedQuery);
-
-export const noSuchMeter = () => new ApiError('not_found', 'No such meter');
-
-/** The guard of every per-meter route. Inside a transaction, it also holds the row. */
-export async function ownedMeter(db: Db, userId: string, meterId: string): Promise<MeterRow> {
-  const [meter] = await (db.isTransaction
-    ? lockRows(db, ownedQuery(db, userId, meterId)).execute()
-    : selectOwned(db, userId, meterId));
-  if (!meter) throw noSuchMeter();
-  return meter;
-}
-
-/** A user's rows of `meters`, a page at a time, with live frames in between. No page is empty. */
-export async function* pagesOfMeters<Row extends { id: string }>(
-  meters: SelectQueryBuilder<Tables, 'meters', Row>,
-  userId: string,
-) {
-  const owned = meters.where('ownerId', '=', userId).orderBy('id').limit(LIST_PIECE);
-  for (let lastId = ''; ; await nextTurn()) {
-    const page = await owned.where('id', '>', lastId).execute();
-    if (page.length > 0) yield page;
-    if (page.length < LIST_PIECE) return;
-    lastId = page.at(-1)?.id ?? '';
+/** Oldest first, a piece at a time. */
+export async function* listMeters(db: Db, userId: string) {
+  const seen = await metersSeenBy(db, userId)
+    .select(['id', 'role'])
+    .orderBy('createdAt')
+    .orderBy('serial')
+    .execute();
+  for (const piece of batchesOf(seen, LIST_PIECE)) {
+    const rows = await presentMeters(db)
+      .where(
+        'id',
+        'in',
+        piece.map(({ id }) => id),
+      )
+      .execute();
+    const byId = new Map(rows.map((row) => [row.id, row]));
+    yield piece.flatMap(({ id, role }) => {
+      const row = byId.get(id);
+      return row ? [toMeter(row, role)] : [];
+    });
   }
-}
-
-/** Oldest first. */
-export async function listMeters(db: Db, userId: string) {
-  const listed: { ms: number; meter: Meter }[] = [];
-  for await (const page of pagesOfMeters(presentMeters(db), userId)) {
-    for (const row of page) listed.push({ ms: row.createdAt, meter: toMeter(row) });
-  }
-  listed.sort(
-    (one, other) => one.ms - other.ms || (one.meter.serial < other.meter.serial ? -1 : 1),
-  );
-  return listed.map(({ meter }) => meter);
 }
 
 export const changeMeter = (db: Db, meterId: string, changes: Partial<MeterRow>) =>
@@ -63,6 +45,20 @@ export const changeMeter = (db: Db, meterId: string, changes: Partial<MeterRow>)
     .returningAll()
     .executeTakeFirstOrThrow();
 
+const sentTo = (row: MeterRow) => [
+  configOf(row),
+  METER_FEATURES.map((field) => siteOf(row)[field]),
+];
+
+/** Also marks the config as pending, if these changes are news to the meter. */
+export function reconfigureMeter(tx: Db, meter: MeterRow, changes: Partial<MeterRow>) {
+  const isNews = !isDeepStrictEqual(sentTo(meter), sentTo({ ...meter, ...changes }));
+  return changeMeter(tx, meter.id, {
+    ...changes,
+    ...(isNews && { pendingConfigStamp: randomUUID() }),
+  });
+}
+
 /** Call after the commit. */
 export const announceChange = ({ bus }: ServerContext, meter: Pick<MeterRow, 'id' | 'serial'>) =>
   bus.publish('meterChanged', { meterId: meter.id, serial: meter.serial });
@@ -72,10 +68,11 @@ export const configOf = (row: Pick<MeterRow, 'invert' | 'netting'>): MeterConfig
   netting: row.netting,
 });
 
-export const toMeter = (row: MeterRow): Meter => ({
+export const toMeter = (row: MeterRow, role: Role): Meter => ({
   id: row.id,
   serial: row.serial,
   ownerId: row.ownerId,
+  role,
   name: row.name,
   kind: row.kind,
   firmware: row.firmware,
@@ -89,8 +86,9 @@ export const toMeter = (row: MeterRow): Meter => ({
   ...siteOf(row),
   ...helloOf(row),
   ...healthOf(row),
-  systemCost: row.systemCost,
-  savedBefore: row.savedBefore,
+  configPending: row.pendingConfigStamp !== null,
+  systemCost: may(role, 'viewMoney') ? row.systemCost : null,
+  savedBefore: may(role, 'viewMoney') ? row.savedBefore : null,
   co2GramsPerKWh: row.co2GramsPerKWh,
   unmeteredSolar: row.unmeteredSolar === null ? null : row.unmeteredSolar === 1,
 });

@@ -4,8 +4,10 @@ import { defaultMeterConfig, KIND_BY_CHANNELS } from '@smart-meter/core/meter';
 import type { ServerContext } from '../context';
 import { isPostgres, lockRows, type Db } from '../db/database';
 import { ApiError } from '../http/api-error';
+import { requireMeter } from './guard';
 import { runHooks } from './hooks';
-import { announceChange, changeMeter, ownedMeter, presentMeters } from './meter-store';
+import { removeMembers } from './members';
+import { announceChange, changeMeter, presentMeters } from './meter-store';
 import type { EnrollmentRow, MeterRow } from './tables';
 
 const HISTORY_KEPT_MS = 30 * DAY_MS;
@@ -39,6 +41,7 @@ export function newMeterRow(
     deletedAt: null,
     purgeAt: null,
     tariffStamp: null,
+    pendingConfigStamp: null,
     ...given,
   };
 }
@@ -56,20 +59,27 @@ export const keptMeters = (tx: Db, now: number) =>
     .orderBy('purgeAt', 'desc');
 
 /** Brings a deleted meter back to its owner, with its id, `createdAt` and history. */
-export async function restoreMeter(tx: Db, id: string, changes: Partial<MeterRow>, now: number) {
+export async function restoreMeter(
+  context: ServerContext,
+  tx: Db,
+  id: string,
+  changes: Partial<MeterRow>,
+  now: number,
+) {
   const restored = await changeMeter(tx, id, { ...changes, deletedAt: null });
-  await runHooks('restored', tx, restored, now);
+  await runHooks(context, 'restored', tx, restored, now);
   return restored;
 }
 
 /** Frees the serial. A reservation leaves nothing, except the history that it had brought back. */
-export async function removeMeter(tx: Db, meter: MeterRow, now: number) {
+export async function removeMeter(context: ServerContext, tx: Db, meter: MeterRow, now: number) {
   if (meter.state === 'provisioning' && meter.purgeAt === null) {
     await tx.deleteFrom('meters').where('id', '=', meter.id).execute();
     return;
   }
   await tx.deleteFrom('transferCodes').where('meterId', '=', meter.id).execute();
   await tx.deleteFrom('grantedSessions').where('meterId', '=', meter.id).execute();
+  await removeMembers(context, tx, meter);
   const deleted = await changeMeter(tx, meter.id, {
     state: 'offline',
     // Added again, it counts as new: it has not been marked offline, so it cannot come back online.
@@ -78,7 +88,7 @@ export async function removeMeter(tx: Db, meter: MeterRow, now: number) {
     deletedAt: now,
     purgeAt: meter.purgeAt ?? now + HISTORY_KEPT_MS,
   });
-  await runHooks('deleted', tx, deleted, now);
+  await runHooks(context, 'deleted', tx, deleted, now);
 }
 
 /** Removes the meter that `find` locks and gives, if any, and tells every node. */
@@ -88,7 +98,7 @@ export async function removeFound(
 ) {
   const removed = await context.db.transaction().execute(async (tx) => {
     const meter = await find(tx);
-    if (meter) await removeMeter(tx, meter, context.clock.now());
+    if (meter) await removeMeter(context, tx, meter, context.clock.now());
     return meter;
   });
   if (removed) announceChange(context, removed);
@@ -96,7 +106,7 @@ export async function removeFound(
 }
 
 export const deleteMeter = (context: ServerContext, userId: string, meterId: string) =>
-  removeFound(context, (tx) => ownedMeter(tx, userId, meterId));
+  removeFound(context, (tx) => requireMeter(tx, userId, meterId, 'manage'));
 
 /** Support's way to free a serial. Gives the meter as it was, or undefined if it had no owner. */
 export const releaseMeter = (context: ServerContext, serial: string) =>

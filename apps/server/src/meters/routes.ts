@@ -6,6 +6,7 @@ import {
   claimSchema,
   meterPatchSchema,
   meterSchema,
+  permissionToChange,
   redeemSchema,
   transferSchema,
 } from '@smart-meter/core/api/meters';
@@ -15,9 +16,10 @@ import type { Api } from '../http/api';
 import type { Limits } from '../http/limits';
 import { listBody } from '../http/long-list';
 import { addMeter, issueNonce } from './claims';
+import { requireMeter } from './guard';
 import { runHooks } from './hooks';
 import { columnsOfPatch } from './meter-patch';
-import { announceChange, changeMeter, listMeters, ownedMeter, toMeter } from './meter-store';
+import { announceChange, changeMeter, listMeters, reconfigureMeter, toMeter } from './meter-store';
 import { deleteMeter } from './ownership';
 import { knownTimezoneSchema } from './timezone';
 import { offerTransfer, redeemTransfer } from './transfers';
@@ -30,13 +32,16 @@ export function registerMeterRoutes(api: Api, context: ServerContext, limits: Li
   api.get(
     '/meters',
     { schema: { summary: 'List your meters', response: { 200: z.array(meterSchema) } } },
-    async ({ userId }, reply) => listBody(reply, await listMeters(db, userId)),
+    ({ userId }, reply) => listBody(reply, listMeters(db, userId)),
   );
 
   api.get(
     '/meters/:id',
     { schema: { summary: 'Read a meter', params, response } },
-    async (request) => toMeter(await ownedMeter(db, request.userId, request.params.id)),
+    async (request) => {
+      const meter = await requireMeter(db, request.userId, request.params.id, 'view');
+      return toMeter(meter, meter.role);
+    },
   );
 
   const patchSchema = meterPatchSchema.extend({ timezone: knownTimezoneSchema.optional() });
@@ -45,12 +50,18 @@ export function registerMeterRoutes(api: Api, context: ServerContext, limits: Li
     { schema: { summary: 'Change a meter', params, body: patchSchema, response } },
     async (request) => {
       const changed = await db.transaction().execute(async (tx) => {
-        const meter = await ownedMeter(tx, request.userId, request.params.id);
+        const permission = permissionToChange(Object.keys(request.body));
+        const meter = await requireMeter(tx, request.userId, request.params.id, permission);
         const columns = columnsOfPatch(meter, request.body);
-        return Object.keys(columns).length > 0 ? changeMeter(tx, meter.id, columns) : meter;
+        if (Object.keys(columns).length === 0) return meter;
+        const row = await reconfigureMeter(tx, meter, columns);
+        if (row.timezone !== meter.timezone) {
+          await runHooks(context, 'zoneChanged', tx, row, clock.now());
+        }
+        return { ...row, role: meter.role };
       });
       announceChange(context, changed);
-      return toMeter(changed);
+      return toMeter(changed, changed.role);
     },
   );
 
@@ -68,13 +79,13 @@ export function registerMeterRoutes(api: Api, context: ServerContext, limits: Li
     { schema: { summary: 'Erase the history and start it again from now', params, response } },
     async (request) => {
       const restarted = await db.transaction().execute(async (tx) => {
-        const { id } = await ownedMeter(tx, request.userId, request.params.id);
+        const { id } = await requireMeter(tx, request.userId, request.params.id, 'manage');
         const meter = await changeMeter(tx, id, { createdAt: clock.now() });
-        await runHooks('historyRestarted', tx, meter, meter.createdAt);
+        await runHooks(context, 'historyRestarted', tx, meter, meter.createdAt);
         return meter;
       });
       announceChange(context, restarted);
-      return toMeter(restarted);
+      return toMeter(restarted, 'owner');
     },
   );
 
@@ -120,7 +131,7 @@ function registerOwnershipRoutes(api: Api, context: ServerContext, limits: Limit
     { schema: { summary: 'Take a meter over with its code', body: redeemSchema, response } },
     ({ userId, body }) =>
       limits.wrongCodesByAccount.attempt(userId, 'Too many wrong codes', async () =>
-        toMeter(await redeemTransfer(context, userId, body)),
+        toMeter(await redeemTransfer(context, userId, body), 'owner'),
       ),
   );
 }

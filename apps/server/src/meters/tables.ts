@@ -1,5 +1,6 @@
 import type { MeterState } from '@smart-meter/core/api/meters';
 import type { Channels, MeterKind, Netting } from '@smart-meter/core/meter';
+import type { MemberRole } from '@smart-meter/core/roles';
 
 /** A manufactured meter, whoever owns it. */
 export interface EnrollmentRow {
@@ -45,11 +46,15 @@ export interface MeterRow {
   purgeAt: number | null;
   /** Random, and new with every change of its tariffs. Nodes keep decoded tariffs under it. */
   tariffStamp: string | null;
+  /** Random, set by a change of the config and cleared once the meter has received that. */
+  pendingConfigStamp: string | null;
 }
 
 export interface MeterTables {
   enrollments: EnrollmentRow;
   meters: MeterRow;
+  /** Never the owner. Written only while the meter's row is held. */
+  meterMembers: { meterId: string; userId: string; role: MemberRole; createdAt: number };
   claimNonces: { nonce: string; userId: string; serial: string; expiresAt: number };
   /** The Bluetooth sessions that may confirm a reservation. */
   grantedSessions: { meterId: string; session: string };

@@ -10,8 +10,10 @@ import { digestOf } from '../accounts/secrets';
 import type { ServerContext } from '../context';
 import { lockRows } from '../db/database';
 import { ApiError } from '../http/api-error';
+import { requireMeter } from './guard';
 import { runHooks } from './hooks';
-import { announceChange, changeMeter, ownedMeter, presentMeters } from './meter-store';
+import { removeMembers } from './members';
+import { announceChange, changeMeter, presentMeters } from './meter-store';
 
 const randomCode = () =>
   Array.from({ length: TRANSFER_CODE_LENGTH }, () =>
@@ -20,7 +22,7 @@ const randomCode = () =>
 
 export function offerTransfer({ db, clock }: ServerContext, userId: string, meterId: string) {
   return db.transaction().execute(async (tx): Promise<Transfer> => {
-    const meter = await ownedMeter(tx, userId, meterId);
+    const meter = await requireMeter(tx, userId, meterId, 'manage');
     if (meter.state === 'provisioning') {
       throw new ApiError('meter_reserved', 'Finish the Wi-Fi setup before handing this meter over');
     }
@@ -62,8 +64,9 @@ export async function redeemTransfer(context: ServerContext, userId: string, red
     if (meter.ownerId === userId) {
       throw new ApiError('already_yours', 'This meter is already in your account');
     }
+    await removeMembers(context, tx, meter);
     const changed = await changeMeter(tx, meter.id, { ownerId: userId });
-    await runHooks('transferred', tx, changed, context.clock.now());
+    await runHooks(context, 'transferred', tx, changed, context.clock.now());
     return changed;
   });
   announceChange(context, transferred);

@@ -2,17 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Tariff, TariffWindow } from '@smart-meter/core/api/tariffs';
 import { NO_RULES } from '@smart-meter/core/tariff/terms';
 import type { Db } from '../db/database';
-import { reusedQuery } from '../db/reused-query';
 import { changeMeter } from '../meters/meter-store';
 import { firstDayOfTariff, PriceHistory } from '../money/price-history';
 import type { TariffRow } from '../money/tables';
 
-const selectTariffs = reusedQuery((db, meterId: string) =>
-  db.selectFrom('tariffs').selectAll().where('meterId', '=', meterId),
-);
-
 export const readPriceHistory = async (db: Db, meterId: string) =>
-  new PriceHistory(await selectTariffs(db, meterId));
+  new PriceHistory(
+    await db.selectFrom('tariffs').selectAll().where('meterId', '=', meterId).execute(),
+  );
 
 const restamp = (tx: Db, meterId: string) =>
   changeMeter(tx, meterId, { tariffStamp: randomUUID() });

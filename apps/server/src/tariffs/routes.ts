@@ -9,11 +9,10 @@ import {
 import * as z from 'zod';
 import type { ServerContext } from '../context';
 import { calendarOf } from '../calendar/zone-calendar';
-import { readHistoryRow } from '../energy/history-row';
 import { type LiveReadings, MeterHistory } from '../energy/meter-history';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
-import { ownedMeter } from '../meters/meter-store';
+import { requireMeter } from '../meters/guard';
 import type { MeterRow } from '../meters/tables';
 import { previewChange } from './preview';
 import { pricesOf } from '../prices/price-cache';
@@ -33,14 +32,14 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
   const { db, clock } = context;
   const todayAt = (meter: MeterRow) => calendarOf(meter.timezone).dayAt(clock.now());
 
-  async function ownedPrices(userId: string, meterId: string) {
-    const meter = await ownedMeter(db, userId, meterId);
+  async function readPrices(userId: string, meterId: string) {
+    const meter = await requireMeter(db, userId, meterId, 'viewMoney');
     return { prices: await pricesOf(db, meter), today: todayAt(meter) };
   }
 
   const saveTariff = (userId: string, meterId: string, change: TariffChange) =>
     db.transaction().execute(async (tx) => {
-      const meter = await ownedMeter(tx, userId, meterId);
+      const meter = await requireMeter(tx, userId, meterId, 'manage');
       const before = await readPriceHistory(tx, meter.id);
       const { after, entry } = applyChange(before, change, meter, clock.now());
       await writeTariffs(tx, meter.id, before, after);
@@ -58,7 +57,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
       },
     },
     async (request) => {
-      const { prices, today } = await ownedPrices(request.userId, request.params.id);
+      const { prices, today } = await readPrices(request.userId, request.params.id);
       return prices.rows.map((row) => toTariff(prices, row, today));
     },
   );
@@ -67,7 +66,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
     '/meters/:id/tariff',
     { schema: { summary: 'The tariff in force today', params, response } },
     async (request) => {
-      const { prices, today } = await ownedPrices(request.userId, request.params.id);
+      const { prices, today } = await readPrices(request.userId, request.params.id);
       const row = prices.rowOn(today);
       if (!row) throw new ApiError('not_found', 'This meter has no tariff');
       return toTariff(prices, row, today);
@@ -87,6 +86,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
   api.post(
     '/meters/:id/tariff/preview',
     {
+      config: { writesNothing: true },
       schema: {
         summary: 'What this month would cost with a tariff, without saving it',
         params,
@@ -95,8 +95,8 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
       },
     },
     async (request) => {
-      const { id } = await ownedMeter(db, request.userId, request.params.id);
-      const history = await MeterHistory.open(context, await readHistoryRow(db, id), live);
+      const meter = await requireMeter(db, request.userId, request.params.id, 'viewMoney');
+      const history = await MeterHistory.open(context, meter, live);
       return previewChange(history, request.body, clock.now());
     },
   );
@@ -106,7 +106,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
     { schema: { summary: 'Keep the previous owner’s tariff', params, response: noContent } },
     async (request, reply) => {
       await db.transaction().execute(async (tx) => {
-        const meter = await ownedMeter(tx, request.userId, request.params.id);
+        const meter = await requireMeter(tx, request.userId, request.params.id, 'manage');
         await setNeedsConfirmation(tx, meter.id, 0);
       });
       return reply.code(204).send(null);
@@ -124,7 +124,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
     },
     async ({ userId, params: { id, effectiveFrom } }, reply) => {
       await db.transaction().execute(async (tx) => {
-        await ownedMeter(tx, userId, id);
+        await requireMeter(tx, userId, id, 'manage');
         const before = await readPriceHistory(tx, id);
         const kept = before.rows.filter((row) => row.effectiveFrom !== effectiveFrom);
         if (kept.length === before.rows.length) {

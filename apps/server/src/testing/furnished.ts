@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { sql } from 'kysely';
+import { findUserByEmail } from '../accounts/users';
 import { isPostgres, type Db } from '../db/database';
 import { createLogWriter } from '../history/log-writer';
 import { openSignIn, signInAs } from './browser-sign-in';
@@ -9,6 +10,8 @@ import type { TestMeter, TestServer, TestUser } from './test-server';
 
 /** The solar energy of a furnished account's meter: a week at 800 W. */
 export const HISTORY_WH = 134_400;
+/** A viewer of every such account's meter. */
+const PARTNER = 'partner@example.com';
 export const TARIFF = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08' };
 
 /** Logs a steady 400 W of import and 800 W of solar, of which 200 W is exported, up to `toMs`. */
@@ -55,6 +58,8 @@ export async function furnishAccount(server: TestServer, email?: string) {
     .insertInto('alertEvents')
     .values({ ...event, ts: now, meterName: 'Barn', valueW: 6000, read: 0 })
     .execute();
+  const partner = (await findUserByEmail(server.db, PARTNER)) ?? (await server.addUser(PARTNER));
+  await server.addMember(meter, partner, 'viewer');
   const deviceToken = randomUUID();
   await user.withKey(randomUUID()).put('/device-tokens', { token: deviceToken, platform: 'ios' });
 

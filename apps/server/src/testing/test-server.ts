@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { DAY_MS } from '@smart-meter/core/clock';
 import type { Channels } from '@smart-meter/core/meter';
+import type { MemberRole } from '@smart-meter/core/roles';
 import { ManualClock } from '@smart-meter/core/testing/manual-clock';
 import { issueAccessToken } from '../accounts/sessions';
 import { createUser } from '../accounts/users';
@@ -100,6 +101,12 @@ export class TestServer {
     ]);
     const meter = await presentMeters(this.db).where('serial', '=', serial).executeTakeFirst();
     return { id: meter?.id ?? '', ...identity };
+  }
+
+  /** Without an invitation, and without a word to open sockets. */
+  async addMember(meter: { id: string }, user: { id: string }, role: MemberRole) {
+    const member = { meterId: meter.id, userId: user.id, role, createdAt: this.clock.now() };
+    await this.db.insertInto('meterMembers').values(member).execute();
   }
 
   /** Another node on the same database, bus and clock. It closes with this one. */

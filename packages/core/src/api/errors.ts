@@ -7,6 +7,7 @@ export const ERROR_STATUS = {
   invalid_client: 400,
   unsupported_grant_type: 400,
   unauthorized: 401,
+  forbidden: 403,
   wrong_password: 403,
   invalid_proof: 403,
   not_found: 404,

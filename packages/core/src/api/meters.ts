@@ -8,6 +8,7 @@ import {
   serialSchema,
   wiringSchema,
 } from '../meter';
+import { type Permission, roleSchema } from '../roles';
 import { amountSchema, instantSchema, lineSchema } from './fields';
 import { findingKindSchema, healthSummarySchema } from './health';
 import { sitePatchSchema, siteSchema } from './site';
@@ -30,6 +31,8 @@ export const meterSchema = z.object({
   id: z.string(),
   serial: z.string(),
   ownerId: z.string(),
+  /** The caller's. */
+  role: roleSchema,
   name: z.string(),
   kind: meterKindSchema,
   firmware: z.string(),
@@ -50,7 +53,9 @@ export const meterSchema = z.object({
   /** The kinds of its open findings, worst first. */
   attention: z.array(findingKindSchema),
   health: healthSummarySchema,
-  /** In the tariff's currency, like `savedBefore`. */
+  /** The clamps or the netting were changed, and the meter has yet to receive that. */
+  configPending: z.boolean(),
+  /** In the tariff's currency, like `savedBefore`. Both are null for an installer. */
   systemCost: z.string().nullable(),
   savedBefore: z.string().nullable(),
   co2GramsPerKWh: z.number().nullable(),
@@ -82,6 +87,17 @@ export const meterPatchSchema = z
   })
   .partial();
 export type MeterPatch = z.input<typeof meterPatchSchema>;
+
+const INSTALLERS_FIELDS = [
+  'clamps',
+  'unmeteredSolar',
+  ...Object.keys(meterConfigSchema.shape),
+  ...Object.keys(sitePatchSchema.shape),
+];
+
+/** What it takes to change these fields of a meter. */
+export const permissionToChange = (fields: string[]): Permission =>
+  fields.every((field) => INSTALLERS_FIELDS.includes(field)) ? 'install' : 'manage';
 
 export const claimRequestSchema = z.strictObject({ serial: serialSchema });
 export const claimSchema = z.object({ nonce: z.string() });

@@ -40,7 +40,14 @@ export const toPhoneSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('state'), meterId: z.string(), state: z.enum(['live', 'offline']) }),
   frameMessageSchema,
   z.object({ type: z.literal('alert'), event: alertEventSchema }),
-  // On the socket for all meters: this one was deleted or handed over.
+  // Something stored has changed, so copies of it are stale. Without a meter, it is the account's.
+  z.object({
+    type: z.literal('changed'),
+    meterId: z.string().nullable(),
+    /** `meter`, or the word of the API's path after `/meters/:id/` or `/`, such as `tariff`. */
+    what: z.string(),
+  }),
+  // On the socket for all meters: this one was deleted, handed over or is no longer shared.
   z.object({ type: z.literal('removed'), meterId: z.string() }),
 ]);
 export type ToPhone = z.infer<typeof toPhoneSchema>;

@@ -56,6 +56,8 @@ export function insertMeter(state: State, given: Partial<Meter> & { ownerId: str
       totalChecks: checksOf(kind).length,
       since: null,
     },
+    role: 'owner',
+    configPending: false,
     ...given,
   };
   state.meters.push(meter);

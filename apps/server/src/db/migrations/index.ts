@@ -5,6 +5,7 @@ import * as alerts from './003-alerts';
 import * as energy from './004-energy';
 import * as tariffs from './005-tariffs';
 import * as tariffStamp from './006-tariff-stamp';
+import * as members from './007-members';
 import * as access from './008-access';
 import * as health from './011-health';
 import * as assumedZone from './014-assumed-zone';
@@ -17,6 +18,7 @@ export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void>
   '004-energy': energy,
   '005-tariffs': tariffs,
   '006-tariff-stamp': tariffStamp,
+  '007-members': members,
   '008-access': access,
   '011-health': health,
   '014-assumed-zone': assumedZone,
