@@ -17,7 +17,7 @@ test('a wrong password keeps the email, and the right one gets past the page’s
   await page.getByRole('button', { name: 'Show' }).click();
   await expect(page.getByLabel('Password')).toHaveAttribute('type', 'text');
 
-  const toPhoneApp = page.waitForRequest(/^smartmeter:\/\/auth\?code=\w+&state=/);
+  const toPhoneApp = page.waitForRequest(/^com\.example\.smartmeter:\/auth\?code=\w+&state=/);
   await submitCredentials(page, account);
   await toPhoneApp;
   expect(blocked).toEqual([]);

@@ -8,7 +8,8 @@ const config: ExpoConfig = {
   name: 'Smart Meter',
   slug: 'smart-meter',
   version,
-  scheme: 'smartmeter',
+  // Sign-in returns to this scheme; see phoneRedirectUri.
+  scheme: appId.toLowerCase().replaceAll('_', '-'),
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {

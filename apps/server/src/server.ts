@@ -21,6 +21,7 @@ import { registerRecentRoute } from './live/recent-route';
 import { registerMeterRoutes } from './meters/routes';
 import { closeContext, type ContextOptions, openContext } from './open-context';
 import { startRealtime } from './realtime';
+import { registerAccountDeletion } from './retention/account-deletion';
 import { startRetention } from './retention/retention';
 import { refuseCleartext } from './settings';
 import { registerTariffRoutes } from './tariffs/routes';
@@ -74,6 +75,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       requireBearer(api, accessTokens, limits);
       announceWrites(api, context.bus);
       registerAccountRoutes(api, context, limits);
+      registerAccountDeletion(api, context);
       registerMeterRoutes(api, context, limits);
       registerRecentRoute(api, context, feeds);
       registerAlertRoutes(api, context);

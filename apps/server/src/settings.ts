@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
+import { DEFAULT_APP_ID } from '@smart-meter/core/api/account';
 import { describeIssues } from '@smart-meter/core/api/errors';
 import * as z from 'zod';
 
@@ -52,6 +53,11 @@ const environmentSchema = z.object({
     .describe('Addresses or ranges of the proxies that end TLS'),
   METRICS_PORT: wholeNumber(0, 65535).optional().describe('Port for Prometheus metrics (off)'),
   METRICS_HOST: z.string().default('127.0.0.1').describe('Address for metrics (127.0.0.1)'),
+  APP_ID: z
+    .string()
+    .regex(/^[a-z][\w-]*(\.[\w-]+)+$/i, 'expected an identifier such as com.example.smartmeter')
+    .default(DEFAULT_APP_ID)
+    .describe("The phone build's APP_ID, to which sign-in returns"),
   REDIRECT_URIS: listOf(z.url('expected a URI'))
     .default([])
     .describe('More OAuth redirect URIs to allow'),
@@ -83,6 +89,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     trustedProxies: env.TRUSTED_PROXIES,
     metricsPort: env.METRICS_PORT,
     metricsHost: env.METRICS_HOST,
+    appId: env.APP_ID,
     redirectUris: env.REDIRECT_URIS,
     apiCallsPerMinute: env.API_CALLS_PER_MINUTE,
   };

@@ -35,6 +35,19 @@ export function registerUser(program: Command) {
     });
 
   user
+    .command('confirm <email>')
+    .description(
+      "vouch that a signed-up account is its address's holder's, so it can be given meters",
+    )
+    .action((email: string) =>
+      withContext(async (context) => {
+        const account = await accountOf(context, email);
+        await (await users()).confirmUser(context.db, account.id);
+        console.log(`Confirmed ${account.email}.`);
+      }),
+    );
+
+  user
     .command('token <email>')
     .description('print an access token for an account')
     .option('--minutes <count>', 'how long it is valid', parseMinutes, 60)
@@ -52,9 +65,8 @@ export function registerUser(program: Command) {
     .action((email: string) =>
       withContext(async (context) => {
         const account = await accountOf(context, email);
-        await (
-          await users()
-        ).setPassword(context, account.id, await readPassword('New password: '));
+        const { setPassword } = await import('@smart-meter/server/accounts/password-change');
+        await setPassword(context, account.id, await readPassword('New password: '));
         console.log(`Changed the password of ${account.email} and signed out its devices.`);
       }),
     );

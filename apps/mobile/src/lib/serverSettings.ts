@@ -1,7 +1,9 @@
 import Constants from 'expo-constants';
-import { PHONE_REDIRECT_URI } from '@smart-meter/core/api/account';
+import { DEFAULT_APP_ID, phoneRedirectUri } from '@smart-meter/core/api/account';
 
 /** Written by app.config.ts when the app is built. */
 const built = Constants.expoConfig?.extra as { serverUrl: string; trustedRoots: string[] };
 
-export const serverSettings = { ...built, redirectUri: PHONE_REDIRECT_URI };
+const appId = Constants.expoConfig?.ios?.bundleIdentifier ?? DEFAULT_APP_ID;
+
+export const serverSettings = { ...built, redirectUri: phoneRedirectUri(appId) };

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { sqliteFileIn } from '../db/sqlite';
 import { entryAt } from '../ledger/testing/logs';
@@ -33,15 +34,30 @@ test('a deleted account leaves no row in any table, and takes none of a neighbou
   expect((await claim(successor, meter)).body.name).toBe(meter.serial);
 });
 
-test("a deleted account cannot be read from the SQLite file's free pages", async () => {
+test("a deleted account cannot be read from a running server's SQLite files", async () => {
   const server = await startTestServer({ env: { DATABASE_URL: undefined } });
   const { user, meter } = await furnishAccount(server);
   await user.delete('/me');
-  await server.stop();
 
-  const file = await readFile(sqliteFileIn(server.env.DATA_DIR!), 'latin1');
-  expect(file.includes(meter.serial)).toBe(true);
-  expect([user.email, user.id, 'Barn'].filter((text) => file.includes(text))).toEqual([]);
+  const file = sqliteFileIn(server.env.DATA_DIR!);
+  const bytes = (await readFile(file, 'latin1')) + (await readFile(`${file}-wal`, 'latin1'));
+  expect(bytes.includes(meter.serial)).toBe(true);
+  expect([user.email, user.id, 'Barn'].filter((text) => bytes.includes(text))).toEqual([]);
+});
+
+test('a deletion that is cut short has ended the account, and the next start finishes it', async () => {
+  const server = await startTestServer();
+  const { user, meter } = await furnishAccount(server);
+  await sql`alter table "energyDays" rename to "away"`.execute(server.db);
+  expect((await user.delete('/me')).status).toBe(204);
+  await sql`alter table "away" rename to "energyDays"`.execute(server.db);
+
+  const left = JSON.stringify(await dumpTables(server.db));
+  expect([user.email, user.id, meter.id].filter((text) => left.includes(text))).toEqual([meter.id]);
+  expect((await user.get('/me')).status).toBe(401);
+  await server.restart();
+  await server.restart();
+  expect(await dumpTables(server.db)).toMatchObject({ users: [], meters: [], energyDays: [] });
 });
 
 test('the profile takes a currency in any case, and refuses one that does not exist', async () => {

@@ -11,6 +11,12 @@ const NEVER = new Date(8.64e15);
 
 type Parameters = Record<string, string>;
 
+/** Who signed in, and with which password. */
+interface SignedIn {
+  id: string;
+  passwordStamp: string;
+}
+
 export type CodeGrant = ReturnType<typeof createCodeGrant>;
 
 /** OAuth 2.0's authorization code grant with PKCE, for the one public client: the app. */
@@ -29,6 +35,7 @@ export function createCodeGrant({ db, clock }: ServerContext, redirectUris: () =
         .values({
           hash: digestOf(code.authorizationCode),
           userId: user.id as string,
+          passwordStamp: user.passwordStamp as string,
           redirectUri: code.redirectUri,
           codeChallenge: code.codeChallenge ?? '',
           expiresAt: clock.now() + CODE_LIFETIME_MS,
@@ -45,7 +52,10 @@ export function createCodeGrant({ db, clock }: ServerContext, redirectUris: () =
         .executeTakeFirst();
       if (!code || code.expiresAt <= clock.now()) return false;
       const { redirectUri, codeChallenge, userId } = code;
-      const holder = { client: client(), user: { id: userId } };
+      const holder = {
+        client: client(),
+        user: { id: userId, passwordStamp: code.passwordStamp ?? '' },
+      };
       return { authorizationCode, redirectUri, codeChallenge, expiresAt: NEVER, ...holder };
     },
     revokeAuthorizationCode: async () => true,
@@ -65,21 +75,21 @@ export function createCodeGrant({ db, clock }: ServerContext, redirectUris: () =
     redirectUris,
 
     /** Gives the address that takes the browser back to the app, with a code for this user. */
-    async authorize(query: Parameters, userId: string) {
+    async authorize(query: Parameters, user: SignedIn) {
       const response = new OAuth2Server.Response();
-      const authenticateHandler = { handle: () => ({ id: userId }) };
+      const authenticateHandler = { handle: () => user };
       await oauth
         .authorize(requestOf({ query }), response, { authenticateHandler })
         .catch(rethrowAsOurs);
       return response.get('location') as string;
     },
 
-    /** Gives the id of the user whose code this is. */
+    /** Gives the user whose code this is. */
     async exchange(body: Parameters) {
       const token = await oauth
         .token(requestOf({ body }), new OAuth2Server.Response())
         .catch(rethrowAsOurs);
-      return token.user.id as string;
+      return token.user as SignedIn;
     },
   };
 }

@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { randomSecret } from './secrets';
+import { digestOf, randomSecret } from './secrets';
 
 // Argon2id, the library's default algorithm, at OWASP's recommended cost.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -8,6 +8,9 @@ const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 const normalized = (password: string) => password.normalize('NFKC');
 
 export const hashPassword = (password: string) => hash(normalized(password), COST);
+
+/** Names one password of one account, and changes whenever that is set. */
+export const passwordStampOf = (user: { passwordHash: string }) => digestOf(user.passwordHash);
 
 let decoyHash: Promise<string> | undefined;
 

@@ -2,25 +2,17 @@ import { passwordChangeSchema, userPatchSchema, userSchema } from '@smart-meter/
 import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
-import { ApiError } from '../http/api-error';
 import type { Limits } from '../http/limits';
-import { passwordMatches } from './passwords';
-import { deleteUser, setPassword, toUser } from './users';
+import { requirePassword, setPassword } from './password-change';
+import { changeUser, readUser, toUser } from './users';
 
 export function registerAccountRoutes(api: Api, context: ServerContext, limits: Limits) {
   const { db } = context;
   const response = { 200: userSchema };
   const noContent = { 204: z.null() };
 
-  const readUser = (id: string) =>
-    db
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'This account was deleted'));
-
   api.get('/me', { schema: { summary: 'Read your account', response } }, async ({ userId }) =>
-    toUser(await readUser(userId)),
+    toUser(await readUser(db, userId)),
   );
 
   api.patch(
@@ -28,9 +20,9 @@ export function registerAccountRoutes(api: Api, context: ServerContext, limits: 
     { schema: { summary: 'Change your account', body: userPatchSchema, response } },
     async ({ userId, body }) => {
       if (Object.keys(body).length > 0) {
-        await db.updateTable('users').set(body).where('id', '=', userId).execute();
+        await changeUser(db, userId, body);
       }
-      return toUser(await readUser(userId));
+      return toUser(await readUser(db, userId));
     },
   );
 
@@ -43,25 +35,10 @@ export function registerAccountRoutes(api: Api, context: ServerContext, limits: 
         response: noContent,
       },
     },
-    async ({ userId, sessionId, body }, reply) => {
-      const { email, passwordHash } = await readUser(userId);
-      await limits.wrongPasswordsByEmail.attempt(email, 'Too many wrong passwords', async () => {
-        if (await passwordMatches(passwordHash, body.currentPassword)) return;
-        throw new ApiError('wrong_password', 'The current password is wrong');
-      });
-      await setPassword(context, userId, body.newPassword, sessionId);
-      return reply.code(204).send(null);
-    },
-  );
-
-  api.delete(
-    '/me',
-    {
-      schema: { summary: 'Delete your account and all its data', response: noContent },
-      config: { endsAccount: true },
-    },
-    async ({ userId }, reply) => {
-      await deleteUser(context, userId);
+    async (request, reply) => {
+      const { currentPassword, newPassword } = request.body;
+      await requirePassword(db, limits, request, currentPassword);
+      await setPassword(context, request.userId, newPassword, request);
       return reply.code(204).send(null);
     },
   );

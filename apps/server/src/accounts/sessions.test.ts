@@ -79,7 +79,7 @@ test.each(['refresh_token', 'access_token'] as const)(
     const tokens = await newSession();
     expect(await statusWith(tokens)).toBe(200);
 
-    expect((await server.client().post('/auth/revoke', { token: tokens[kind] })).status).toBe(204);
+    expect((await server.client().post('/auth/revoke', { token: tokens[kind] })).status).toBe(200);
     expect(await statusWith(tokens)).toBe(401);
     expect((await refresh(tokens)).status).toBe(400);
   },

@@ -1,7 +1,9 @@
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
 import type { ServerContext } from '../context';
 import { lockRows, type Db } from '../db/database';
+import { ApiError } from '../http/api-error';
 import { openAccessTokens } from './access-tokens';
+import { passwordStampOf } from './passwords';
 import { digestOf, randomSecret } from './secrets';
 
 /** A phone that is not used for this long signs in again. */
@@ -17,10 +19,22 @@ export interface Session {
 // rotated away long ago is still recognised without keeping a row for it.
 const familyOf = (refreshToken: string) => refreshToken.split('.', 1).join();
 
-export function startSession({ db, clock }: ServerContext, userId: string): Promise<Session> {
+export type Caller = Pick<Session, 'userId' | 'sessionId'>;
+
+/** Refuses if the password has changed since it was checked, when it had `passwordStamp`. */
+export function startSession(
+  { db, clock }: ServerContext,
+  userId: string,
+  passwordStamp?: string,
+): Promise<Session> {
   const family = randomSecret();
   const sessionId = digestOf(family);
   return db.transaction().execute(async (tx) => {
+    const account = tx.selectFrom('users').select('passwordHash').where('id', '=', userId);
+    const user = await lockRows(tx, account).executeTakeFirst();
+    if (!user || (passwordStamp !== undefined && passwordStamp !== passwordStampOf(user))) {
+      throw new ApiError('invalid_grant', 'The password has changed. Sign in again.');
+    }
     const expiresAt = clock.now() + SESSION_IDLE_MS;
     await tx.insertInto('sessions').values({ id: sessionId, userId, expiresAt }).execute();
     return { userId, sessionId, refreshToken: await addRefreshToken(tx, family) };
@@ -64,6 +78,14 @@ export async function rotateSession(context: ServerContext, refreshToken: string
   if (outcome !== 'refused') return outcome;
   await endSession(context, sessionId);
   return undefined;
+}
+
+/** For a write that grants access: it commits before the session is revoked, or not at all. */
+export async function holdSession(tx: Db, { sessionId }: Caller) {
+  const session = tx.selectFrom('sessions').select('id').where('id', '=', sessionId);
+  if (!(await lockRows(tx, session).executeTakeFirst())) {
+    throw new ApiError('unauthorized', 'The session has ended. Sign in again.');
+  }
 }
 
 export const sessionIdOf = (refreshToken: string) => digestOf(familyOf(refreshToken));

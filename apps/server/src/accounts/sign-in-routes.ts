@@ -1,4 +1,9 @@
-import { emailSchema, OAUTH_CLIENT_ID, passwordSchema } from '@smart-meter/core/api/account';
+import {
+  emailSchema,
+  knownEmailSchema,
+  OAUTH_CLIENT_ID,
+  passwordSchema,
+} from '@smart-meter/core/api/account';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Api } from '../http/api';
@@ -8,6 +13,7 @@ import type { AuthParts } from './auth';
 import { formPage, type Problems } from './pages/form-page';
 import { noticePage, pagePolicy } from './pages/layout';
 import { TEXTS } from './pages/texts';
+import { passwordStampOf } from './passwords';
 import { digestOf, randomSecret } from './secrets';
 import { signIn, signUp } from './sign-in';
 
@@ -90,11 +96,12 @@ export function registerSignInRoutes(auth: Api, parts: AuthParts) {
 
       try {
         const user = await (query.screen === 'sign-up' ? signUp : signIn)(parts, {
-          email: emailSchema.parse(body.email),
+          email: body.email,
           password: body.password,
           address: limits.addressOf(raw),
         });
-        return await reply.redirect(await codeGrant.authorize(query, user.id), 303);
+        const signedIn = { id: user.id, passwordStamp: passwordStampOf(user) };
+        return await reply.redirect(await codeGrant.authorize(query, signedIn), 303);
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         if (error.retryAfterSeconds) reply.header('retry-after', error.retryAfterSeconds);
@@ -110,7 +117,8 @@ export function registerSignInRoutes(auth: Api, parts: AuthParts) {
 
 function problemsOf({ email, password }: Form, { screen }: Query): Problems {
   const problems: Problems = {};
-  if (!emailSchema.safeParse(email).success) problems.email = TEXTS.badEmail;
+  const addressSchema = screen === 'sign-up' ? emailSchema : knownEmailSchema;
+  if (!addressSchema.safeParse(email).success) problems.email = TEXTS.badEmail;
   if (screen === 'sign-up' && !passwordSchema.safeParse(password).success) {
     problems.password = TEXTS.badPassword;
   } else if (!password) problems.password = TEXTS.noPassword;

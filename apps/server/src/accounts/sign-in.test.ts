@@ -27,9 +27,9 @@ test('the redirect does not lose the state, and the page may not block it', asyn
   const { status, headers, code } = await browser.submit(await server.addUser());
 
   expect(status).toBe(303);
-  expect(headers.get('location')).toBe(`smartmeter://auth?code=${code}&state=a%20b%26c`);
+  expect(headers.get('location')).toBe(`com.example.smartmeter:/auth?code=${code}&state=a%20b%26c`);
   const policy = browser.page.headers.get('content-security-policy');
-  expect(policy).toContain("form-action 'self' smartmeter:");
+  expect(policy).toContain("form-action 'self' com.example.smartmeter:");
 });
 
 test('capitals, spaces or another spelling of an accent do not lock a user out', async () => {

@@ -1,6 +1,6 @@
 import { ApiError } from '../http/api-error';
 import type { AuthParts } from './auth';
-import { passwordMatches } from './passwords';
+import { passwordMatches, passwordStampOf } from './passwords';
 import { createUser, findUserByEmail } from './users';
 
 export interface Attempt {
@@ -9,23 +9,27 @@ export interface Attempt {
   address: string;
 }
 
+/** Only a password that was tried and was wrong counts, against the account and the network. */
 export async function signIn({ context, limits }: AuthParts, attempt: Attempt) {
   const { email, password, address } = attempt;
-  limits.wrongPasswordsByAddress.require(address, 'Too many attempts from this network');
+  const user = await findUserByEmail(context.db, email);
+  // Guesses count against the password, so a new one starts afresh, on every node.
+  const guessed = user ? passwordStampOf(user) : email.trim().toLowerCase().normalize();
   const tooMany = 'Too many attempts for this account';
-  const user = await limits.wrongPasswordsByEmail.attempt(email, tooMany, async () => {
-    const found = await findUserByEmail(context.db, email);
-    if ((await passwordMatches(found?.passwordHash, password)) && found) return found;
-    throw new ApiError('wrong_password', 'The email or the password is wrong.');
+  return limits.wrongPasswordsByEmail.attempt(guessed, tooMany, async () => {
+    limits.wrongPasswordsByAddress.require(address, 'Too many attempts from this network');
+    if (!(await passwordMatches(user?.passwordHash, password)) || !user) {
+      throw new ApiError('wrong_password', 'The email or the password is wrong.');
+    }
+    limits.wrongPasswordsByAddress.refund(address);
+    return user;
   });
-  limits.wrongPasswordsByAddress.refund(address);
-  return user;
 }
 
 export async function signUp(parts: AuthParts, attempt: Attempt) {
   parts.limits.signUpsByAddress.require(attempt.address, 'Too many new accounts from this network');
   try {
-    return await createUser(parts.context, attempt);
+    return await createUser(parts.context, attempt, 'visitor');
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'email_taken') throw error;
     // After a double tap or a lost reply, the account is the caller's own.

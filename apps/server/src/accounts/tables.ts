@@ -1,10 +1,15 @@
 export interface UserRow {
   id: string;
   email: string;
+  /** By a link that was mailed to it, or on an operator's word. */
+  emailVerified: 0 | 1;
   passwordHash: string;
   displayName: string | null;
   currency: string;
+  alertsByMail: 0 | 1;
   createdAt: number;
+  /** Set on the placeholder that holds a deleted account's meters until they are erased. */
+  deletedAt: number | null;
 }
 
 export interface AccountTables {
@@ -16,6 +21,7 @@ export interface AccountTables {
     userId: string;
     redirectUri: string;
     codeChallenge: string;
+    passwordStamp: string | null;
     expiresAt: number;
   };
   /** One sign-in on one device. Its access tokens work only while the row exists. */

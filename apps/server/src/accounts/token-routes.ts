@@ -1,4 +1,5 @@
 import {
+  OAUTH_CLIENT_ID,
   refreshRequestSchema,
   revokeRequestSchema,
   tokenRequestSchema,
@@ -14,6 +15,28 @@ import type { AuthParts } from './auth';
 import { endSession, rotateSession, sessionIdOf, startSession, type Session } from './sessions';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
+
+const GRANT_TYPES: unknown[] = tokenRequestSchema.options.map(
+  ({ shape }) => shape.grant_type.value,
+);
+const parameterOf = ({ body }: FastifyRequest, name: string) =>
+  (body as Record<string, unknown> | undefined)?.[name];
+
+// RFC 6749, section 5.2, gives these two their own names, apart from other bad requests.
+async function refuseOtherClients(request: FastifyRequest) {
+  const clientId = parameterOf(request, 'client_id');
+  if (clientId && clientId !== OAUTH_CLIENT_ID) {
+    throw new ApiError('invalid_client', `client_id: expected ${OAUTH_CLIENT_ID}`);
+  }
+}
+
+async function refuseOtherGrants(request: FastifyRequest) {
+  const grantType = parameterOf(request, 'grant_type');
+  if (grantType && !GRANT_TYPES.includes(grantType)) {
+    const message = `grant_type: expected ${GRANT_TYPES.join(' or ')}`;
+    throw new ApiError('unsupported_grant_type', message);
+  }
+}
 
 export function registerTokenRoutes(auth: Api, parts: AuthParts) {
   const { context, accessTokens, limits, codeGrant } = parts;
@@ -47,6 +70,7 @@ export function registerTokenRoutes(auth: Api, parts: AuthParts) {
   auth.post(
     '/auth/token',
     {
+      preValidation: [refuseOtherClients, refuseOtherGrants],
       schema: {
         summary: 'Exchange a code or a refresh token for tokens',
         body: tokenRequestSchema,
@@ -57,11 +81,11 @@ export function registerTokenRoutes(auth: Api, parts: AuthParts) {
     async (request) => {
       const { body } = request;
       if (body.grant_type === 'refresh_token') return refresh(request, body.refresh_token);
-      const userId = await codeGrant.exchange(body).catch((error: unknown) => {
+      const user = await codeGrant.exchange(body).catch((error: unknown) => {
         countBadToken(request);
         throw error;
       });
-      return tokensFor(await startSession(context, userId));
+      return tokensFor(await startSession(context, user.id, user.passwordStamp));
     },
   );
 
@@ -76,18 +100,19 @@ export function registerTokenRoutes(auth: Api, parts: AuthParts) {
   auth.post(
     '/auth/revoke',
     {
+      preValidation: refuseOtherClients,
       schema: {
         summary: 'Sign out: end the session of a refresh or access token',
         body: revokeRequestSchema,
-        response: { 204: z.null() },
+        response: { 200: z.object({}) },
         ...open,
       },
     },
-    async (request, reply) => {
+    async (request) => {
       const { token } = request.body;
       const sessionId = (await accessTokens.verify(token))?.sessionId ?? sessionIdOf(token);
       if (!(await endSession(context, sessionId))) countBadToken(request);
-      return reply.code(204).send(null);
+      return {};
     },
   );
 }

@@ -1,89 +1,74 @@
 import { randomUUID } from 'node:crypto';
-import { emailSchema, passwordSchema, type User } from '@smart-meter/core/api/account';
+import {
+  emailSchema,
+  knownEmailSchema,
+  passwordSchema,
+  type User,
+} from '@smart-meter/core/api/account';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
-import { lockRows, type Db } from '../db/database';
-import { eraseSomeHistory } from '../history/erase';
+import type { Db } from '../db/database';
 import { ApiError, parseInput } from '../http/api-error';
-import { announceChange } from '../meters/meter-store';
 import { hashPassword } from './passwords';
 import type { UserRow } from './tables';
 
-const METERS_A_TURN = 100;
-
 const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
 
+export const newUserRow = (email: string, passwordHash: string, createdAt: number): UserRow => ({
+  id: randomUUID(),
+  email,
+  emailVerified: 0,
+  passwordHash,
+  displayName: null,
+  currency: 'EUR',
+  alertsByMail: 0,
+  createdAt,
+  deletedAt: null,
+});
+
+export const emailTaken = (email: string) =>
+  new ApiError('email_taken', `There is already an account for ${email}`);
+
+/** An operator vouches for the address of an account that they make. A visitor's is unproven. */
 export async function createUser(
   { db, clock }: ServerContext,
   credentials: z.input<typeof credentialsSchema>,
+  madeBy: 'operator' | 'visitor' = 'operator',
 ): Promise<UserRow> {
   const { email, password } = parseInput(credentialsSchema, credentials);
+  const row = newUserRow(email, await hashPassword(password), clock.now());
   const user = await db
     .insertInto('users')
-    .values({
-      id: randomUUID(),
-      email,
-      passwordHash: await hashPassword(password),
-      displayName: null,
-      currency: 'EUR',
-      createdAt: clock.now(),
-    })
+    .values({ ...row, emailVerified: madeBy === 'operator' ? 1 : 0 })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!user) throw new ApiError('email_taken', `There is already an account for ${email}`);
+  if (!user) throw emailTaken(email);
   return user;
 }
 
 export async function findUserByEmail(db: Db, typedEmail: string) {
-  const { data: email } = emailSchema.safeParse(typedEmail);
+  const { data: email } = knownEmailSchema.safeParse(typedEmail);
   if (!email) return undefined;
-  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  // Two older accounts may differ only in how an accent is encoded. Each keeps its own spelling.
+  const asTyped = typedEmail.trim().toLowerCase();
+  const users = db.selectFrom('users').selectAll().where('email', 'in', [email, asTyped]);
+  const found = await users.execute();
+  return found.find((user) => user.email === asTyped) ?? found[0];
 }
 
-/** Also signs out every device but `keptSessionId`: the old password may be known to someone. */
-export async function setPassword(
-  { db, bus }: ServerContext,
-  userId: string,
-  newPassword: string,
-  keptSessionId = '',
-) {
-  const { password } = parseInput(credentialsSchema.pick({ password: true }), {
-    password: newPassword,
-  });
-  const passwordHash = await hashPassword(password);
-  await db.transaction().execute(async (tx) => {
-    await tx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-    await tx.deleteFrom('authorizationCodes').where('userId', '=', userId).execute();
-    await tx
-      .deleteFrom('sessions')
-      .where('userId', '=', userId)
-      .where('id', '!=', keptSessionId)
-      .execute();
-  });
-  bus.publish('accessChanged', { userId });
-}
+export const readUser = (db: Db, id: string) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'This account was deleted'));
 
-/** Foreign keys take every other row of the account with it, deleted meters' history included. */
-export async function deleteUser(context: ServerContext, userId: string) {
-  const { db, bus } = context;
-  // A little each turn: a fleet's history in one statement would stall everybody's live frames.
-  for (let isGone = false; !isGone; await new Promise(setImmediate)) {
-    const meters = await db.transaction().execute(async (tx) => {
-      const owned = tx.selectFrom('meters').select(['id', 'serial']).where('ownerId', '=', userId);
-      // In id order, as every transaction locks meters, so that none of them deadlock.
-      const some = await lockRows(tx, owned.orderBy('id').limit(METERS_A_TURN)).execute();
-      const ids = some.map(({ id }) => id);
-      if (await eraseSomeHistory(tx, ids)) return [];
-      isGone = some.length < METERS_A_TURN;
-      if (isGone) await tx.deleteFrom('users').where('id', '=', userId).execute();
-      else await tx.deleteFrom('meters').where('id', 'in', ids).execute();
-      return some;
-    });
-    for (const meter of meters) announceChange(context, meter);
-  }
-  bus.publish('accessChanged', { userId });
-}
+export const changeUser = (db: Db, id: string, changes: Partial<UserRow>) =>
+  db.updateTable('users').set(changes).where('id', '=', id).execute();
+
+/** The operator's word that this account belongs to whoever holds its address. */
+export const confirmUser = (db: Db, id: string) => changeUser(db, id, { emailVerified: 1 });
 
 export const toUser = ({ id, email, displayName, currency, createdAt }: UserRow): User => ({
   id,

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@smart-meter/core/clock';
 import { ManualClock } from '@smart-meter/core/testing/manual-clock';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { setPassword } from '../accounts/users';
+import { setPassword } from '../accounts/password-change';
 import { closeContext, openContext } from '../open-context';
 import { releaseMeter } from '../meters/ownership';
 import { readSettings } from '../settings';

@@ -16,6 +16,7 @@ export const createLimits = ({ clock, settings }: ServerContext) => ({
   claimsByAccount: new RateLimit(clock, 1000, 5 * MINUTE_MS),
   wrongCodesByAccount: new RateLimit(clock, 10, 15 * MINUTE_MS),
   wrongPasswordsByEmail: new RateLimit(clock, 10, 15 * MINUTE_MS),
+  wrongPasswordsBySession: new RateLimit(clock, 10, 15 * MINUTE_MS),
   wrongPasswordsByAddress: new RateLimit(clock, 100, 15 * MINUTE_MS),
   signUpsByAddress: new RateLimit(clock, 100, HOUR_MS),
   /** Turns only refusals into 429s, so a faulty client never shuts out its neighbours. */

@@ -5,6 +5,13 @@ import * as z from 'zod';
 import { VERSION } from '../version';
 import type { Api } from './api';
 
+/** `POST /meters/:id/transfer` is `postMetersByIdTransfer`. */
+function operationIdOf(method: string, url: string) {
+  const words = url.replaceAll(':', 'by-').match(/[a-z0-9]+/gi) ?? [];
+  const capitalised = words.map((word) => word.charAt(0).toUpperCase() + word.slice(1));
+  return method.toLowerCase() + capitalised.join('');
+}
+
 export async function publishOpenApi(app: Api) {
   await app.register(swagger, {
     openapi: {
@@ -17,7 +24,8 @@ export async function publishOpenApi(app: Api) {
     },
     transform(route) {
       const response = { ...(route.schema?.response ?? {}), default: errorBodySchema };
-      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+      const operationId = operationIdOf(String(route.route.method), route.url);
+      return jsonSchemaTransform({ ...route, schema: { operationId, ...route.schema, response } });
     },
   });
   const schema = { summary: 'This document', security: [], response: { 200: z.unknown() } };

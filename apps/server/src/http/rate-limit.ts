@@ -48,7 +48,7 @@ export class RateLimit {
     const counted = async () => {
       this.require(key, tooMany);
       const result = await run().catch((error: unknown) => {
-        if (!(error instanceof ApiError)) this.refund(key);
+        if (!(error instanceof ApiError) || error.code === 'rate_limited') this.refund(key);
         throw error;
       });
       this.refund(key);

@@ -1,4 +1,4 @@
-import { emailSchema } from '@smart-meter/core/api/account';
+import { knownEmailSchema } from '@smart-meter/core/api/account';
 import { describeIssues } from '@smart-meter/core/api/errors';
 import { MINUTE_MS } from '@smart-meter/core/clock';
 import { channelsSchema, serialSchema } from '@smart-meter/core/meter';
@@ -35,7 +35,7 @@ const lineSchema = z
       .pipe(channelsSchema),
     ingestKey: keySchema,
     claimKey: keySchema,
-    owner: emailSchema.nullish(),
+    owner: knownEmailSchema.nullish(),
     timezone: knownTimezoneSchema.nullish(),
     since: sinceSchema.nullish(),
   })
@@ -106,7 +106,7 @@ async function assignOwners(context: ServerContext, tx: Db, batch: Line[], now: 
   const serials = lines.map(({ serial }) => serial);
   const emails = [...new Set(lines.map(({ owner }) => owner))];
   const users = await tx.selectFrom('users').selectAll().where('email', 'in', emails).execute();
-  const idByEmail = new Map(users.map(({ email, id }) => [email, id]));
+  const userByEmail = new Map(users.map((user) => [user.email, user]));
   const present = await presentMeters(tx).where('serial', 'in', serials).execute();
   const ownerBySerial = new Map(present.map(({ serial, ownerId }) => [serial, ownerId]));
   const kept = await keptMeters(tx, now).where('serial', 'in', serials).execute();
@@ -114,12 +114,17 @@ async function assignOwners(context: ServerContext, tx: Db, batch: Line[], now: 
   const added: MeterRow[] = [];
   const restored: MeterRow[] = [];
   for (const line of lines) {
-    const ownerId = idByEmail.get(line.owner);
-    if (!ownerId) throw refuse(line.number, `there is no account for ${line.owner}`);
+    const owner = userByEmail.get(line.owner);
+    if (!owner) throw refuse(line.number, `there is no account for ${line.owner}`);
+    const ownerId = owner.id;
     const presentOwner = ownerBySerial.get(line.serial);
     if (presentOwner === ownerId) continue;
     if (presentOwner) {
       throw refuse(line.number, `${line.serial} belongs to another account; release it first`);
+    }
+    if (!owner.emailVerified) {
+      const cure = 'if the account is your customer’s, run "user confirm" for it';
+      throw refuse(line.number, `${line.owner} was signed up but never verified; ${cure}`);
     }
     const earlier = kept.find((row) => row.serial === line.serial && row.ownerId === ownerId);
     const zone = line.timezone ? ({ timezone: line.timezone, timezoneAssumed: 0 } as const) : {};

@@ -2,6 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@smart-meter/core/clock';
 import { repeat } from '../background/repeat';
 import type { ServerContext } from '../context';
 import { undoLapsedReservations } from '../meters/claims';
+import { emptyWriteAheadLog, purgeDeletedAccounts } from './account-deletion';
 
 const RESERVATION_CHECK_MS = 15 * SECOND_MS;
 const EXPIRING = [
@@ -16,6 +17,7 @@ const EXPIRING = [
 async function purgeLapsed({ db, clock }: ServerContext) {
   const now = clock.now();
   for (const table of EXPIRING) await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+  await purgeDeletedAccounts(db);
 
   // One meter a turn, since each takes years of history with it.
   const due = db.selectFrom('meters').select('id').where('deletedAt', 'is not', null);
@@ -26,7 +28,7 @@ async function purgeLapsed({ db, clock }: ServerContext) {
       .where('id', 'in', next)
       .where('deletedAt', 'is not', null)
       .executeTakeFirstOrThrow();
-    if (numDeletedRows === 0n) return;
+    if (numDeletedRows === 0n) return emptyWriteAheadLog(db);
     await new Promise(setImmediate);
   }
 }

@@ -1,5 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { OAUTH_CLIENT_ID, PHONE_REDIRECT_URI, type Tokens } from '@smart-meter/core/api/account';
+import {
+  DEFAULT_APP_ID,
+  OAUTH_CLIENT_ID,
+  phoneRedirectUri,
+  type Tokens,
+} from '@smart-meter/core/api/account';
 import { readAnswer } from './api-client';
 
 type Fields = Record<string, string>;
@@ -20,7 +25,7 @@ export async function openSignIn(server: { url: string }, query: Fields = {}) {
   const verifier = randomBytes(32).toString('base64url');
   const parameters = {
     client_id: OAUTH_CLIENT_ID,
-    redirect_uri: PHONE_REDIRECT_URI,
+    redirect_uri: phoneRedirectUri(DEFAULT_APP_ID),
     response_type: 'code',
     code_challenge: createHash('sha256').update(verifier).digest('base64url'),
     code_challenge_method: 'S256',

@@ -3,7 +3,11 @@ import { currencySchema } from '../money/currencies';
 import { instantSchema, lineSchema } from './fields';
 
 export const OAUTH_CLIENT_ID = 'smart-meter-app';
-export const PHONE_REDIRECT_URI = 'smartmeter://auth';
+/** The bundle identifier of a phone build that was given none. */
+export const DEFAULT_APP_ID = 'com.example.smartmeter';
+/** RFC 8252, section 7.1. A scheme may not hold the underscore that an Android package may. */
+export const phoneRedirectUri = (appId: string) =>
+  `${appId.toLowerCase().replaceAll('_', '-')}:/auth`;
 /** Where a server that serves the web build has it; also that build's redirect URI. */
 export const WEB_APP_PATH = '/app/';
 
@@ -11,12 +15,24 @@ export const PASSWORD_MIN_LENGTH = 8;
 export const PASSWORD_MAX_LENGTH = 256;
 export const DISPLAY_NAME_MAX_LENGTH = 60;
 
-export const emailSchema = z
+/** Finds an account. Any address that was ever accepted passes. */
+export const knownEmailSchema = z
   .string()
   .trim()
   .toLowerCase()
+  .normalize('NFC')
   .max(254, 'at most 254 characters')
   .regex(/^[^\s@\p{C}]+@[^\s@\p{C}]+$/u, 'expected an email address');
+
+const WORD = "[\\p{L}\\p{M}\\p{N}!#$%&'*+/=?^_`{|}~-]+";
+const LABEL = '[\\p{L}\\p{N}](?:[\\p{L}\\p{M}\\p{N}-]*[\\p{L}\\p{M}\\p{N}])?';
+/** RFC 6531's unquoted form, at a domain that has a dot. Zod's own patterns are ASCII or too lax. */
+const DELIVERABLE = new RegExp(`^${WORD}(?:\\.${WORD})*@(?:${LABEL}\\.)+(?=\\p{L}.)${LABEL}$`, 'u');
+
+/** An address that an account may be given. */
+export const emailSchema = knownEmailSchema.pipe(
+  z.string().regex(DELIVERABLE, 'expected an email address, such as name@example.com'),
+);
 
 export const passwordSchema = z
   .string()

@@ -60,7 +60,7 @@ export function createMemoryApi() {
     'POST /auth/token': () => fixedTokens(user.id),
     'POST /auth/refresh': (body) =>
       fixedTokens(holderOf('refresh_token', body.refresh_token)?.id ?? refuse('invalid_grant')),
-    'POST /auth/revoke': () => undefined,
+    'POST /auth/revoke': () => ({}),
   };
 
   function answer(route: string, { query = {}, body, token }: MemoryRequest) {
