@@ -87,7 +87,11 @@ test.each(['refresh_token', 'access_token'] as const)(
 
 test('a standard OAuth client can refresh at the token endpoint', async () => {
   const { refresh_token } = await newSession();
-  const body = new URLSearchParams({ grant_type: 'refresh_token', refresh_token, client_id: 'x' });
+  const body = new URLSearchParams({
+    grant_type: 'refresh_token',
+    refresh_token,
+    client_id: 'smart-meter-app',
+  });
   expect((await fetch(`${server.url}/auth/token`, { method: 'POST', body })).status).toBe(200);
 });
 
