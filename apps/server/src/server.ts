@@ -7,6 +7,7 @@ import { runWritesOnce } from './accounts/write-once';
 import { registerAlertRoutes } from './alerts/routes';
 import type { ServerContext } from './context';
 import { createLogWriter } from './history/log-writer';
+import { rollUpClosedMonths } from './energy/closed-months';
 import { registerEnergyRoutes } from './energy/routes';
 import type { Api } from './http/api';
 import { createApp, type ReplyCheck } from './http/app';
@@ -61,7 +62,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const accessTokens = await openAccessTokens(context);
     const limits = createLimits(context);
     const feeds = new Feeds(context.bus);
-    const logWriter = createLogWriter(context);
+    const logWriter = createLogWriter(context, [rollUpClosedMonths(context)]);
     stops.push(() => logWriter.idle());
     stops.push(startRetention(context));
     stops.push(() => drain(app));

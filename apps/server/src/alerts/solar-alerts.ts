@@ -3,7 +3,10 @@ import { HOUR_MS, MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import type { ServerContext } from '../context';
 import { batchesOf, type Db } from '../db/database';
 import { calendarOf } from '../calendar/zone-calendar';
-import { readQuarterHours } from '../history/quarter-store';
+import { quarterAt } from '../calendar/dates';
+import { StoredHistory } from '../history/stored-history';
+import { isMeasured } from '../ledger/quarter-series';
+import type { MeterRow } from '../meters/tables';
 import { withAlerts } from './episodes';
 
 const FROM_HOUR = 10;
@@ -11,12 +14,11 @@ const TO_HOUR = 14;
 const COMPARED_DAYS = 14;
 const MIN_COMPARED_DAYS = 7;
 
-interface DueRule {
+interface DueRule extends Pick<MeterRow, 'kind' | 'createdAt' | 'timezone'> {
   id: string;
   meterId: string;
   thresholdW: number | null;
   judgeAt: number | null;
-  timezone: string;
 }
 
 interface Verdict {
@@ -26,17 +28,17 @@ interface Verdict {
 }
 
 /** Mean solar power from 10:00 to 14:00 on each local day, or null for a day with a gap there. */
-async function middayMeansW(db: Db, { meterId, timezone }: DueRule, first: number, last: number) {
-  const calendar = calendarOf(timezone);
-  const [from, to] = [calendar.instantOf(first, FROM_HOUR), calendar.instantOf(last, TO_HOUR)];
-  const quarters = await readQuarterHours(db, meterId, from, to);
-  const indexAt = (day: number, hour: number) =>
-    (calendar.instantOf(day, hour) - from) / QUARTER_HOUR_MS;
+async function middayMeansW(db: Db, rule: DueRule, first: number, last: number) {
+  const calendar = calendarOf(rule.timezone);
+  const quarterOn = (day: number, hour: number) => quarterAt(calendar.instantOf(day, hour));
+  const history = await StoredHistory.open(db, { ...rule, id: rule.meterId });
+  const series = await history.quarters(quarterOn(first, FROM_HOUR), quarterOn(last, TO_HOUR));
   return Array.from({ length: last - first + 1 }, (_, offset) => {
-    const day = first + offset;
-    const midday = quarters.slice(indexAt(day, FROM_HOUR), indexAt(day, TO_HOUR));
-    if (!midday.length || midday.some(({ coverage }) => coverage !== 'measured')) return null;
-    const solarWh = midday.reduce((sum, quarter) => sum + quarter.solarWh, 0);
+    const [start, end] = [quarterOn(first + offset, FROM_HOUR), quarterOn(first + offset, TO_HOUR)];
+    const midday = Array.from({ length: end - start }, (_, index) => start + index);
+    if (!midday.length || !midday.every((quarter) => isMeasured(series.flags(quarter))))
+      return null;
+    const solarWh = midday.reduce((sum, quarter) => sum + series.solarWh(quarter), 0);
     return solarWh / ((midday.length * QUARTER_HOUR_MS) / HOUR_MS);
   });
 }
@@ -71,7 +73,8 @@ export async function judgeSolarRules(context: ServerContext) {
   const due = await db
     .selectFrom('alertRules as rule')
     .innerJoin('meters', 'meters.id', 'rule.meterId')
-    .select(['rule.id', 'rule.meterId', 'rule.thresholdW', 'rule.judgeAt', 'meters.timezone'])
+    .select(['rule.id', 'rule.meterId', 'rule.thresholdW', 'rule.judgeAt'])
+    .select(['meters.kind', 'meters.createdAt', 'meters.timezone'])
     .where('rule.judgeAt', '<=', clock.now())
     .where('rule.enabled', '=', 1)
     .execute();

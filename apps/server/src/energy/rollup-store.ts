@@ -5,7 +5,7 @@ import { batchesOf } from '../db/database';
 import type { PriceHistory } from '../money/price-history';
 import type { ZoneCalendar } from '../calendar/zone-calendar';
 import { MonthRollup } from './month-rollup';
-import { readQuarters } from '../history/quarter-store';
+import type { StoredHistory } from '../history/stored-history';
 import type { EnergyTables } from '../history/tables';
 
 /** Live frames flow between two steps of a long roll-up. */
@@ -20,7 +20,7 @@ const recent = new LRUCache<string, MonthRollup>({
 /** Everything besides the quarter-hours that a roll-up depends on. */
 export interface RollupSource {
   meterId: string;
-  historyStartedAt: number;
+  stored: StoredHistory;
   calendar: ZoneCalendar;
   prices: PriceHistory;
 }
@@ -63,7 +63,7 @@ export async function settledRollups(
   for (const step of batchesOf(stale, MONTHS_PER_STEP)) {
     const fresh: EnergyTables['energyMonths'][] = [];
     for (const month of step) {
-      const rollup = await sumMonth(context, source, month);
+      const rollup = await sumMonth(source, month);
       rollups.set(month, rollup);
       fresh.push({
         meterId: source.meterId,
@@ -78,15 +78,16 @@ export async function settledRollups(
   return rollups;
 }
 
-function basisOf({ historyStartedAt, calendar, prices }: RollupSource, month: number) {
+function basisOf({ stored, calendar, prices }: RollupSource, month: number) {
   const local = calendar.month(month);
-  return `${historyStartedAt};${local.signature}${prices.layoutOf(local)}`;
+  const revision = stored.revisionOf(calendar.startOf(local.from), local.end);
+  return `${revision};${local.signature}${prices.layoutOf(local)}`;
 }
 
-async function sumMonth({ db }: ServerContext, source: RollupSource, month: number) {
-  const { meterId, calendar, prices } = source;
+async function sumMonth(source: RollupSource, month: number) {
+  const { stored, calendar, prices } = source;
   const local = calendar.month(month);
-  const series = await readQuarters(db, meterId, calendar.startOf(local.from), local.end);
+  const series = await stored.quarters(calendar.startOf(local.from), local.end);
   return MonthRollup.of(local, series, calendar, prices);
 }
 

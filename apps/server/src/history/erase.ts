@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { deleteSomeChunks } from './layers';
 
 /** Erasing this many takes a few milliseconds, since SQLite overwrites them. */
 const ROWS_PER_TURN = 400;
 const TIME_COLUMNS = { energyDays: 'day', energyMonths: 'month' };
 
-/** Erases a turn's worth of the meters' days and roll-ups, and tells whether there may be more. */
+/** Erases a turn's worth of the meters' days, roll-ups and imports, and tells whether there may be more. */
 export async function eraseSomeHistory(tx: Db, meterIds: string[]) {
   if (meterIds.length === 0) return false;
   for (const [name, time] of Object.entries(TIME_COLUMNS)) {
@@ -16,5 +17,6 @@ export async function eraseSomeHistory(tx: Db, meterIds: string[]) {
       )`.execute(tx);
     if (Number(numAffectedRows) === ROWS_PER_TURN) return true;
   }
-  return false;
+  const edits = tx.selectFrom('historyEdits').select('id').where('meterId', 'in', meterIds);
+  return deleteSomeChunks(tx, edits.$asScalar());
 }

@@ -3,11 +3,19 @@ import type { MeterHooks } from '../meters/hooks';
 import { eraseSomeHistory } from './erase';
 import { headOf, parseLedger } from '../ledger/ledger';
 import { writeLedgers } from './log-store';
+import { ALL_TIME, revise } from './revisions';
 
 export const energyHooks: MeterHooks = {
   async historyRestarted(tx, { id }) {
     while (await eraseSomeHistory(tx, [id])) await nextTurn();
-    await tx.deleteFrom('energyLedgers').where('meterId', '=', id).execute();
+    await tx.deleteFrom('historyEdits').where('meterId', '=', id).execute();
+    await tx.deleteFrom('energySetAside').where('meterId', '=', id).execute();
+    await revise(tx, id, ALL_TIME);
+    await tx
+      .updateTable('energyLedgers')
+      .set({ resumedAt: 0, ledger: null, openDay: null, importedUntil: null })
+      .where('meterId', '=', id)
+      .execute();
   },
 
   /** The meter may have served somebody else meanwhile, so that time stays without data. */

@@ -5,9 +5,11 @@ import { type Db, isPostgres } from '../db/database';
 import { presentMeters } from '../meters/meter-store';
 import type { MeterRow } from '../meters/tables';
 import { quarterAt, utcDayOf } from '../calendar/dates';
-import { advance, boundsOf, type Ledger, parseLedger } from '../ledger/ledger';
+import { advance, boundsOf, parseLedger } from '../ledger/ledger';
+import type { Span } from '../ledger/quarter-series';
 import { toDayRows } from './quarter-store';
-import type { EnergyTables } from './tables';
+import { ALL_TIME, revise } from './revisions';
+import type { EnergyTables, LedgerRow } from './tables';
 
 /** One entry after a long silence fills every day of it. Live frames flow between two such runs. */
 const DAYS_PER_TURN = 128;
@@ -17,11 +19,16 @@ export interface LogBatch {
   entries: readonly LogEntry[];
 }
 
-export interface LedgerChange {
+/** The span is that of the quarter-hours that were written. */
+export interface LogChange extends Span {
   meter: MeterRow;
-  before: Ledger | undefined;
-  after: Ledger;
+  /** Those not seen before, whether or not the ledger believes them. */
+  entries: readonly LogEntry[];
+  /** Quarter-hours before this one now change only with a revision. */
+  settledUntil: number;
 }
+
+type LedgerState = Omit<LedgerRow, 'revisions' | 'importedUntil'>;
 
 /** Takes the log messages of many meters in one transaction, with statements that they share. */
 export async function storeLogs(tx: Db, batches: readonly LogBatch[], now: number) {
@@ -31,8 +38,8 @@ export async function storeLogs(tx: Db, batches: readonly LogBatch[], now: numbe
   if (meters.length === 0) return [];
   const storedById = await readLedgers(tx, meters);
 
-  const changes: LedgerChange[] = [];
-  const ledgerRows: EnergyTables['energyLedgers'][] = [];
+  const changes: LogChange[] = [];
+  const ledgerRows: LedgerState[] = [];
   const dayRows: EnergyTables['energyDays'][] = [];
   for (const meter of meters) {
     const { resumedAt = 0, ledger = null, quarters = null } = storedById.get(meter.id) ?? {};
@@ -42,8 +49,12 @@ export async function storeLogs(tx: Db, batches: readonly LogBatch[], now: numbe
     const result = advance(before, entries, boundsOf(meter.createdAt, resumedAt, now));
     if (!result) continue;
 
-    changes.push({ meter, before, after: result.ledger });
-    const openDay = utcDayOf(quarterAt(result.ledger.anchor.ts));
+    const { start, end } = result.quarters;
+    const settledUntil = quarterAt(result.ledger.anchor.ts);
+    changes.push({ meter, entries: fresh, start, end, settledUntil });
+    if (start < (storedById.get(meter.id)?.importedUntil ?? 0))
+      await revise(tx, meter.id, ALL_TIME);
+    const openDay = utcDayOf(settledUntil);
     ledgerRows.push({
       meterId: meter.id,
       resumedAt,
@@ -69,7 +80,7 @@ async function takeFreshEntries(tx: Db, batches: readonly LogBatch[]) {
   const serials = [...new Set(batches.map(({ serial }) => serial))].sort();
   const stored = await tx
     .insertInto('meterLogs')
-    .values(serials.map((serial) => ({ serial, lastSeq: 0 })))
+    .values(serials.map((serial) => ({ serial, lastSeq: 0, ownedSeq: 0, unownedUntil: 0 })))
     .onConflict((conflict) =>
       conflict.column('serial').doUpdateSet((row) => ({ lastSeq: row.ref('meterLogs.lastSeq') })),
     )
@@ -89,7 +100,9 @@ async function takeFreshEntries(tx: Db, batches: readonly LogBatch[]) {
 
   await tx
     .insertInto('meterLogs')
-    .values([...lastSeqs].map(([serial, lastSeq]) => ({ serial, lastSeq })))
+    .values(
+      [...lastSeqs].map(([serial, lastSeq]) => ({ serial, lastSeq, ownedSeq: 0, unownedUntil: 0 })),
+    )
     .onConflict((conflict) =>
       conflict.column('serial').doUpdateSet((row) => ({ lastSeq: row.ref('excluded.lastSeq') })),
     )
@@ -110,13 +123,13 @@ async function readLedgers(tx: Db, meters: MeterRow[]) {
     .leftJoin('energyDays as days', (join) =>
       join.onRef('days.meterId', '=', 'ledgers.meterId').onRef('days.day', '=', 'ledgers.openDay'),
     )
-    .select(['ledgers.meterId', 'resumedAt', 'ledger', 'quarters'])
+    .select(['ledgers.meterId', 'resumedAt', 'ledger', 'importedUntil', 'quarters'])
     .where('ledgers.meterId', 'in', meterIds)
     .execute();
   return new Map(rows.map((row) => [row.meterId, row]));
 }
 
-export async function writeLedgers(tx: Db, rows: EnergyTables['energyLedgers'][]) {
+export async function writeLedgers(tx: Db, rows: LedgerState[]) {
   if (rows.length === 0) return;
   await tx
     .insertInto('energyLedgers')

@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { LogEntry } from '@smart-meter/core/link/meter-link';
-import type { ServerContext } from '../context';
 import { BatchQueue } from '../background/batch-queue';
-import { monthOf } from '../calendar/dates';
-import { calendarOf } from '../calendar/zone-calendar';
-import { type LedgerChange, type LogBatch, storeLogs } from './log-store';
-import { MeterHistory } from '../energy/meter-history';
+import type { ServerContext } from '../context';
+import type { Db } from '../db/database';
+import { type LogBatch, type LogChange, storeLogs } from './log-store';
+
+export type { LogChange };
 
 // A commit runs on the thread that relays live frames, so these keep it to a few milliseconds.
 const MAX_MESSAGES_PER_COMMIT = 64;
@@ -16,6 +16,14 @@ interface Append extends LogBatch {
   reject(error: unknown): void;
 }
 
+/** What a domain above the history does with new entries. */
+export interface LogListener {
+  /** Gets all meters of a commit at once, after their quarter-hours are written. */
+  inCommit?(tx: Db, changes: readonly LogChange[], now: number): Promise<unknown>;
+  /** Only this meter's acknowledgement waits for the promise, and it is sent even if that fails. */
+  afterCommit?(change: LogChange): Promise<unknown> | undefined;
+}
+
 export interface LogWriter {
   /** Resolves once the entries, in ascending `seq`, are on disk and visible to queries. */
   append(serial: string, entries: readonly LogEntry[]): Promise<void>;
@@ -24,41 +32,43 @@ export interface LogWriter {
 }
 
 /** Log messages that arrive together share one commit, and so one flush to disk. */
-export function createLogWriter(context: ServerContext): LogWriter {
-  const { db, clock } = context;
+export function createLogWriter(context: ServerContext, listeners: LogListener[] = []): LogWriter {
+  const { db, clock, log } = context;
+  const followUps = new Set<Promise<unknown>>();
+
+  const store = (appends: Append[]) =>
+    db.transaction().execute(async (tx) => {
+      const now = clock.now();
+      const changes = await storeLogs(tx, appends, now);
+      if (changes.length > 0) for (const each of listeners) await each.inCommit?.(tx, changes, now);
+      return changes;
+    });
+
+  function followUp(change: LogChange) {
+    const jobs = listeners.flatMap((listener) => listener.afterCommit?.(change) ?? []);
+    if (jobs.length === 0) return undefined;
+    const done: Promise<unknown> = Promise.all(jobs)
+      .catch((err: unknown) => log.warn({ err, meterId: change.meter.id }, 'log not followed up'))
+      .finally(() => followUps.delete(done));
+    followUps.add(done);
+    return done;
+  }
 
   async function commit(appends: Append[]) {
-    let changes: LedgerChange[];
+    let changes: LogChange[];
     try {
-      changes = await db.transaction().execute((tx) => storeLogs(tx, appends, clock.now()));
+      changes = await store(appends);
     } catch (error) {
       // One meter's trouble, or a lost race for a lock, must not fail the others.
       if (appends.length > 1) for (const append of appends) await commit([append]);
       else appends[0]?.reject(error);
       return;
     }
-    const closing = new Map(
-      changes.filter(closesMonth).map((change) => [change.meter.serial, change]),
-    );
-    for (const append of appends) {
-      const change = closing.get(append.serial);
-      if (change) rollUps.add({ change, append });
-      else append.resolve();
+    const pending = new Map(changes.map((change) => [change.meter.serial, followUp(change)]));
+    for (const { serial, resolve } of appends) {
+      void Promise.resolve(pending.get(serial)).then(() => resolve());
     }
   }
-
-  // A whole fleet closes its month at once, so commits do not wait for this. Only the meter's own
-  // acknowledgement does, which keeps a long back-fill from running ahead of its roll-ups.
-  const rollUps = new BatchQueue<{ change: LedgerChange; append: Append }>({
-    size: 1,
-    async work(items) {
-      for (const { change, append } of items) {
-        await MeterHistory.rollUp(context, change.meter.id, change.before?.anchor.ts);
-        append.resolve();
-      }
-    },
-    onError: (_, items) => items.forEach(({ append }) => append.resolve()),
-  });
 
   const queue = new BatchQueue<Append>({
     size: MAX_MESSAGES_PER_COMMIT,
@@ -74,7 +84,10 @@ export function createLogWriter(context: ServerContext): LogWriter {
   return {
     append: (serial, entries) =>
       new Promise((resolve, reject) => queue.add({ serial, entries, resolve, reject })),
-    idle: () => queue.idle().then(() => rollUps.idle()),
+    async idle() {
+      await queue.idle();
+      await Promise.all(followUps);
+    },
   };
 }
 
@@ -90,9 +103,4 @@ function groupsOf(appends: Append[]) {
     groups.at(-1)?.push(append);
   }
   return groups;
-}
-
-function closesMonth({ meter, before, after }: LedgerChange) {
-  const monthAt = (ms: number) => monthOf(calendarOf(meter.timezone).dayAt(ms));
-  return monthAt(after.anchor.ts) > monthAt(before?.anchor.ts ?? after.startedAt);
 }

@@ -1,14 +1,12 @@
-import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import type { Db } from '../db/database';
-import { quarterAt, QUARTERS_PER_DAY, utcDayOf } from '../calendar/dates';
+import { QUARTERS_PER_DAY, utcDayOf } from '../calendar/dates';
 import { QuarterSeries } from '../ledger/quarter-series';
 import type { EnergyTables } from './tables';
-import { Tally } from '../energy/tally';
 
 const seriesOfDay = (day: number, bytes?: Buffer) =>
   new QuarterSeries(day * QUARTERS_PER_DAY, (day + 1) * QUARTERS_PER_DAY, bytes);
 
-/** The stored quarter-hours from `start` up to `end`. */
+/** The measured quarter-hours from `start` up to `end`. Readers use `StoredHistory`. */
 export async function readQuarters(db: Db, meterId: string, start: number, end: number) {
   const series = new QuarterSeries(start, end);
   if (start >= end) return series;
@@ -21,16 +19,6 @@ export async function readQuarters(db: Db, meterId: string, start: number, end: 
     .execute();
   for (const { day, quarters } of rows) series.overwriteWith(seriesOfDay(day, quarters));
   return series;
-}
-
-/** Every quarter-hour between two instants, those without data included. */
-export async function readQuarterHours(db: Db, meterId: string, fromMs: number, toMs: number) {
-  const series = await readQuarters(db, meterId, quarterAt(fromMs), quarterAt(toMs));
-  return Array.from({ length: series.end - series.start }, (_, index) => {
-    const quarter = series.start + index;
-    const tally = new Tally().addQuarter(series, quarter);
-    return { startMs: quarter * QUARTER_HOUR_MS, ...tally.energy, coverage: tally.coverage(1) };
-  });
 }
 
 /** The rows that store `series`. `storedFirstDay` keeps what came before it on its first day. */

@@ -4,6 +4,39 @@ export const HAS_DATA = 1;
 export const HAS_HOLE = 2;
 /** Some of its energy is a share of a difference that spans several quarter-hours. */
 export const IS_SPREAD = 4;
+/** The first quarter-hour of such a difference. */
+export const STARTS_GAP = 8;
+/** Beside `HAS_DATA`: this quantity is not known, and reads as 0. */
+export const UNKNOWN_IMPORT = 16;
+export const UNKNOWN_EXPORT = 32;
+export const UNKNOWN_SOLAR = 64;
+/** Beside `IS_SPREAD`: the step was doubted, and the site's last power stands in for it. */
+export const IS_GUESSED = 128;
+
+// These are never stored. Imports and corrections add them as the series is read.
+export const IS_IMPORTED = 256;
+/** From a row longer than an hour: the row's total is known, but not its hours. */
+export const COARSE_GRID = 512;
+export const COARSE_SOLAR = 1024;
+export const IS_COARSE = COARSE_GRID | COARSE_SOLAR;
+/** Measured while the clamps were in doubt. */
+export const IS_SUSPECT = 2048;
+
+export const QUANTITIES = ['importWh', 'exportWh', 'solarWh'] as const;
+export type Quantity = (typeof QUANTITIES)[number];
+export const UNKNOWN: Record<Quantity, number> = {
+  importWh: UNKNOWN_IMPORT,
+  exportWh: UNKNOWN_EXPORT,
+  solarWh: UNKNOWN_SOLAR,
+};
+
+/** UTC quarter-hours from `start` up to, but without, `end`. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export const overlaps = (one: Span, other: Span) => one.start < other.end && other.start < one.end;
 
 export const isFull = (flags: number) => (flags & (HAS_DATA | HAS_HOLE)) === HAS_DATA;
 export const isMeasured = (flags: number) => flags === HAS_DATA;
@@ -14,16 +47,19 @@ export const consumedOf = (importWh: number, exportWh: number, solarWh: number) 
 export type QuarterValues = [importWh: number, exportWh: number, solarWh: number, flags: number];
 
 /**
- * The stored format: import, export and solar Wh as 24-bit little-endian numbers, then the flags.
- * A quarter-hour at the highest believable power takes 21 bits.
+ * The stored format: import, export and solar Wh as 24-bit little-endian numbers, then a byte of
+ * flags. A quarter-hour at the highest believable power takes 21 bits.
  */
 const QUARTER_BYTES = 10;
-const MAX_WH = 0xffffff;
+export const MAX_QUARTER_WH = 0xffffff;
+const STORED_FLAGS = 0xff;
 const OFFSET = { importWh: 0, exportWh: 3, solarWh: 6, flags: 9 };
 
 /** The UTC quarter-hours from `start` up to `end`. Those outside it read as having no data. */
 export class QuarterSeries {
   private readonly view: DataView;
+  /** The flags that are not stored. A series that was only measured has none. */
+  private marks: Uint16Array | undefined;
 
   constructor(
     readonly start: number,
@@ -50,7 +86,9 @@ export class QuarterSeries {
   }
 
   flags(quarter: number) {
-    return this.has(quarter) ? this.view.getUint8(this.positionOf(quarter) + OFFSET.flags) : 0;
+    if (!this.has(quarter)) return 0;
+    const stored = this.view.getUint8(this.positionOf(quarter) + OFFSET.flags);
+    return stored | (this.marks?.[quarter - this.start] ?? 0);
   }
 
   values(quarter: number): QuarterValues {
@@ -63,10 +101,14 @@ export class QuarterSeries {
     this.addWh(position + OFFSET.importWh, importWh);
     this.addWh(position + OFFSET.exportWh, exportWh);
     this.addWh(position + OFFSET.solarWh, solarWh);
-    this.view.setUint8(position + OFFSET.flags, this.flags(quarter) | flags);
+    const merged = this.flags(quarter) | flags;
+    this.view.setUint8(position + OFFSET.flags, merged & STORED_FLAGS);
+    if (merged <= STORED_FLAGS) return;
+    this.marks ??= new Uint16Array(this.end - this.start);
+    this.marks[quarter - this.start] = merged & ~STORED_FLAGS;
   }
 
-  /** Takes over the quarter-hours that both series have. */
+  /** Takes over what is stored of the quarter-hours that both series have. */
   overwriteWith(other: QuarterSeries) {
     const start = Math.max(this.start, other.start);
     const end = Math.min(this.end, other.end);
@@ -89,13 +131,14 @@ export class QuarterSeries {
 
   private addWh(position: number, energyWh: number) {
     const word = this.view.getInt32(position, true);
-    const sumWh = (word & MAX_WH) + energyWh;
-    if (sumWh < 0 || sumWh > MAX_WH) throw new RangeError(`${sumWh} Wh do not fit a quarter-hour`);
-    this.view.setInt32(position, (word & ~MAX_WH) | sumWh, true);
+    const sumWh = (word & MAX_QUARTER_WH) + energyWh;
+    if (sumWh < 0 || sumWh > MAX_QUARTER_WH)
+      throw new RangeError(`${sumWh} Wh do not fit a quarter-hour`);
+    this.view.setInt32(position, (word & ~MAX_QUARTER_WH) | sumWh, true);
   }
 
   private readWh(quarter: number, offset: number) {
     if (!this.has(quarter)) return 0;
-    return this.view.getInt32(this.positionOf(quarter) + offset, true) & MAX_WH;
+    return this.view.getInt32(this.positionOf(quarter) + offset, true) & MAX_QUARTER_WH;
   }
 }

@@ -1,6 +1,7 @@
 import { HOUR_MS, SECOND_MS } from '@smart-meter/core/clock';
 import { repeat } from '../background/repeat';
 import type { ServerContext } from '../context';
+import { deleteAbandonedScraps } from '../history/layers';
 import { undoLapsedReservations } from '../meters/claims';
 import { emptyWriteAheadLog, purgeDeletedAccounts } from './account-deletion';
 
@@ -38,6 +39,7 @@ export function startRetention(context: ServerContext) {
   const stops = [
     repeat(context, RESERVATION_CHECK_MS, undoLapsedReservations),
     repeat(context, HOUR_MS, purgeLapsed),
+    repeat(context, HOUR_MS, deleteAbandonedScraps),
   ];
   return () => Promise.all(stops.map((stop) => stop()));
 }

@@ -7,6 +7,7 @@ import * as tariffs from './005-tariffs';
 import * as tariffStamp from './006-tariff-stamp';
 import * as members from './007-members';
 import * as access from './008-access';
+import * as history from './009-history';
 import * as health from './011-health';
 import * as assumedZone from './014-assumed-zone';
 
@@ -20,6 +21,7 @@ export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void>
   '006-tariff-stamp': tariffStamp,
   '007-members': members,
   '008-access': access,
+  '009-history': history,
   '011-health': health,
   '014-assumed-zone': assumedZone,
 };

@@ -1,0 +1,105 @@
+import {
+  COARSE_GRID,
+  COARSE_SOLAR,
+  HAS_DATA,
+  HAS_HOLE,
+  IS_IMPORTED,
+  IS_SPREAD,
+  IS_SUSPECT,
+  MAX_QUARTER_WH,
+  QUANTITIES,
+  QuarterSeries,
+  type Span,
+  UNKNOWN,
+  UNKNOWN_SOLAR,
+} from '../ledger/quarter-series';
+import { spanOf } from './edits';
+import type { Layer } from './layer-rows';
+import type { EditRow, SetAsideRow } from './tables';
+import { IMPORTED, KNOWN, NEVER, Track } from './track';
+
+/** All that lies over a stretch of measured quarter-hours. */
+export interface Overlay {
+  /** Oldest first, as are the erasures. */
+  layers: readonly Layer[];
+  erasures: readonly Pick<EditRow, 'start' | 'end' | 'revision'>[];
+  suspicions: readonly Span[];
+  counted: readonly Omit<SetAsideRow, 'meterId' | 'isCounted'>[];
+  /** When the site's meter had no solar clamps. */
+  withoutSolarClamps: readonly Span[];
+  siteHasSolar: boolean;
+}
+
+const COARSE = { importWh: COARSE_GRID, exportWh: COARSE_GRID, solarWh: COARSE_SOLAR };
+
+/**
+ * The quarter-hours of `span` as every reader sees them. `measured` must reach as far around it as
+ * the rows and gaps that touch it.
+ */
+export function applyOverlay(measured: QuarterSeries, overlay: Overlay, span: Span) {
+  const length = measured.end - measured.start;
+  const indexOf = (quarter: number) => Math.min(length, Math.max(0, quarter - measured.start));
+  function painted<Each extends Span>(
+    spans: readonly Each[],
+    valueOf: (each: Each) => number,
+    blank = 0,
+  ) {
+    const values = new Int32Array(length).fill(blank);
+    for (const each of spans) values.fill(valueOf(each), indexOf(each.start), indexOf(each.end));
+    return values;
+  }
+  const counted = overlay.counted.map((row) => ({ ...row, ...spanOf(row.fromMs, row.toMs) }));
+  const firstErasure = painted(overlay.erasures.toReversed(), ({ revision }) => revision, NEVER);
+  const lastErasure = painted(overlay.erasures, ({ revision }) => revision);
+  const lacksClamps = painted(overlay.withoutSolarClamps, () => 1);
+  const suspect = painted(overlay.suspicions, () => IS_SUSPECT);
+  const estimated = painted(counted, () => IS_SPREAD);
+
+  const tracks = {
+    importWh: new Track('importWh', measured, firstErasure),
+    exportWh: new Track('exportWh', measured, firstErasure),
+    solarWh: new Track('solarWh', measured, firstErasure),
+  };
+  for (const row of counted) {
+    const quantities = row.cause === 'jump' ? QUANTITIES : [row.cause];
+    for (const quantity of quantities) tracks[quantity].count(row, row[quantity]);
+  }
+  for (const { start, end } of overlay.withoutSolarClamps) {
+    tracks.solarWh.known.fill(KNOWN.nothing, indexOf(start), indexOf(end));
+  }
+  const layers = overlay.layers.toReversed();
+  tracks.importWh.take(layers);
+  tracks.exportWh.take(layers);
+  // What was exported was generated. An even share would leave noon short of it, and inflate the night's consumption.
+  tracks.solarWh.take(
+    layers,
+    (index) => (tracks.exportWh.wh[index] ?? 0) - (tracks.importWh.wh[index] ?? 0),
+  );
+
+  const series = new QuarterSeries(span.start, span.end);
+  const values = { importWh: 0, exportWh: 0, solarWh: 0 };
+  for (let quarter = span.start; quarter < span.end; quarter++) {
+    const index = quarter - measured.start;
+    const ifMeasured =
+      (measured.flags(quarter) & IS_SPREAD) | (estimated[index] ?? 0) | (suspect[index] ?? 0);
+    let flags = 0;
+    for (const quantity of QUANTITIES) {
+      const { known, source, imported, wh } = tracks[quantity];
+      const shows =
+        known[index] !== KNOWN.nothing && (source[index] ?? 0) >= (lastErasure[index] ?? 0);
+      values[quantity] = shows ? Math.min(wh[index] ?? 0, MAX_QUARTER_WH) : 0;
+      flags |= shows ? HAS_DATA : UNKNOWN[quantity];
+      if (!shows) continue;
+      if (!source[index]) flags |= ifMeasured;
+      if (known[index] === KNOWN.part) flags |= HAS_HOLE;
+      if (imported[index] !== IMPORTED.no) flags |= IS_IMPORTED;
+      if (imported[index] === IMPORTED.coarsely) flags |= COARSE[quantity];
+    }
+    if (!(flags & HAS_DATA)) continue;
+    // A meter without solar clamps stands for no solar, unless its export shows that there was some.
+    const hadNoSolar = !overlay.siteHasSolar || (lacksClamps[index] && values.exportWh === 0);
+    if (hadNoSolar) flags &= ~UNKNOWN_SOLAR;
+    series.add(quarter, values.importWh, values.exportWh, values.solarWh, flags);
+  }
+  return series;
+}
