@@ -1,4 +1,4 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/lib/queryClient';
-import { queryPersistence } from '@/lib/queryPersistence';
+import { persistQueries } from '@/lib/queryPersistence';
 import { palettes, SchemeContext } from '@/lib/theme';
 import { restoreSession } from '@/lib/tokens';
 import { watchConnection } from '@/lib/watchConnection';
@@ -19,7 +19,12 @@ export function SmartMeterApp() {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const sessionRestored = useAuthStore((state) => state.status !== 'restoring');
   const [cacheRestored, setCacheRestored] = useState(false);
-  const showApp = () => setCacheRestored(true);
+
+  useEffect(() => {
+    const persisting = persistQueries(queryClient);
+    void persisting.then(() => setCacheRestored(true));
+    return () => void persisting.then((stop) => stop());
+  }, []);
 
   useEffect(() => {
     void restoreSession();
@@ -31,16 +36,11 @@ export function SmartMeterApp() {
       <SchemeContext value={scheme}>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <PersistQueryClientProvider
-              client={queryClient}
-              persistOptions={queryPersistence}
-              onSuccess={showApp}
-              onError={showApp}
-            >
+            <QueryClientProvider client={queryClient}>
               <StatusBar style="auto" />
               <CrashBoundary>{sessionRestored && cacheRestored && <RootNavigator />}</CrashBoundary>
               <Toast />
-            </PersistQueryClientProvider>
+            </QueryClientProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </SchemeContext>

@@ -1,18 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/react-query-persist-client';
-import { createAnswerStore } from './answerStore';
 import { CACHE_LIFETIME_MS } from './queryClient';
-import { queryPersistence } from './queryPersistence';
+import { persistQueries } from './queryPersistence';
 
 async function start() {
   const client = new QueryClient();
-  const options = { ...queryPersistence, persister: createAnswerStore(), queryClient: client };
-  await persistQueryClientRestore(options);
-  return { client, save: () => persistQueryClientSave(options) };
+  await persistQueries(client);
+  return { client, save: () => jest.advanceTimersByTimeAsync(0) };
 }
 
 const everythingStored = async () =>
@@ -40,7 +34,12 @@ test('a cache that outgrows what Android can hold drops its oldest answers', asy
     await save();
   }
   expect((await everythingStored()).length).toBeLessThan(2_000_000);
+  // The order survives a restart.
+  const { client: second, save: saveAgain } = await start();
+  second.setQueryData(['large'], 'x'.repeat(500_000));
+  await saveAgain();
   const next = (await start()).client;
+  expect(next.getQueryData([380])).toBeUndefined();
   expect(next.getQueryData([500])).toBeDefined();
   expect(next.getQueryData([1])).toBeUndefined();
 });
@@ -50,13 +49,13 @@ test('refreshing today’s totals does not rewrite the charts, also after a rest
   first.client.setQueryData(['chart', { to: 'b', from: 'a' }], ['bars']);
   await first.save();
   const { client, save } = await start();
-  jest.mocked(AsyncStorage.multiSet).mockClear();
+  jest.mocked(AsyncStorage.setItem).mockClear();
 
   client.setQueryData(['today'], { solarWh: 7 });
   await save();
   await save();
-  expect(jest.mocked(AsyncStorage.multiSet).mock.calls).toEqual([
-    [[[expect.stringContaining('today'), expect.stringContaining('solarWh')]]],
+  expect(jest.mocked(AsyncStorage.setItem).mock.calls).toEqual([
+    [expect.stringContaining('today'), expect.stringContaining('solarWh')],
   ]);
   expect(client.getQueryData(['chart', { from: 'a', to: 'b' }])).toEqual(['bars']);
 });

@@ -1,23 +1,17 @@
-import type { Coverage } from '@smart-meter/core/api/energy';
 import { i18n } from '@/lib/i18n';
 import type { ColorName } from '@/lib/theme';
 import type { LegendEntry } from '@/shared/components/charts/ChartLegend';
+import { lookOf, type Qualified } from '@/shared/components/charts/looks';
 
 /** The word for a tooltip; measured values need none. */
-export const coverageText = (coverage: Coverage) =>
-  coverage === 'measured' ? undefined : i18n.t(`energy:coverage.${coverage}`);
+export function coverageText(bucket: Qualified) {
+  const word = bucket.coverage === 'none' ? 'none' : lookOf(bucket);
+  return word === 'measured' ? undefined : i18n.t(`energy:coverage.${word}`);
+}
 
-/** Explains only the looks that occur among the bars. */
-export function coverageLegend(bars: readonly { coverage: Coverage }[], color: ColorName) {
-  const looks = [
-    ['estimated', 'pale'],
-    ['partial', 'hollow'],
-  ] as const;
-  return looks
-    .filter(([wanted]) => bars.some(({ coverage }) => coverage === wanted))
-    .map<LegendEntry>(([coverage, look]) => ({
-      label: i18n.t(`energy:coverageLegend.${coverage}`),
-      color,
-      look,
-    }));
+/** Explains only the looks that occur among the buckets. */
+export function coverageLegend(buckets: readonly Qualified[], color: ColorName): LegendEntry[] {
+  return [...new Set(buckets.map(lookOf))].flatMap((look) =>
+    look === 'measured' ? [] : { label: i18n.t(`energy:coverageLegend.${look}`), color, look },
+  );
 }

@@ -6,9 +6,22 @@ export const energyTexts = {
   noReadings: 'No readings for this period',
   gridPartOnly:
     'This meter does not measure the solar at this site, so consumption is only the part that came from the grid.',
-  coverage: { none: 'No readings', partial: 'Partial', estimated: 'Estimated' },
-  coverageLegend: { partial: 'Partial or in progress', estimated: 'Estimated' },
+  coverage: {
+    none: 'No readings',
+    partial: 'Partial',
+    estimated: 'Estimated',
+    imported: 'From a file',
+    suspect: 'Suspect: the wiring was wrong',
+  },
+  coverageLegend: {
+    partial: 'Partial or in progress',
+    estimated: 'Estimated',
+    imported: 'From a file',
+    suspect: 'Suspect wiring',
+  },
   coverageNotes: {
+    suspect: 'Suspect: the wiring was wrong for some of this time, and that part saves nothing.',
+    imported: 'Some of this comes from an imported file.',
     beganEarlier:
       'Partial: the history starts on {{date}}, so some of this period has no readings.',
     partial: 'Partial: some of this period has no readings.',

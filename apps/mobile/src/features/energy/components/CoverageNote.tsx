@@ -1,28 +1,28 @@
-import type { Coverage } from '@smart-meter/core/api/energy';
 import { useTranslation } from 'react-i18next';
+import { lookOf, type Qualified } from '@/shared/components/charts/looks';
 import { NoteLine } from '@/shared/components/NoteLine';
 import { dateText } from '@/lib/dates';
 
-interface Props {
-  coverage: Coverage;
+interface Props extends Qualified {
   /** With both, a period that began before the history says so. */
   from?: string;
   firstDate?: string | null;
 }
 
-/** Says so when totals rest on estimated or missing readings. */
-export function CoverageNote({ coverage, from, firstDate }: Props) {
+/** Says so when totals rest on anything but sound measurements. */
+export function CoverageNote({ from, firstDate, ...period }: Props) {
   const { t } = useTranslation('energy');
-  if (coverage !== 'partial' && coverage !== 'estimated') return null;
-  const beganEarlier = coverage === 'partial' && from && firstDate && from <= firstDate;
+  const look = lookOf(period);
+  if (look === 'measured') return null;
+  const beganEarlier = look === 'partial' && from && firstDate && from <= firstDate;
   const text = beganEarlier
     ? t('coverageNotes.beganEarlier', { date: dateText(firstDate) })
-    : t(`coverageNotes.${coverage}`);
+    : t(`coverageNotes.${look}`);
   return (
     <NoteLine
       testID="coverage-note"
       icon="information-circle-outline"
-      color="warningText"
+      color={look === 'imported' ? 'muted' : 'warningText'}
       text={text}
     />
   );

@@ -6,11 +6,10 @@ import { dateText } from '@/lib/dates';
 import { kWhText, moneyText, numberText } from '@/lib/figures';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
-import { ChartFrame } from '@/shared/components/charts/ChartFrame';
 import { ChartLegend } from '@/shared/components/charts/ChartLegend';
 import type { TooltipContent } from '@/shared/components/charts/ChartTooltip';
-import { extentOf, type Curve } from '@/shared/components/charts/curvePaths';
-import { Curves } from '@/shared/components/charts/Curves';
+import type { Curve } from '@/shared/components/charts/curvePaths';
+import { CurveChart } from '@/shared/components/charts/CurveChart';
 
 export type CumulativeMeasure = 'savings' | 'solar';
 
@@ -53,7 +52,7 @@ export function CumulativeChart({ cumulative: { step, points }, measure, currenc
       title: t('lifetime.upTo', { date: dateText(point.date) }),
       rows:
         measure === 'savings' ? money : [{ label: t('solarMade'), value: kWhText(point.solarWh) }],
-      note: coverageText(point.coverage),
+      note: coverageText(point),
     };
   };
 
@@ -64,19 +63,17 @@ export function CumulativeChart({ cumulative: { step, points }, measure, currenc
       <AppText variant="label" color="muted">
         {label}
       </AppText>
-      <ChartFrame
-        {...extentOf(curves)}
+      <CurveChart
+        curves={curves}
         label={label}
-        slots={points.length}
         height={140}
         formatValue={(value) => numberText(value)}
         ticks={ticks}
         describe={describe}
-      >
-        {(plot) => <Curves plot={plot} curves={curves} pale={pale} />}
-      </ChartFrame>
+        looks={pale.map((is) => (is ? 'estimated' : 'measured'))}
+      />
       {pale.includes(true) && (
-        <ChartLegend entries={[{ label: t('lifetime.pale'), color: 'solar', look: 'pale' }]} />
+        <ChartLegend entries={[{ label: t('lifetime.pale'), color: 'solar', look: 'estimated' }]} />
       )}
     </View>
   );

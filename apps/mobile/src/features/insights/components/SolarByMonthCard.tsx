@@ -28,7 +28,7 @@ export function SolarByMonthCard({ months }: { months: readonly SolarMonth[] }) 
     title: t('solarMade'),
     rows: (groups[slot] ?? []).map(({ date, energyWh, coverage, color }) => ({
       label: dateText(date, 'shortMonthAndYear'),
-      value: [coverage !== 'none' && kWhText(energyWh), coverageText(coverage)]
+      value: [coverage !== 'none' && kWhText(energyWh), coverageText({ coverage })]
         .filter(Boolean)
         .join(' · '),
       color,

@@ -5,11 +5,9 @@ import { Explanation } from '@/shared/components/Explanation';
 import { numberText } from '@/lib/figures';
 import { kwText } from '@/features/live/powerText';
 import { Card } from '@/shared/components/Card';
-import { ChartFrame } from '@/shared/components/charts/ChartFrame';
 import { ChartLegend } from '@/shared/components/charts/ChartLegend';
 import type { TooltipContent } from '@/shared/components/charts/ChartTooltip';
-import { extentOf } from '@/shared/components/charts/curvePaths';
-import { Curves } from '@/shared/components/charts/Curves';
+import { CurveChart } from '@/shared/components/charts/CurveChart';
 import type { InsightProps } from '../types';
 
 const TICKS = [0, 3, 6, 9, 12, 15, 18, 21].map((slot) => ({
@@ -49,17 +47,14 @@ export function TypicalDayCard({ meter, insights: { typicalDay } }: InsightProps
 
   return (
     <Card title={t('typicalDay.title')} testID="typical-day">
-      <ChartFrame
-        {...extentOf(curves)}
+      <CurveChart
+        curves={curves}
         label={t('typicalDay.chart')}
-        slots={hours.length}
         height={140}
         formatValue={(kW) => numberText(kW)}
         ticks={TICKS}
         describe={describe}
-      >
-        {(plot) => <Curves plot={plot} curves={curves} />}
-      </ChartFrame>
+      />
       <ChartLegend entries={series.map(({ label, color }) => ({ label, color }))} />
       <Explanation>{t('typicalDay.how', { count: days })}</Explanation>
     </Card>

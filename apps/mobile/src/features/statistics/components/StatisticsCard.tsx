@@ -43,7 +43,7 @@ export function StatisticsCard({ meter, data, view, unit }: Props) {
         ? [{ label: t(`money.${money}`), value: moneyText(bucket[money], currency) }]
         : []),
     ];
-    const note = coverageText(bucket.coverage);
+    const note = coverageText(bucket);
     return { title: bucketTitle(bucket, unit), rows: bucket.coverage === 'none' ? [] : rows, note };
   };
 
@@ -54,9 +54,7 @@ export function StatisticsCard({ meter, data, view, unit }: Props) {
         <EnergyBars
           label={t('chart', { view: t(`views.${view}`) })}
           height={240}
-          groups={buckets.map((bucket) => [
-            { energyWh: bucket[energy], coverage: bucket.coverage, color },
-          ])}
+          groups={buckets.map((bucket) => [{ ...bucket, energyWh: bucket[energy], color }])}
           ticks={bucketTicks(buckets, unit)}
           describe={describe}
         />
@@ -69,7 +67,7 @@ export function StatisticsCard({ meter, data, view, unit }: Props) {
         )}
       </View>
       <ChartLegend entries={coverageLegend(buckets, color)} />
-      <CoverageNote coverage={coverage} from={data.from} firstDate={data.firstDate} />
+      <CoverageNote {...data} />
       {money === 'cost' && <StandingChargeLine amount={standingCharge} currency={currency} />}
       {gridPartOnly && <Explanation>{t('energy:gridPartOnly')}</Explanation>}
       {!currency && <SetTariffButton meterId={meter.id} />}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { MAX_FONT_SCALE, space, themedStyles } from '@/lib/theme';
 import { AppText } from '../AppText';
-import { axisValues, thinTicks, type Axis, type Tick } from './axis';
+import { axisValues, positionOf, thinTicks, type Axis, type Slots, type Tick } from './axis';
 
 // These take the axis as plain numbers, so that a live chart redraws them only when it rescales.
 
@@ -42,31 +42,29 @@ export const Rules = memo(function Rules({ height, ...axis }: Axis & { height: n
   ));
 });
 
-interface TickProps {
+interface TickProps extends Slots {
   ticks: readonly Tick[];
-  slots: number;
   width: number;
   height: number;
 }
 
-export const TickLabels = memo(function TickLabels({ ticks, slots, width, height }: TickProps) {
+export const TickLabels = memo(function TickLabels({ ticks, width, height, ...slots }: TickProps) {
   const styles = useStyles();
   const longest = Math.max(0, ...ticks.map(({ label }) => label.length));
   const tickWidth = (longest * LABEL_CHARACTER_WIDTH + space.sm) * useFontScale();
-  const leftOf = (slot: number) => {
-    const centred = ((slot + 0.5) / slots) * width - tickWidth / 2;
-    return Math.max(-space.xl, Math.min(centred, width + space.md - tickWidth));
-  };
-  return thinTicks(ticks, (tickWidth / width) * slots).map(({ slot, label }) => (
+  const leftOf = (x: number) =>
+    Math.max(-space.xl, Math.min(x - tickWidth / 2, width + space.md - tickWidth));
+  const placed = ticks.map(({ slot, label }) => ({ slot: positionOf(slot, slots) * width, label }));
+  return thinTicks(placed, tickWidth).map(({ slot: x, label }) => (
     <AppText
-      key={slot}
+      key={x}
       center
       color="muted"
       numberOfLines={1}
       style={[
         styles.label,
         styles.tick,
-        { top: height + TICK_GAP, left: leftOf(slot), width: tickWidth },
+        { top: height + TICK_GAP, left: leftOf(x), width: tickWidth },
       ]}
     >
       {label}

@@ -1,13 +1,11 @@
-import type { Coverage } from '@smart-meter/core/api/energy';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 // The package's index would bring every other kind of chart into the bundle.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
+import { numberText } from '@/lib/figures';
 import { useColors, type ColorName } from '@/lib/theme';
 import { ChartFrame, type ChartFrameProps } from './ChartFrame';
-import { PALE_OPACITY } from './Swatch';
-import { numberText } from '@/lib/figures';
+import { fillOf, lookOf, type Qualified } from './looks';
 
-const FAINT_ALPHA = '1F';
 const MAX_BAR_WIDTH = 28;
 /** A measured zero still shows, which tells it from a gap. */
 const MIN_BAR_HEIGHT = 2;
@@ -20,23 +18,23 @@ const NO_FOCUS = [-1];
 /** The frame draws the labels. Without this, the library adds an empty text to each bar. */
 const noLabel = () => null;
 
-export interface EnergyBar {
+export interface EnergyBar extends Qualified {
   energyWh: number;
-  coverage: Coverage;
   color: ColorName;
+  /** Stacks the bar: this much of its energy, at its foot, has another colour. */
+  base?: { energyWh: number; color: ColorName };
 }
 
 interface Props extends Pick<
   ChartFrameProps,
-  'label' | 'ticks' | 'describe' | 'height' | 'testID'
+  'label' | 'ticks' | 'describe' | 'onOpen' | 'spans' | 'height' | 'testID'
 > {
   /** The bars that stand side by side in each slot. */
   groups: readonly (readonly EnergyBar[])[];
 }
 
-/** Bars in kWh: solid when measured, pale when estimated, hollow when partial. */
+/** Bars in kWh, each in the look of its data. */
 export function EnergyBars({ groups, ...frame }: Props) {
-  const colors = useColors();
   const bars = groups.flat();
   const highestWh = Math.max(0, ...bars.map(({ energyWh }) => energyWh));
 
@@ -66,14 +64,7 @@ export function EnergyBars({ groups, ...frame }: Props) {
         const corners = { borderTopLeftRadius: corner, borderTopRightRadius: corner };
         const drawBar = (_: unknown, index = 0) => {
           const bar = bars[index];
-          return (
-            bar && (
-              <View
-                testID={`bar-${bar.coverage}`}
-                style={[styles.bar, corners, paintOf(bar.coverage, colors[bar.color])]}
-              />
-            )
-          );
+          return bar && <Bar bar={bar} corners={corners} />;
         };
         return (
           <View style={[styles.chart, { left: gap / 2 }]} {...unfocusable}>
@@ -103,13 +94,25 @@ export function EnergyBars({ groups, ...frame }: Props) {
   );
 }
 
-function paintOf(coverage: Coverage, paint: string): ViewStyle {
-  if (coverage === 'partial')
-    return { backgroundColor: paint + FAINT_ALPHA, borderColor: paint, borderWidth: 1.5 };
-  return { backgroundColor: paint, opacity: coverage === 'estimated' ? PALE_OPACITY : 1 };
+function Bar({ bar, corners }: { bar: EnergyBar; corners: ViewStyle }) {
+  const colors = useColors();
+  const look = lookOf(bar);
+  const { base, energyWh, color } = bar;
+  const baseShare =
+    base && energyWh > 0 && look !== 'suspect' ? Math.min(1, base.energyWh / energyWh) : 0;
+  return (
+    <View testID={`bar-${bar.coverage === 'none' ? 'none' : look}`} style={[styles.bar, corners]}>
+      {baseShare < 1 && (
+        <View style={[{ flex: 1 - baseShare }, corners, fillOf(look, color, colors)]} />
+      )}
+      {base && baseShare > 0 && (
+        <View style={[{ flex: baseShare }, fillOf(look, base.color, colors)]} />
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   chart: { position: 'absolute', top: 0, right: 0 },
-  bar: { width: '100%', height: '100%' },
+  bar: { width: '100%', height: '100%', overflow: 'hidden' },
 });

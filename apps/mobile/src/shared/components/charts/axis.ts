@@ -10,10 +10,11 @@ export interface Axis {
 /** Without the error that multiples of 0.1 gather. */
 const tidy = (value: number) => Number(value.toPrecision(12));
 
-/** An axis in round steps that includes zero and spans `min` to `max`. */
-export function axisOf(min: number, max: number): Axis {
-  const low = Math.min(min, 0);
-  const high = Math.max(max, 0) || (low < 0 ? 0 : 1);
+/** An axis in round steps that spans `min` to `max`, and by default zero. */
+export function axisOf(min: number, max: number, fromZero = true): Axis {
+  const low = fromZero ? Math.min(min, 0) : min;
+  const highest = fromZero ? Math.max(max, 0) : max;
+  const high = highest > low ? highest : low + 1;
   const roughStep = (high - low) / WANTED_STEPS;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = magnitude * (ROUND_STEPS.find((size) => size * magnitude >= roughStep) ?? 10);
@@ -29,6 +30,26 @@ export function axisValues({ floor, ceiling, step }: Axis) {
   const first = Math.round(floor / step);
   const length = Math.round(ceiling / step) - first + 1;
   return Array.from({ length }, (_, index) => tidy((first + index) * step));
+}
+
+/** How a chart's width is shared out. */
+export interface Slots {
+  slots: number;
+  /** Where each slot stands, from 0 to 1. Without them, the slots are equal columns. */
+  positions?: readonly number[];
+}
+
+/** From 0 at the left edge to 1 at the right. A fraction of a slot lies between its neighbours. */
+export function positionOf(slot: number, { slots, positions }: Slots) {
+  if (!positions) return (slot + 0.5) / slots;
+  const before = positions[Math.floor(slot)] ?? 0;
+  return before + ((positions[Math.ceil(slot)] ?? 1) - before) * (slot % 1);
+}
+
+export function slotNearest(position: number, { slots, positions }: Slots) {
+  if (!positions) return Math.floor(position * slots);
+  const next = positions.findIndex((at, slot) => position < (at + (positions[slot + 1] ?? at)) / 2);
+  return next < 0 ? slots - 1 : next;
 }
 
 export interface Tick {

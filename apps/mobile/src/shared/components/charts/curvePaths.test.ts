@@ -1,4 +1,4 @@
-import { curvePaths, extentOf, splitPale } from './curvePaths';
+import { bandPath, curvePaths, extentOf, stretchOf } from './curvePaths';
 
 const plot = { xOf: (slot: number) => slot * 10, yOf: (value: number) => 100 - value };
 
@@ -14,10 +14,16 @@ test('a value between two gaps is still drawn', () => {
 });
 
 test('an estimated stretch joins the measured ones beside it', () => {
-  expect(splitPale([1, 2, 3, 4, 5], [false, false, true, false, false])).toEqual({
-    firm: [1, 2, null, 4, 5],
-    pale: [null, 2, 3, 4, null],
-  });
+  const values = [1, 2, 3, 4, 5];
+  const looks = ['measured', 'measured', 'estimated', 'measured', 'measured'];
+  expect(stretchOf(values, looks, 'measured')).toEqual([1, 2, null, 4, 5]);
+  expect(stretchOf(values, looks, 'estimated')).toEqual([null, 2, 3, 4, null]);
+});
+
+test('a band closes at each gap', () => {
+  expect(bandPath({ lows: [1, 2, null, 0], highs: [5, 6, 7, 9] }, plot)).toBe(
+    'M0 95L10 94L10 98L0 99ZM30 91L30 100Z',
+  );
 });
 
 test('the extent covers every curve and ignores gaps', () => {

@@ -1,5 +1,6 @@
 import type { ColorName } from '@/lib/theme';
 import type { Plot } from './ChartFrame';
+import type { Look } from './looks';
 
 export interface Curve {
   color: ColorName;
@@ -8,17 +9,22 @@ export interface Curve {
   /** One per slot. Null is a gap, which no line crosses. */
   values: readonly (number | null)[];
   fill?: 'soft' | 'solid';
+  /** Shades from the lowest to the highest value of each slot, behind the line. */
+  band?: { lows: Curve['values']; highs: Curve['values'] };
+  /** For a reference, such as a clear day or the period before. */
+  dashed?: boolean;
 }
 
 export function extentOf(curves: readonly Curve[]) {
-  let [min, max] = [0, 0];
-  for (const { values } of curves) {
-    for (const value of values) {
-      min = Math.min(min, value ?? 0);
-      max = Math.max(max, value ?? 0);
+  let [min, max] = [Infinity, -Infinity];
+  for (const { values, band } of curves) {
+    for (const value of band ? [...values, ...band.lows, ...band.highs] : values) {
+      if (value === null) continue;
+      min = Math.min(min, value);
+      max = Math.max(max, value);
     }
   }
-  return { min, max };
+  return min > max ? { min: 0, max: 0 } : { min, max };
 }
 
 const tenths = (pixels: number) => Math.round(pixels * 10) / 10;
@@ -44,11 +50,30 @@ export function curvePaths(values: Curve['values'], { xOf, yOf }: Pick<Plot, 'xO
   return { line, area };
 }
 
-/** Splits off the pale slots. They reach to their neighbours, so that the curve stays joined. */
-export function splitPale(values: Curve['values'], pale: readonly boolean[]) {
-  const touchesPale = (slot: number) => pale[slot - 1] || pale[slot] || pale[slot + 1];
-  return {
-    firm: values.map((value, slot) => (pale[slot] ? null : value)),
-    pale: values.map((value, slot) => (touchesPale(slot) ? value : null)),
-  };
+/** The outline of a band: along its highs and back along its lows, closed at each gap. */
+export function bandPath(
+  { lows, highs }: NonNullable<Curve['band']>,
+  { xOf, yOf }: Pick<Plot, 'xOf' | 'yOf'>,
+) {
+  let [path, forth, back] = ['', '', ''];
+  for (let slot = 0; slot <= highs.length; slot++) {
+    const [low = null, high = null] = [lows[slot], highs[slot]];
+    if (low !== null && high !== null) {
+      const x = tenths(xOf(slot));
+      forth += `${forth ? 'L' : 'M'}${x} ${tenths(yOf(high))}`;
+      back = `L${x} ${tenths(yOf(low))}${back}`;
+    } else if (forth) {
+      path += `${forth}${back}Z`;
+      [forth, back] = ['', ''];
+    }
+  }
+  return path;
+}
+
+/** The values of one look. All but measured ones reach to their neighbours, so the curve stays joined. */
+export function stretchOf(values: Curve['values'], looks: readonly Look[], look: Look) {
+  const reach = look === 'measured' ? [0] : [-1, 0, 1];
+  return values.map((value, slot) =>
+    reach.some((by) => looks[slot + by] === look) ? value : null,
+  );
 }

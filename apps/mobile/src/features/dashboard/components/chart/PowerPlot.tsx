@@ -5,10 +5,8 @@ import { i18n } from '@/lib/i18n';
 import { radius } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import type { Tick } from '@/shared/components/charts/axis';
-import { ChartFrame } from '@/shared/components/charts/ChartFrame';
 import { ChartLegend } from '@/shared/components/charts/ChartLegend';
-import { extentOf } from '@/shared/components/charts/curvePaths';
-import { Curves } from '@/shared/components/charts/Curves';
+import { CurveChart } from '@/shared/components/charts/CurveChart';
 import { Skeleton } from '@/shared/components/Skeleton';
 import type { PowerLine } from './powerLines';
 
@@ -55,7 +53,6 @@ export function PowerPlot(props: Props) {
       ...(isGap ? { rows: [], note: t('chart.gap') } : { rows, note }),
     };
   };
-  const { min, max } = extentOf(lines);
   const legend = lines.flatMap(({ label, color, negativeColor }) =>
     negativeColor
       ? [
@@ -66,22 +63,23 @@ export function PowerPlot(props: Props) {
   );
   return (
     <>
-      <ChartFrame
+      <CurveChart
         testID={testID}
         label={label}
-        slots={lines[0]?.values.length ?? 0}
-        min={min}
-        max={Math.max(max, min + SMALLEST_RANGE_W)}
+        smallestRange={SMALLEST_RANGE_W}
         formatValue={axisText}
         ticks={ticks}
         describe={describe}
-      >
-        {(plot) => <Curves plot={plot} curves={lines} pale={estimated} />}
-      </ChartFrame>
+        curves={lines}
+        looks={estimated?.map((is) => (is ? 'estimated' : 'measured'))}
+      />
       <ChartLegend
         entries={
           estimated?.includes(true)
-            ? [...legend, { label: t('energy:coverage.estimated'), color: 'outline', look: 'pale' }]
+            ? [
+                ...legend,
+                { label: t('energy:coverage.estimated'), color: 'outline', look: 'estimated' },
+              ]
             : legend
         }
       />

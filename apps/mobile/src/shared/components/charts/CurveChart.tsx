@@ -2,33 +2,61 @@ import { Fragment, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useColors, type ColorName } from '@/lib/theme';
-import type { Plot } from './ChartFrame';
-import { curvePaths, splitPale, type Curve } from './curvePaths';
-import { PALE_OPACITY } from './Swatch';
+import { ChartFrame, type ChartFrameProps, type Plot } from './ChartFrame';
+import { bandPath, curvePaths, extentOf, stretchOf, type Curve } from './curvePaths';
+import { STROKES, type Look } from './looks';
 
 const STROKE = 2;
 const FILL_OPACITY = { soft: 0.16, solid: 1 };
 
-interface Props {
-  plot: Plot;
+interface CurveProps {
   /** Drawn in order, so a later one lies on top. */
   curves: readonly Curve[];
-  /** One flag per slot, for estimated stretches. */
-  pale?: readonly boolean[];
+  /** One per slot. */
+  looks?: readonly Look[];
 }
 
-/** Lines and areas for the inside of a `ChartFrame`. */
-export function Curves({ plot, curves, pale }: Props) {
+type Props = CurveProps &
+  Omit<ChartFrameProps, 'children' | 'slots' | 'min' | 'max'> & {
+    /** The axis spans at least this, so that a little noise does not fill the chart. */
+    smallestRange?: number;
+  };
+
+/** Lines, areas and bands. */
+export function CurveChart({ curves, looks, smallestRange = 0, ...frame }: Props) {
+  const { min, max } = extentOf(curves);
+  const floor = frame.fromZero === false ? min : Math.min(min, 0);
+  return (
+    <ChartFrame
+      {...frame}
+      slots={curves[0]?.values.length ?? 0}
+      min={min}
+      max={Math.max(max, floor + smallestRange)}
+    >
+      {(plot) => <Curves plot={plot} curves={curves} looks={looks} />}
+    </ChartFrame>
+  );
+}
+
+function Curves({ plot, curves, looks }: CurveProps & { plot: Plot }) {
   const colors = useColors();
   const id = useId().replace(/\W/g, '');
   const zero = plot.yOf(0);
-  const draw = (paint: string, { fill }: Curve, values: Curve['values'], opacity = 1) => {
-    const { line, area } = curvePaths(values, plot);
+  const present = looks ? [...new Set(looks)] : (['measured'] as const);
+  const draw = (paint: string, { fill, dashed, values }: Curve, look: Look) => {
+    const { line, area } = curvePaths(looks ? stretchOf(values, looks, look) : values, plot);
+    const { opacity, dashes } = STROKES[look];
     return (
-      <>
+      <Fragment key={look}>
         {fill && <Path d={area} fill={paint} opacity={FILL_OPACITY[fill] * opacity} />}
-        <Path d={line} fill="none" stroke={paint} opacity={opacity} />
-      </>
+        <Path
+          d={line}
+          fill="none"
+          stroke={paint}
+          opacity={opacity}
+          strokeDasharray={dashed ? STROKES.suspect.dashes : dashes}
+        />
+      </Fragment>
     );
   };
 
@@ -45,16 +73,15 @@ export function Curves({ plot, curves, pale }: Props) {
       style={styles.canvas}
     >
       {curves.map((curve, index) => {
-        const { color, negativeColor } = curve;
+        const { color, negativeColor, band } = curve;
         const paint = negativeColor ? `url(#${id}${index})` : colors[color];
-        const parts = pale?.includes(true) && splitPale(curve.values, pale);
         return (
           <Fragment key={index}>
             {negativeColor && (
               <SplitPaint id={`${id}${index}`} above={color} below={negativeColor} y={zero} />
             )}
-            {parts && draw(paint, curve, parts.pale, PALE_OPACITY)}
-            {draw(paint, curve, parts ? parts.firm : curve.values)}
+            {band && <Path d={bandPath(band, plot)} fill={paint} opacity={FILL_OPACITY.soft} />}
+            {present.map((look) => draw(paint, curve, look))}
           </Fragment>
         );
       })}
