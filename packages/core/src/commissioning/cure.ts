@@ -35,7 +35,8 @@ export const moveOf = (settings: ClampSettings, role: ClampRole, from: Phase, to
 
 /**
  * The phase that a misplaced clamp is on. A supply may rotate the other way, and then the first
- * answer is wrong: `ruledOut` has the phases under which this clamp has failed already.
+ * answer is wrong: `ruledOut` has the phases under which this clamp has failed already, and those
+ * whose own clamp has passed.
  */
 export function phaseOfFit(phase: Phase, { conductor }: ClampFit, ruledOut: readonly Phase[] = []) {
   if (conductor === 'own') return phase;

@@ -134,7 +134,7 @@ test('the cures put any fitting of three clamps right, whichever way the supply 
   const cured = fc.property(fitting, fc.tuple(load, load, load), (fitted, loads) => {
     const site = board(fitted);
     for (const conductor of [0, 1, 2]) {
-      const ruledOut: Phase[] = [];
+      const ruledOut = PHASES.slice(0, conductor);
       for (let rounds = 1; ; rounds++) {
         const verdict = boil(site, conductor, loads);
         if (typeof verdict === 'string' || verdict.kind !== 'seen') throw new Error('no verdict');
