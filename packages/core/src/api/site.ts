@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { PHASES, phaseSchema } from '../meter';
+import { PHASES, phaseSchema, type Phase } from '../meter';
 
 export const PHASE_NAMINGS = [
   ['R', 'Y', 'B'],
@@ -27,6 +27,9 @@ export const siteSchema = z.object({
   phaseNames: z.array(z.string()),
 });
 export type Site = z.infer<typeof siteSchema>;
+
+export const phaseNameOf = ({ phaseNames }: Pick<Site, 'phaseNames'>, phase: Phase) =>
+  phaseNames[PHASES.indexOf(phase)] ?? phase;
 
 /** The site's part of `PATCH /meters/:id`. Null brings back the default. */
 export const sitePatchSchema = z.object({
