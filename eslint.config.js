@@ -35,10 +35,6 @@ const hermesRules = {
   ],
 };
 
-const forbidImports = (group, message) => ({
-  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
-});
-
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results', 'apps/mobile/{ios,android}']),
   { files: ['**/*.{js,mjs,ts}'], ignores: ['apps/mobile/**'], extends: [tseslint.configs.strict] },
@@ -70,19 +66,6 @@ export default defineConfig(
     files: ['apps/mobile/{app,src}/**', 'packages/{core,provisioning}/src/**'],
     ignores: testCode,
     rules: hermesRules,
-  },
-  {
-    files: ['packages/**', 'apps/mobile/**'],
-    ignores: testCode,
-    rules: forbidImports(
-      ['@smart-meter/server/*', '@smart-meter/cli/*'],
-      'Only the CLI imports another app.',
-    ),
-  },
-  {
-    files: ['apps/server/**'],
-    ignores: testCode,
-    rules: forbidImports(['@smart-meter/simulator/*'], 'The server does not know the simulator.'),
   },
   {
     files: testCode,

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_ARGS, findChromium } from './bench/support/chromium';
+import { CHROMIUM_ARGS, findChromium } from './harness/chromium';
 
 // Workers load this file again. They inherit the folder, so that runs side by side never share one.
 process.env.E2E_OUTPUT_DIR ??= `test-results/run-${process.pid}`;

@@ -3,7 +3,7 @@ import {
   measuredFile,
   measuredRows,
 } from '@smart-meter/simulator/testing/measured-data';
-import { startCommand } from '../bench/support/built-server';
+import { startCommand } from '../harness/built-server';
 import { expect, signIn, test } from './support/fixtures';
 
 test('the demo’s printed address and account lead to three live meters', async ({

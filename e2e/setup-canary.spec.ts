@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { CANARIES, leakingPlaces } from '@smart-meter/provisioning/testing/canary';
 import { WebSocket } from 'ws';
 import { expect, test as base } from './support/fixtures';
-import { wizardOn } from './support/wizard';
+import { wizardOn } from '../harness/wizard';
 
 type Recording = (string | Uint8Array)[];
 

@@ -1,6 +1,6 @@
-import { startCommand } from '../bench/support/built-server';
+import { startCommand } from '../harness/built-server';
 import { expect, signIn, test } from './support/fixtures';
-import { wizardOn } from './support/wizard';
+import { wizardOn } from '../harness/wizard';
 
 test('a meter that waits in the demo joins with the printed Wi-Fi password', async ({
   browser,

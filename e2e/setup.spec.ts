@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from './support/fixtures';
-import { HOME_WIFI } from './support/test-site';
-import { wizardOn } from './support/wizard';
+import { HOME_WIFI } from '../harness/test-site';
+import { wizardOn } from '../harness/wizard';
 
 test('acceptance 2: add a three-phase meter', async ({ page, site, openApp, account }) => {
   const { meter, setup } = await site.addNewMeter({ channels: 3 });

@@ -12,6 +12,8 @@ const isPacking = env.npm_command === 'pack' || env.npm_command === 'publish';
  * To install from git, npm first runs `npm install` in a temporary clone. That run inherits --global,
  * so it replaces the package's folder with a link to the clone, which is about to be deleted.
  *
+ * npm/pacote#494 mends that; this can go once the npm of every supported Node has it.
+ *
  * Nothing else is lost with the folder, because package.json has `bundleDependencies`: npm unpacks
  * such a package before its dependencies, and not at the same time.
  */

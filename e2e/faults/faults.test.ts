@@ -6,9 +6,9 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@smart-meter/core/clock';
 import { test, type TestContext } from 'vitest';
-import { startBuiltServer } from '../../bench/support/built-server';
+import { startBuiltServer } from '../../harness/built-server';
 import { eventually, startFleet } from './fleet';
-import { startServices } from '../../bench/support/services';
+import { startServices } from '../../harness/services';
 
 /** Longer than the 120 s of silence after which a meter is offline. */
 const OUTAGE_MS = 135 * SECOND_MS;

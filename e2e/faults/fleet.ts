@@ -9,7 +9,7 @@ import type { PowerSource } from '@smart-meter/simulator/sources/power-source';
 import { fixedPower } from '@smart-meter/simulator/sources/scripted';
 import { vi, type TestContext } from 'vitest';
 import { WebSocket } from 'ws';
-import type { BuiltServer } from '../../bench/support/built-server';
+import type { BuiltServer } from '../../harness/built-server';
 
 export const eventually = <T>(check: () => T | Promise<T>) =>
   vi.waitFor(check, { timeout: 4 * MINUTE_MS, interval: 250 });

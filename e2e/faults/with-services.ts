@@ -1,7 +1,7 @@
 // Runs a command with TEST_DATABASE_URL and TEST_NATS_URL set to servers that last as long as it does.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { withServices } from '../../bench/support/services';
+import { withServices } from '../../harness/services';
 
 const [command, ...args] = process.argv.slice(2);
 await withServices(async ({ postgres, nats }) => {

@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { createFactoryRoot, createMeterIdentity } from '@smart-meter/provisioning/identity';
 import type { SimulatedNetwork } from '@smart-meter/simulator/setup/simulated-wifi';
 import { test } from '../support/fixtures';
-import { HOME_WIFI } from '../support/test-site';
-import { wizardOn } from '../support/wizard';
+import { HOME_WIFI } from '../../harness/test-site';
+import { wizardOn } from '../../harness/wizard';
 
 const serial = 'SM-204817';
 const networks: SimulatedNetwork[] = [

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@smart-meter/core/clock';
 import { TIME_OF_USE } from '../support/money';
-import type { TestSite } from '../support/test-site';
+import type { TestSite } from '../../harness/test-site';
 
 export const JUNE_AFTERNOON = '2026-06-18T14:20:00Z';
 

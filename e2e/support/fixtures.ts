@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
-import { startSession } from '@smart-meter/server/accounts/sessions';
+import { startSession } from '@smart-meter/server';
 import {
   startSharedTestServer,
   type TestServer,
@@ -10,8 +10,8 @@ import {
 } from '@smart-meter/server/testing/test-server';
 import { startVirtualRadio, type VirtualRadio } from '@smart-meter/simulator/setup/virtual-radio';
 import { enlargeText } from './large-text';
-import { RunningClock } from './running-clock';
-import { TestSite } from './test-site';
+import { RunningClock } from '../../harness/running-clock';
+import { TestSite } from '../../harness/test-site';
 
 export { expect };
 

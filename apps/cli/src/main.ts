@@ -1,6 +1,6 @@
 #!/usr/bin/env node
-import { VERSION } from '@smart-meter/server/version';
 import { Command } from 'commander';
+import manifest from '../../../package.json' with { type: 'json' };
 import { registerDemo } from './commands/demo';
 import { registerFactory } from './commands/factory';
 import { registerData } from './commands/data';
@@ -11,7 +11,7 @@ import { registerUser } from './commands/user';
 
 const program = new Command('smart-meter')
   .description('Live solar and grid monitor for smart energy meters')
-  .version(VERSION)
+  .version(manifest.version)
   .showHelpAfterError('(add --help for usage)');
 
 // Each command imports what it needs when it runs, so that the others start quickly.

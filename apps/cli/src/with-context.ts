@@ -1,17 +1,18 @@
-import type { ServerContext } from '@smart-meter/server/context';
+import type * as Server from '@smart-meter/server';
 import { readSettings } from '@smart-meter/server/settings';
 
+type Command = (context: Server.ServerContext, server: typeof Server) => Promise<void>;
+
 /** Runs a command on the server's data, whether or not a server is using it too. */
-export async function withContext(command: (context: ServerContext) => Promise<void>) {
-  const { closeContext, openContext } = await import('@smart-meter/server/open-context');
-  const { markingChanges } = await import('@smart-meter/server/db/other-writers');
+export async function withContext(command: Command) {
+  const server = await import('@smart-meter/server');
   // Servers notice its changes in the database, so a command works while NATS is down.
   const settings = { ...readSettings(process.env), natsUrl: undefined };
   // Standard output is for the command's result alone.
-  const context = await openContext({ settings, logTo: process.stderr });
+  const context = await server.openContext({ settings, logTo: process.stderr });
   try {
-    await markingChanges(context, () => command(context));
+    await server.markingChanges(context, () => command(context, server));
   } finally {
-    await closeContext(context);
+    await server.closeContext(context);
   }
 }

@@ -9,7 +9,7 @@ import { PowerAlerts } from './alerts/power-alerts';
 import { judgeSolarRules } from './alerts/solar-alerts';
 import { repeat } from './background/repeat';
 import type { ServerContext } from './context';
-import { watchOtherWriters } from './db/other-writers';
+import { watchOtherWriters } from './background/other-writers';
 import type { LogWriter } from './history/log-writer';
 import type { Limits } from './http/limits';
 import { MeterLinks } from './ingest/meter-links';

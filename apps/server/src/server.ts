@@ -11,7 +11,7 @@ import { rollUpClosedMonths } from './energy/closed-months';
 import { registerEnergyRoutes } from './energy/routes';
 import type { Api } from './http/api';
 import { createApp, type ReplyCheck } from './http/app';
-import { requireBearer } from './http/bearer';
+import { requireBearer } from './accounts/bearer';
 import { createLimits } from './http/limits';
 import { serveMetrics } from './http/metrics';
 import { serveWebApp } from './http/web-app';

@@ -1,14 +1,13 @@
 import { readSettings } from '@smart-meter/server/settings';
 import type { Command } from 'commander';
 
-const backups = () => import('@smart-meter/server/db/backup');
-
 export function registerData(program: Command) {
   program
     .command('backup <file>')
     .description('copy the database to one file, while the server runs')
     .action(async (file: string) => {
-      await (await backups()).backUp(readSettings(process.env), file);
+      const { backUp } = await import('@smart-meter/server');
+      await backUp(readSettings(process.env), file);
       console.log(`Backed up to ${file}. It holds keys: keep it private.`);
     });
 
@@ -16,7 +15,8 @@ export function registerData(program: Command) {
     .command('restore <file>')
     .description('put a backup in place; stop the server first')
     .action(async (file: string) => {
-      const kept = await (await backups()).restore(readSettings(process.env), file, new Date());
+      const { restore } = await import('@smart-meter/server');
+      const kept = await restore(readSettings(process.env), file, new Date());
       console.log(`Restored ${file}.${kept ? ` The previous database is kept as ${kept}.` : ''}`);
     });
 
@@ -24,7 +24,8 @@ export function registerData(program: Command) {
     .command('move-to-postgres')
     .description('copy the SQLite data in DATA_DIR to the empty database at DATABASE_URL')
     .action(async () => {
-      const rows = await (await backups()).moveToPostgres(readSettings(process.env));
+      const { moveToPostgres } = await import('@smart-meter/server');
+      const rows = await moveToPostgres(readSettings(process.env));
       console.log(`Copied ${rows} rows. Start the server with DATABASE_URL set.`);
     });
 }

@@ -15,8 +15,7 @@ export function registerMeter(program: Command) {
     .description('tell the server about manufactured meters; all lines or none')
     .addHelpText('after', FILE_HELP)
     .action(async (file: string) => {
-      const { readEnrollFile } = await import('@smart-meter/server/meters/enroll-file');
-      const { enrollMeters } = await import('@smart-meter/server/meters/enroll');
+      const { readEnrollFile, enrollMeters } = await import('@smart-meter/server');
       const lines = await readEnrollFile(file);
       await withContext(async (context) => {
         const { enrolled, known, assigned } = await enrollMeters(context, lines);
@@ -28,8 +27,7 @@ export function registerMeter(program: Command) {
     .command('release <serial>')
     .description("free a serial, as its owner's delete does")
     .action((typed: string) =>
-      withContext(async (context) => {
-        const { releaseMeter } = await import('@smart-meter/server/meters/ownership');
+      withContext(async (context, { releaseMeter }) => {
         const serial = typed.trim().toUpperCase();
         const released = await releaseMeter(context, serial);
         console.log(released ? `Released ${serial}.` : `${serial} has no owner.`);

@@ -8,7 +8,7 @@ export function registerServe(program: Command) {
     .addHelpText('after', () => `\nSettings, from the environment:\n${describeSettings()}`)
     .action(async () => {
       const settings = readSettings(process.env);
-      const { startServer } = await import('@smart-meter/server/server');
+      const { startServer } = await import('@smart-meter/server');
       const { stopRequested } = await import('../stop-requested');
       const stopping = stopRequested();
       const server = await startServer({ settings });

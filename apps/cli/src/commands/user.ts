@@ -1,15 +1,14 @@
 import { MINUTE_MS } from '@smart-meter/core/clock';
-import type { ServerContext } from '@smart-meter/server/context';
+import type { ServerContext } from '@smart-meter/server';
 import { InvalidArgumentError, type Command } from 'commander';
 import { readPassword } from '../read-password';
 import { withContext } from '../with-context';
 
 const MAX_TOKEN_MINUTES = 30 * 24 * 60;
 
-const users = () => import('@smart-meter/server/accounts/users');
-
 async function accountOf({ db }: ServerContext, email: string) {
-  const user = await (await users()).findUserByEmail(db, email);
+  const { findUserByEmail } = await import('@smart-meter/server');
+  const user = await findUserByEmail(db, email);
   if (!user) throw new Error(`there is no account for ${email}`);
   return user;
 }
@@ -28,8 +27,8 @@ export function registerUser(program: Command) {
     .description('create an account; the password comes from standard input')
     .action(async (email: string) => {
       const password = await readPassword('Password: ');
-      await withContext(async (context) => {
-        const created = await (await users()).createUser(context, { email, password });
+      await withContext(async (context, { createUser }) => {
+        const created = await createUser(context, { email, password });
         console.log(`Created ${created.email}.`);
       });
     });
@@ -40,9 +39,9 @@ export function registerUser(program: Command) {
       "vouch that a signed-up account is its address's holder's, so it can be given meters",
     )
     .action((email: string) =>
-      withContext(async (context) => {
+      withContext(async (context, { confirmUser }) => {
         const account = await accountOf(context, email);
-        await (await users()).confirmUser(context.db, account.id);
+        await confirmUser(context.db, account.id);
         console.log(`Confirmed ${account.email}.`);
       }),
     );
@@ -52,8 +51,7 @@ export function registerUser(program: Command) {
     .description('print an access token for an account')
     .option('--minutes <count>', 'how long it is valid', parseMinutes, 60)
     .action((email: string, { minutes }: { minutes: number }) =>
-      withContext(async (context) => {
-        const { issueAccessToken } = await import('@smart-meter/server/accounts/sessions');
+      withContext(async (context, { issueAccessToken }) => {
         const { id } = await accountOf(context, email);
         console.log(await issueAccessToken(context, id, minutes * MINUTE_MS));
       }),
@@ -63,9 +61,8 @@ export function registerUser(program: Command) {
     .command('reset-password <email>')
     .description('set a new password from standard input, and sign out every device')
     .action((email: string) =>
-      withContext(async (context) => {
+      withContext(async (context, { setPassword }) => {
         const account = await accountOf(context, email);
-        const { setPassword } = await import('@smart-meter/server/accounts/password-change');
         await setPassword(context, account.id, await readPassword('New password: '));
         console.log(`Changed the password of ${account.email} and signed out its devices.`);
       }),

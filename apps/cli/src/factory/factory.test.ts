@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { verifyCertificate } from '@smart-meter/provisioning/certificate';
 import { createMeterIdentity } from '@smart-meter/provisioning/identity';
-import { enrollMeters } from '@smart-meter/server/meters/enroll';
+import { enrollMeters } from '@smart-meter/server';
 import { startTestServer } from '@smart-meter/server/testing/test-server';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { planBatch, writeBatch } from './meter-batch';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { DAY_MS, SECOND_MS } from '@smart-meter/core/clock';
 import { CHANNELS_BY_KIND } from '@smart-meter/core/meter';
-import { knownTimezoneSchema } from '@smart-meter/server/meters/timezone';
+import { knownTimezoneSchema } from '@smart-meter/server';
 import { readSettings } from '@smart-meter/server/settings';
 import { blankFlash } from '@smart-meter/simulator/meter/register-log';
 import { SimulatedMeter } from '@smart-meter/simulator/meter/simulated-meter';

@@ -12,7 +12,7 @@ import {
   startBuiltServer,
   startCommand,
   type BuiltServer,
-} from '../../../../bench/support/built-server';
+} from '../../../../harness/built-server';
 
 let server: BuiltServer;
 beforeAll(async () => void (server = await startBuiltServer()));

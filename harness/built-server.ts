@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 import { answers, freePort, Program } from './program';
 
 export const BUILT_COMMAND =
-  process.env.SMART_METER_BIN ?? resolve(import.meta.dirname, '../../dist/bin/smart-meter.js');
+  process.env.SMART_METER_BIN ?? resolve(import.meta.dirname, '../dist/bin/smart-meter.js');
 
 export type BuiltServer = Awaited<ReturnType<typeof startBuiltServer>>;
 

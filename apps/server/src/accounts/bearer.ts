@@ -1,7 +1,7 @@
-import type { AccessTokens } from '../accounts/access-tokens';
-import type { Api } from './api';
-import { ApiError } from './api-error';
-import type { Limits } from './limits';
+import type { AccessTokens } from './access-tokens';
+import type { Api } from '../http/api';
+import { ApiError } from '../http/api-error';
+import type { Limits } from '../http/limits';
 
 /** Guards every route of `api`, before a body is read. */
 export function requireBearer(api: Api, accessTokens: AccessTokens, limits: Limits) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
-import { isPostgres, type Db } from './database';
+import { isPostgres, type Db } from '../db/database';
 
 /** Real time, like that of the process being watched. */
 const POLL_MS = 500;
