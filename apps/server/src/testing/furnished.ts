@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { findUserByEmail } from '../accounts/users';
 import { isPostgres, type Db } from '../db/database';
 import { createLogWriter } from '../history/log-writer';
+import { furnishHistory } from '../history/testing/furnish';
 import { openSignIn, signInAs } from './browser-sign-in';
 import { claim } from './claiming';
 import type { TestMeter, TestServer, TestUser } from './test-server';
@@ -46,6 +47,7 @@ export async function furnishAccount(server: TestServer, email?: string) {
   const since = now - 7 * DAY_MS;
   const meter = await server.addMeter({ owner: user, since, timezone: 'Europe/Berlin' });
   await logSteadily(server, meter, since, now);
+  await furnishHistory(server, meter.id, since);
   await user.patch(`/meters/${meter.id}`, { name: 'Barn ☀️', co2GramsPerKWh: 380.5 });
   await user.put(`/meters/${meter.id}/tariff`, { ...TARIFF, effectiveFrom: '2026-01-01' });
 

@@ -1,0 +1,20 @@
+import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { quarterAt } from '../../calendar/dates';
+import type { TestServer } from '../../testing/test-server';
+import { type LayerRows, storeLayer } from '../layers';
+
+/** Rows of `length` quarter-hours each, one after the other. */
+export function rowsFrom(start: number, length: number, wh: number[]): LayerRows {
+  const starts = Int32Array.from(wh, (_, index) => start + index * length);
+  return { starts, ends: starts.map((each) => each + length), wh: Uint32Array.from(wh) };
+}
+
+/** An import and some energy set aside, in measured time, where neither changes a figure. */
+export async function furnishHistory({ context, db }: TestServer, meterId: string, fromMs: number) {
+  await storeLayer(context, meterId, 'file', { importWh: rowsFrom(quarterAt(fromMs) + 1, 1, [7]) });
+  const jump = { cause: 'jump', importWh: 65_536, exportWh: 0, solarWh: 0, isCounted: 0 } as const;
+  await db
+    .insertInto('energySetAside')
+    .values({ meterId, fromMs, toMs: fromMs + QUARTER_HOUR_MS, ...jump })
+    .execute();
+}
