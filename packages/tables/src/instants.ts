@@ -14,7 +14,15 @@ export interface TimeReading {
 }
 
 /** A time that the zone's clocks skipped. It suggests that the file keeps another clock. */
-export class SkippedTime extends FileError {}
+export class SkippedTime extends FileError {
+  constructor(
+    readonly time: string,
+    zone: string,
+    line: number | undefined,
+  ) {
+    super(`line ${line}: ${time} is a time that clocks in ${zone} skipped`);
+  }
+}
 
 export const wallText = (wallMs: number) =>
   new Date(wallMs).toISOString().slice(0, 16).replace('T', ' ');
@@ -64,8 +72,7 @@ export async function instantsOf(
 
     const [first, second] = clock.instantsAt(wallMs);
     if (first === undefined && !maySkip(row)) {
-      const message = `${wallText(wallMs)} is a time that clocks in ${clock.zone} skipped`;
-      throw new SkippedTime(FileError.at(lines[row], message).message);
+      throw new SkippedTime(wallText(wallMs), clock.zone, lines[row]);
     }
     hasGoneBack = second !== undefined && (hasGoneBack || wallMs < previousRepeated);
     const isSecond = second !== undefined && (hasGoneBack || repeated.has(wallMs));

@@ -15,6 +15,13 @@ export interface TimeSource {
   timeOfDay?: number;
 }
 
+export function timeCellOf({ date, timeOfDay }: TimeSource, cells: string[]) {
+  const day = cells[date] ?? '';
+  if (timeOfDay === undefined) return day;
+  const time = cells[timeOfDay] ?? '';
+  return `${day} ${readTimeOfDay(time) ?? `${time}:00`}`;
+}
+
 export interface Layout {
   delimiter: string;
   /** The text above the header. */
@@ -75,7 +82,11 @@ function findHeader(rows: string[][]) {
     return { headers: data.map(() => ''), units: [], above: rows.slice(0, first), skipped: first };
   }
   const units = (hasUnitRow && rows[last]) || [];
-  return { headers, units, above: rows.slice(0, index), skipped: last + 1 };
+  // Headers that repeat are the lower half of a header in two rows.
+  const upper = rows[index - 1] ?? [];
+  const isHalf = new Set(filled(headers)).size < filled(headers).length && isHeaderRow(upper);
+  const whole = isHalf ? headers.map((cell, at) => `${upper[at] ?? ''} ${cell}`.trim()) : headers;
+  return { headers: whole, units, above: rows.slice(0, index), skipped: last + 1 };
 }
 
 /** Turns a row for each day into a row for each interval. */
@@ -120,9 +131,17 @@ function sortColumns(headers: string[], rows: string[][]) {
   const [timeOfDay, endTime] = hasOwnTime(date) ? [] : timesOfDay;
   const isEnd = endDate !== undefined && (timeOfDay === undefined || endTime !== undefined);
   const hasEnd = endTime !== undefined || (isEnd && hasOwnTime(endDate) === hasOwnTime(date));
+  const first = { date, timeOfDay };
+  const second = hasEnd ? { date: endDate ?? date, timeOfDay: endTime } : undefined;
+  const wallOf = (source: TimeSource, cells: string[]) => {
+    const time = readTimeCell(timeCellOf(source, cells));
+    return time?.dayFirstMs || (time?.monthFirstMs ?? NaN);
+  };
+  const backwards = dated.filter((cells) => second && wallOf(second, cells) < wallOf(first, cells));
+  const isEndFirst = second && backwards.length * 2 > dated.length;
   return {
-    start: { date, timeOfDay },
-    end: hasEnd ? { date: endDate ?? date, timeOfDay: endTime } : undefined,
+    start: isEndFirst ? second : first,
+    end: isEndFirst ? first : second,
     numberColumns: rest.filter(mostly(isNumber)),
     textColumns: rest.filter((column) => !mostly(isNumber)(column)),
   };

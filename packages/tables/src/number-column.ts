@@ -12,6 +12,7 @@ export class NumberColumn {
   readonly proofs: Partial<Record<DecimalMark, Example>> = {};
   /** A cell such as `1.234`, which does not tell its decimal mark. */
   doubt: Example | undefined;
+  isEmpty = true;
   private readonly read: number[] = [];
   private readonly doubtfulRows: Record<DecimalMark, number[]> = { '.': [], ',': [] };
   private fault: FileError | undefined;
@@ -19,6 +20,8 @@ export class NumberColumn {
 
   constructor(
     readonly header: string,
+    /** Among all the file's columns, from 0. */
+    readonly place: number,
     private readonly unitRowCell: string,
   ) {}
 
@@ -29,7 +32,8 @@ export class NumberColumn {
 
   add(cell: string, line: number) {
     const number = this.witness(cell, line);
-    if (!number && !isNoValue(cell)) {
+    if (number) this.isEmpty = false;
+    else if (!isNoValue(cell)) {
       this.fault ??= FileError.at(line, `${quoted(cell)} is not a number`);
     }
     if (number?.mark && number.mayBeGrouped) {

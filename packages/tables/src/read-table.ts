@@ -1,11 +1,11 @@
 import { eachRow } from './csv-rows';
 import { FileError, quoted } from './file-error';
-import { type Layout, layoutOf, type TimeSource } from './layout';
+import { type Layout, layoutOf, timeCellOf, type TimeSource } from './layout';
 import { type DecimalMark, readNumberCell } from './number-cell';
 import { NumberColumn, onlyMarkOf } from './number-column';
 import { TextColumn } from './text-column';
 import { headOf } from './text-pieces';
-import { readTimeCell, readTimeOfDay } from './time-cell';
+import { readTimeCell } from './time-cell';
 import { TimeColumn } from './time-column';
 
 const SAMPLE_ROWS = 5;
@@ -29,17 +29,9 @@ export interface Table {
   decimalMark: DecimalMark | undefined;
 }
 
-function timeReader({ date, timeOfDay }: TimeSource, { headers }: Layout) {
-  const names = timeOfDay === undefined ? [headers[date]] : [headers[date], headers[timeOfDay]];
-  return {
-    column: new TimeColumn(names.join(' ')),
-    cellOf(cells: string[]) {
-      const day = cells[date] ?? '';
-      if (timeOfDay === undefined) return day;
-      const time = cells[timeOfDay] ?? '';
-      return `${day} ${readTimeOfDay(time) ?? `${time}:00`}`;
-    },
-  };
+function timeReader(source: TimeSource, { headers }: Layout) {
+  const header = [source.date, source.timeOfDay ?? -1].map((at) => headers[at] ?? '').join(' ');
+  return { column: new TimeColumn(header), cellOf: (cells: string[]) => timeCellOf(source, cells) };
 }
 
 /**
@@ -51,8 +43,10 @@ export async function readTable(bytes: Uint8Array, maxCells: number): Promise<Ta
   const { headers, units, numberColumns, textColumns } = layout;
   const start = timeReader(layout.start, layout);
   const end = layout.end && timeReader(layout.end, layout);
-  const numbers = numberColumns.map((at) => new NumberColumn(headers[at] ?? '', units[at] ?? ''));
-  const texts = textColumns.map((at) => new TextColumn(headers[at] ?? ''));
+  const numbers = numberColumns.map(
+    (at) => new NumberColumn(headers[at] ?? '', at, units[at] ?? ''),
+  );
+  const texts = textColumns.map((at) => new TextColumn(headers[at] ?? '', at));
   const lines: number[] = [];
   /** Numbers without a date are a total at the file's end, and a fault before it. */
   let undated: FileError | undefined;
@@ -66,9 +60,7 @@ export async function readTable(bytes: Uint8Array, maxCells: number): Promise<Ta
       undated ??= notATime(start.cellOf(cells), line);
       if (/\d/.test(cells[layout.start.date] ?? '')) throw undated;
     }
-    numbers.forEach((column, index) =>
-      column.witness(cells[numberColumns[index] ?? 0] ?? '', line),
-    );
+    for (const column of numbers) column.witness(cells[column.place] ?? '', line);
   }
 
   function take(cells: string[], line: number) {
@@ -89,8 +81,8 @@ export async function readTable(bytes: Uint8Array, maxCells: number): Promise<Ta
       if (!endTime) throw notATime(endCell, line);
       end.column.add(endTime, endCell, line);
     }
-    numbers.forEach((column, index) => column.add(cells[numberColumns[index] ?? 0] ?? '', line));
-    texts.forEach((column, index) => column.add(cells[textColumns[index] ?? 0] ?? ''));
+    for (const column of numbers) column.add(cells[column.place] ?? '', line);
+    for (const column of texts) column.add(cells[column.place] ?? '');
   }
 
   await eachRow(bytes, layout.delimiter, (cells, line) => {

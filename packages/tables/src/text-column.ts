@@ -7,7 +7,10 @@ export class TextColumn {
   /** For each row, its place in `labels`. */
   readonly codes: number[] = [];
 
-  constructor(readonly header: string) {}
+  constructor(
+    readonly header: string,
+    readonly place: number,
+  ) {}
 
   get isFreeText() {
     return this.labels.length > MAX_LABELS;

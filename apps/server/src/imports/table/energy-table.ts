@@ -1,0 +1,131 @@
+import { type ColumnRole, type ImportUnit, importUnitSchema } from '@smart-meter/core/api/imports';
+import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
+import { clockFor, SkippedTime, type TimeReading } from '@smart-meter/tables/instants';
+import { readTable, type Table } from '@smart-meter/tables/read-table';
+import { eachSpan, type Readings, readingsOf } from '@smart-meter/tables/spans';
+import { WallClock } from '@smart-meter/tables/wall-clock';
+import type { Interview } from '../interview';
+import type { Reader, ReaderTools } from '../reader';
+import { isPower, UNIT_SIZE, unitIn } from '../units';
+import { type Counting, countingOf, eachRise } from './registers';
+import { rolesOf } from './roles';
+import { type Series, seriesOf } from './series';
+import { dateOrderOf, decimalMarkOf } from './spellings';
+
+const MAX_CELLS = 10_000_000;
+const SAMPLE = { columns: 16, cellLength: 60 };
+/** Two readings of a register that are further apart say little about any month between them. */
+const MAX_RISE_MS = 100 * DAY_MS;
+
+interface Source extends Series {
+  role: ColumnRole;
+  unit: ImportUnit;
+  readings: Readings;
+}
+
+/** One question serves all the series whose unit the file does not name. */
+function missingUnitOf(table: Table, candidates: Series[], interview: Interview) {
+  const unitless = candidates.find(({ unit }) => !unit);
+  if (!unitless) return undefined;
+  // A title's "5 kW" is the plant's size.
+  const titled = unitIn(table.title);
+  if (titled && !isPower(titled)) return titled;
+  return interview.ask('unit', unitless.name, importUnitSchema.options);
+}
+
+/** Reads on the meter's clock, or on another one if the file has a time which that clock skips. */
+async function onItsClock<Result>(
+  table: Table,
+  order: TimeReading['order'],
+  { timezone, interview }: ReaderTools,
+  read: (reading: TimeReading) => Promise<Result>,
+) {
+  let reading = { order, clock: clockFor(table, timezone) };
+  try {
+    return { reading, result: await read(reading) };
+  } catch (error) {
+    if (!(error instanceof SkippedTime)) throw error;
+    const answer = interview.ask('clock', error.time, ['standard_time', 'utc']);
+    if (!answer) return undefined;
+    const standard = new WallClock(timezone).standardTime(Date.parse(`${error.time}Z`));
+    reading = { order, clock: new WallClock(answer === 'utc' ? 'UTC' : standard) };
+    return { reading, result: await read(reading) };
+  }
+}
+
+/** A series whose values do not tell counts as the others do, if those agree. */
+function countingsOf(sources: Source[], table: Table, interview: Interview) {
+  const told = sources.map(({ unit, readings }) =>
+    isPower(unit) ? 'per_row' : (countingOf(readings) ?? (table.end && 'per_row')),
+  );
+  const ofEnergy = told.filter((_, index) => !isPower(sources[index]?.unit ?? 'W'));
+  const sure = new Set(ofEnergy.filter((each) => each && each !== 'either'));
+  const doubted = sources[told.indexOf(undefined)];
+  let rest = (sure.size === 1 ? [...sure][0] : 'per_row') as Counting | undefined;
+  if (doubted && sure.size !== 1) {
+    rest = interview.ask('counting', doubted.name, ['per_row', 'running_total']);
+  }
+  return rest && told.map((each) => (each && each !== 'either' ? each : rest));
+}
+
+async function book(table: Table, reading: TimeReading, sources: Source[], tools: ReaderTools) {
+  const { energy, interview } = tools;
+  const countings = countingsOf(sources, table, interview);
+  if (!countings) return;
+  const blanks: [ColumnRole, number, number][] = [];
+  for (const [index, { role, unit, readings, rows }] of sources.entries()) {
+    // Some portals write export as negative numbers.
+    const size =
+      UNIT_SIZE[unit] * (role === 'export' && !readings.values.some((v) => v > 0) ? -1 : 1);
+    if (countings[index] === 'running_total') {
+      await eachRise(readings, (startMs, endMs, rise, row) => {
+        if (endMs - startMs <= MAX_RISE_MS)
+          energy.add(role, startMs, endMs, rise * size, table.lines[row]);
+      });
+      continue;
+    }
+    await eachSpan(table, reading, readings, (startMs, endMs, value, line) => {
+      if (rows && Number.isNaN(value)) blanks.push([role, startMs, endMs]);
+      const hours = isPower(unit) ? (endMs - startMs) / HOUR_MS : 1;
+      energy.add(role, startMs, endMs, value * size * hours, line);
+    });
+  }
+  // With a row for each quantity, a blank beside another quantity's value is a zero.
+  for (const [role, startMs, endMs] of blanks) {
+    if (energy.covers(startMs)) energy.add(role, startMs, endMs, 0);
+  }
+}
+
+/** Any table of energy: per row, as registers or as mean power, by column or by labelled row. */
+export const readEnergyTable: Reader = async (bytes, tools) => {
+  const { interview } = tools;
+  const table = await readTable(bytes, MAX_CELLS);
+  const order = dateOrderOf(table, interview);
+  const all = seriesOf(table);
+  const roles = rolesOf(all, interview);
+  const used = all.filter((_, index) => roles[index] !== 'ignore');
+  const missingUnit = missingUnitOf(table, used, interview);
+  const decimalMark = decimalMarkOf(table, used, interview);
+
+  async function readSources(reading: TimeReading) {
+    const sources: Source[] = [];
+    for (const series of used) {
+      const { column, rows, unit = missingUnit ?? 'Wh' } = series;
+      const readings = await readingsOf(table, reading, column.values(decimalMark), rows);
+      sources.push({ ...series, role: roles[all.indexOf(series)] ?? 'ignore', unit, readings });
+    }
+    return sources;
+  }
+  const read = interview.open.length === 0 && (await onItsClock(table, order, tools, readSources));
+  if (read) await book(table, read.reading, read.result, tools);
+
+  const cut = (text: string) => text.slice(0, SAMPLE.cellLength);
+  return {
+    format: 'table',
+    sample: table.sample.map((row) => row.slice(0, SAMPLE.columns).map(cut)),
+    columns: all.flatMap(({ name }, index) => {
+      const role = roles[index];
+      return role ? { name: cut(name), role } : [];
+    }),
+  };
+};

@@ -1,0 +1,108 @@
+import type { ImportUnit } from '@smart-meter/core/api/imports';
+import { FileError } from '@smart-meter/tables/file-error';
+import { isNoValue } from '@smart-meter/tables/number-cell';
+import type { NumberColumn } from '@smart-meter/tables/number-column';
+import type { Table } from '@smart-meter/tables/read-table';
+import type { TextColumn } from '@smart-meter/tables/text-column';
+import { unitIn } from '../units';
+import { roleOf } from './vocabulary';
+
+const MAX_SERIES = 100;
+const PROBED_ROWS = 20_000;
+
+/** One run of values: a column, or those of its rows that carry one label. */
+export interface Series {
+  name: string;
+  /** The part of the name that says what it is. */
+  meaning: string;
+  column: NumberColumn;
+  /** All of them, if left out. */
+  rows?: number[];
+  unit: ImportUnit | undefined;
+}
+
+const isUnitColumn = ({ header, labels }: TextColumn) =>
+  /^(units?|uom)$/i.test(header) || labels.some((label) => label.length <= 3 && unitIn(label));
+
+/** The share of rows whose time has come before, under the same labels. */
+function repeatsUnder(columns: TextColumn[], { time }: Table) {
+  const walls = time.wallsMs(time.order ?? 'day_first');
+  // A file may list all of one quantity before the next, so the probe follows a few days through it.
+  const probed = new Set(walls.slice(0, PROBED_ROWS / 16));
+  const keys: string[] = [];
+  walls.forEach((wallMs, row) => {
+    if (keys.length >= PROBED_ROWS || !probed.has(wallMs)) return;
+    keys.push(`${wallMs} ${time.offsetsMs[row]} ${columns.map(({ codes }) => codes[row]).join()}`);
+  });
+  return 1 - new Set(keys).size / keys.length;
+}
+
+/** In a file with a row for each quantity, the columns that say which. */
+function labelColumnsOf(table: Table) {
+  const varying = table.texts.filter(
+    ({ labels }) => labels.filter((label) => !isNoValue(label)).length > 1,
+  );
+  const chosen = varying.filter(isUnitColumn);
+  if (varying.length === 0) return chosen;
+  const namesQuantities = ({ labels }: TextColumn) => Number(labels.every(roleOf));
+  // The hour that the clocks repeat accounts for a few.
+  while (repeatsUnder(chosen, table) > 0.1) {
+    const [best] = varying
+      .map((column) => ({ column, repeats: repeatsUnder([...chosen, column], table) }))
+      .sort(
+        (a, b) => a.repeats - b.repeats || namesQuantities(b.column) - namesQuantities(a.column),
+      );
+    if (!best || best.repeats >= repeatsUnder(chosen, table)) break;
+    chosen.push(best.column);
+  }
+  return chosen;
+}
+
+function groupRows(columns: TextColumn[], rowCount: number) {
+  const groups = new Map<number, number[]>();
+  for (let row = 0; row < rowCount; row++) {
+    const key = columns.reduce(
+      (sum, { codes, labels }) => sum * labels.length + (codes[row] ?? 0),
+      0,
+    );
+    if (!groups.get(key)?.push(row)) groups.set(key, [row]);
+  }
+  return [...groups.values()];
+}
+
+/** Its place tells a column from another of the same name. */
+function headerOf({ header, place }: NumberColumn, { numbers }: Table) {
+  const isShared = numbers.filter((other) => other.header === header).length > 1;
+  return header && !isShared ? header : `${header} #${place + 1}`.trim();
+}
+
+export function seriesOf(table: Table): Series[] {
+  const labelColumns = labelColumnsOf(table);
+  const groups =
+    labelColumns.length > 0 ? groupRows(labelColumns, table.lines.length) : [undefined];
+  const numbers = table.numbers.filter(({ isEmpty }) => !isEmpty);
+  if (groups.length * numbers.length > MAX_SERIES) {
+    throw new FileError(
+      `the file has over ${MAX_SERIES} columns of numbers. Remove those not needed`,
+    );
+  }
+
+  return groups.flatMap((rows) => {
+    const labelIn = (column: TextColumn) =>
+      labelColumns.includes(column)
+        ? column.labels[column.codes[rows?.[0] ?? 0] ?? 0]
+        : column.labels.find((label) => !isNoValue(label));
+    const label = labelColumns.map(labelIn).join(' ');
+    const rowUnit = unitIn(table.texts.filter(isUnitColumn).map(labelIn).join(' '));
+    return numbers.map((column) => {
+      const header = headerOf(column, table);
+      const name = label && numbers.length === 1 ? label : `${label} ${header}`.trim();
+      const isOtherThing = roleOf(`${header} ${column.unit}`.trim()) === 'ignore';
+      const meaning = isOtherThing
+        ? `${header} ${column.unit}`.trim()
+        : `${label} ${header}`.trim();
+      const unit = unitIn(column.unit) ?? unitIn(header) ?? rowUnit ?? unitIn(label);
+      return { name, meaning, column, rows, unit };
+    });
+  });
+}
