@@ -15,6 +15,7 @@ import { requireBearer } from './accounts/bearer';
 import { createLimits } from './http/limits';
 import { serveMetrics } from './http/metrics';
 import { serveWebApp } from './http/web-app';
+import { registerImportRoutes } from './imports/routes';
 import { registerInsightRoutes } from './insights/routes';
 import { announceWrites } from './live/changes';
 import { Feeds } from './live/feeds';
@@ -82,6 +83,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       registerAlertRoutes(api, context);
       registerTariffRoutes(api, context, feeds);
       registerEnergyRoutes(api, context, feeds);
+      registerImportRoutes(api, context);
       registerInsightRoutes(api, context, feeds);
     });
     if (webAppDir) await serveWebApp(app, webAppDir);

@@ -1,6 +1,7 @@
 import type { AccountTables } from '../accounts/tables';
 import type { AlertTables } from '../alerts/tables';
 import type { EnergyTables } from '../history/tables';
+import type { ImportTables } from '../imports/tables';
 import type { MeterTables } from '../meters/tables';
 import type { TariffTables } from '../money/tables';
 
@@ -8,5 +9,6 @@ import type { TariffTables } from '../money/tables';
 export type Tables = { migrations: { name: string } } & AccountTables &
   MeterTables &
   EnergyTables &
+  ImportTables &
   TariffTables &
   AlertTables;

@@ -12,7 +12,7 @@ import { ALL_TIME, revise } from './revisions';
 
 export type { LayerEnergy, LayerRows };
 
-const MAX_ROW_QUARTERS = 32 * QUARTERS_PER_DAY;
+export const MAX_ROW_QUARTERS = 32 * QUARTERS_PER_DAY;
 const MAX_LAYERS = 500;
 /** About 200 KB, which take a few milliseconds. Live frames flow between two commits. */
 const CHUNKS_PER_COMMIT = 16;

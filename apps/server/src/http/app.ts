@@ -11,6 +11,7 @@ import type { Settings } from '../settings';
 import type { Api } from './api';
 import { ApiError, parseInput } from './api-error';
 import { refuseConnection, sendError } from './errors';
+import { acceptFiles, FILE_TIME_MS, limitBodyTime } from './file-bodies';
 import { MAX_BODY_BYTES, MAX_BODY_DEPTH } from './limits';
 import { observeRequests } from './metrics';
 import { publishOpenApi } from './openapi';
@@ -49,6 +50,8 @@ export async function createApp(context: ServerContext, checkReply?: ReplyCheck)
     throw new ApiError('not_found', 'No such route');
   });
   acceptJson(app);
+  acceptFiles(app);
+  app.server.on('request', limitBodyTime);
   refuseUnknownQueries(app);
   observeRequests(app, context);
 
@@ -85,7 +88,7 @@ export async function createApp(context: ServerContext, checkReply?: ReplyCheck)
 function createListener({ tls }: Settings, handler: RequestListener) {
   const limits = {
     headersTimeout: 10 * SECOND_MS,
-    requestTimeout: 30 * SECOND_MS,
+    requestTimeout: FILE_TIME_MS,
     connectionsCheckingInterval: 2 * SECOND_MS,
     // Longer than the 60 s for which proxies keep an idle connection.
     keepAliveTimeout: 72 * SECOND_MS,

@@ -1,6 +1,7 @@
 import { maxHeaderSize, STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { ErrorCode } from '@smart-meter/core/api/errors';
+import { FileError } from '@smart-meter/tables/file-error';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
 import { MAX_BODY_BYTES } from './limits';
@@ -12,6 +13,7 @@ const LOST_CONNECTION = /^(Connection terminated|timeout exceeded|Client has enc
 
 export function toApiError(error: FastifyError | ApiError, request: FastifyRequest) {
   if (error instanceof ApiError) return error;
+  if (error instanceof FileError) return new ApiError('invalid_input', error.message);
   const status = error.statusCode ?? 500;
   if (status === 413) {
     return new ApiError('too_large', `A request body may be at most ${MAX_BODY_BYTES} bytes`);

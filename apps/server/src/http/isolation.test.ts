@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allRoutes, withAnyIds, type Route } from '../testing/all-routes';
 import { provenClaim } from '../testing/claiming';
-import { dumpTables, furnishAccount, TARIFF } from '../testing/furnished';
+import { dumpTables, furnishAccount, PAST_ENERGY, TARIFF } from '../testing/furnished';
 import { startSharedTestServer, type TestServer, type TestUser } from '../testing/test-server';
 
 type Account = Awaited<ReturnType<typeof furnishAccount>>;
@@ -31,17 +31,26 @@ async function callAbout(
     'POST /transfer/redeem': () => ({ code: 'ZZZZZZZZ', serial: meter.serial }),
     'PUT /meters/{id}/tariff': () => TARIFF,
     'POST /meters/{id}/tariff/preview': () => TARIFF,
+    'POST /meters/{id}/imports/{importId}/preview': () => ({}),
+    'POST /meters/{id}/imports/{importId}/apply': () => ({}),
     'POST /alert-rules': () => ({ meterId: meter.id, kind: 'meter_offline', enabled: true }),
     'PATCH /alert-rules/{id}': () => ({ enabled: false }),
     'POST /alert-events/read': () => ({ ids: [eventId] }),
     'PUT /device-tokens': () => ({ token: 'the-callers-own', platform: 'ios' }),
   };
-  if (operation.requestBody && !bodies[name]) throw new Error(`Add a body for ${name}`);
+  if (operation.requestBody?.content['application/json'] && !bodies[name])
+    throw new Error(`Add a body for ${name}`);
 
   const id = path.startsWith('/alert-rules') ? rule.id : meter.id;
-  const values: Record<string, string> = { id, token: deviceToken, effectiveFrom: '2026-01-01' };
+  const values: Record<string, string> = {
+    id,
+    importId: target.waitingFile.id,
+    token: deviceToken,
+    effectiveFrom: '2026-01-01',
+  };
   const needsGranularity = operation.parameters?.some(({ name }: any) => name === 'granularity');
   const url = path.replace(/\{(\w+)\}/g, (_, key) => values[key]!);
+  if (name === 'POST /meters/{id}/imports') return caller.upload(`${url}?${query}`, PAST_ENERGY);
   return caller.call(
     method,
     `${url}?${query}${needsGranularity ? '&granularity=day' : ''}`,
@@ -51,7 +60,8 @@ async function callAbout(
 
 /** Deletions go last, and the widest of them at the very end. */
 const guarded = () => routes.filter(({ isOpen }) => !isOpen).sort((a, b) => rank(a) - rank(b));
-const rank = ({ method, path }: Route) => (method === 'DELETE' ? 100 - path.length : 0);
+const rank = ({ method, path }: Route) =>
+  method === 'DELETE' || path.endsWith('/restart') ? 100 - path.length : 0;
 
 test('no route but these is open, and none of the others answers without a token', async () => {
   expect(

@@ -27,12 +27,13 @@ test('no route takes an oversized, deeply nested or malformed body', async () =>
     ['{"name":', 400, 'not valid JSON'],
     ['{"__proto__":{"admin":true}}', 400, 'not valid JSON'],
   ] as const;
-  for (const { name, method, path } of writes) {
+  for (const { name, method, path, operation } of writes) {
     for (const [text, expected, cause] of cases) {
       const { status, body } = await send(method, withAnyIds(path), text);
       expect([status, body.message], name).toEqual([expected, expect.stringContaining(cause)]);
     }
-    expect((await send(method, withAnyIds(path), 'hello', 'text/plain')).status, name).toBe(415);
+    const otherType = operation.requestBody?.content['text/csv'] ? 'image/png' : 'text/plain';
+    expect((await send(method, withAnyIds(path), 'hello', otherType)).status, name).toBe(415);
   }
 });
 

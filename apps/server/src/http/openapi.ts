@@ -5,6 +5,8 @@ import * as z from 'zod';
 import { VERSION } from '../version';
 import type { Api } from './api';
 
+const FILE_TYPES = ['text/csv', 'application/xml'];
+
 /** `POST /meters/:id/transfer` is `postMetersByIdTransfer`. */
 function operationIdOf(method: string, url: string) {
   const words = url.replaceAll(':', 'by-').match(/[a-z0-9]+/gi) ?? [];
@@ -25,7 +27,9 @@ export async function publishOpenApi(app: Api) {
     transform(route) {
       const response = { ...(route.schema?.response ?? {}), default: errorBodySchema };
       const operationId = operationIdOf(String(route.route.method), route.url);
-      return jsonSchemaTransform({ ...route, schema: { operationId, ...route.schema, response } });
+      const file = route.route.config?.takesFile && { consumes: FILE_TYPES, body: z.string() };
+      const schema = { operationId, ...route.schema, ...file, response };
+      return jsonSchemaTransform({ ...route, schema });
     },
   });
   const schema = { summary: 'This document', security: [], response: { 200: z.unknown() } };

@@ -2,14 +2,14 @@ import type { ColumnRole } from '@smart-meter/core/api/imports';
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
 import { FileError } from '@smart-meter/tables/file-error';
 import { wallText } from '@smart-meter/tables/instants';
-import type { Layer } from '../history/layers';
+import type { LayerEnergy } from '../history/layers';
 import type { Interview } from './interview';
 import { QuarterGrid } from './quarter-grid';
 
 const MAX_WATTS = 5_000_000;
 const EARLIEST_MS = Date.UTC(1999, 11, 31);
-/** A month, with room for a bill's period and for a reading that came late. */
-const MAX_ROW_DAYS = 100;
+/** A register may have been read once a year. */
+export const MAX_ROW_DAYS = 400;
 
 type Flow = 'import' | 'export' | 'solar' | 'consumption' | 'netImport' | 'netExport';
 
@@ -43,7 +43,7 @@ export class FileEnergy {
   }
 
   /** Undefined while a question is open. */
-  async toLayer(interview: Interview): Promise<Layer | undefined> {
+  async toLayer(interview: Interview): Promise<LayerEnergy | undefined> {
     const { grids } = this;
     grids.import ??= grids.netImport;
     grids.export ??= grids.netExport;

@@ -1,6 +1,8 @@
 import { HOUR_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { inTurns } from '@smart-meter/tables/instants';
 
+import { MAX_ROW_QUARTERS } from '../history/layers';
+
 const ORIGIN = Date.UTC(1999, 11, 30) / QUARTER_HOUR_MS;
 
 const STARTS = 1;
@@ -64,10 +66,15 @@ export class QuarterGrid {
     const [starts, ends, wh] = [new Int32Array(room), new Int32Array(room), new Uint32Array(room)];
     let [count, totalWh] = [0, 0];
     await this.each((startMs, endMs, energyWh) => {
-      starts[count] = startMs / QUARTER_HOUR_MS;
-      ends[count] = endMs / QUARTER_HOUR_MS;
-      wh[count++] = Math.round(totalWh + energyWh) - Math.round(totalWh);
-      totalWh += energyWh;
+      const [first, last] = [startMs / QUARTER_HOUR_MS, endMs / QUARTER_HOUR_MS];
+      for (let start = first; start < last; start += MAX_ROW_QUARTERS) {
+        const end = Math.min(last, start + MAX_ROW_QUARTERS);
+        const shareWh = (energyWh * (end - start)) / (last - first);
+        starts[count] = start;
+        ends[count] = end;
+        wh[count++] = Math.round(totalWh + shareWh) - Math.round(totalWh);
+        totalWh += shareWh;
+      }
     });
     return {
       starts: starts.subarray(0, count),

@@ -12,6 +12,7 @@ const EXPIRING = [
   'claimNonces',
   'transferCodes',
   'writeReceipts',
+  'imports',
 ] as const;
 
 /** Nothing depends on when this runs: whatever has lapsed is refused where it is read. */

@@ -16,6 +16,7 @@ export interface ApiClient {
   call(method: string, path: string, body?: unknown): Promise<Answer>;
   /** The same caller, whose writes carry this Idempotency-Key. */
   withKey(key: string): ApiClient;
+  upload(path: string, file: string | Buffer, type?: string, method?: string): Promise<Answer>;
   get(path: string): Promise<Answer>;
   post(path: string, body?: unknown): Promise<Answer>;
   put(path: string, body?: unknown): Promise<Answer>;
@@ -28,16 +29,24 @@ export function apiClient(
   token?: string,
   more: Record<string, string> = {},
 ): ApiClient {
-  async function call(method: string, path: string, body?: unknown) {
+  async function send(
+    method: string,
+    path: string,
+    body: string | Buffer | undefined,
+    type: string,
+  ) {
     const headers = {
       ...more,
       ...(token && { authorization: `Bearer ${token}` }),
-      ...(body !== undefined && { 'content-type': 'application/json' }),
+      ...(body !== undefined && { 'content-type': type }),
     };
-    return readAnswer(await fetch(url() + path, { method, headers, body: JSON.stringify(body) }));
+    return readAnswer(await fetch(url() + path, { method, headers, body }));
   }
+  const call = (method: string, path: string, body?: unknown) =>
+    send(method, path, JSON.stringify(body), 'application/json');
   return {
     call,
+    upload: (path, file, type = 'text/csv', method = 'POST') => send(method, path, file, type),
     withKey: (key: string) => apiClient(url, token, { 'idempotency-key': key }),
     get: (path: string) => call('GET', path),
     post: (path: string, body?: unknown) => call('POST', path, body),

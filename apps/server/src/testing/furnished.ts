@@ -13,6 +13,7 @@ import type { TestMeter, TestServer, TestUser } from './test-server';
 export const HISTORY_WH = 134_400;
 /** A viewer of every such account's meter. */
 const PARTNER = 'partner@example.com';
+export const PAST_ENERGY = 'Day,Import kWh\n2020-06-01,5\n2020-06-02,4';
 export const TARIFF = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08' };
 
 /** Logs a steady 400 W of import and 800 W of solar, of which 200 W is exported, up to `toMs`. */
@@ -65,6 +66,8 @@ export async function furnishAccount(server: TestServer, email?: string) {
   const deviceToken = randomUUID();
   await user.withKey(randomUUID()).put('/device-tokens', { token: deviceToken, platform: 'ios' });
 
+  const waitingFile = (await user.upload(`/meters/${meter.id}/imports`, PAST_ENERGY)).body;
+
   const deleted = await server.addMeter({ owner: user, since });
   await logSteadily(server, deleted, since, now);
   await user.delete(`/meters/${deleted.id}`);
@@ -74,7 +77,7 @@ export async function furnishAccount(server: TestServer, email?: string) {
   const tokens = await signInAs(server, user);
   await (await openSignIn(server)).submit(user);
 
-  return { user, meter, deleted, reserved, rule, eventId, deviceToken, code, tokens };
+  return { user, meter, deleted, reserved, rule, eventId, deviceToken, code, tokens, waitingFile };
 }
 
 /** Every row of every table, in a form that compares equal across both databases. */

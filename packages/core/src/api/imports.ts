@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { idSchema, instantSchema, lineSchema } from './fields';
 
 export const MAX_IMPORT_BYTES = 50_000_000;
+/** Of numbers. With a row for each quantity, each label counts as one. */
+export const MAX_IMPORT_COLUMNS = 100;
 export const MAX_FILE_NAME_LENGTH = 120;
 
 /** What a column can hold. `net` is positive when buying, and `net_reversed` when selling. */
@@ -44,10 +46,15 @@ export const importQuestionSchema = z.object({
 });
 export type ImportQuestion = z.infer<typeof importQuestionSchema>;
 
+const QUESTION_IDS = [
+  ...questionKindSchema.exclude(['column']).options,
+  ...Array.from({ length: MAX_IMPORT_COLUMNS }, (_, index) => `column_${index + 1}`),
+];
+
 /** The body of `…/preview` and `…/apply`: for each question's `id`, the chosen `value`. */
-export const importAnswersSchema = z
-  .record(z.string().max(40), z.string().max(400))
-  .refine((answers) => Object.keys(answers).length <= 200, 'expected at most 200 answers');
+export const importAnswersSchema = z.strictObject(
+  Object.fromEntries(QUESTION_IDS.map((id) => [id, z.string().max(400).optional()])),
+);
 export type ImportAnswers = z.infer<typeof importAnswersSchema>;
 
 /** Null for what the file lacks. */

@@ -9,6 +9,7 @@ import * as members from './007-members';
 import * as access from './008-access';
 import * as history from './009-history';
 import * as health from './011-health';
+import * as imports from './013-imports';
 import * as assumedZone from './014-assumed-zone';
 
 /** In order. A released migration is never edited: a change of format is a new one. */
@@ -23,5 +24,6 @@ export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void>
   '008-access': access,
   '009-history': history,
   '011-health': health,
+  '013-imports': imports,
   '014-assumed-zone': assumedZone,
 };

@@ -4,6 +4,7 @@ import { clockFor, SkippedTime, type TimeReading } from '@smart-meter/tables/ins
 import { readTable, type Table } from '@smart-meter/tables/read-table';
 import { eachSpan, type Readings, readingsOf } from '@smart-meter/tables/spans';
 import { WallClock } from '@smart-meter/tables/wall-clock';
+import { MAX_ROW_DAYS } from '../file-energy';
 import type { Interview } from '../interview';
 import type { Reader, ReaderTools } from '../reader';
 import { isPower, UNIT_SIZE, unitIn } from '../units';
@@ -14,8 +15,6 @@ import { dateOrderOf, decimalMarkOf } from './spellings';
 
 const MAX_CELLS = 10_000_000;
 const SAMPLE = { columns: 16, cellLength: 60 };
-/** Two readings of a register that are further apart say little about any month between them. */
-const MAX_RISE_MS = 100 * DAY_MS;
 
 interface Source extends Series {
   role: ColumnRole;
@@ -79,7 +78,7 @@ async function book(table: Table, reading: TimeReading, sources: Source[], tools
       UNIT_SIZE[unit] * (role === 'export' && !readings.values.some((v) => v > 0) ? -1 : 1);
     if (countings[index] === 'running_total') {
       await eachRise(readings, (startMs, endMs, rise, row) => {
-        if (endMs - startMs <= MAX_RISE_MS)
+        if (endMs - startMs <= MAX_ROW_DAYS * DAY_MS)
           energy.add(role, startMs, endMs, rise * size, table.lines[row]);
       });
       continue;

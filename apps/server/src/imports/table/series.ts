@@ -1,4 +1,4 @@
-import type { ImportUnit } from '@smart-meter/core/api/imports';
+import { type ImportUnit, MAX_IMPORT_COLUMNS } from '@smart-meter/core/api/imports';
 import { FileError } from '@smart-meter/tables/file-error';
 import { isNoValue } from '@smart-meter/tables/number-cell';
 import type { NumberColumn } from '@smart-meter/tables/number-column';
@@ -7,7 +7,6 @@ import type { TextColumn } from '@smart-meter/tables/text-column';
 import { unitIn } from '../units';
 import { roleOf } from './vocabulary';
 
-const MAX_SERIES = 100;
 const PROBED_ROWS = 20_000;
 
 /** One run of values: a column, or those of its rows that carry one label. */
@@ -81,9 +80,9 @@ export function seriesOf(table: Table): Series[] {
   const groups =
     labelColumns.length > 0 ? groupRows(labelColumns, table.lines.length) : [undefined];
   const numbers = table.numbers.filter(({ isEmpty }) => !isEmpty);
-  if (groups.length * numbers.length > MAX_SERIES) {
+  if (groups.length * numbers.length > MAX_IMPORT_COLUMNS) {
     throw new FileError(
-      `the file has over ${MAX_SERIES} columns of numbers. Remove those not needed`,
+      `the file has over ${MAX_IMPORT_COLUMNS} columns of numbers. Remove those not needed`,
     );
   }
 
