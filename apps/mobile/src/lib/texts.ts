@@ -83,6 +83,15 @@ export const commonTexts = {
     yes: 'Yes, {{value}}',
     no: 'No, {{value}}',
   },
+  period: {
+    label: 'Period',
+    units: { day: 'Day', month: 'Month', year: 'Year' },
+    date: 'Date',
+    previous: { day: 'Previous day', month: 'Previous month', year: 'Previous year' },
+    next: { day: 'Next day', month: 'Next month', year: 'Next year' },
+    hourBefore: '{{time}}, before the clocks went back',
+    hourAfter: '{{time}}, after the clocks went back',
+  },
   noMatch: { title: 'Nothing matches', message: 'Check the spelling, or try a shorter word.' },
   discard: {
     title: 'Discard changes?',

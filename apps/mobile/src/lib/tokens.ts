@@ -3,7 +3,7 @@ import { jwtDecode } from 'jwt-decode';
 import type { Tokens } from '@smart-meter/core/api/account';
 import { MINUTE_MS, SECOND_MS } from '@smart-meter/core/clock';
 import { useAuthStore } from '@/stores/authStore';
-import { eraseSharedCsvs } from './csvFiles';
+import { eraseSharedFiles } from './sharedFiles';
 import { hasCode, RequestFailure } from './failure';
 import { queryClient } from './queryClient';
 import { endedTokenVault, refreshTokenVault } from './refreshTokenVault';
@@ -31,7 +31,7 @@ async function clearPhoneData() {
   queryClient.clear();
   forgetUnansweredWrites();
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
-  eraseSharedCsvs();
+  eraseSharedFiles();
 }
 
 /** iOS keeps the Keychain when the app is removed, but not its storage, which a session marks. */

@@ -1,4 +1,5 @@
-import { html, page } from './layout';
+import { html } from '../../http/html';
+import { page } from './layout';
 import { TEXTS } from './texts';
 
 export interface Problems {

@@ -1,19 +1,6 @@
-import { createHash } from 'node:crypto';
+import { hashSource, html, Markup } from '../../http/html';
 import { STYLE } from './style';
 import { TEXTS } from './texts';
-
-/** Markup that is already safe. Anything else that goes into `html` is escaped. */
-class Markup {
-  constructor(readonly text: string) {}
-}
-
-const escaped = (part: Markup | string | false | undefined) =>
-  part instanceof Markup
-    ? part.text
-    : (part || '').replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-
-export const html = (literals: TemplateStringsArray, ...parts: Parameters<typeof escaped>[0][]) =>
-  new Markup(String.raw({ raw: literals }, ...parts.map(escaped)));
 
 // The pages work without it: it only adds the button that shows the password.
 const SCRIPT = `
@@ -28,9 +15,6 @@ if (reveal) {
     field.focus();
   };
 }`;
-
-const hashSource = (text: string) =>
-  `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
 
 const BASE_POLICY = [
   "default-src 'none'",

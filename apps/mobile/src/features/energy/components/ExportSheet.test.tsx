@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { shareCsv } from '@/lib/csvFiles';
+import { shareCsv } from '@/lib/sharedFiles';
 import { endSession } from '@/lib/tokens';
 import { fakeBackend } from '@/testing/fakeBackend';
 import { renderInApp } from '@/testing/render';

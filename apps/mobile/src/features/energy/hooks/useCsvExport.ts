@@ -1,6 +1,6 @@
 import type { Granularity } from '@smart-meter/core/api/energy';
 import type { Meter } from '@smart-meter/core/api/meters';
-import { shareCsv } from '@/lib/csvFiles';
+import { shareCsv } from '@/lib/sharedFiles';
 import { toApiRange, type DateSpan } from '@/lib/dates';
 import { useWrite } from '@/shared/hooks/useWrite';
 import { energyService } from '../services/energy.service';

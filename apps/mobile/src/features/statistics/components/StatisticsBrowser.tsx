@@ -10,16 +10,16 @@ import { ErrorState } from '@/shared/components/ErrorState';
 import { Page } from '@/shared/components/Page';
 import { Segments } from '@/shared/components/Segments';
 import { Skeleton } from '@/shared/components/Skeleton';
-import { GRANULARITY_OF } from '../bucketLabels';
+import { GRANULARITY_OF } from '@/lib/bucketLabels';
 import { useStatisticsPeriod } from '../hooks/useStatisticsPeriod';
 import { viewsOf, type StatisticsView } from '../views';
-import { PeriodStepper } from './PeriodStepper';
+import { PeriodStepper } from '@/shared/components/PeriodStepper';
 import { StatisticsCard } from './StatisticsCard';
 
 const UNITS = ['day', 'month', 'year'] as const;
 
 export function StatisticsBrowser({ meter }: { meter: Meter }) {
-  const { t } = useTranslation('statistics');
+  const { t } = useTranslation(['statistics', 'common']);
   const [view, setView] = useState<StatisticsView>('consumption');
   const { unit, setUnit, date, setDate, opening, buckets } = useStatisticsPeriod(meter.id);
   const header = { title: t('title'), subtitle: meter.name };
@@ -47,8 +47,8 @@ export function StatisticsBrowser({ meter }: { meter: Meter }) {
           onChange={setView}
         />
         <Segments
-          label={t('period')}
-          options={UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+          label={t('common:period.label')}
+          options={UNITS.map((value) => ({ value, label: t(`common:period.units.${value}`) }))}
           value={unit}
           onChange={setUnit}
         />

@@ -1,20 +1,22 @@
 import type { Bucket } from '@smart-meter/core/api/energy';
-import { dateText, type DateUnit } from '@/lib/dates';
-import { i18n } from '@/lib/i18n';
+import { dateText, type DateUnit } from './dates';
+import { i18n } from './i18n';
 import type { Tick } from '@/shared/components/charts/axis';
+
+type Labelled = Pick<Bucket, 'date' | 'label'>;
 
 export const GRANULARITY_OF = { day: 'hour', month: 'day', year: 'month' } as const;
 
-export function bucketTitle({ date, label }: Bucket, unit: DateUnit) {
+export function bucketTitle({ date, label }: Labelled, unit: DateUnit) {
   if (unit !== 'day') return dateText(date, unit === 'month' ? 'day' : 'month');
   // When the clocks go back, an hour comes twice: 02A, then 02B.
   const clock = label.replace(/[AB]$/, '');
   const time = clock.includes(':') ? clock : `${clock}:00`;
   if (label === clock) return time;
-  return i18n.t(label.endsWith('A') ? 'statistics:hourBefore' : 'statistics:hourAfter', { time });
+  return i18n.t(label.endsWith('A') ? 'period.hourBefore' : 'period.hourAfter', { time });
 }
 
-export function bucketTicks(buckets: readonly Bucket[], unit: DateUnit): Tick[] {
+export function bucketTicks(buckets: readonly Labelled[], unit: DateUnit): Tick[] {
   return buckets.flatMap(({ date, label }, slot) => {
     if (unit === 'year') return { slot, label: dateText(date, 'shortMonth') };
     if (unit === 'month')

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DatePicker } from '@/shared/components/DatePicker';
+import { DatePicker } from './DatePicker';
 import { dateText, shiftDate, startOf, type DateUnit } from '@/lib/dates';
 import { radius, space, TAP_SIZE } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
-import { Icon } from '@/shared/components/Icon';
-import { IconButton } from '@/shared/components/IconButton';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 interface Props {
   unit: DateUnit;
@@ -16,17 +16,17 @@ interface Props {
 }
 
 export function PeriodStepper({ unit, date, today, onChange }: Props) {
-  const { t } = useTranslation('statistics');
+  const { t } = useTranslation();
   const next = shiftDate(date, unit, 1);
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="chevron-back"
-        label={t(`previous.${unit}`)}
+        label={t(`period.previous.${unit}`)}
         onPress={() => onChange(shiftDate(date, unit, -1))}
       />
       <DatePicker
-        label={t('date')}
+        label={t('period.date')}
         value={date}
         max={today}
         onChange={onChange}
@@ -39,7 +39,7 @@ export function PeriodStepper({ unit, date, today, onChange }: Props) {
       </DatePicker>
       <IconButton
         icon="chevron-forward"
-        label={t(`next.${unit}`)}
+        label={t(`period.next.${unit}`)}
         disabled={next > today}
         onPress={() => onChange(next === startOf(unit, today) ? today : next)}
       />
