@@ -5,13 +5,14 @@ import { alertHooks } from './alerts/hooks';
 import { openBus } from './bus/open-bus';
 import type { ServerContext } from './context';
 import { openDatabase } from './db/database';
+import { noteHooks } from './fleet/notes';
 import { energyHooks } from './history/hooks';
 import { importHooks } from './imports/hooks';
 import type { Settings } from './settings';
 import { tariffHooks } from './tariffs/hooks';
 
 /** How the domains above `meters` take part in a meter's changes, in this order. */
-const meterHooks = [alertHooks, energyHooks, importHooks, tariffHooks];
+const meterHooks = [noteHooks, alertHooks, energyHooks, importHooks, tariffHooks];
 
 export interface ContextOptions {
   settings: Settings;

@@ -54,6 +54,7 @@ export async function replacePassword(
     .where('userId', '=', userId)
     .where('id', '!=', keptSessionId)
     .execute();
+  await tx.deleteFrom('readOnlyKeys').where('userId', '=', userId).execute();
   await tx.deleteFrom('authorizationCodes').where('userId', '=', userId).execute();
   const owned = tx.selectFrom('meters').select('id').where('ownerId', '=', userId);
   await tx.deleteFrom('transferCodes').where('meterId', 'in', owned).execute();

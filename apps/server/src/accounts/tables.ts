@@ -13,6 +13,14 @@ export interface UserRow {
 }
 
 export interface AccountTables {
+  readOnlyKeys: {
+    id: string;
+    userId: string;
+    name: string;
+    keyHash: string;
+    createdAt: number;
+    lastUsedAt: number | null;
+  };
   /** Keys that the first node to start generates, and that all nodes share. */
   secrets: { name: string; value: string };
   users: UserRow;

@@ -152,7 +152,7 @@ export class MeterHistory {
     );
   }
 
-  private latestReading() {
+  latestReading() {
     return (this.reading ??= this.findLatestReading());
   }
 

@@ -64,6 +64,11 @@ export class StoredHistory {
     return new StoredHistory(db, site, row, edits);
   }
 
+  withoutImports() {
+    const edits = this.edits.filter(({ kind }) => kind !== 'layer');
+    return new StoredHistory(this.db, this.site, this.row, edits);
+  }
+
   get isEmpty() {
     return this.start >= this.end;
   }

@@ -25,6 +25,8 @@ async function callAbout(
   const bodies: Record<string, () => unknown> = {
     'PATCH /me': () => ({ displayName: 'Changed' }),
     'POST /me/password': () => ({ currentPassword: caller.password, newPassword: caller.password }),
+    'POST /me/keys': () => ({ name: 'Mine' }),
+    'PUT /meters/{id}/note': () => ({ note: 'Mine' }),
     'POST /claims': () => ({ serial: meter.serial }),
     'POST /meters': () => provenClaim(caller, meter),
     'PATCH /meters/{id}': () => ({ name: 'Changed' }),
@@ -41,7 +43,11 @@ async function callAbout(
   if (operation.requestBody?.content['application/json'] && !bodies[name])
     throw new Error(`Add a body for ${name}`);
 
-  const id = path.startsWith('/alert-rules') ? rule.id : meter.id;
+  const id = path.startsWith('/alert-rules')
+    ? rule.id
+    : path.startsWith('/me/keys')
+      ? target.key.id
+      : meter.id;
   const values: Record<string, string> = {
     id,
     importId: target.waitingFile.id,

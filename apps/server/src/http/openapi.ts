@@ -20,7 +20,13 @@ export async function publishOpenApi(app: Api) {
       openapi: '3.1.0',
       info: { title: 'Smart Meter API', version: VERSION },
       components: {
-        securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+        securitySchemes: {
+          bearer: {
+            type: 'http',
+            scheme: 'bearer',
+            description: 'An access token, or a read-only key',
+          },
+        },
       },
       security: [{ bearer: [] }],
     },

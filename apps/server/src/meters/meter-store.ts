@@ -21,20 +21,18 @@ export async function* listMeters(db: Db, userId: string) {
     .orderBy('createdAt')
     .orderBy('serial')
     .execute();
-  for (const piece of batchesOf(seen, LIST_PIECE)) {
-    const rows = await presentMeters(db)
-      .where(
-        'id',
-        'in',
-        piece.map(({ id }) => id),
-      )
-      .execute();
-    const byId = new Map(rows.map((row) => [row.id, row]));
-    yield piece.flatMap(({ id, role }) => {
-      const row = byId.get(id);
-      return row ? [toMeter(row, role)] : [];
-    });
-  }
+  for (const piece of batchesOf(seen, LIST_PIECE)) yield await readSeenMeters(db, piece);
+}
+
+/** In the given order, without any that were deleted meanwhile. */
+export async function readSeenMeters(db: Db, seen: { id: string; role: Role }[]) {
+  const ids = seen.map(({ id }) => id);
+  const rows = ids.length > 0 ? await presentMeters(db).where('id', 'in', ids).execute() : [];
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return seen.flatMap(({ id, role }) => {
+    const row = byId.get(id);
+    return row ? [toMeter(row, role)] : [];
+  });
 }
 
 export const changeMeter = (db: Db, meterId: string, changes: Partial<MeterRow>) =>

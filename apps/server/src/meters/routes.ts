@@ -14,12 +14,11 @@ import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import type { Limits } from '../http/limits';
-import { listBody } from '../http/long-list';
 import { addMeter, issueNonce } from './claims';
 import { requireMeter } from './guard';
 import { runHooks } from './hooks';
 import { columnsOfPatch } from './meter-patch';
-import { announceChange, changeMeter, listMeters, reconfigureMeter, toMeter } from './meter-store';
+import { announceChange, changeMeter, reconfigureMeter, toMeter } from './meter-store';
 import { deleteMeter } from './ownership';
 import { knownTimezoneSchema } from './timezone';
 import { offerTransfer, redeemTransfer } from './transfers';
@@ -28,12 +27,6 @@ const response = { 200: meterSchema };
 
 export function registerMeterRoutes(api: Api, context: ServerContext, limits: Limits) {
   const { db, clock } = context;
-
-  api.get(
-    '/meters',
-    { schema: { summary: 'List your meters', response: { 200: z.array(meterSchema) } } },
-    ({ userId }, reply) => listBody(reply, listMeters(db, userId)),
-  );
 
   api.get(
     '/meters/:id',

@@ -55,6 +55,8 @@ export interface MeterTables {
   meters: MeterRow;
   /** Never the owner. Written only while the meter's row is held. */
   meterMembers: { meterId: string; userId: string; role: MemberRole; createdAt: number };
+  /** Private to the user who wrote it. */
+  meterNotes: { userId: string; meterId: string; note: string };
   claimNonces: { nonce: string; userId: string; serial: string; expiresAt: number };
   /** The Bluetooth sessions that may confirm a reservation. */
   grantedSessions: { meterId: string; session: string };

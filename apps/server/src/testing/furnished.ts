@@ -63,6 +63,8 @@ export async function furnishAccount(server: TestServer, email?: string) {
     .execute();
   const partner = (await findUserByEmail(server.db, PARTNER)) ?? (await server.addUser(PARTNER));
   await server.addMember(meter, partner, 'viewer');
+  await user.put(`/meters/${meter.id}/note`, { note: 'Barn key under the stone' });
+  const key = (await user.post('/me/keys', { name: 'Barn display' })).body;
   const deviceToken = randomUUID();
   await user.withKey(randomUUID()).put('/device-tokens', { token: deviceToken, platform: 'ios' });
 
@@ -77,7 +79,19 @@ export async function furnishAccount(server: TestServer, email?: string) {
   const tokens = await signInAs(server, user);
   await (await openSignIn(server)).submit(user);
 
-  return { user, meter, deleted, reserved, rule, eventId, deviceToken, code, tokens, waitingFile };
+  return {
+    user,
+    meter,
+    deleted,
+    reserved,
+    rule,
+    eventId,
+    deviceToken,
+    key,
+    code,
+    tokens,
+    waitingFile,
+  };
 }
 
 /** Every row of every table, in a form that compares equal across both databases. */

@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import { childOf, required } from '../columns';
+import { childOf, key, required } from '../columns';
 
 export async function up(db: Kysely<unknown>) {
   const { schema } = db;
@@ -12,6 +12,26 @@ export async function up(db: Kysely<unknown>) {
     .addPrimaryKeyConstraint('meterMembersKey', ['meterId', 'userId'])
     .execute();
   await schema.createIndex('meterMembersByUser').on('meterMembers').column('userId').execute();
+
+  await schema
+    .createTable('meterNotes')
+    .addColumn('userId', 'text', childOf('users.id'))
+    .addColumn('meterId', 'text', childOf('meters.id'))
+    .addColumn('note', 'text', required)
+    .addPrimaryKeyConstraint('meterNotesKey', ['userId', 'meterId'])
+    .execute();
+  await schema.createIndex('meterNotesByMeter').on('meterNotes').column('meterId').execute();
+
+  await schema
+    .createTable('readOnlyKeys')
+    .addColumn('id', 'text', key)
+    .addColumn('userId', 'text', childOf('users.id'))
+    .addColumn('name', 'text', required)
+    .addColumn('keyHash', 'text', (column) => column.notNull().unique())
+    .addColumn('createdAt', 'bigint', required)
+    .addColumn('lastUsedAt', 'bigint')
+    .execute();
+  await schema.createIndex('readOnlyKeysByUser').on('readOnlyKeys').column('userId').execute();
 
   await schema.alterTable('meters').addColumn('pendingConfigStamp', 'text').execute();
 
