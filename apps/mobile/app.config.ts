@@ -37,7 +37,11 @@ const config: ExpoConfig = {
   plugins: [
     [
       'expo-build-properties',
-      { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: false } },
+      {
+        // The development build's network inspector can leave a request that gets a 401 hanging.
+        ios: { enableSceneSupport: true, networkInspector: false },
+        android: { usesCleartextTraffic: false },
+      },
     ],
     [
       'react-native-ble-plx',

@@ -1,4 +1,5 @@
-import { phoneLocale } from './locale';
+import { i18n } from './i18n';
+import { dateTimeFormat } from './locale';
 
 // Dates here are the meter's own, written 2026-10-25. They are counted and shown in UTC, where
 // every day has 24 hours, so the phone's zone never moves one.
@@ -33,17 +34,8 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 export type DateStyle = keyof typeof DATE_STYLES;
 
-const formatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
-
-export function dateText(date: string, style: DateStyle = 'date') {
-  // The server's months are Gregorian, whatever calendar the locale prefers.
-  formatters[style] ??= new Intl.DateTimeFormat(phoneLocale(), {
-    ...DATE_STYLES[style],
-    calendar: 'gregory',
-    timeZone: 'UTC',
-  });
-  return formatters[style].format(new Date(date));
-}
+export const dateText = (date: string, style: DateStyle = 'date') =>
+  dateTimeFormat({ ...DATE_STYLES[style], timeZone: 'UTC' }).format(new Date(date));
 
 /** 1 is Monday, as 2024 began on one. */
 export const weekdayText = (day: number, style: DateStyle = 'shortWeekday') =>
@@ -65,3 +57,9 @@ export function spanOf(unit: DateUnit, date: string, today: string): DateSpan {
   const last = shiftDate(shiftDate(date, unit, 1), 'day', -1);
   return { first: startOf(unit, date), last: last < today ? last : today };
 }
+
+/** "New York time", for times that are not on the phone's own clock. */
+export const zoneTimeText = (timeZone: string) =>
+  timeZone === 'UTC'
+    ? timeZone
+    : i18n.t('zoneTime', { city: timeZone.split('/').at(-1)?.replaceAll('_', ' ') });

@@ -29,6 +29,11 @@ export const hasStatus = (error: unknown, status: number) =>
 export const hasCode = (error: unknown, code: string) =>
   error instanceof RequestFailure && error.code === code;
 
+/** For a deletion's `catch`: what another phone has deleted is gone all the same. */
+export function unlessGone(error: unknown) {
+  if (!hasStatus(error, 404)) throw error;
+}
+
 /** The causes of an `invalid_input`, by path, from a message such as `name: too long; zone: unknown`. */
 export function causesByField(error: unknown): [path: string, cause: string][] {
   if (!(error instanceof RequestFailure) || error.code !== 'invalid_input') return [];

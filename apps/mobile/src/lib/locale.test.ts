@@ -30,3 +30,21 @@ test('a phone set to 24 hours shows no PM, whatever its locale', () => {
   expect(onPhone({}, { uses24hourClock: true }).formatMoment(evening)).toMatch(/20:05$/);
   expect(onPhone({}, { uses24hourClock: false }).formatMoment(evening)).toMatch(/8:05\sPM$/);
 });
+
+test.each(['fa-IR', 'ar-SA-u-ca-islamic', 'th-TH'])(
+  'months stay Gregorian in %s on an engine that drops the calendar option',
+  (languageTag) => {
+    const Real = Intl.DateTimeFormat;
+    const hermes = jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation((locale, { calendar, ...options } = {}) => new Real(locale, options));
+    onPhone({ languageTag });
+    expect(jest.requireActual('./dates').dateText('2026-10-01', 'month')).toBe('October 2026');
+    hermes.mockRestore();
+  },
+);
+
+test('a Gregorian locale keeps its own month names', () => {
+  onPhone({ languageTag: 'de-DE' });
+  expect(jest.requireActual('./dates').dateText('2026-10-01', 'month')).toBe('Oktober 2026');
+});

@@ -17,23 +17,58 @@ function findLocale() {
 /** Numbers and dates follow the phone's region, whatever the language of the texts. */
 export const phoneLocale = () => (locale ??= findLocale());
 
-export const phoneTimeZone = () => getCalendars()[0].timeZone ?? 'UTC';
+let calendarLocale: string | undefined;
+
+/**
+ * The server's months are Gregorian, and Hermes drops the option that asks for them. Where the
+ * phone's locale would then count other years, dates follow the language of the texts.
+ */
+function findCalendarLocale() {
+  const year = new Intl.DateTimeFormat(phoneLocale(), { year: 'numeric', calendar: 'gregory' });
+  const digits = new Intl.NumberFormat(phoneLocale(), { useGrouping: false });
+  const shown = year.format(Date.UTC(2026, 5, 15));
+  return shown.includes('2026') || shown.includes(digits.format(2026)) ? phoneLocale() : 'en-GB';
+}
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+/** Making a format is slow on a phone, so each is made once. */
+export function dateTimeFormat(options: Intl.DateTimeFormatOptions) {
+  const key = JSON.stringify(options);
+  let format = formats.get(key);
+  if (!format) {
+    calendarLocale ??= findCalendarLocale();
+    format = new Intl.DateTimeFormat(calendarLocale, { ...options, calendar: 'gregory' });
+    formats.set(key, format);
+  }
+  return format;
+}
+
+let clock: Intl.DateTimeFormatOptions | undefined;
 
 /** Hours and minutes by the phone's 12- or 24-hour switch, which Hermes does not read. */
-export function phoneClockFormat(more: Intl.DateTimeFormatOptions) {
+function findClock(): Intl.DateTimeFormatOptions {
   const [{ uses24hourClock }] = getCalendars();
-  return new Intl.DateTimeFormat(phoneLocale(), {
+  return {
     hour: 'numeric',
     minute: '2-digit',
     ...(typeof uses24hourClock === 'boolean' && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
-    ...more,
-  });
+  };
 }
 
-let momentFormat: Intl.DateTimeFormat | undefined;
+export const phoneClockFormat = (more: Intl.DateTimeFormatOptions) =>
+  dateTimeFormat({ ...(clock ??= findClock()), ...more });
 
-/** An instant on the phone's own clock, such as "6 Jan, 14:05". */
-export function formatMoment(instant: string | number) {
-  momentFormat ??= phoneClockFormat({ day: 'numeric', month: 'short' });
-  return momentFormat.format(new Date(instant));
+/** An instant such as "6 Jan, 14:05", by default in the phone's zone. */
+export const formatMoment = (instant: string | number, timeZone?: string) =>
+  phoneClockFormat({ day: 'numeric', month: 'short', timeZone }).format(new Date(instant));
+
+/** A meter's zone if its clocks differ from the phone's, and the phone knows it. */
+export function otherZone(timeZone: string) {
+  try {
+    const now = Date.now();
+    return formatMoment(now, timeZone) === formatMoment(now) ? undefined : timeZone;
+  } catch {
+    return undefined;
+  }
 }

@@ -6,9 +6,11 @@ export interface PickerOption<Value extends string = string> {
   detail?: string;
   /** Found by a search, but not shown. */
   keywords?: string;
+  /** A search for exactly one of these puts the option first. */
+  names?: readonly string[];
 }
 
-/** The options that hold every word of `query`, those whose label starts with it first. */
+/** The options that hold every word of `query`: those that it names, then those that it begins. */
 export function searchOptions<Option extends PickerOption>(
   options: readonly Option[],
   query: string,
@@ -16,13 +18,13 @@ export function searchOptions<Option extends PickerOption>(
 ): Option[] {
   const typed = foldForSearch(query).trim();
   const words = typed.split(/\s+/);
-  const leading: Option[] = [];
-  const others: Option[] = [];
+  const [named, leading, others]: [Option[], Option[], Option[]] = [[], [], []];
   for (const option of options) {
     const text = typed && foldForSearch([option.label, option.detail, option.keywords].join(' '));
-    if (!words.every((word) => text.includes(word))) continue;
-    const leads = typed ? text.startsWith(typed) : option.value === chosen;
-    (leads ? leading : others).push(option);
+    if (typed && option.names?.some((name) => foldForSearch(name) === typed)) named.push(option);
+    else if (!words.every((word) => text.includes(word))) continue;
+    else if (typed ? text.startsWith(typed) : option.value === chosen) leading.push(option);
+    else others.push(option);
   }
-  return [...leading, ...others];
+  return [...named, ...leading, ...others];
 }

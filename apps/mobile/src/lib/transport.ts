@@ -21,10 +21,11 @@ transport.interceptors.response.use(
   (error: unknown) => {
     if (isCancel(error)) throw new RequestFailure('cancelled');
     const response = isAxiosError(error) ? error.response : undefined;
-    reportServerReachable(response !== undefined);
-    if (!response) throw new RequestFailure('unreachable');
-    // A proxy in front of the server answers in its own format.
-    const body = errorBodySchema.safeParse(response.data).data;
+    const body = errorBodySchema.safeParse(response?.data).data;
+    // A proxy answers in its own format, and with a 5xx when it cannot reach the server either.
+    const reached = response !== undefined && (body !== undefined || response.status < 500);
+    reportServerReachable(reached);
+    if (!reached) throw new RequestFailure('unreachable');
     throw new RequestFailure(
       body?.code ?? `http_${response.status}`,
       response.status,

@@ -11,15 +11,15 @@ import { transport } from './transport';
 const PROBE_INTERVAL_MS = 5 * SECOND_MS;
 
 /** The transport reports the outcome to the connection store. */
+export const probeServer = () => void transport.get(routes.health).catch(() => undefined);
+
 function probeLostServer() {
   const { hasNetwork, serverReachable } = useConnectionStore.getState();
-  if (hasNetwork && !serverReachable && AppState.currentState !== 'background') {
-    transport.get(routes.health).catch(() => undefined);
-  }
+  if (hasNetwork && !serverReachable && AppState.currentState !== 'background') probeServer();
 }
 
 /** iOS tells a suspended app of no change, and NetInfo then keeps its last word. An answer is proof. */
-function doubtLostNetwork() {
+function recheckNetwork() {
   if (useConnectionStore.getState().hasNetwork) return;
   transport.get(routes.health).then(
     () => useConnectionStore.setState({ hasNetwork: true }),
@@ -43,7 +43,7 @@ export function watchConnection() {
   });
   const foreground = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') doubtLostNetwork();
+    if (state === 'active') recheckNetwork();
   });
   const probe = setInterval(probeLostServer, PROBE_INTERVAL_MS);
 

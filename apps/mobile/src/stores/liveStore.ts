@@ -62,9 +62,15 @@ interface Fleet {
   liveIds: ReadonlySet<string>;
   /** False until the server has told what it knows, or has proved out of reach. */
   settled: boolean;
+  /** The server's frames are reaching this phone, so a silent meter really is silent. */
+  listening: boolean;
 }
 
-export const useFleetStore = create<Fleet>(() => ({ liveIds: new Set(), settled: false }));
+export const useFleetStore = create<Fleet>(() => ({
+  liveIds: new Set(),
+  settled: false,
+  listening: false,
+}));
 
 export function takeFrame(frame: LiveFrame, ageMs: number, nowMs: number) {
   const store = liveStoreOf(frame.meterId);

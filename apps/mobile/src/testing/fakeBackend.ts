@@ -8,6 +8,8 @@ export async function fakeBackend({ signedIn = true } = {}) {
   const backend = {
     ...createMemoryApi(),
     reachable: true,
+    /** A proxy's status for every call, as when the server behind it is down. */
+    proxyStatus: null as number | null,
     /** This many of the next writes are done, and their replies lost. */
     repliesToLose: 0,
     /** While set, replies wait for it. */
@@ -29,7 +31,9 @@ export async function fakeBackend({ signedIn = true } = {}) {
     const noAnswer = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (!backend.reachable) throw noAnswer;
     const key = config.headers['Idempotency-Key'];
-    const { status, body } = replies.get(key) ?? backend.request(request);
+    const { status, body } = backend.proxyStatus
+      ? { status: backend.proxyStatus, body: '<h1>Bad Gateway</h1>' }
+      : (replies.get(key) ?? backend.request(request));
     if (key && status < 500 && status !== 401 && status !== 429) replies.set(key, { status, body });
     if (backend.held) await backend.held;
     if (key && backend.repliesToLose > 0) {

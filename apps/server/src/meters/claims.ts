@@ -104,12 +104,13 @@ async function reserve(
 ) {
   const { serial, firmware, timezone } = claim;
   const reservedUntil = now + RESERVATION_MS;
-  const reservation = { state: 'provisioning', firmware, timezone, reservedUntil } as const;
+  const reservation = { state: 'provisioning', firmware, reservedUntil } as const;
   const kept = keptMeters(tx, now).where((row) => row.and({ ownerId, serial }));
   const earlier = await lockRows(tx, kept).executeTakeFirst();
   if (earlier) return restoreMeter(context, tx, earlier.id, reservation, now);
 
-  const meter = { ...newMeterRow(claim, { ownerId, timezone, createdAt: now }), ...reservation };
+  const row = newMeterRow(claim, { ownerId, timezone: timezone ?? 'UTC', createdAt: now });
+  const meter = { ...row, ...reservation, timezoneAssumed: timezone ? 0 : 1 } as const;
   await tx.insertInto('meters').values(meter).execute();
   return meter;
 }

@@ -106,7 +106,7 @@ function registerOwnershipRoutes(api: Api, context: ServerContext, limits: Limit
     {
       schema: {
         summary: 'Add a meter by its proof, and get the grant that unlocks its Wi-Fi setup',
-        body: addMeterSchema.extend({ timezone: knownTimezoneSchema }),
+        body: addMeterSchema.extend({ timezone: knownTimezoneSchema.optional() }),
         response: { 200: addedMeterSchema },
       },
     },

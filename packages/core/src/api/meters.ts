@@ -116,7 +116,8 @@ export const addMeterSchema = z.strictObject({
   channels: channelsSchema,
   firmware: z.string().regex(/^[ -~]{1,128}$/, 'expected 1 to 128 printable ASCII characters'),
   proof: opaqueSchema,
-  timezone: timezoneSchema,
+  /** Without one, days are counted in UTC until the owner is asked. */
+  timezone: timezoneSchema.optional(),
 });
 export type AddMeter = z.infer<typeof addMeterSchema>;
 

@@ -19,17 +19,17 @@ export const alertsTexts = {
     },
   },
   withThreshold: {
-    import_above: 'Import above {{threshold}} W',
-    export_above: 'Export above {{threshold}} W',
-    solar_below_expected: 'Solar below {{threshold}} W',
+    import_above: 'Import above {{threshold}}\u00a0W',
+    export_above: 'Export above {{threshold}}\u00a0W',
+    solar_below_expected: 'Solar below {{threshold}}\u00a0W',
   },
   events: {
     meter_offline: 'The meter went offline. Check its power and Wi-Fi.',
     meter_online: 'The meter is back online.',
-    import_above: 'Importing {{value}} W, above your {{threshold}} W.',
-    export_above: 'Exporting {{value}} W, above your {{threshold}} W.',
+    import_above: 'Importing {{value}}\u00a0W, above your {{threshold}}\u00a0W.',
+    export_above: 'Exporting {{value}}\u00a0W, above your {{threshold}}\u00a0W.',
     solar_below_expected:
-      'Solar averaged {{value}} W around midday, below the expected {{threshold}} W.',
+      'Solar averaged {{value}}\u00a0W around midday, below the expected {{threshold}}\u00a0W.',
     new_finding: 'The meter needs attention.',
   },
   rules: {
@@ -57,9 +57,9 @@ export const alertsTexts = {
     problems: {
       empty: 'Enter a threshold in watts.',
       negative: 'The threshold must be 0 W or more.',
-      malformed: 'Enter a number of watts, such as 3000.',
-      ambiguous: 'Did you mean {{likelier}} W? Type it without separators.',
-      tooLarge: 'The threshold can be at most {{max}} W.',
+      malformed: 'Enter a power, such as 3000 or 3\u00a0kW.',
+      ambiguous: 'Did you mean {{likelier}}\u00a0W? Type it without separators.',
+      tooLarge: 'The threshold can be at most {{max}}\u00a0W.',
     },
     remove: 'Delete rule',
     removeQuestion: 'Delete this rule?',

@@ -33,5 +33,6 @@ export const energyTexts = {
     steps: { quarter_hour: '15 min', hour: 'Hour', day: 'Day', month: 'Month' },
     about: 'Energy and money for a spreadsheet, in the meter’s time zone ({{timezone}}).',
     action: 'Export file',
+    empty: 'There are no readings in these days, so there is nothing to export.',
   },
 } as const;

@@ -4,9 +4,8 @@ import { getLocales } from 'expo-localization';
 import { phoneClockFormat } from '@/lib/locale';
 import { i18n } from '@/lib/i18n';
 
-// Read once: these are needed for every frame, and looking them up is slow.
+// Read once: it is needed for every frame, and looking it up is slow.
 let decimalMark: string | undefined;
-let clockFormat: Intl.DateTimeFormat | undefined;
 
 const localDecimalMark = () => (decimalMark ??= getLocales()[0].decimalSeparator ?? '.');
 
@@ -31,7 +30,5 @@ export const spokenGrid = (gridW: number) =>
   });
 
 /** A time of day with seconds, on the phone's own clock face. */
-export function clockText(atMs: number) {
-  clockFormat ??= phoneClockFormat({ second: '2-digit' });
-  return clockFormat.format(atMs);
-}
+export const clockText = (atMs: number, timeZone?: string) =>
+  phoneClockFormat({ second: '2-digit', timeZone }).format(atMs);

@@ -9,8 +9,9 @@ export const meterListTexts = {
     redeem: 'I have a transfer code',
   },
   search: 'Search meters',
-  filter: { label: 'Show', all: 'All ({{count}})', offline: 'Offline ({{count}})' },
+  filter: { label: 'Show', all: 'All ({{total}})', offline: 'Offline ({{total}})' },
   allLive: { title: 'No meter is offline', message: 'Every meter here is sending readings.' },
+  unheard: { title: 'Not known yet', message: 'This phone is not hearing from the server.' },
   details: '{{kind}} · {{serial}}',
   settingUp: 'Setup not finished',
 } as const;

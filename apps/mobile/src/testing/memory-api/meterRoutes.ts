@@ -108,7 +108,8 @@ export const meterRoutes: Handlers = {
         ownerId: user.id,
         serial,
         firmware,
-        timezone,
+        timezone: timezone ?? 'UTC',
+        timezoneAssumed: !timezone,
         kind,
         state: 'provisioning',
       });

@@ -37,7 +37,7 @@ export function RuleList({
     <>
       {toggle.error && (
         <View style={styles.failure}>
-          <FailureBanner error={toggle.error} />
+          <FailureBanner error={toggle.error} onDismiss={toggle.reset} />
         </View>
       )}
       <AlertCardList

@@ -37,7 +37,7 @@ export function RuleSheet({ rule, meters, onClose }: Props) {
       threshold: toTypedText(String(rule?.thresholdW ?? ''), phoneLocale()),
     },
   });
-  const [meterId, kind] = useWatch({ control, name: ['meterId', 'kind'] });
+  const [meterId, kind, threshold] = useWatch({ control, name: ['meterId', 'kind', 'threshold'] });
   const thresholdUse = THRESHOLD_USE[kind];
 
   const kindsFor = (id: string) => {
@@ -46,15 +46,20 @@ export function RuleSheet({ rule, meters, onClose }: Props) {
   };
   const chooseMeter = (id: string) => {
     setValue('meterId', id, { shouldDirty: true });
-    if (!kindsFor(id).includes(kind)) setValue('kind', 'meter_offline');
+    if (!kindsFor(id).includes(kind)) setValue('kind', 'meter_offline', { shouldDirty: true });
   };
+  // Only what was edited is sent, so that another phone's change of the rest stays.
+  const { dirtyFields } = formState;
   const submit = handleSubmit((draft) =>
-    save.mutate(draft, {
-      onSuccess: () => {
-        onClose();
-        if (!rule) void notifications.ask();
+    save.mutate(
+      { draft, edited: dirtyFields },
+      {
+        onSuccess: () => {
+          onClose();
+          if (!rule) void notifications.ask();
+        },
       },
-    }),
+    ),
   );
 
   return (
@@ -78,7 +83,7 @@ export function RuleSheet({ rule, meters, onClose }: Props) {
           control={control}
           name="threshold"
           label={t('form.threshold')}
-          suffix={t('form.watts')}
+          suffix={/[a-z]/i.test(threshold) ? undefined : t('form.watts')}
           hint={t(`form.hint.${thresholdUse}`)}
           inputMode="decimal"
           onSubmitEditing={() => submit()}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { AlertEvent } from '@smart-meter/core/api/alerts';
 import { queryClient } from '@/lib/queryClient';
 import { useAuthStore } from '@/stores/authStore';
@@ -31,7 +31,7 @@ function receive(event: AlertEvent) {
 /** Mounted once while signed in: turns alert events into notifications, and taps into screens. */
 export function useAlertDelivery(gateway: PushGateway = pushGateway) {
   const navigation = useNavigation();
-  const { mutate: markRead } = useMarkEventsRead();
+  const markRead = useMarkEventsRead();
   const offline = useIsOffline();
 
   useEffect(() => gateway.onEvent(receive), [gateway]);
@@ -44,14 +44,11 @@ export function useAlertDelivery(gateway: PushGateway = pushGateway) {
         .catch(() => undefined);
   }, [gateway, offline]);
 
-  useEffect(
-    () =>
-      notifier.onTap(({ id, meterId }) => {
-        markRead([id]);
-        navigation.navigate('Dashboard', { meterId });
-      }),
-    [navigation, markRead],
-  );
+  const open = useEffectEvent(({ id, meterId }: { id: string; meterId: string }) => {
+    markRead.mutate([id]);
+    navigation.navigate('Dashboard', { meterId });
+  });
+  useEffect(() => notifier.onTap((tapped) => open(tapped)), []);
 
   useEffect(() => {
     // The user may have turned background activity off.

@@ -1,10 +1,12 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { useWrite } from '@/shared/hooks/useWrite';
 import { eventsService } from '../services/alerts.service';
 import { eventsQuery } from './useAlertEvents';
 
 export function useMarkEventsRead() {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useWrite({
+    scope: { id: 'markRead' },
     mutationFn: eventsService.markRead,
     onSuccess: (_, ids) =>
       queryClient.setQueryData(eventsQuery.queryKey, (events) =>

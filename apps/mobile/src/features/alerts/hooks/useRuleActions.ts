@@ -1,4 +1,5 @@
 import type { AlertRule } from '@smart-meter/core/api/alerts';
+import { hasStatus, unlessGone } from '@/lib/failure';
 import { queryClient } from '@/lib/queryClient';
 import { useWrite } from '@/shared/hooks/useWrite';
 import type { RuleDraft } from '../schemas/rule.schema';
@@ -12,6 +13,8 @@ async function editList(edit: (rules: AlertRule[]) => AlertRule[]) {
   if (!edited) await queryClient.invalidateQueries(rulesQuery);
 }
 
+const unlistRule = (id: string) => editList((rules) => rules.filter((rule) => rule.id !== id));
+
 const listRule = (saved: AlertRule) =>
   editList((rules) =>
     rules.some(({ id }) => id === saved.id)
@@ -19,10 +22,20 @@ const listRule = (saved: AlertRule) =>
       : [...rules, saved],
   );
 
+type EditedFields = Partial<Record<'meterId' | 'kind' | 'threshold', boolean>>;
+
+/** A threshold only means something with its kind, so the two go together. */
+const changeOf = ({ meterId, ...trigger }: RuleDraft, edited: EditedFields) => ({
+  ...(edited.meterId && { meterId }),
+  ...((edited.kind || edited.threshold) && trigger),
+});
+
 export const useSaveRule = (id?: string) =>
   useWrite({
-    mutationFn: (draft: RuleDraft) =>
-      id ? rulesService.change(id, draft) : rulesService.create({ ...draft, enabled: true }),
+    mutationFn: ({ draft, edited }: { draft: RuleDraft; edited: EditedFields }) =>
+      id
+        ? rulesService.change(id, changeOf(draft, edited))
+        : rulesService.create({ ...draft, enabled: true }),
     onSuccess: listRule,
   });
 
@@ -31,12 +44,13 @@ export const useToggleRule = () =>
     mutationFn: ({ id, enabled }: Pick<AlertRule, 'id' | 'enabled'>) =>
       rulesService.change(id, { enabled }),
     onSuccess: listRule,
+    onError: (error, { id }) => hasStatus(error, 404) && unlistRule(id),
     // Quick taps reach the server in their order.
     scope: { id: 'toggleRule' },
   });
 
 export const useDeleteRule = (id: string, onDeleted: () => void) =>
   useWrite({
-    mutationFn: () => rulesService.remove(id),
-    onSuccess: () => editList((rules) => rules.filter((rule) => rule.id !== id)).then(onDeleted),
+    mutationFn: () => rulesService.remove(id).catch(unlessGone),
+    onSuccess: () => unlistRule(id).then(onDeleted),
   });

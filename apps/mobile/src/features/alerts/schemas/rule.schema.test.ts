@@ -12,7 +12,9 @@ test.each([
   ['2500,5', 2500.5],
   ['', 'Enter a threshold in watts.'],
   ['-1', 'The threshold must be 0 W or more.'],
-  ['3 kW', 'Enter a number of watts, such as 3000.'],
+  ['3 kW', 3000],
+  ['1,1kw ', 1100],
+  ['3 kWh', 'Enter a power, such as 3000 or 3\u00a0kW.'],
   ['999999999', 'The threshold can be at most 100,000,000 W.'],
 ])('a threshold typed as "%s" is not misread', (typed, expected) => {
   expect(read('import_above', typed)).toBe(expected);

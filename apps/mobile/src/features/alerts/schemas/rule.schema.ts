@@ -12,12 +12,14 @@ import { formatWatts } from '../wording';
 
 /** The watts that were typed, or what is wrong with them. */
 function readThreshold(text: string): number | string {
-  const typed = readTypedNumber(text.replace(/\s*w\s*$/i, ''), phoneLocale());
+  const [, number = '', kilo] = /^(.*?)\s*(?:(k)(?:w|ilowatts?)?|w|watts?)?\s*$/is.exec(text) ?? [];
+  const typed = readTypedNumber(number, phoneLocale());
+  const watts = (value: string) => Number(kilo ? `${value}e3` : value);
   if (typed.kind === 'invalid') return i18n.t(`alerts:form.problems.${typed.problem}`);
   if (typed.kind === 'ambiguous')
-    return i18n.t('alerts:form.problems.ambiguous', { likelier: typed.choices[0] });
+    return i18n.t('alerts:form.problems.ambiguous', { likelier: watts(typed.choices[0]) });
   return (
-    thresholdWSchema.safeParse(Number(typed.value)).data ??
+    thresholdWSchema.safeParse(watts(typed.value)).data ??
     i18n.t('alerts:form.problems.tooLarge', { max: formatWatts(MAX_THRESHOLD_W) })
   );
 }

@@ -61,3 +61,21 @@ test('an exported file does not outlive the sign-out', async () => {
   await endSession();
   expect(file.exists).toBe(false);
 });
+
+test('days without readings are said to be so, and no bare header is shared', async () => {
+  await openSheet();
+  jest.spyOn(energyService, 'csv').mockResolvedValueOnce(Uint8Array.of(115, 13, 10));
+  fireEvent.press(screen.getByText('Export file'));
+  expect(await screen.findByText(/nothing to export/)).toBeOnTheScreen();
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('a double tap exports once', async () => {
+  const csv = jest.spyOn(energyService, 'csv').mockResolvedValue(Uint8Array.of(115, 10, 49, 10));
+  await openSheet();
+  fireEvent.press(screen.getByText('Export file'));
+  fireEvent.press(screen.getByText('Export file'));
+  await waitFor(() => expect(screen.queryByText('Export file')).toBeNull());
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+  csv.mockRestore();
+});

@@ -2,6 +2,7 @@ import { granularitySchema, type Granularity } from '@smart-meter/core/api/energ
 import type { Meter } from '@smart-meter/core/api/meters';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { FailureBanner } from '@/shared/components/FailureBanner';
 import { FieldFrame } from '@/shared/components/FieldFrame';
@@ -31,7 +32,14 @@ export function ExportSheet({
   const csv = useCsvExport(meter);
   return (
     <Sheet visible title={t('csv.title')} onClose={onClose}>
-      <DateSpanFields value={span} today={today} onChange={setSpan} />
+      <DateSpanFields
+        value={span}
+        today={today}
+        onChange={(days) => {
+          csv.reset();
+          setSpan(days);
+        }}
+      />
       <FieldFrame label={t('csv.rows')}>
         <Segments
           label={t('csv.rows')}
@@ -45,11 +53,14 @@ export function ExportSheet({
       </FieldFrame>
       <Explanation>{t('csv.about', { timezone: meter.timezone })}</Explanation>
       <FailureBanner error={csv.error} />
+      {csv.data === false && <Banner tone="warning" message={t('csv.empty')} />}
       <Button
         icon="share-outline"
         label={t('csv.action')}
         loading={csv.isPending}
-        onPress={() => csv.mutate({ span, granularity }, { onSuccess: onClose })}
+        onPress={() =>
+          csv.mutate({ span, granularity }, { onSuccess: (shared) => shared && onClose() })
+        }
       />
     </Sheet>
   );

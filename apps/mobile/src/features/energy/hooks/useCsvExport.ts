@@ -5,12 +5,17 @@ import { toApiRange, type DateSpan } from '@/lib/dates';
 import { useWrite } from '@/shared/hooks/useWrite';
 import { energyService } from '../services/energy.service';
 
+const NEWLINE = 0x0a;
+
+/** Answers false, and shares nothing, when the file would hold only its header. */
 export function useCsvExport(meter: Meter) {
   return useWrite({
     mutationFn: async ({ span, granularity }: { span: DateSpan; granularity: Granularity }) => {
       const content = await energyService.csv(meter.id, { granularity, ...toApiRange(span) });
+      if (content.indexOf(NEWLINE) === content.length - 1) return false;
       // The serial, unlike the meter's name, is safe in a file name.
       await shareCsv(`${meter.serial}_${span.first}_${span.last}_${granularity}.csv`, content);
+      return true;
     },
   });
 }

@@ -1,6 +1,7 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { StyleSheet, View } from 'react-native';
-import { formatMoment } from '@/lib/locale';
+import { zoneTimeText } from '@/lib/dates';
+import { formatMoment, otherZone } from '@/lib/locale';
 import { i18n } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
@@ -25,6 +26,9 @@ export function LiveStatus({ meter }: { meter: Meter }) {
 
 function LastUpdate({ meter }: { meter: Meter }) {
   const isLive = useIsLive(meter.id);
+  // The phone's last frame may be from before the meter's last connection.
+  const seenAtMs = meter.lastSeenAt && !isLive ? Date.parse(meter.lastSeenAt) : 0;
+  const zone = otherZone(meter.timezone);
   return (
     <AppText
       testID="last-update"
@@ -35,16 +39,18 @@ function LastUpdate({ meter }: { meter: Meter }) {
     >
       <LiveText
         meterId={meter.id}
-        read={({ frame }) => updateText(frame?.ts ?? meter.lastSeenAt, isLive)}
+        read={({ frame }) =>
+          updateText(Math.max(frame ? Date.parse(frame.ts) : 0, seenAtMs), isLive, zone)
+        }
       />
     </AppText>
   );
 }
 
-function updateText(at: string | null, withSeconds: boolean) {
-  if (at === null) return i18n.t('live:noUpdate');
-  const time = withSeconds ? clockText(Date.parse(at)) : formatMoment(at);
-  return i18n.t('live:lastUpdate', { time });
+function updateText(atMs: number, withSeconds: boolean, zone?: string) {
+  if (atMs === 0) return i18n.t('live:noUpdate');
+  const time = withSeconds ? clockText(atMs, zone) : formatMoment(atMs, zone);
+  return i18n.t('live:lastUpdate', { time: zone ? `${time} ${zoneTimeText(zone)}` : time });
 }
 
 const styles = StyleSheet.create({

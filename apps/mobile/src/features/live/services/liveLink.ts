@@ -33,6 +33,10 @@ export class LiveLink {
 
   constructor(private readonly parts: LinkParts) {}
 
+  get isReady() {
+    return this.ready;
+  }
+
   /** Starts afresh at once, whatever backoff was running. */
   connect() {
     this.failures = 0;

@@ -1,7 +1,8 @@
 import { SECOND_MS, systemClock as clock } from '@smart-meter/core/clock';
 import { AppState } from 'react-native';
 import { renewAccessToken, validAccessToken } from '@/lib/tokens';
-import { reportServerReachable, useConnectionStore } from '@/stores/connectionStore';
+import { probeServer } from '@/lib/watchConnection';
+import { useConnectionStore } from '@/stores/connectionStore';
 import {
   expireFrames,
   forgetAllFrames,
@@ -11,7 +12,7 @@ import {
 } from '@/stores/liveStore';
 import { loadFrames, saveFrames } from './frameCache';
 import { LiveLink } from './liveLink';
-import { catchUpMeterList, handleLiveMessage } from './liveMessages';
+import { createLiveInbox } from './liveInbox';
 import type { OpenLiveSocket } from './liveSocket';
 
 const SWEEP_EVERY_MS = 500;
@@ -26,6 +27,7 @@ export function startLiveSession(openSocket: OpenLiveSocket) {
   let wanted = false;
   let answeredAtMs = Infinity;
 
+  const inbox = createLiveInbox();
   const link = new LiveLink({
     clock,
     openSocket,
@@ -33,28 +35,34 @@ export function startLiveSession(openSocket: OpenLiveSocket) {
     renewToken: renewAccessToken,
     onMessage(message) {
       if (message.type === 'ready') answeredAtMs = clock.now();
-      handleLiveMessage(message, clock.now());
+      inbox.receive(message, clock.now());
     },
     onUnreachable() {
       answeredAtMs = 0;
-      reportServerReachable(false);
+      // Only calls decide on the banner. With a say for each, it would flip between their answers.
+      if (useConnectionStore.getState().serverReachable) probeServer();
     },
   });
 
   function sweep() {
     expireFrames(clock.now(), hasNetwork());
-    catchUpMeterList();
+    inbox.refreshChanged(clock.now());
     // Each meter's last frame follows `ready` at once.
     const settled = !hasNetwork() || clock.now() - answeredAtMs >= SWEEP_EVERY_MS;
-    if (settled && !useFleetStore.getState().settled) useFleetStore.setState({ settled });
+    const before = useFleetStore.getState();
+    const listening = settled && link.isReady;
+    if ((settled && !before.settled) || listening !== before.listening) {
+      useFleetStore.setState({ settled: settled || before.settled, listening });
+    }
   }
 
   function followConditions() {
+    if (wanted !== (hasNetwork() && !inBackground())) {
+      wanted = !wanted;
+      if (wanted) link.connect();
+      else link.rest();
+    }
     sweep();
-    if (wanted === (hasNetwork() && !inBackground())) return;
-    wanted = !wanted;
-    if (wanted) link.connect();
-    else link.rest();
   }
 
   const save = () => void saveFrames(lastFrames());

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { UNKNOWN } from '@/lib/figures';
 import { space } from '@/lib/theme';
 import { SearchField } from '@/shared/components/SearchField';
 import { Segments } from '@/shared/components/Segments';
@@ -10,7 +11,7 @@ interface Props {
   onQuery: (query: string) => void;
   filter: MeterFilter;
   onFilter: (filter: MeterFilter) => void;
-  counts: Record<MeterFilter, number>;
+  counts: Record<MeterFilter, number | null>;
 }
 
 export function ListControls({ query, onQuery, filter, onFilter, counts }: Props) {
@@ -22,7 +23,7 @@ export function ListControls({ query, onQuery, filter, onFilter, counts }: Props
         label={t('filter.label')}
         options={(['all', 'offline'] as const).map((value) => ({
           value,
-          label: t(`filter.${value}`, { count: counts[value] }),
+          label: t(`filter.${value}`, { total: counts[value] ?? UNKNOWN }),
         }))}
         value={filter}
         onChange={onFilter}

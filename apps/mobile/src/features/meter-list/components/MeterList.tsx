@@ -49,7 +49,13 @@ export function MeterList({ meters, onRefresh, notice }: Props) {
         }}
         ListHeaderComponent={notice}
         ListEmptyComponent={
-          controls.counts.all > 0 ? (
+          controls.counts.all > 0 && controls.counts.offline === null ? (
+            <EmptyState
+              icon="cloud-offline-outline"
+              title={t('unheard.title')}
+              message={t('unheard.message')}
+            />
+          ) : controls.counts.all > 0 ? (
             <EmptyState
               icon="checkmark-circle-outline"
               title={t('allLive.title')}

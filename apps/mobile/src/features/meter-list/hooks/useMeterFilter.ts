@@ -24,7 +24,7 @@ const sortedOptions = (meters: readonly Meter[]) =>
 export function useMeterFilter(meters: readonly Meter[]) {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<MeterFilter>('all');
-  const liveIds = useFleetStore((fleet) => (fleet.settled ? fleet.liveIds : null));
+  const liveIds = useFleetStore((fleet) => (fleet.listening ? fleet.liveIds : null));
   const typed = useDeferredValue(query);
 
   const options = sortedOptions(meters);
@@ -37,7 +37,7 @@ export function useMeterFilter(meters: readonly Meter[]) {
       onQuery: setQuery,
       filter,
       onFilter: setFilter,
-      counts: { all: found.length, offline: offline.length },
+      counts: { all: found.length, offline: liveIds && offline.length },
     },
   };
 }

@@ -9,8 +9,8 @@ export function useRestartHistory(meterId: string) {
   return useWrite({
     mutationFn: () => metersService.restartHistory(meterId),
     onSuccess: (meter) => {
-      rememberMeter(meter);
       void queryClient.resetQueries({ queryKey: queryKeys.meter(meterId) });
+      rememberMeter(meter);
     },
   });
 }

@@ -1,10 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 import type { Meter } from '@smart-meter/core/api/meters';
+import { RequestFailure } from '@/lib/failure';
 import { queryClient } from '@/lib/queryClient';
 import { queryKeys } from '@/lib/queryKeys';
 import { metersService } from './meters.service';
 
-/** The list is the one cached copy of every meter, so each of them opens without a network. */
 export const metersQuery = queryOptions({
   queryKey: queryKeys.meters,
   queryFn: async ({ signal }) => {
@@ -14,6 +14,20 @@ export const metersQuery = queryOptions({
     return meters;
   },
 });
+
+/** A list's copy of the meter and its age, so that a meter opens at once, and without a network. */
+function listedMeter(meterId: string) {
+  const list = queryClient.getQueryState(metersQuery.queryKey);
+  return { meter: list?.data?.find(({ id }) => id === meterId), atMs: list?.dataUpdatedAt };
+}
+
+export const meterQuery = (meterId: string) =>
+  queryOptions({
+    queryKey: queryKeys.ofMeter(meterId, 'record'),
+    queryFn: () => metersService.get(meterId),
+    initialData: () => listedMeter(meterId).meter,
+    initialDataUpdatedAt: () => listedMeter(meterId).atMs,
+  });
 
 function cachedMeterIds() {
   const listed = queryClient.getQueryData<Meter[]>(queryKeys.meters) ?? [];
@@ -27,8 +41,14 @@ function cachedMeterIds() {
 
 function dropMeterData(meterId: string) {
   for (const query of queryClient.getQueryCache().findAll({ queryKey: queryKeys.meter(meterId) })) {
-    // Resetting also empties a screen that shows the data; removing would not.
-    query.reset();
+    void query.cancel({ silent: true });
+    // This also empties a screen that shows the data; removing the query would not.
+    query.setState({
+      data: undefined,
+      status: 'error',
+      fetchStatus: 'idle',
+      error: new RequestFailure('not_found', 404),
+    });
   }
   for (const key of [queryKeys.alertRules, queryKeys.alertEvents]) {
     queryClient.setQueryData<{ meterId: string }[]>(key, (rows) =>
@@ -43,8 +63,9 @@ function editList(edit: (meters: Meter[]) => Meter[]) {
   if (queryClient.isFetching(metersQuery) > 0) void queryClient.invalidateQueries(metersQuery);
 }
 
-/** Puts a new or changed meter in the list. */
+/** Takes in a new or changed meter. */
 export function rememberMeter(meter: Meter) {
+  queryClient.setQueryData(meterQuery(meter.id).queryKey, meter);
   editList((meters) =>
     meters.some(({ id }) => id === meter.id)
       ? meters.map((listed) => (listed.id === meter.id ? meter : listed))

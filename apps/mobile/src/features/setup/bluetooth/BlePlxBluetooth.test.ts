@@ -111,18 +111,19 @@ describe('Android', () => {
     expect(request.mock.calls).toEqual([[permissions]]);
   });
 
-  it.each([
-    ['denied', { prompt: 'explaining' }],
-    ['never_ask_again', { obstacle: 'denied' }],
-  ])('notices the answer %s, which the library never reports', async (answer, nextTime) => {
-    onAndroid(34, answer);
-    const first = await start();
-    expect(first.wizard.getState().obstacle).toBe('denied');
-    first.wizard.act({ type: 'cancel' });
-    first.wizard.start();
-    await pass(100);
-    expect(first.wizard.getState()).toMatchObject(nextTime);
-  });
+  // A dismissed prompt also answers never_ask_again.
+  it.each(['denied', 'never_ask_again'])(
+    'notices the answer %s, and asks again next time',
+    async (answer) => {
+      onAndroid(34, answer);
+      const first = await start();
+      expect(first.wizard.getState().obstacle).toBe('denied');
+      first.wizard.act({ type: 'cancel' });
+      first.wizard.start();
+      await pass(100);
+      expect(first.wizard.getState()).toMatchObject({ prompt: 'explaining' });
+    },
+  );
 
   it('goes on when the permission is given in Settings', async () => {
     const { granted } = onAndroid(34, 'never_ask_again');

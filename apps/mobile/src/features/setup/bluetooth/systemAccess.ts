@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import type { BluetoothProblem } from './port';
 
-/** Set once the system will not ask again, which neither system lets an app find out quietly. */
+/** Set once iOS has asked, which it does not let an app find out quietly. */
 const ANSWERED_KEY = 'bluetooth-permission-answered';
 
 const isAnswered = async () => (await AsyncStorage.getItem(ANSWERED_KEY)) !== null;
@@ -17,21 +17,18 @@ function androidPermissions() {
 }
 
 /** `settled` means that the Bluetooth library may be started without making the system ask. */
-export async function permissionState(): Promise<'unasked' | 'denied' | 'settled'> {
+export async function permissionState(): Promise<'unasked' | 'settled'> {
   if (Platform.OS !== 'android') return (await isAnswered()) ? 'settled' : 'unasked';
 
   const granted = await Promise.all(androidPermissions().map((p) => PermissionsAndroid.check(p)));
-  if (granted.every(Boolean)) return 'settled';
-  return (await isAnswered()) ? 'denied' : 'unasked';
+  return granted.every(Boolean) ? 'settled' : 'unasked';
 }
 
 /** iOS asks by itself when the library starts. On Android the library asks for nothing. */
 export async function requestPermission() {
-  if (Platform.OS === 'android') {
-    const answers = await PermissionsAndroid.requestMultiple(androidPermissions());
-    if (!Object.values(answers).includes(PermissionsAndroid.RESULTS.NEVER_ASK_AGAIN)) return;
-  }
-  await AsyncStorage.setItem(ANSWERED_KEY, 'yes');
+  // Android's answer is not kept: a prompt that was only dismissed also reads "never ask again".
+  if (Platform.OS === 'android') await PermissionsAndroid.requestMultiple(androidPermissions());
+  else await AsyncStorage.setItem(ANSWERED_KEY, 'yes');
 }
 
 const ANDROID_SETTINGS: Partial<Record<BluetoothProblem, string>> = {

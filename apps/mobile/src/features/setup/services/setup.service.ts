@@ -3,8 +3,8 @@ import { forgetMeter, rememberMeter } from '@/features/meters/services/meterCach
 import { metersService } from '@/features/meters/services/meters.service';
 import { hasCode, hasStatus, RequestFailure } from '@/lib/failure';
 import { http } from '@/lib/http';
-import { phoneTimeZone } from '@/lib/locale';
 import { routes } from '@/lib/routes';
+import { phoneTimeZone } from '@/lib/timeZones';
 import { ServerFailure, type SetupServer } from '../machine/ports';
 
 function rethrow(error: unknown): never {

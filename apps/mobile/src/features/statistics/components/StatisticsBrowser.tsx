@@ -6,6 +6,7 @@ import { ExportButton } from '@/features/energy/components/ExportButton';
 import { PendingPage } from '@/shared/components/PendingPage';
 import { spanOf } from '@/lib/dates';
 import { radius, space } from '@/lib/theme';
+import { AsOf } from '@/shared/components/AsOf';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { Page } from '@/shared/components/Page';
 import { Segments } from '@/shared/components/Segments';
@@ -54,6 +55,7 @@ export function StatisticsBrowser({ meter }: { meter: Meter }) {
         />
       </View>
       <PeriodStepper unit={unit} date={date} today={today} onChange={setDate} />
+      <AsOf query={buckets} />
       {buckets.data && <StatisticsCard meter={meter} data={buckets.data} view={view} unit={unit} />}
       {!buckets.data && buckets.isError && (
         <ErrorState error={buckets.error} onRetry={buckets.refetch} />

@@ -12,7 +12,6 @@ import { i18n } from '@/lib/i18n';
 import { typography } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { useRoom } from '@/shared/hooks/useRoom';
-import { useIsOffline } from '@/stores/connectionStore';
 import { useFleetStore } from '@/stores/liveStore';
 
 function sentenceFor(meter: Meter, figures: MeterFigures) {
@@ -31,8 +30,7 @@ export function FlowSentence({ meter }: { meter: Meter }) {
   const isLive = useIsLive(meter.id);
   const spoken = useSpokenFigures(meter.id);
   // The meter is not to blame until the server has had its say.
-  const settled = useFleetStore((fleet) => fleet.settled);
-  const culprit = useIsOffline() || !settled ? 'phone' : 'meter';
+  const culprit = useFleetStore((fleet) => fleet.listening) ? 'meter' : 'phone';
   const staleText = t(spoken ? `stale.${culprit}` : `stale.${culprit}Unheard`);
   return (
     <View

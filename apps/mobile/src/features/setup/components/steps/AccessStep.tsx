@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -32,6 +33,15 @@ export function AccessStep({ prompt }: StateOf<'access'>) {
             loading={prompt !== 'explaining'}
             onPress={() => wizard.act({ type: 'allow' })}
           />
+          {/* Android does not tell whether it would still show its prompt. */}
+          {Platform.OS === 'android' && (
+            <Button
+              compact
+              variant="plain"
+              label={t('openSettings')}
+              onPress={() => wizard.ports.bluetooth.openSettings('denied')}
+            />
+          )}
         </>
       }
     >
