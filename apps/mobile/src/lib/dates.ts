@@ -62,4 +62,4 @@ export function spanOf(unit: DateUnit, date: string, today: string): DateSpan {
 export const zoneTimeText = (timeZone: string) =>
   timeZone === 'UTC'
     ? timeZone
-    : i18n.t('zoneTime', { city: timeZone.split('/').at(-1)?.replaceAll('_', ' ') });
+    : i18n.t('zoneTime', { city: timeZone.replace(/.*\//, '').replaceAll('_', ' ') });

@@ -1,11 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { DAY_MS, SECOND_MS } from '@smart-meter/core/clock';
-import { RequestFailure } from './failure';
+import { hasCode } from './failure';
 
 export const CACHE_LIFETIME_MS = 21 * DAY_MS;
-
-const isServerFault = (error: unknown) =>
-  error instanceof RequestFailure && (error.status ?? 0) >= 500;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -14,7 +11,8 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       staleTime: 30 * SECOND_MS,
       gcTime: CACHE_LIFETIME_MS,
-      retry: (failures, error) => failures < 1 && isServerFault(error),
+      retry: (failures, error) =>
+        failures < 1 && (hasCode(error, 'internal') || hasCode(error, 'unavailable')),
     },
     // A finished mutation is dropped at once, since its variables may hold a password.
     mutations: { networkMode: 'always', gcTime: 0 },

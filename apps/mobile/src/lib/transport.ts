@@ -23,9 +23,8 @@ transport.interceptors.response.use(
     const response = isAxiosError(error) ? error.response : undefined;
     const body = errorBodySchema.safeParse(response?.data).data;
     // A proxy answers in its own format, and with a 5xx when it cannot reach the server either.
-    const reached = response !== undefined && (body !== undefined || response.status < 500);
-    reportServerReachable(reached);
-    if (!reached) throw new RequestFailure('unreachable');
+    reportServerReachable(response !== undefined && (body !== undefined || response.status < 500));
+    if (!response) throw new RequestFailure('unreachable');
     throw new RequestFailure(
       body?.code ?? `http_${response.status}`,
       response.status,

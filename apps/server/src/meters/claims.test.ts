@@ -175,3 +175,10 @@ test('a Wi-Fi password sent by mistake is refused, and neither echoed nor logged
   }
   expect(server.logs.join('')).not.toContain(password);
 });
+
+test('a phone that knows no zone still adds the meter, whose owner is then asked', async () => {
+  const [user, meter] = await userAndMeter();
+  const claimed = { ...(await provenClaim(user, meter)), timezone: undefined };
+  const { body } = await user.post('/meters', claimed);
+  expect(body).toMatchObject({ timezone: 'UTC', timezoneAssumed: true });
+});

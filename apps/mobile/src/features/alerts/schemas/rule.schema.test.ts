@@ -15,7 +15,7 @@ test.each([
   ['3 kW', 3000],
   ['1,1kw ', 1100],
   ['3 kWh', 'Enter a power, such as 3000 or 3\u00a0kW.'],
-  ['999999999', 'The threshold can be at most 100,000,000 W.'],
+  ['999999999', 'The threshold can be at most 100,000,000\u00a0W.'],
 ])('a threshold typed as "%s" is not misread', (typed, expected) => {
   expect(read('import_above', typed)).toBe(expected);
 });
