@@ -250,6 +250,7 @@ export const setupTexts = {
     },
     name: 'Meter name',
     nameInvalid: 'Enter a name of up to {{max}} characters.',
+    zoneMissing: 'Choose the meter’s time zone. This phone does not say which it is in.',
     zoneHint: 'Days and months are counted in this zone.',
     tariff: 'Tariff',
     tariffHint: 'Optional: you can set it later.',

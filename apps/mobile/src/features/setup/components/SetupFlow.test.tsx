@@ -1,5 +1,6 @@
 import { phone } from '../testing/fakeBlePlx';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 import { Linking } from 'react-native';
 import { fakeBackend } from '@/testing/fakeBackend';
 import { refuse } from '@/testing/memory-api/state';
@@ -181,9 +182,25 @@ it('saves nothing while a price is missing, and never puts the serial over a sav
   backend.on('PUT /meters/:id/tariff', () => refuse('internal'));
   fireEvent.changeText(screen.getByLabelText('Import price'), '0.31');
   await tap('Finish');
-  await see(/server has a problem/);
+  await see(/did not confirm this/);
   fireEvent.press(screen.getByLabelText('Back'));
   await tap('Discard');
   await tap('Keep its present network');
   expect(screen.getByLabelText('Meter name')).toHaveDisplayValue('Barn');
 });
+
+it.each(['GMT+05:30', 'Etc/Unknown'])(
+  'adds a meter from a phone in %s, and asks for its zone',
+  async (timeZone) => {
+    jest.mocked(getCalendars).mockReturnValue([{ timeZone }]);
+    const { record } = await bringOnline();
+    await tap('Finish');
+    await see(/Choose the meter’s time zone/);
+    fireEvent.press(screen.getByLabelText(/^Time zone/));
+    fireEvent.changeText(screen.getByLabelText('Search'), 'India');
+    await tap('Asia/Kolkata');
+    await tap('Finish');
+    await passInApp(500);
+    expect(record()!.timezone).toBe('Asia/Kolkata');
+  },
+);

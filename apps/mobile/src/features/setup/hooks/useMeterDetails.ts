@@ -11,7 +11,7 @@ export function useMeterDetails(meter: Meter, onSaved: () => void) {
   const tariff = useSimpleTariff(meter);
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(meterDetailsSchema),
-    defaultValues: { name: meter.name, timezone: meter.timezone },
+    defaultValues: { name: meter.name, timezone: meter.timezoneAssumed ? '' : meter.timezone },
   });
 
   const save = (withTariff: boolean) =>

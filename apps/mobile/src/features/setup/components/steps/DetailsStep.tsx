@@ -54,11 +54,12 @@ export function DetailsStep({ meter: arrived }: StateOf<'online'>) {
         <Controller
           control={control}
           name="timezone"
-          render={({ field }) => (
+          render={({ field, fieldState }) => (
             <TimeZoneField
               value={field.value}
               onChange={field.onChange}
               hint={t('details.zoneHint')}
+              error={fieldState.error && t('details.zoneMissing')}
             />
           )}
         />
