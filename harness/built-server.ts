@@ -98,8 +98,8 @@ export async function cpuSeconds(pid: number): Promise<number> {
   return seconds;
 }
 
-/** Resident memory of a process. Linux only. */
-export async function residentMiB(pid: number) {
+/** Resident memory of a process: now, or with `VmHWM` the most that it has had. Linux only. */
+export async function residentMiB(pid: number, field: 'VmRSS' | 'VmHWM' = 'VmRSS') {
   const status = await readFile(`/proc/${pid}/status`, 'utf8');
-  return Number(/VmRSS:\s*(\d+)/.exec(status)?.[1]) / 1024;
+  return Number(new RegExp(`${field}:\\s*(\\d+)`).exec(status)?.[1]) / 1024;
 }

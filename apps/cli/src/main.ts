@@ -4,6 +4,7 @@ import manifest from '../../../package.json' with { type: 'json' };
 import { registerDemo } from './commands/demo';
 import { registerFactory } from './commands/factory';
 import { registerData } from './commands/data';
+import { registerImport } from './commands/import';
 import { registerMeter } from './commands/meter';
 import { registerServe } from './commands/serve';
 import { registerSimulate } from './commands/simulate';
@@ -19,12 +20,13 @@ registerDemo(program);
 registerServe(program);
 registerUser(program);
 registerMeter(program);
+registerImport(program);
 registerData(program);
 registerFactory(program);
 registerSimulate(program);
 
 for (const command of program.commands) {
-  if (!['user', 'meter', 'backup', 'restore'].includes(command.name())) continue;
+  if (!['user', 'meter', 'import', 'backup', 'restore'].includes(command.name())) continue;
   command.addHelpText(
     'afterAll',
     '\nSet DATA_DIR (./data) or DATABASE_URL as the server has them.',

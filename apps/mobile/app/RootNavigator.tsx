@@ -10,6 +10,7 @@ import { SignInPage } from './(auth)/SignInPage';
 import { TabNavigator } from './(tabs)/TabNavigator';
 import { coveredScreens } from './coveredScreens';
 import { linking } from './linking';
+import { ImportPage } from './meter/ImportPage';
 import { InsightsPage } from './meter/InsightsPage';
 import { DashboardPage } from './meter/DashboardPage';
 import { InstallerSettingsPage } from './meter/InstallerSettingsPage';
@@ -52,6 +53,7 @@ export function RootNavigator() {
             <Stack.Screen name="Tariff" component={TariffPage} />
             <Stack.Screen name="MeterSettings" component={MeterSettingsPage} />
             <Stack.Screen name="InstallerSettings" component={InstallerSettingsPage} />
+            <Stack.Screen name="Import" component={ImportPage} />
             <Stack.Screen name="Setup" component={MeterSetupPage} />
           </>
         ) : (

@@ -20,6 +20,7 @@ export const linking: LinkingOptions<StackParams> = {
       Insights: 'meters/:meterId/insights',
       Tariff: 'meters/:meterId/tariff',
       InstallerSettings: 'meters/:meterId/installer',
+      Import: 'meters/:meterId/import',
       MeterSettings: 'meters/:meterId/settings',
     },
   },

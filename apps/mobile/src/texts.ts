@@ -3,6 +3,7 @@ import { alertsTexts } from '@/features/alerts/texts';
 import { authTexts } from '@/features/auth/texts';
 import { dashboardTexts } from '@/features/dashboard/texts';
 import { energyTexts } from '@/features/energy/texts';
+import { importsTexts } from '@/features/imports/texts';
 import { insightsTexts } from '@/features/insights/texts';
 import { liveTexts } from '@/features/live/texts';
 import { meterListTexts } from '@/features/meter-list/texts';
@@ -22,6 +23,7 @@ const english = {
   auth: authTexts,
   dashboard: dashboardTexts,
   energy: energyTexts,
+  imports: importsTexts,
   insights: insightsTexts,
   live: liveTexts,
   meterList: meterListTexts,

@@ -11,6 +11,7 @@ export { batchesOf } from './db/database';
 export { sqliteFileIn } from './db/sqlite';
 export { rollUpClosedMonths } from './energy/closed-months';
 export { createLogWriter } from './history/log-writer';
+export { applyImport, removeImport, startImport } from './imports/imports';
 export { enrollMeters } from './meters/enroll';
 export { readEnrollFile } from './meters/enroll-file';
 export { presentMeters } from './meters/meter-store';

@@ -91,6 +91,35 @@ test('the commands work before the first start and beside a running server', asy
   await restored.stop();
 });
 
+test('`import` asks what is in doubt, reaches a running server, and can be undone', async () => {
+  const { folder, run, serve } = await installation();
+  await run(['user', 'add', EMAIL], 'a few words');
+  const [meters, file] = [join(folder, 'meters.jsonl'), join(folder, 'past.csv')];
+  const keys = { ingestKey: 'a'.repeat(64), claimKey: 'b'.repeat(64) };
+  await writeFile(meters, JSON.stringify({ serial: 'SM-1', channels: 1, ...keys, owner: EMAIL }));
+  await run(['meter', 'enroll', meters]);
+  await writeFile(file, 'Tag;Bezug\u001b[2J (kWh)\n01.06.2020;5,5\n02.06.2020;4');
+  const server = await serve();
+  const api = apiClient(() => server.url, (await run(['user', 'token', EMAIL])).out.trim());
+  const [{ id }] = (await api.get('/meters')).body;
+  const importWh = async () =>
+    (await api.get(`/meters/${id}/summary?from=2020-01-01&to=2021-01-01`)).body.importWh;
+
+  const asked = await run(['import', 'sm-1', file]);
+  expect(asked).toMatchObject({
+    status: 1,
+    err: expect.stringContaining('--answer column_1=import|'),
+  });
+  expect(asked.err).not.toContain('\u001b');
+  expect(await importWh()).toBe(0);
+
+  const { out } = await run(['import', 'SM-1', file, '--answer', 'column_1=import']);
+  expect(out).toContain('Import: 9.5 kWh. Export: unknown.');
+  expect(await importWh()).toBe(9500);
+  await run(/smart-meter (.*)/.exec(out)![1]!.split(' '));
+  expect(await importWh()).toBe(0);
+});
+
 test('first commands that start together do not trip over the migrations', async () => {
   const { run } = await installation();
   const adding = [1, 2, 3].map((n) => run(['user', 'add', `${n}@example.com`], 'a few words'));

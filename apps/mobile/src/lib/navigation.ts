@@ -14,6 +14,7 @@ export type StackParams = {
   /** `confirm` asks a new owner to check the prices; `correct` opens the entry of that date. */
   Tariff: { meterId: string; confirm?: boolean; correct?: string };
   MeterSettings: { meterId: string };
+  Import: { meterId: string };
   InstallerSettings: { meterId: string };
   /** With `meterId`, gives that meter a new Wi-Fi network, or resumes its unfinished setup. */
   Setup: { meterId?: string; resume?: boolean } | undefined;

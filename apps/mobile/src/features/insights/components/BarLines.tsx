@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { FigureLine } from '@/shared/components/FigureLine';
 import { space, type ColorName } from '@/lib/theme';
-import { AmountBar } from './AmountBar';
+import { AmountBar } from '@/shared/components/AmountBar';
 
 interface Line {
   label: string;

@@ -7,7 +7,7 @@ import { dateText } from '@/lib/dates';
 import { moneyText, shareText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import type { InsightProps } from '../types';
-import { AmountBar } from './AmountBar';
+import { AmountBar } from '@/shared/components/AmountBar';
 import { Fact } from './Fact';
 import { PaybackSheet } from './PaybackSheet';
 

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { ImportSteps } from '@/features/imports/components/ImportSteps';
+import { useMeter } from '@/features/meters/hooks/useMeter';
+import type { PageProps } from '@/lib/navigation';
+import { PendingPage } from '@/shared/components/PendingPage';
+
+export function ImportPage({ route }: PageProps<'Import'>) {
+  const { t } = useTranslation('imports');
+  const query = useMeter(route.params.meterId);
+  if (!query.data) return <PendingPage title={t('title')} queries={[query]} />;
+  return <ImportSteps meter={query.data} />;
+}
