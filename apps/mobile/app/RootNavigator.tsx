@@ -11,6 +11,8 @@ import { TabNavigator } from './(tabs)/TabNavigator';
 import { coveredScreens } from './coveredScreens';
 import { linking } from './linking';
 import { ImportPage } from './meter/ImportPage';
+import { BillLinesPage } from './meter/BillLinesPage';
+import { BillPage } from './meter/BillPage';
 import { InsightsPage } from './meter/InsightsPage';
 import { DashboardPage } from './meter/DashboardPage';
 import { InstallerSettingsPage } from './meter/InstallerSettingsPage';
@@ -51,6 +53,8 @@ export function RootNavigator() {
             <Stack.Screen name="Statistics" component={StatisticsPage} />
             <Stack.Screen name="Insights" component={InsightsPage} />
             <Stack.Screen name="Tariff" component={TariffPage} />
+            <Stack.Screen name="Bill" component={BillPage} />
+            <Stack.Screen name="BillLines" component={BillLinesPage} />
             <Stack.Screen name="MeterSettings" component={MeterSettingsPage} />
             <Stack.Screen name="InstallerSettings" component={InstallerSettingsPage} />
             <Stack.Screen name="Import" component={ImportPage} />

@@ -1,6 +1,7 @@
 import { accountTexts } from '@/features/account/texts';
 import { alertsTexts } from '@/features/alerts/texts';
 import { authTexts } from '@/features/auth/texts';
+import { billsTexts } from '@/features/bills/texts';
 import { dashboardTexts } from '@/features/dashboard/texts';
 import { energyTexts } from '@/features/energy/texts';
 import { importsTexts } from '@/features/imports/texts';
@@ -9,6 +10,7 @@ import { liveTexts } from '@/features/live/texts';
 import { meterListTexts } from '@/features/meter-list/texts';
 import { meterSettingsTexts } from '@/features/meter-settings/texts';
 import { metersTexts } from '@/features/meters/texts';
+import { pricesTexts } from '@/features/prices/texts';
 import { setupTexts } from '@/features/setup/texts';
 import { statisticsTexts } from '@/features/statistics/texts';
 import { tariffsTexts } from '@/features/tariffs/texts';
@@ -21,6 +23,7 @@ const english = {
   account: accountTexts,
   alerts: alertsTexts,
   auth: authTexts,
+  bills: billsTexts,
   dashboard: dashboardTexts,
   energy: energyTexts,
   imports: importsTexts,
@@ -29,6 +32,7 @@ const english = {
   meterList: meterListTexts,
   meterSettings: meterSettingsTexts,
   meters: metersTexts,
+  prices: pricesTexts,
   setup: setupTexts,
   statistics: statisticsTexts,
   tariffs: tariffsTexts,

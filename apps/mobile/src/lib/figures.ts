@@ -25,6 +25,10 @@ export const moneyText = (amount: string | null, currency: string | null) =>
 export const priceText = (price: string, currency: string) =>
   formatPrice(price, currency, phoneLocale());
 
+/** A price that was worked out, such as a mean, to the digits that a bill would print. */
+export const unitPriceText = (price: string, currency: string) =>
+  priceText(Number(price).toFixed(6), currency);
+
 export const shareText = (fraction: number | null) =>
   fraction === null ? UNKNOWN : formatShare(fraction, phoneLocale());
 

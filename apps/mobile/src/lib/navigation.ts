@@ -11,8 +11,15 @@ export type StackParams = {
   Phase: { meterId: string; phase: Phase };
   Statistics: { meterId: string };
   Insights: { meterId: string };
-  /** `confirm` asks a new owner to check the prices; `correct` opens the entry of that date. */
-  Tariff: { meterId: string; confirm?: boolean; correct?: string };
+  /**
+   * `confirm` asks a new owner to check the prices; `correct` opens the entry of that date; `from`
+   * and the exclusive `until` ask for the prices of a past period.
+   */
+  Tariff: { meterId: string; confirm?: boolean; correct?: string; from?: string; until?: string };
+  Bill: { meterId: string };
+  BillLines: { meterId: string; from: string };
+  WhatIf: { meterId: string };
+  OtherPlan: { meterId: string };
   MeterSettings: { meterId: string };
   Import: { meterId: string };
   InstallerSettings: { meterId: string };

@@ -10,7 +10,7 @@ import {
   toTypedText,
   type TypedNumber,
 } from '@smart-meter/core/money/typed-number';
-import { priceSchema } from '@smart-meter/core/tariff/price';
+import { kWhSchema, priceSchema } from '@smart-meter/core/tariff/price';
 import * as z from 'zod';
 import { numberText, priceText } from './figures';
 import { i18n } from './i18n';
@@ -38,7 +38,7 @@ const NUMBER_KINDS = {
   dailyCharge: { read: readTypedDailyCharge, limits: priceSchema, show: priceText },
   amount: { read: readTypedAmount, limits: amountSchema, show: priceText },
   demandPrice: { ...plainNumber(priceSchema), show: priceText },
-  kWh: plainNumber(priceSchema),
+  kWh: plainNumber(kWhSchema),
   kW: plainNumber(priceSchema),
   percent: plainNumber(upTo(100)),
   factor: plainNumber(upTo(100)),

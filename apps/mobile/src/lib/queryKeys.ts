@@ -7,6 +7,8 @@ export const queryKeys = {
   alertRules: ['alertRules'],
   alertEvents: ['alertEvents'],
   notificationPermission: ['notificationPermission'],
+  priceSeries: ['priceSeries'],
+  holidays: (query: unknown) => ['holidays', query] as const,
   everyMeter: ['meter'],
   /** Every key about one meter starts with this, so that its data can be dropped at once. */
   meter,

@@ -71,7 +71,7 @@ export const commonTexts = {
       dailyCharge: '$t(number.limits.price)',
       amount: 'Use at most 12 digits before the decimal mark and 6 after it.',
       demandPrice: '$t(number.limits.price)',
-      kWh: '$t(number.limits.price)',
+      kWh: 'Use at most 9 digits before the decimal mark and 3 after it.',
       kW: '$t(number.limits.price)',
       percent: 'Enter 100 or less.',
       factor: 'Enter 100 or less.',

@@ -14,6 +14,7 @@ const DESTINATIONS = [
   'Statistics',
   'Insights',
   'Tariff',
+  'Bill',
   'MeterSettings',
   'InstallerSettings',
   'Setup',

@@ -1,4 +1,10 @@
 export const metersTexts = {
+  zone: {
+    title: 'Which time zone is this meter in?',
+    message: 'Until you say, its days, time windows and bills are counted in UTC.',
+    use: 'Use {{zone}}',
+    choose: 'Choose a zone',
+  },
   redeem: {
     title: 'Take over a meter',
     intro:

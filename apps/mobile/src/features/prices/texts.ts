@@ -1,0 +1,27 @@
+export const pricesTexts = {
+  now: '{{price}} per\u00a0kWh now',
+  importPrice: { rises: 'Rises to {{price}} {{when}}', falls: 'Falls to {{price}} {{when}}' },
+  exportPrice: {
+    rises: 'Export rises to {{price}} {{when}}',
+    falls: 'Export falls to {{price}} {{when}}',
+  },
+  when: { today: 'at {{time}}', tomorrow: 'tomorrow at {{time}}', later: 'on {{day}} at {{time}}' },
+  tier: 'Tier {{tier}}',
+  beforeTax: 'Before tax',
+  noMarketPrice: 'No market price for this hour',
+  levels: { high: 'High', low: 'Low' },
+  shading: { high: 'High price', low: 'Low price' },
+  reasons: {
+    tier_crossed: 'Your bill moved into another tier.',
+    tier_avoided: 'Without solar, your bill would have moved into another tier.',
+    netted: 'Export and import cancel each other on your bill.',
+    banked: 'Export went into your kWh bank, and saves money once it is used.',
+    bank_used: 'Your kWh bank covered import.',
+    bank_paid_out: 'Your kWh bank was paid out for the year.',
+    credited: 'Earnings became a credit, which saves money once it is used.',
+    credit_used: 'Earlier credit paid for import.',
+    new_peak: 'A new peak raised your demand charge.',
+    peak_avoided: 'Without solar, a new peak would have raised your demand charge.',
+    minimum: 'Your bill is at its minimum, so using less saves nothing more.',
+  },
+} as const;
