@@ -15,6 +15,7 @@ import { setupTexts } from '@/features/setup/texts';
 import { statisticsTexts } from '@/features/statistics/texts';
 import { tariffsTexts } from '@/features/tariffs/texts';
 import { wiringTexts } from '@/features/wiring/texts';
+import { whatIfTexts } from '@/features/what-if/texts';
 import { i18n } from '@/lib/i18n';
 import { commonTexts } from '@/lib/texts';
 
@@ -36,6 +37,7 @@ const english = {
   setup: setupTexts,
   statistics: statisticsTexts,
   tariffs: tariffsTexts,
+  whatIf: whatIfTexts,
   wiring: wiringTexts,
 };
 

@@ -1,0 +1,72 @@
+export const whatIfTexts = {
+  title: 'What if',
+  aYear: 'a year',
+  inDays_one: 'in {{count}}\u00a0day',
+  inDays_other: 'in {{count}}\u00a0days',
+  wouldSave: 'You would save, {{period}}',
+  wouldCost: 'You would pay more, {{period}}',
+  actual: 'Your bills',
+  empty: {
+    title: 'Nothing to try yet',
+    message: 'Changes are tried on your own bills, which take a tariff and some readings.',
+  },
+  basis: {
+    year: 'Tried on your own readings of {{period}}.',
+    short_one: 'Only {{count}} day to go on',
+    short_other: 'Only {{count}} days to go on',
+    shortMessage:
+      'That is less than a year, and seasons differ. The figures are for these days alone.',
+  },
+  plan: {
+    title: 'Another plan',
+    detail: 'Enter an offer, and see your bills under it',
+    intro:
+      'This starts from your tariff. Change what the other plan does differently; nothing here is saved.',
+    compare: 'Compare with my bills',
+    result: 'On this plan',
+    changed: 'On this plan',
+    bills: 'Each bill on this plan',
+  },
+  battery: {
+    title: 'A battery',
+    size: '{{size}}\u00a0kWh',
+    saves: '{{money}} {{period}}',
+    costs: '{{money}} more {{period}}',
+    payback: 'Pays back in {{years}}\u00a0years',
+    savesUpTo: 'It would save up to {{money}} {{period}}.',
+    savesNothing:
+      'It would save nothing: your export is already worth as much as the import that a battery replaces.',
+    quickest: '{{size}}\u00a0kWh pays back soonest, in {{years}}\u00a0years.',
+    tooSlow:
+      'Even the best size takes {{years}}\u00a0years to pay back, longer than most batteries last.',
+    method:
+      'It charges from your export, covers your import, and gives back {{percent}}\u00a0% of what it takes in.',
+    needsYear: 'Payback needs a whole year of readings.',
+    needsExport: 'A battery charges from export, and this meter has measured none.',
+    enterPrice: 'Enter a price for the payback',
+    change: 'Change price or size',
+  },
+  quote: {
+    title: 'Your battery',
+    costPerKWh: 'Price for each kWh of capacity',
+    costPerKWhHint: 'From a quote: its price divided by its size.',
+    installation: 'Installation',
+    installationHint: 'What it costs whatever the size, less any grant.',
+    capacityKWh: 'Another size',
+    capacityKWhHint: 'Tried with the rest',
+    powerKW: 'Power',
+    powerKWHint: 'Or half the size',
+    roundTripPercent: 'Round-trip efficiency',
+    roundTripPercentHint: 'The share that comes back out.',
+    notPercent: 'Enter a percentage, such as 90.',
+    tooLarge: 'That is larger than can be tried.',
+    keep: 'Work it out',
+  },
+  panels: {
+    title: 'More panels',
+    size: 'How many more',
+    changed: 'With more panels',
+    method: 'Facing the same way as yours, with no limit on the inverter or on export.',
+    needsSolar: 'More panels can be tried where the meter measures solar.',
+  },
+} as const;
