@@ -12,6 +12,7 @@ import type { ServerContext } from './context';
 import { watchOtherWriters } from './background/other-writers';
 import type { LogWriter } from './history/log-writer';
 import type { Limits } from './http/limits';
+import { Greetings } from './ingest/greetings';
 import { MeterLinks } from './ingest/meter-links';
 import { OFFLINE_CHECK_MS, OfflineWatch } from './ingest/offline-watch';
 import { Presence } from './ingest/presence';
@@ -38,9 +39,10 @@ export function startRealtime(context: ServerContext, parts: Parts) {
   const nodeId = randomUUID();
   const relay = new FrameRelay<PhoneLink>(context, nodeId);
   const presence = new Presence(context, feeds);
+  const greetings = new Greetings(context);
   const powerAlerts = new PowerAlerts(context);
   const offlineWatch = new OfflineWatch(context, feeds);
-  const linkServices = { context, feeds, relay, presence, powerAlerts, logWriter };
+  const linkServices = { context, feeds, relay, presence, greetings, powerAlerts, logWriter };
   const meters = new MeterLinks(linkServices, limits, nodeId);
   const phones = new PhoneLinks({ context, feeds, relay, accessTokens, limits });
 
@@ -65,6 +67,7 @@ export function startRealtime(context: ServerContext, parts: Parts) {
   return async () => {
     await Promise.all([closeSockets(), ...stopJobs.map((stop) => stop())]);
     await Promise.all([meters.close(), phones.close(), presence.saveAll(), powerAlerts.idle()]);
+    await greetings.idle();
     relay.close();
     feeds.close();
   };

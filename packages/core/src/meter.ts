@@ -39,6 +39,13 @@ export type Wiring = z.infer<typeof wiringSchema>;
 export const defaultPhaseOf = (channels: Channels): Phase[] =>
   [...PHASES, ...PHASES].slice(0, channels);
 
+/** The channel of the clamp that measures a phase: its place in `invert` and `phaseOf`. */
+export function channelOf(phaseOf: readonly Phase[], clamp: 'grid' | 'solar', phase: Phase) {
+  const first = clamp === 'solar' ? PHASES.length : 0;
+  const paired = phaseOf.slice(first, first + PHASES.length).indexOf(phase);
+  return first + (paired < 0 ? PHASES.indexOf(phase) : paired);
+}
+
 export const meterConfigSchema = z.object({
   /** One flag per channel, grid first. */
   invert: z.array(z.boolean()).max(6),

@@ -1,5 +1,6 @@
 import { meterKindSchema } from '@smart-meter/core/meter';
-import { WIRING_FAULTS } from '@smart-meter/simulator/meter/clamps';
+import { FAULTS } from '@smart-meter/simulator/meter/faults';
+import { EQUIPMENT } from '@smart-meter/simulator/sources/equipment';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { SimulateOptions } from '../simulate/options';
 
@@ -56,7 +57,9 @@ export function registerSimulate(program: Command) {
     new Option('--longitude <degrees>', 'east is positive (11)')
       .argParser(numberFrom(-180, 180))
       .conflicts(withoutRecording),
-    new Option('--fault <faults...>', 'miswire the meters').choices(WIRING_FAULTS),
+    new Option('--fault <faults...>', 'what is wrong at the sites').choices(FAULTS),
+    new Option('--equipment <names...>', 'what else they have').choices(Object.keys(EQUIPMENT)),
+    new Option('--old-firmware', 'speak the meter link of 0.2.0'),
   ];
 
   const command = program

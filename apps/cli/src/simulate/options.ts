@@ -1,5 +1,6 @@
 import type { MeterKind } from '@smart-meter/core/meter';
-import type { WiringFault } from '@smart-meter/simulator/meter/clamps';
+import type { Fault } from '@smart-meter/simulator/meter/faults';
+import type { Equipment } from '@smart-meter/simulator/sources/equipment';
 
 export interface SimulateOptions {
   file?: string;
@@ -15,11 +16,13 @@ export interface SimulateOptions {
   history?: number;
   latitude?: number;
   longitude?: number;
-  fault?: WiringFault[];
+  fault?: Fault[];
+  equipment?: Equipment[];
+  oldFirmware?: boolean;
 }
 
 /** All the meters' logs are in memory until they are sent: this is about 1 GB of them. */
-const MAX_METER_DAYS = 100_000;
+const MAX_METER_DAYS = 30_000;
 
 export function refuseContradictions({
   file,

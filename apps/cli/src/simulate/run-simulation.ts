@@ -81,6 +81,8 @@ export async function runSimulation(options: SimulateOptions) {
         source,
         place,
         faults,
+        equipment: options.equipment,
+        oldFirmware: options.oldFirmware,
         flash: blankFlash(startMs, epoch),
       }),
   );

@@ -2,6 +2,7 @@ import { defaultMeterConfig, type MeterConfig } from '@smart-meter/core/meter';
 import { loadPowerRules, type PowerRule } from '../alerts/power-alerts';
 import type { Db } from '../db/database';
 import { configOf } from '../meters/meter-store';
+import { listedWiringOf } from '../meters/site';
 
 /** What the database says about a connected meter. */
 export interface LinkRecord {
@@ -26,6 +27,7 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
     .select(['enrollments.serial', 'enrollments.channels', 'enrollments.ingestKeyHash'])
     .select(['meters.id', 'meters.ownerId', 'meters.createdAt'])
     .select(['meters.invert', 'meters.netting', 'meters.pendingConfigStamp', 'meterLogs.lastSeq'])
+    .select(['meters.site', 'meters.hello'])
     .where('enrollments.serial', 'in', serials)
     .execute();
   const meterIds = rows.flatMap(({ id }) => id ?? []);
@@ -38,7 +40,10 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
       ingestKeyHash,
       meterId: id ?? undefined,
       historyKey: id ? [id, row.ownerId, row.createdAt].join() : '',
-      config: invert && netting ? configOf({ invert, netting }) : defaultMeterConfig(channels),
+      config: {
+        ...(invert && netting ? configOf({ invert, netting }) : defaultMeterConfig(channels)),
+        ...listedWiringOf(row, channels),
+      },
       pendingConfigStamp: row.pendingConfigStamp,
       logAfter: lastSeq ?? 0,
       rules: rules.get(id ?? '') ?? [],

@@ -1,6 +1,7 @@
 import { describeIssues } from '@smart-meter/core/api/errors';
 import {
   damagedLogSchema,
+  helloSchema,
   logEntrySchema,
   logMessageSchema,
   METER_CLOSE,
@@ -24,6 +25,7 @@ import type { EnrollmentRow } from '../meters/tables';
 import { Allowance, describeRate, type Rate } from '../sockets/allowance';
 import { parseMessage, Unreadable } from '../sockets/json-message';
 import { closeSocket } from '../sockets/upgrades';
+import type { Greetings } from './greetings';
 import { LOG_RATE, MAX_UNREAD_BYTES, MESSAGE_RATE } from './limits';
 import type { LinkRecord } from './link-records';
 import { LogIntake } from './log-intake';
@@ -42,6 +44,7 @@ export interface LinkServices {
   feeds: Feeds;
   relay: FrameRelay;
   presence: Presence;
+  greetings: Greetings;
   powerAlerts: PowerAlerts;
   logWriter: LogWriter;
   counts: IngestCounts;
@@ -168,8 +171,14 @@ export class MeterLink {
       const parsed = LOG_SCHEMA.safeParse(message);
       if (!parsed.success) this.salvageLog(data, message, describeIssues(parsed.error.issues));
       else if (this.spend(this.logs, LOG_RATE, data.length)) this.intake.take(parsed.data.entries);
+    } else if (message.type === 'hello') {
+      const parsed = helloSchema.safeParse(message);
+      if (!parsed.success) this.reject(data, 'invalid_hello', describeIssues(parsed.error.issues));
+      else if (this.spend(this.messages, MESSAGE_RATE, data.length) && this.feed) {
+        this.services.greetings.take(this.feed.meterId, parsed.data);
+      }
     } else {
-      this.reject(data, 'unknown_type', 'type: expected "reading" or "log"');
+      this.reject(data, 'unknown_type', 'type: expected "reading", "log" or "hello"');
     }
   }
 

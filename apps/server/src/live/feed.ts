@@ -3,7 +3,7 @@ import type { Arrival, ArrivedRegisters } from '../bus/topics';
 import { quarterAt } from '../calendar/dates';
 import { RecentWatts } from './recent-watts';
 
-// Offsets into `Feed.values`. Registers take five numbers, the others one for each phase.
+// Offsets into `Feed.values`. Registers take five numbers, the others one for each clamp.
 const LATEST = 0;
 const CLOSING = 5;
 const GRID = 10;
@@ -11,7 +11,8 @@ const SOLAR = 13;
 const VOLTS = 16;
 const AMPS = 19;
 const PF = 22;
-const NO_VALUES = Array.from({ length: 25 }, () => NaN);
+const VARS = 25;
+const NO_VALUES = Array.from({ length: 31 }, () => NaN);
 
 /** What this node remembers of one meter's readings. */
 export class Feed {
@@ -44,6 +45,7 @@ export class Feed {
     this.keep(VOLTS, reading.volts);
     this.keep(AMPS, reading.amps);
     this.keep(PF, reading.pf);
+    this.keep(VARS, reading.vars, 6);
     this.recent ??= new RecentWatts(reading.grid.length + (reading.solar?.length ?? 0));
     this.recent.add(at, reading);
   }
@@ -57,6 +59,7 @@ export class Feed {
       volts: this.kept(VOLTS),
       amps: this.kept(AMPS),
       pf: this.kept(PF),
+      vars: this.kept(VARS, 6),
     };
     return { meterId: this.meterId, at: this.at, reading };
   }
@@ -69,15 +72,15 @@ export class Feed {
     });
   }
 
-  private keep(offset: number, perPhase: number[] | undefined) {
-    for (let phase = 0; phase < 3; phase++) {
+  private keep(offset: number, perPhase: number[] | undefined, count = 3) {
+    for (let phase = 0; phase < count; phase++) {
       this.values[offset + phase] =
         perPhase && phase < perPhase.length ? Number(perPhase[phase]) : NaN;
     }
   }
 
-  private kept(offset: number) {
-    const perPhase = this.values.slice(offset, offset + 3).filter(Number.isFinite);
+  private kept(offset: number, count = 3) {
+    const perPhase = this.values.slice(offset, offset + count).filter(Number.isFinite);
     return perPhase.length > 0 ? perPhase : undefined;
   }
 }

@@ -3,7 +3,13 @@ import type { Meter, MeterPatch } from '@smart-meter/core/api/meters';
 import { PHASE_NAMINGS, type Site } from '@smart-meter/core/api/site';
 import { checksOf, type FindingKind } from '@smart-meter/core/health/kinds';
 import { nominalVoltsOf, type VoltsClass } from '@smart-meter/core/health/nominal-volts';
-import { CHANNELS_BY_KIND, defaultPhaseOf, phasesOf, type Wiring } from '@smart-meter/core/meter';
+import {
+  CHANNELS_BY_KIND,
+  defaultPhaseOf,
+  phasesOf,
+  type Channels,
+  type Wiring,
+} from '@smart-meter/core/meter';
 import type { MeterRow } from './tables';
 import { standardVoltsOfZone } from './zone-places';
 
@@ -22,13 +28,28 @@ export interface StoredHealth {
 export const storedSiteOf = ({ site }: Pick<MeterRow, 'site'>) =>
   (site ? JSON.parse(site) : {}) as StoredSite;
 
+const wiringOf = (set: StoredSite, channels: Channels): Wiring => ({
+  phaseOf: set.phaseOf ?? defaultPhaseOf(channels),
+  gridClamps: set.gridClamps ?? 'grid',
+});
+
+/** The config fields that the meter's last `hello` asked for. */
+export function listedWiringOf(row: Pick<MeterRow, 'site' | 'hello'>, channels: Channels) {
+  const { features } = helloOf(row);
+  if (!features) return {};
+  const { phaseOf, gridClamps } = wiringOf(storedSiteOf(row), channels);
+  return {
+    ...(features.includes('phaseOf') && { phaseOf }),
+    ...(features.includes('gridClamps') && { gridClamps }),
+  };
+}
+
 export function siteOf(row: Pick<MeterRow, 'site' | 'kind' | 'timezone'>): Site & Wiring {
   const set = storedSiteOf(row);
   const phases = phasesOf(row.kind);
   const inUse = phases.filter((phase) => set.phasesInUse?.includes(phase));
   return {
-    phaseOf: set.phaseOf ?? defaultPhaseOf(CHANNELS_BY_KIND[row.kind]),
-    gridClamps: set.gridClamps ?? 'grid',
+    ...wiringOf(set, CHANNELS_BY_KIND[row.kind]),
     latitude: set.latitude ?? null,
     solarKWp: set.solarKWp ?? null,
     nominalVolts:

@@ -101,8 +101,6 @@ export type HealthSummary = z.infer<typeof healthSummarySchema>;
 
 /** `GET /meters/:id/health` */
 export const healthSchema = healthSummarySchema.extend({
-  /** False from a change of the clamp settings until the meter has been sent them. */
-  wiringSent: z.boolean(),
   /** Only those that apply to this meter. */
   checks: z.array(checkResultSchema),
   /** Those of the open findings too. */

@@ -8,6 +8,8 @@ export interface LinkIdentity {
   ingestKey: string;
 }
 
+export const SIMULATED_FIRMWARE = '1.0.0-sim';
+
 const randomHex = (bytes: number) => randomBytes(bytes).toString('hex');
 
 /** A line for `meter enroll`, for a meter that is never set up over Bluetooth. */

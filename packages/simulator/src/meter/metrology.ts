@@ -1,10 +1,28 @@
+import { SECOND_MS } from '@smart-meter/core/clock';
 import type { Reading } from '@smart-meter/core/link/meter-link';
-import { defaultMeterConfig, type Channels, type MeterConfig } from '@smart-meter/core/meter';
+import {
+  defaultMeterConfig,
+  defaultPhaseOf,
+  PHASES,
+  type Channels,
+  type MeterConfig,
+} from '@smart-meter/core/meter';
+import {
+  changed,
+  EQUIPMENT,
+  solarTimes,
+  withPowerCuts,
+  type Change,
+  type Equipment,
+} from '../sources/equipment';
 import { DEFAULT_SOLAR_PEAK_W, household } from '../sources/household';
+import { driftAt } from '../sources/noise';
 import type { PowerSource } from '../sources/power-source';
 import type { Place } from '../sources/sun';
-import { Clamps, type WiringFault } from './clamps';
+import { Clamps } from './clamps';
+import type { Fault } from './faults';
 import type { LinkIdentity } from './identity';
+import { FLICKER_VOLTS } from './phase-registers';
 import { blankFlash, RegisterLog, type Flash } from './register-log';
 
 export interface MetrologyOptions {
@@ -12,7 +30,11 @@ export interface MetrologyOptions {
   /** By default a household at `place`, seeded by the serial. */
   source?: PowerSource;
   place?: Place;
-  faults?: readonly WiringFault[];
+  faults?: readonly Fault[];
+  equipment?: readonly Equipment[];
+  nominalVolts?: number;
+  /** Speaks the link of 0.2.0: no `hello`, `phases`, `offAt` or `vars`, and no newer config. */
+  oldFirmware?: boolean;
   /** In force until the server sends its own. */
   config?: MeterConfig;
   /** Fills the log as if the meter had been measuring since this instant. */
@@ -21,29 +43,46 @@ export interface MetrologyOptions {
   flash?: Flash;
 }
 
+interface Setting {
+  source: PowerSource;
+  faults: readonly Fault[];
+  config: MeterConfig;
+  /** What someone has switched on by hand. */
+  appliances: readonly Change[];
+}
+
 function homeFor({ identity, place, faults = [] }: MetrologyOptions) {
   const hasPanels = identity.channels === 6 || faults.includes('unmetered-solar');
   const solarPeakW = hasPanels ? DEFAULT_SOLAR_PEAK_W : 0;
   return household({ seed: identity.serial, solarPeakW, ...place });
 }
 
+const rounded = (value: number, digits: number) => Number(value.toFixed(digits)) || 0;
+
 /** The measuring half of a meter: from a site's power to readings and log entries. */
 export class Metrology {
   readonly log: RegisterLog;
-  source: PowerSource;
-  config: MeterConfig;
+  setting: Setting;
   private readonly channels: Channels;
-  private faults: readonly WiringFault[];
-  private clamps: Clamps;
+  private site: { source: PowerSource; clamps: Clamps };
   private hasHistoryToCount: boolean;
 
-  constructor(options: MetrologyOptions, now: number) {
+  constructor(
+    private readonly options: MetrologyOptions,
+    now: number,
+  ) {
     this.channels = options.identity.channels;
-    this.source = options.source ?? homeFor(options);
-    this.config = options.config ?? defaultMeterConfig(this.channels);
-    this.faults = options.faults ?? [];
-    this.clamps = new Clamps(this.channels, this.faults, this.config.invert);
-    this.log = new RegisterLog(options.flash ?? blankFlash(options.historyFrom ?? now));
+    this.setting = {
+      source: options.source ?? homeFor(options),
+      faults: options.faults ?? [],
+      config: options.config ?? defaultMeterConfig(this.channels),
+      appliances: [],
+    };
+    this.site = this.buildSite();
+    this.log = new RegisterLog(
+      options.flash ?? blankFlash(options.historyFrom ?? now),
+      options.oldFirmware ? 0 : Math.min(this.channels, PHASES.length),
+    );
     this.hasHistoryToCount = (options.flash ?? options.historyFrom) !== undefined;
   }
 
@@ -56,29 +95,71 @@ export class Metrology {
   /** Returns whether that added to the log. */
   countUpTo(ts: number) {
     const { lastSeq } = this.log;
-    this.log.countUpTo(ts, this.source, this.clamps, this.config.netting);
+    this.log.countUpTo(ts, this.site.source, this.site.clamps, this.setting.config.netting);
     return this.log.lastSeq > lastSeq;
   }
 
-  rewire({ faults = this.faults, config = this.config }) {
-    this.faults = faults;
-    this.config = config;
-    this.clamps = new Clamps(this.channels, faults, config.invert);
+  change(changes: Partial<Setting>) {
+    this.setting = { ...this.setting, ...changes };
+    this.site = this.buildSite();
+  }
+
+  /** A field that the server leaves out stays as it is. Returns whether anything changed. */
+  configure({ invert, netting, ...newer }: MeterConfig) {
+    const effect = (config: MeterConfig) =>
+      [
+        config.invert,
+        config.netting,
+        config.phaseOf ?? defaultPhaseOf(this.channels),
+        config.gridClamps ?? 'grid',
+      ].join();
+    const before = this.setting.config;
+    const config = { ...before, invert, netting, ...(!this.options.oldFirmware && newer) };
+    this.change({ config });
+    return effect(config) !== effect(before);
   }
 
   /** The power at the instant last counted, or nothing while the site has no supply. */
   reading(): Reading | undefined {
     const ts = this.log.flash.countedUpTo;
-    const power = this.source.instantAt?.(ts) ?? this.source.spanAt(ts).power;
+    const { source, clamps } = this.site;
+    const { power } = source.spanAt(ts);
     if (!power) return undefined;
-    const { grid, solar } = this.clamps.measure(power);
+    const { grid, solar, gridVar, solarVar, volts, amps } = clamps.measure(
+      source.instantAt?.(ts) ?? power,
+      ts,
+    );
+    const flicker = (phase: number) =>
+      FLICKER_VOLTS * (2 * driftAt(1, phase, ts / (20 * SECOND_MS)) - 1);
     return {
       type: 'reading',
       ts,
       grid,
       ...(solar.length > 0 && { solar }),
-      ...this.clamps.electrical(power, ts),
+      volts: volts.map((each, phase) => each && rounded(each + flicker(phase), 1)),
+      amps: amps.map((each) => rounded(each, 2)),
+      pf: grid.map((watts, phase) =>
+        rounded(Math.abs(watts) / Math.hypot(watts, gridVar[phase] ?? 0), 2),
+      ),
+      ...(!this.options.oldFirmware && {
+        vars: [...gridVar, ...solarVar].map((each) => rounded(each, 0)),
+      }),
       ...this.log.registers,
+    };
+  }
+
+  private buildSite() {
+    const { source, faults, config, appliances } = this.setting;
+    const { equipment = [], nominalVolts } = this.options;
+    const supplied = faults.includes('power-cuts') ? withPowerCuts(source) : source;
+    return {
+      source: changed(supplied, [
+        ...(faults.includes('dead-inverter') ? [solarTimes(0)] : []),
+        ...(faults.includes('lost-string') ? [solarTimes(2 / 3)] : []),
+        ...appliances,
+        ...equipment.map((name) => EQUIPMENT[name]),
+      ]),
+      clamps: new Clamps(this.channels, faults, config, nominalVolts),
     };
   }
 }

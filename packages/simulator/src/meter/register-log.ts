@@ -1,16 +1,20 @@
-import { DAY_MS, HOUR_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { DAY_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import type { LogEntry, Registers } from '@smart-meter/core/link/meter-link';
 import type { Netting } from '@smart-meter/core/meter';
 import { lastIndexUpTo } from '../sorted';
 import { sum, type PowerSource } from '../sources/power-source';
 import type { Clamps } from './clamps';
+import { countPhases, takePhaseEntry, wholeWh, type PhaseCounts } from './phase-registers';
 
 /** What a meter keeps in flash. Plain JSON, so that a simulation can be saved and resumed. */
 export interface Flash {
   epoch: number;
   /** Energy with its fractions, in watt-milliseconds. */
   counted: { import: number; export: number; solar: number };
+  phases?: PhaseCounts[];
   countedUpTo: number;
+  /** When the supply went, until the boot entry has said so. */
+  offAt?: number;
   entries: LogEntry[];
   /** The highest `seq` that has ever left the meter. */
   sentUpTo: number;
@@ -26,14 +30,20 @@ export const blankFlash = (ts: number, epoch = 1): Flash => ({
 
 const RETENTION_MS = 90 * DAY_MS;
 
-/** The margin keeps a sum of decimal watts that falls a hair short of a whole Wh from losing it. */
-const wholeWh = (wattMs: number) => Math.floor(wattMs / HOUR_MS + 1e-6);
-
 /** The energy registers, and the log of their values on each quarter-hour. */
 export class RegisterLog {
   private isDark = true;
 
-  constructor(readonly flash: Flash) {}
+  private readonly phases: PhaseCounts[] | undefined;
+
+  /** With no `loggedPhases`, entries hold the totals alone. */
+  constructor(
+    readonly flash: Flash,
+    loggedPhases: number,
+  ) {
+    const blank = () => ({ import: 0, export: 0, solar: 0 });
+    if (loggedPhases) this.phases = flash.phases ??= Array.from({ length: loggedPhases }, blank);
+  }
 
   get registers(): Registers {
     const { epoch, counted } = this.flash;
@@ -55,9 +65,10 @@ export class RegisterLog {
     const { counted } = flash;
     for (;;) {
       const from = flash.countedUpTo;
-      const { power, endsAt } = source.spanAt(from);
+      const { power, endsAt, isPowerCut } = source.spanAt(from);
       // An entry as the supply comes or goes, so that a recording is counted to its last row.
       if (this.isDark === (power !== null) && !this.hasEntryAt(from)) this.addEntry();
+      if (isPowerCut && !this.isDark) flash.offAt = from;
       this.isDark = power === null;
       if (from >= ts) return;
       if (!power) {
@@ -68,7 +79,9 @@ export class RegisterLog {
       const nextQuarter = from - (from % QUARTER_HOUR_MS) + QUARTER_HOUR_MS;
       flash.countedUpTo = Math.min(ts, endsAt, nextQuarter);
       const durationMs = flash.countedUpTo - from;
-      const { grid, solar } = clamps.measure(power);
+      const seen = clamps.measure(power, from);
+      const { grid, solar } = seen;
+      if (this.phases) countPhases(this.phases, seen, durationMs);
       for (const watts of netting === 'net' ? [sum(grid)] : grid) {
         counted[watts > 0 ? 'import' : 'export'] += Math.abs(watts) * durationMs;
       }
@@ -79,6 +92,7 @@ export class RegisterLog {
 
   /** Starts again at `ts` after a power cut, with nothing counted in between. */
   bootAt(ts: number) {
+    if (!this.isDark && ts > this.flash.countedUpTo) this.flash.offAt = this.flash.countedUpTo;
     this.flash.countedUpTo = ts;
     this.isDark = true;
   }
@@ -116,6 +130,11 @@ export class RegisterLog {
 
   private addEntry() {
     const seq = Math.max(this.lastSeq, this.flash.sentUpTo) + 1;
-    this.flash.entries.push({ seq, ts: this.flash.countedUpTo, ...this.registers });
+    const { flash, phases } = this;
+    const entry: LogEntry = { seq, ts: flash.countedUpTo, ...this.registers };
+    if (phases) entry.phases = phases.map(takePhaseEntry);
+    if (phases && flash.offAt !== undefined) entry.offAt = flash.offAt;
+    flash.offAt = undefined;
+    flash.entries.push(entry);
   }
 }

@@ -3,6 +3,7 @@ import {
   METER_LINK_PATH,
   SETUP_SESSION_HEADER,
   toMeterSchema,
+  type Hello,
   type LogEntry,
   type Reading,
   type ToMeter,
@@ -79,6 +80,10 @@ export class ServerLink {
       this.waitingReading = undefined;
       if (next) this.sendReading(next);
     });
+  }
+
+  sendHello(hello: Hello) {
+    this.socket?.send(JSON.stringify(hello));
   }
 
   sendLog(entries: LogEntry[]) {

@@ -1,10 +1,11 @@
 import { EventEmitter } from 'node:events';
-import { MINUTE_MS, SECOND_MS, systemClock, type Clock } from '@smart-meter/core/clock';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, systemClock, type Clock } from '@smart-meter/core/clock';
 import type { LogEntry, ToMeter } from '@smart-meter/core/link/meter-link';
-import type { MeterConfig } from '@smart-meter/core/meter';
+import { METER_FEATURES, PHASES, type MeterConfig, type Phase } from '@smart-meter/core/meter';
+import { drawing } from '../sources/equipment';
 import type { PowerSource } from '../sources/power-source';
-import type { WiringFault } from './clamps';
-import type { LinkIdentity } from './identity';
+import type { Fault } from './faults';
+import { SIMULATED_FIRMWARE, type LinkIdentity } from './identity';
 import { LogUpload } from './log-upload';
 import { Metrology, type MetrologyOptions } from './metrology';
 import type { Flash } from './register-log';
@@ -14,7 +15,13 @@ export interface MeterOptions extends LinkOptions, Omit<MetrologyOptions, 'ident
   clock?: Clock;
   /** False for a meter that waits for `joinNetwork`. */
   hasNetwork?: boolean;
+  /** The Wi-Fi signal in dBm. */
+  rssi?: number;
 }
+
+const GOOD_RSSI = -55;
+const WEAK_RSSI = -84;
+const KETTLE_W = 2000;
 
 interface MeterEvents {
   /** The server has welcomed the meter. */
@@ -39,14 +46,18 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
   private isPaused = false;
   private clockOffsetMs = 0;
   private dialledAt = 0;
+  private bootedAt = 0;
+  private rssi: number;
+  private stopGreeting?: () => void;
   private stopTicking?: () => void;
   private cancelLogDelay?: () => void;
 
-  constructor(options: MeterOptions) {
+  constructor(private readonly options: MeterOptions) {
     super();
     this.identity = options.identity;
     this.clock = options.clock ?? systemClock;
     this.hasNetwork = options.hasNetwork ?? true;
+    this.rssi = options.rssi ?? GOOD_RSSI;
     this.metrology = new Metrology(options, this.clock.now());
     this.link = new ServerLink(options, {
       onDial: () => (this.dialledAt = this.clock.now()),
@@ -71,7 +82,7 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
   }
 
   get config(): MeterConfig {
-    return this.metrology.config;
+    return this.metrology.setting.config;
   }
 
   get unacknowledgedEntries() {
@@ -80,6 +91,7 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
 
   powerOn() {
     if (this.stopTicking) return;
+    this.bootedAt = this.clock.now();
     this.metrology.powerOn(this.now());
     this.stopTicking = this.clock.every(SECOND_MS, () =>
       this.isPaused ? this.count() : this.sendReading(),
@@ -119,11 +131,27 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
   }
 
   setSource(source: PowerSource) {
-    this.change(() => (this.metrology.source = source));
+    this.change(() => this.metrology.change({ source }));
   }
 
-  setFaults(faults: readonly WiringFault[]) {
-    this.change(() => this.metrology.rewire({ faults }));
+  setFaults(faults: readonly Fault[]) {
+    this.change(() => this.metrology.change({ faults }));
+  }
+
+  /** Adds a resistive load on a true phase, whatever the clamps make of it. */
+  switchKettleOn(phase: Phase, watts = KETTLE_W) {
+    this.change(() =>
+      this.metrology.change({ appliances: [drawing(watts, [PHASES.indexOf(phase)])] }),
+    );
+  }
+
+  switchKettleOff() {
+    this.change(() => this.metrology.change({ appliances: [] }));
+  }
+
+  setSignal(rssi: number) {
+    this.rssi = rssi;
+    this.sayHello();
   }
 
   /** Sends the present power at once, as the meter does by itself each second. */
@@ -174,19 +202,38 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
       case 'welcome':
         this.setClock(message.now);
         this.isOnline = true;
-        this.change(() => this.metrology.rewire({ config: message.config }));
+        this.sayHello();
+        this.change(() => this.metrology.configure(message.config));
         this.metrology.log.continueAbove(message.logAfter);
         this.metrology.log.logNow();
         this.upload.resumeAfter(message.logAfter);
         return void this.emit('online');
       case 'config':
-        return this.change(() => this.metrology.rewire({ config: message.config }));
+        return this.change(() => {
+          if (!this.metrology.configure(message.config) || this.options.oldFirmware) return;
+          // An entry of its own, so that energy counted the wrong way cannot cancel what follows.
+          this.metrology.log.logNow();
+          this.sendLog();
+        });
       case 'ack':
         this.upload.resumeAfter(message.upTo);
         return void this.emit('acknowledged', message.upTo);
       case 'error':
         return void this.emit('refused', message);
     }
+  }
+
+  private sayHello() {
+    this.stopGreeting?.();
+    if (!this.isOnline || this.options.oldFirmware) return;
+    this.link.sendHello({
+      type: 'hello',
+      firmware: SIMULATED_FIRMWARE,
+      features: [...METER_FEATURES],
+      rssi: this.metrology.setting.faults.includes('weak-signal') ? WEAK_RSSI : this.rssi,
+      uptimeS: Math.floor((this.clock.now() - this.bootedAt) / SECOND_MS),
+    });
+    this.stopGreeting = this.clock.after(HOUR_MS, () => this.sayHello());
   }
 
   /** The welcome was written between dialling and now, so only a time outside that shows an error. */
@@ -209,6 +256,7 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
 
   private goOffline(cause?: Error) {
     this.isOnline = false;
+    this.stopGreeting?.();
     this.emit('offline', cause);
   }
 }

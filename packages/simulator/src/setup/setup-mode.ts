@@ -3,6 +3,7 @@ import { MINUTE_MS, systemClock, type Clock } from '@smart-meter/core/clock';
 import type { MeterIdentity } from '@smart-meter/provisioning/identity';
 import { MeterSession } from '@smart-meter/provisioning/meter-session';
 import { WifiKeeper } from '@smart-meter/provisioning/wifi-keeper';
+import { SIMULATED_FIRMWARE } from '../meter/identity';
 import { credentialsOf, SimulatedWifi, type SimulatedNetwork, type Uplink } from './simulated-wifi';
 
 const ADVERTISING_MS = 10 * MINUTE_MS;
@@ -71,7 +72,7 @@ export class SetupMode {
     const { identity } = this.#options;
     const session = new MeterSession({
       identity,
-      firmware: '1.0.0-sim',
+      firmware: SIMULATED_FIRMWARE,
       wifi: this.wifi,
       random: randomBytes,
     });

@@ -6,12 +6,18 @@ export interface SitePower {
   /** Positive is import, negative is export. */
   gridW: Watts;
   solarW?: Watts;
+  /** Reactive power of each phase, beyond a home's usual. */
+  loadVar?: readonly number[];
+  /** In place of a healthy supply's. */
+  volts?: readonly number[];
 }
 
 export interface PowerSpan {
   /** Null while the site has no supply, so that its meter is dark. */
   power: SitePower | null;
   endsAt: number;
+  /** The meter reports this dark span as a power cut. A recording's missing rows are none. */
+  isPowerCut?: boolean;
 }
 
 export interface PowerSource {

@@ -3,7 +3,9 @@ import type { IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Clock } from '@smart-meter/core/clock';
 import {
+  helloSchema,
   logMessageSchema,
+  type Hello,
   READING_SCHEMAS,
   type LogEntry,
   type Reading,
@@ -23,6 +25,7 @@ export async function startStandInServer(clock: Clock, channels: Channels) {
     acknowledges: true,
     headers: [] as IncomingHttpHeaders[],
     readings: [] as Reading[],
+    hellos: [] as Hello[],
     batches: [] as LogEntry[][],
     send: (message: ToMeter) =>
       sockets.clients.forEach((each) => each.send(JSON.stringify(message))),
@@ -35,6 +38,7 @@ export async function startStandInServer(clock: Clock, channels: Channels) {
     server.send({ type: 'welcome', now: clock.now(), logAfter: server.logAfter, config });
     socket.on('message', (data) => {
       const message = JSON.parse(String(data));
+      if (message.type === 'hello') return server.hellos.push(helloSchema.parse(message));
       if (message.type === 'reading')
         return server.readings.push(READING_SCHEMAS[channels].parse(message));
       const { entries } = logMessageSchema.parse(message);
