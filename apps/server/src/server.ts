@@ -9,6 +9,7 @@ import { registerAlertRoutes } from './alerts/routes';
 import type { ServerContext } from './context';
 import { registerFleetRoutes } from './fleet/routes';
 import { createLogWriter } from './history/log-writer';
+import { reportSetAside } from './history/set-aside-report';
 import { rollUpClosedMonths } from './energy/closed-months';
 import { registerEnergyRoutes } from './energy/routes';
 import type { Api } from './http/api';
@@ -66,7 +67,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const accessTokens = await openAccessTokens(context);
     const limits = createLimits(context);
     const feeds = new Feeds(context.bus);
-    const logWriter = createLogWriter(context, [rollUpClosedMonths(context)]);
+    const logWriter = createLogWriter(context, [
+      rollUpClosedMonths(context),
+      reportSetAside(context),
+    ]);
     stops.push(() => logWriter.idle());
     stops.push(startRetention(context));
     stops.push(() => drain(app));

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { MeterHooks } from '../meters/hooks';
 import { eraseSomeHistory } from './erase';
 import { headOf, parseLedger } from '../ledger/ledger';
-import { writeLedgers } from './log-store';
+import { writeLedgers } from './ledger-store';
 import { ALL_TIME, revise } from './revisions';
 
 export const energyHooks: MeterHooks = {

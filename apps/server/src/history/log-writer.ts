@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { LogEntry } from '@smart-meter/core/link/meter-link';
+import type { DropCounts, ReceivedEntry } from '@smart-meter/core/link/meter-link';
 import { BatchQueue } from '../background/batch-queue';
 import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
@@ -12,7 +12,7 @@ const MAX_MESSAGES_PER_COMMIT = 64;
 const MAX_ENTRIES_PER_COMMIT = 2000;
 
 interface Append extends LogBatch {
-  resolve(): void;
+  resolve(dropped: DropCounts): void;
   reject(error: unknown): void;
 }
 
@@ -25,8 +25,12 @@ export interface LogListener {
 }
 
 export interface LogWriter {
-  /** Resolves once the entries, in ascending `seq`, are on disk and visible to queries. */
-  append(serial: string, entries: readonly LogEntry[]): Promise<void>;
+  /** Resolves once the entries, in ascending `seq`, are on disk and visible to queries, with the count of those left out. */
+  append(
+    serial: string,
+    entries: readonly ReceivedEntry[],
+    isUnowned?: boolean,
+  ): Promise<DropCounts>;
   /** Resolves when nothing is waiting to be written. */
   idle(): Promise<void>;
 }
@@ -39,9 +43,10 @@ export function createLogWriter(context: ServerContext, listeners: LogListener[]
   const store = (appends: Append[]) =>
     db.transaction().execute(async (tx) => {
       const now = clock.now();
-      const changes = await storeLogs(tx, appends, now);
+      const stored = await storeLogs(tx, appends, now);
+      const { changes } = stored;
       if (changes.length > 0) for (const each of listeners) await each.inCommit?.(tx, changes, now);
-      return changes;
+      return stored;
     });
 
   function followUp(change: LogChange) {
@@ -55,18 +60,21 @@ export function createLogWriter(context: ServerContext, listeners: LogListener[]
   }
 
   async function commit(appends: Append[]) {
-    let changes: LogChange[];
+    let stored: Awaited<ReturnType<typeof store>>;
     try {
-      changes = await store(appends);
+      stored = await store(appends);
     } catch (error) {
       // One meter's trouble, or a lost race for a lock, must not fail the others.
       if (appends.length > 1) for (const append of appends) await commit([append]);
       else appends[0]?.reject(error);
       return;
     }
+    const { changes, droppedBySerial } = stored;
     const pending = new Map(changes.map((change) => [change.meter.serial, followUp(change)]));
     for (const { serial, resolve } of appends) {
-      void Promise.resolve(pending.get(serial)).then(() => resolve());
+      const dropped = droppedBySerial.get(serial) ?? {};
+      droppedBySerial.delete(serial);
+      void Promise.resolve(pending.get(serial)).then(() => resolve(dropped));
     }
   }
 
@@ -82,8 +90,8 @@ export function createLogWriter(context: ServerContext, listeners: LogListener[]
   });
 
   return {
-    append: (serial, entries) =>
-      new Promise((resolve, reject) => queue.add({ serial, entries, resolve, reject })),
+    append: (serial, entries, isUnowned) =>
+      new Promise((resolve, reject) => queue.add({ serial, entries, isUnowned, resolve, reject })),
     async idle() {
       await queue.idle();
       await Promise.all(followUps);

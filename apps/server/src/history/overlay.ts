@@ -1,3 +1,4 @@
+import type { SetAside } from '../ledger/journal';
 import {
   COARSE_GRID,
   COARSE_SOLAR,
@@ -15,7 +16,7 @@ import {
 } from '../ledger/quarter-series';
 import { spanOf } from './edits';
 import type { Layer } from './layer-rows';
-import type { EditRow, SetAsideRow } from './tables';
+import type { EditRow } from './tables';
 import { IMPORTED, KNOWN, NEVER, Track } from './track';
 
 /** All that lies over a stretch of measured quarter-hours. */
@@ -24,7 +25,7 @@ export interface Overlay {
   layers: readonly Layer[];
   erasures: readonly Pick<EditRow, 'start' | 'end' | 'revision'>[];
   suspicions: readonly Span[];
-  counted: readonly Omit<SetAsideRow, 'meterId' | 'isCounted'>[];
+  counted: readonly SetAside[];
   /** When the site's meter had no solar clamps. */
   withoutSolarClamps: readonly Span[];
   siteHasSolar: boolean;
@@ -99,7 +100,8 @@ export function applyOverlay(measured: QuarterSeries, overlay: Overlay, span: Sp
     // A meter without solar clamps stands for no solar, unless its export shows that there was some.
     const hadNoSolar = !overlay.siteHasSolar || (lacksClamps[index] && values.exportWh === 0);
     if (hadNoSolar) flags &= ~UNKNOWN_SOLAR;
-    series.add(quarter, values.importWh, values.exportWh, values.solarWh, flags);
+    const deficitWh = lastErasure[index] ? 0 : measured.deficitWh(quarter);
+    series.add(quarter, values.importWh, values.exportWh, values.solarWh, flags, deficitWh);
   }
   return series;
 }

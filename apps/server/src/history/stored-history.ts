@@ -3,7 +3,15 @@ import { hasSolar } from '@smart-meter/core/meter';
 import { quarterAt, QUARTERS_PER_DAY } from '../calendar/dates';
 import type { Db } from '../db/database';
 import type { TimedRegisters } from '../ledger/fewest-faults';
-import { boundsOf, headOf, type Ledger, parseLedger, quartersWithReading } from '../ledger/ledger';
+import {
+  boundsOf,
+  headOf,
+  type Ledger,
+  parseLedger,
+  settledMsOf,
+  startedAtOf,
+  unstoredQuarters,
+} from '../ledger/ledger';
 import { overlaps, QuarterSeries, type Span } from '../ledger/quarter-series';
 import type { MeterRow } from '../meters/tables';
 import { editsOf } from './edits';
@@ -47,8 +55,9 @@ export class StoredHistory {
     const spans: Span[] = ledger ? [this.measuredSpan, ...this.layers] : this.layers;
     this.end = Math.max(0, ...spans.map(({ end }) => end));
     this.start = Math.min(this.end, ...spans.map(({ start }) => start));
-    const firstOpen = ledger ? quarterAt(ledger.anchor.ts) : 0;
-    this.settledUntil = Math.max(firstOpen, ...this.layers.map(({ end }) => end));
+    const firstOpen = ledger ? quarterAt(settledMsOf(ledger)) : 0;
+    const importedUntil = ledger?.pending ? [] : this.layers.map(({ end }) => end);
+    this.settledUntil = Math.max(firstOpen, ...importedUntil);
     this.hasSolar = hasSolar(site.kind) || edits.some((edit) => edit.hasSolar);
   }
 
@@ -75,7 +84,9 @@ export class StoredHistory {
 
   /** The first quarter-hour that the history covers from its beginning. */
   get firstWholeQuarter() {
-    const measured = Math.ceil((this.ledger?.startedAt ?? Infinity) / QUARTER_HOUR_MS);
+    const measured = Math.ceil(
+      (this.ledger ? startedAtOf(this.ledger) : Infinity) / QUARTER_HOUR_MS,
+    );
     return Math.min(measured, ...this.layers.map(({ start }) => start));
   }
 
@@ -98,7 +109,7 @@ export class StoredHistory {
   async quarters(start: number, end: number, reading?: TimedRegisters) {
     const span = { start: Math.max(start, this.start), end: Math.min(end, this.end) };
     if (span.start >= span.end) return new QuarterSeries(0, 0);
-    const latest = reading && this.latestQuarters(reading);
+    const latest = this.unstored(reading);
     if (this.revisions.length === 0) return this.measured(span, latest);
 
     const counted = await this.countedIn(span);
@@ -118,10 +129,20 @@ export class StoredHistory {
     return applyOverlay(await this.measured(reach, latest), overlay, span);
   }
 
+  /** A query. What the newest entries have just explained is left out. */
+  setAside() {
+    const all = this.db
+      .selectFrom('energySetAside')
+      .selectAll()
+      .where('meterId', '=', this.site.id);
+    const pending = this.ledger?.pending;
+    return pending ? all.where('toMs', '<=', pending.fromMs) : all;
+  }
+
   private get measuredSpan(): Span {
     const { ledger } = this;
     if (!ledger) return { start: 0, end: 0 };
-    return { start: quarterAt(ledger.startedAt), end: quarterAt(headOf(ledger).ts) + 1 };
+    return { start: quarterAt(startedAtOf(ledger)), end: quarterAt(headOf(ledger).ts) + 1 };
   }
 
   private editsOfKind(kind: EditRow['kind']) {
@@ -136,18 +157,17 @@ export class StoredHistory {
     return series;
   }
 
-  private latestQuarters(reading: TimedRegisters) {
+  private unstored(reading?: TimedRegisters) {
     const { ledger, site } = this;
-    const solarWh = hasSolar(site.kind) ? reading.solarWh : 0;
-    const bounds = boundsOf(site.createdAt, this.row?.resumedAt ?? 0, reading.ts);
-    return ledger && quartersWithReading(ledger, { ...reading, solarWh }, bounds);
+    if (!ledger) return undefined;
+    const bounds = boundsOf(site.createdAt, this.row?.resumedAt ?? 0, reading?.ts ?? 0);
+    const counted = reading && !hasSolar(site.kind) ? { ...reading, solarWh: 0 } : reading;
+    return unstoredQuarters(ledger, bounds, counted);
   }
 
   private countedIn({ start, end }: Span) {
-    return this.db
-      .selectFrom('energySetAside')
-      .selectAll()
-      .where((row) => row.and({ meterId: this.site.id, isCounted: 1 }))
+    return this.setAside()
+      .where('isCounted', '=', 1)
       .where('toMs', '>', start * QUARTER_HOUR_MS)
       .where('fromMs', '<', end * QUARTER_HOUR_MS)
       .execute();

@@ -1,3 +1,4 @@
+import type { SetAside } from '../ledger/journal';
 import type { Quantity } from '../ledger/quarter-series';
 
 export interface MeterLogRow {
@@ -42,16 +43,6 @@ export interface EditRow {
   hasSolar: 0 | 1;
 }
 
-/** Energy that the registers show and the measured quarter-hours do not hold. */
-export interface SetAsideRow extends Record<Quantity, number> {
-  meterId: string;
-  fromMs: number;
-  toMs: number;
-  /** A `jump` was doubted. The others are the rise of a register while it could not be read. */
-  cause: 'jump' | Quantity;
-  isCounted: 0 | 1;
-}
-
 export interface EnergyTables {
   /** Belongs to the hardware, so that it outlives owners. */
   meterLogs: MeterLogRow;
@@ -60,7 +51,7 @@ export interface EnergyTables {
   energyDays: { meterId: string; day: number; quarters: Buffer };
   /** The bytes of a `MonthRollup`. It holds only while `basis` equals what a reader expects. */
   energyMonths: { meterId: string; month: number; basis: string; days: Buffer };
-  energySetAside: SetAsideRow;
+  energySetAside: SetAside & { meterId: string };
   historyEdits: EditRow;
   /** Consecutive rows of one quantity of a layer. */
   historyChunks: { layerId: string; start: number; quantity: Quantity; end: number; rows: Buffer };

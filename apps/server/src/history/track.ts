@@ -57,8 +57,8 @@ export class Track {
     this.source = new Int32Array(length);
     for (let index = 0; index < length; index++) {
       const flags = measured.flags(measured.start + index);
-      if (!(flags & HAS_DATA) || flags & UNKNOWN[quantity]) continue;
       this.wh[index] = measured[quantity](measured.start + index);
+      if (!(flags & HAS_DATA) || flags & UNKNOWN[quantity]) continue;
       if (flags & HAS_HOLE) this.known[index] = KNOWN.part;
       else if (flags & IS_GUESSED) this.known[index] = KNOWN.guess;
       else this.known[index] = flags & IS_SPREAD ? KNOWN.gapTotal : KNOWN.all;

@@ -1,6 +1,7 @@
 import { defaultMeterConfig, type MeterConfig } from '@smart-meter/core/meter';
 import { loadPowerRules, type PowerRule } from '../alerts/power-alerts';
 import type { Db } from '../db/database';
+import { logAfterOf } from '../history/log-cursor';
 import { configOf } from '../meters/meter-store';
 import { listedWiringOf } from '../meters/site';
 
@@ -26,7 +27,8 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
     .leftJoin('meterLogs', 'meterLogs.serial', 'enrollments.serial')
     .select(['enrollments.serial', 'enrollments.channels', 'enrollments.ingestKeyHash'])
     .select(['meters.id', 'meters.ownerId', 'meters.createdAt'])
-    .select(['meters.invert', 'meters.netting', 'meters.pendingConfigStamp', 'meterLogs.lastSeq'])
+    .select(['meters.invert', 'meters.netting', 'meters.pendingConfigStamp'])
+    .select(['meterLogs.lastSeq', 'meterLogs.ownedSeq', 'meterLogs.unownedUntil'])
     .select(['meters.site', 'meters.hello'])
     .where('enrollments.serial', 'in', serials)
     .execute();
@@ -35,7 +37,12 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
 
   const records = new Map<string, LinkRecord>();
   for (const row of rows) {
-    const { serial, channels, ingestKeyHash, id, invert, netting, lastSeq } = row;
+    const { serial, channels, ingestKeyHash, id, invert, netting, createdAt } = row;
+    const log = {
+      lastSeq: row.lastSeq ?? 0,
+      ownedSeq: row.ownedSeq ?? 0,
+      unownedUntil: row.unownedUntil ?? 0,
+    };
     records.set(serial, {
       ingestKeyHash,
       meterId: id ?? undefined,
@@ -45,7 +52,7 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
         ...listedWiringOf(row, channels),
       },
       pendingConfigStamp: row.pendingConfigStamp,
-      logAfter: lastSeq ?? 0,
+      logAfter: logAfterOf(log, createdAt === null ? undefined : { createdAt }),
       rules: rules.get(id ?? '') ?? [],
     });
   }

@@ -1,22 +1,24 @@
 import { MINUTE_MS, SECOND_MS } from '@smart-meter/core/clock';
-import type { LogEntry } from '@smart-meter/core/link/meter-link';
+import type { DropCounts } from '@smart-meter/core/link/meter-link';
+import type { LogMessage } from './log-message';
 import type { MeterLink } from './meter-link';
 
 const FIRST_RETRY_MS = 2 * SECOND_MS;
 
 /** Stores one link's log messages in order, and acknowledges each after its commit. */
 export class LogIntake {
-  private readonly waiting: { entries: LogEntry[]; upTo: number }[] = [];
+  private readonly waiting: (LogMessage & { upTo: number; isUnowned: boolean })[] = [];
   private failures = 0;
   /** After a failed write, a later message would carry `logAfter` past the entries that were lost. */
   private discarding = false;
 
   constructor(private readonly link: MeterLink) {}
 
-  take(entries: LogEntry[], upTo = entries.at(-1)?.seq ?? 0) {
+  take(message: LogMessage, upTo: number) {
     if (this.discarding) return;
+    const isUnowned = !this.link.feed;
     // A meter that does not wait for its acks is held back by TCP instead of filling our memory.
-    if (this.waiting.push({ entries, upTo }) > 1) this.link.ws.pause();
+    if (this.waiting.push({ ...message, upTo, isUnowned }) > 1) this.link.ws.pause();
     else void this.store();
   }
 
@@ -24,15 +26,27 @@ export class LogIntake {
     this.discarding = false;
   }
 
+  private acknowledge(upTo: number, all: DropCounts) {
+    const { link } = this;
+    const { context, counts } = link.services;
+    for (const [reason, count] of Object.entries(all)) counts.droppedEntries.inc({ reason }, count);
+    // A repeated entry is in the history already.
+    const { repeated: _, ...dropped } = all;
+    if (Object.keys(dropped).length === 0) return link.send({ type: 'ack', upTo });
+    const level = dropped.no_owner || dropped.before_history ? 'info' : 'warn';
+    context.log[level]({ serial: link.serial, upTo, dropped }, 'log entries left out');
+    link.send({ type: 'ack', upTo, dropped });
+  }
+
   private async store() {
     const { link, waiting } = this;
     const { context, logWriter } = link.services;
     try {
       for (let next = waiting[0]; next && link.isOpen; next = waiting[0]) {
-        await logWriter.append(link.serial, next.entries);
+        const dropped = await logWriter.append(link.serial, next.entries, next.isUnowned);
         waiting.shift();
         this.failures = 0;
-        link.send({ type: 'ack', upTo: next.upTo });
+        this.acknowledge(next.upTo, { ...next.dropped, ...dropped });
       }
     } catch (err) {
       if (this.failures === 0) context.log.error({ err, serial: link.serial }, 'log not stored');

@@ -1,9 +1,7 @@
 import { describeIssues } from '@smart-meter/core/api/errors';
+import { HOUR_MS } from '@smart-meter/core/clock';
 import {
-  damagedLogSchema,
   helloSchema,
-  logEntrySchema,
-  logMessageSchema,
   METER_CLOSE,
   type MeterErrorCode,
   type Reading,
@@ -25,14 +23,15 @@ import type { EnrollmentRow } from '../meters/tables';
 import { Allowance, describeRate, type Rate } from '../sockets/allowance';
 import { parseMessage, Unreadable } from '../sockets/json-message';
 import { closeSocket } from '../sockets/upgrades';
+import { salvageReading } from './damaged-reading';
 import type { Greetings } from './greetings';
 import { LOG_RATE, MAX_UNREAD_BYTES, MESSAGE_RATE } from './limits';
 import type { LinkRecord } from './link-records';
 import { LogIntake } from './log-intake';
+import { LogMessageReader } from './log-message';
 import type { IngestCounts } from './metrics';
 import type { Presence } from './presence';
 
-const LOG_SCHEMA = z.compile(logMessageSchema);
 const COMPILED_READINGS = {
   1: z.compile(READING_SCHEMAS[1]),
   3: z.compile(READING_SCHEMAS[3]),
@@ -68,6 +67,8 @@ export class MeterLink {
   private readonly messages = new Allowance(MESSAGE_RATE);
   private readonly logs = new Allowance(LOG_RATE);
   private readonly intake = new LogIntake(this);
+  private readonly logReader = new LogMessageReader();
+  private notedAt = 0;
 
   constructor(
     readonly ws: WebSocket,
@@ -111,6 +112,7 @@ export class MeterLink {
     if (this.welcomeIsDue) {
       this.send({ type: 'welcome', now: this.services.context.clock.now(), logAfter, config });
       this.intake.welcomed();
+      this.logReader.highestSeq = logAfter;
     } else if (configText !== this.sentConfig) {
       this.send({ type: 'config', config });
     }
@@ -139,6 +141,7 @@ export class MeterLink {
 
   refuse(code: MeterErrorCode, message: string) {
     this.services.counts.refused.inc({ code });
+    this.noteOnce(`${code}: ${message}`);
     this.send({ type: 'error', code, message });
   }
 
@@ -164,13 +167,10 @@ export class MeterLink {
 
     if (message.type === 'reading') {
       const parsed = COMPILED_READINGS[this.channels].safeParse(message);
-      if (!parsed.success)
-        this.reject(data, 'invalid_reading', describeIssues(parsed.error.issues));
+      if (!parsed.success) this.takeDamagedReading(data, message, parsed.error);
       else if (this.spend(this.messages, MESSAGE_RATE, data.length)) this.observe(parsed.data);
     } else if (message.type === 'log') {
-      const parsed = LOG_SCHEMA.safeParse(message);
-      if (!parsed.success) this.salvageLog(data, message, describeIssues(parsed.error.issues));
-      else if (this.spend(this.logs, LOG_RATE, data.length)) this.intake.take(parsed.data.entries);
+      this.takeLog(data, message);
     } else if (message.type === 'hello') {
       const parsed = helloSchema.safeParse(message);
       if (!parsed.success) this.reject(data, 'invalid_hello', describeIssues(parsed.error.issues));
@@ -182,13 +182,33 @@ export class MeterLink {
     }
   }
 
-  /** Takes the sound entries and acknowledges all, so that a damaged one blocks no others. */
-  private salvageLog(data: Buffer, message: unknown, cause: string) {
-    const entries = damagedLogSchema.safeParse(message).data?.entries;
-    this.reject(data, entries ? 'invalid_entry' : 'invalid_log', cause);
-    if (!entries || !this.isOpen) return;
-    const sound = entries.flatMap((entry) => logEntrySchema.safeParse(entry).data ?? []);
-    this.intake.take(sound, entries.at(-1)?.seq);
+  private takeLog(data: Buffer, message: unknown) {
+    const log = this.logReader.read(message);
+    const { upTo, error } = log;
+    const isTaken = upTo !== undefined;
+    if (!isTaken && error) return this.reject(data, error.code, error.message);
+    if (!isTaken || !this.spend(this.logs, LOG_RATE, data.length)) return;
+    if (error) this.refuse(error.code, error.message);
+    this.intake.take(log, upTo);
+  }
+
+  private takeDamagedReading(data: Buffer, message: Record<string, unknown>, error: z.ZodError) {
+    if (!this.spend(this.messages, MESSAGE_RATE, data.length)) return;
+    const salvaged = salvageReading(COMPILED_READINGS[this.channels], message, error.issues);
+    const cause = describeIssues(error.issues);
+    if (!salvaged?.isOnlyNulls) this.refuse('invalid_reading', cause);
+    else this.noteOnce(cause);
+    if (!salvaged) return;
+    for (const field of salvaged.fields) this.services.counts.droppedFields.inc({ field });
+    this.observe(salvaged.reading);
+  }
+
+  /** A faulty meter may be so every second, which must not fill the log. */
+  private noteOnce(cause: string) {
+    const { clock, log } = this.services.context;
+    if (clock.now() - this.notedAt < HOUR_MS) return;
+    this.notedAt = clock.now();
+    log.warn({ serial: this.serial, cause }, 'a meter’s message was not taken whole');
   }
 
   private observe(reading: Reading) {

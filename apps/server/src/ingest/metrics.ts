@@ -13,6 +13,18 @@ export function countIngest(registry: Registry, connectedMeters: () => number) {
       labelNames: ['code'],
       registers,
     }),
+    droppedEntries: new Counter({
+      name: 'smart_meter_dropped_entries_total',
+      help: 'Log entries that were acknowledged and added nothing to a history',
+      labelNames: ['reason'],
+      registers,
+    }),
+    droppedFields: new Counter({
+      name: 'smart_meter_dropped_fields_total',
+      help: 'Fields that were left out of readings whose watts were sound',
+      labelNames: ['field'],
+      registers,
+    }),
   };
   new Counter({
     name: 'smart_meter_readings_total',

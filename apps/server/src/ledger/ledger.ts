@@ -1,40 +1,22 @@
-import { MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { quarterAt } from '../calendar/dates';
-import {
-  bestPaths,
-  certainPart,
-  entriesOn,
-  isValidStep,
-  MAX_SKIPPED,
-  type TimedRegisters,
-} from './fewest-faults';
-import { QuarterSeries, type QuarterValues } from './quarter-series';
-import { bookEnergy, bookHole } from './spread';
+import type { Entry } from './entries';
+import { bestWayThrough, isValidStep } from './fewest-faults';
+import { Journal } from './journal';
+import type { Course } from './judge';
+import { type Bounds, LogReader } from './log-reader';
+import { hole } from './spread';
 
-const EARLIEST_MS = Date.UTC(2000, 0);
-const MAX_AHEAD_MS = 5 * MINUTE_MS;
-/** Two interleaved counters could keep two paths open for ever. */
-const MAX_TAIL_LENGTH = 16;
-
-/**
- * All that is remembered between log messages. Entries are taken one at a time, so the result does
- * not depend on where the log is cut.
- */
-export interface Ledger {
-  /** The time of the first entry. */
-  startedAt: number;
-  /** The newest entry whose place is certain. Quarter-hours before its own never change again. */
-  anchor: TimedRegisters;
-  /** What the anchor's quarter-hour holds up to the anchor. */
-  carry: QuarterValues;
-  /** The entries after the anchor, which later ones may still show to be wrong. */
-  tail: TimedRegisters[];
-}
-
-export interface Bounds {
-  /** Earlier entries are left out, and no difference is taken across this instant. */
-  notBefore: number;
-  now: number;
+/** All that is remembered between log messages. The anchor is the newest entry that is settled. */
+export interface Ledger extends Course {
+  /** The entries after the anchor, which the next few may still show to be wrong. */
+  tail: Entry[];
+  /**
+   * The tail rewrites the past from `fromMs` on. That is not stored until it is settled, since it
+   * could not be taken back; readers work it out.
+   */
+  pending?: { fromMs: number; startedAt: number };
+  /** The tail has set energy aside, which the next entry may change. */
+  tailSetsAside?: true;
 }
 
 export const boundsOf = (createdAt: number, resumedAt: number, now: number): Bounds => ({
@@ -46,93 +28,63 @@ export const parseLedger = (json: string | null | undefined) =>
   json ? (JSON.parse(json) as Ledger) : undefined;
 
 export const headOf = ({ anchor, tail }: Ledger) => tail.at(-1) ?? anchor;
+export const startedAtOf = ({ pending, startedAt }: Ledger) => pending?.startedAt ?? startedAt;
+/** What is stored before this time changes only when a fault is revised. */
+export const settledMsOf = ({ pending, anchor }: Ledger) => pending?.fromMs ?? anchor.ts;
 
-/**
- * Takes raw entries into a ledger. Gives the new ledger and all quarter-hours from the old anchor
- * on, which replace those stored; or nothing, if no entry could be placed.
- */
-export function advance(before: Ledger | undefined, entries: TimedRegisters[], bounds: Bounds) {
-  const certain = before ? [before.anchor] : [];
-  let open = before ? [before.anchor, ...before.tail] : [];
-  let hasChanged = false;
+function readerOf(ledger: Ledger | undefined, bounds: Bounds) {
+  if (!ledger) return new LogReader(bounds);
+  const { tail, pending: _pending, tailSetsAside: _tailSetsAside, ...course } = ledger;
+  const journal = new Journal(course.anchor.ts, course.carry);
+  return new LogReader(bounds, { course, journal }, tail);
+}
 
-  for (const raw of entries) {
-    const head = open.at(-1);
-    const entry = place(raw, head, bounds);
-    if (!entry) continue;
-    hasChanged = true;
-    if (!head || head.ts < bounds.notBefore) {
-      certain.push(...bestWayThrough(open).slice(1), entry);
-      open = [entry];
-    } else {
-      open = [...withoutStrays(open, entry), entry];
-      const way = certainWayThrough(open);
-      certain.push(...way.slice(1));
-      open = open.slice(open.indexOf(way.at(-1) ?? entry));
-    }
+/** Takes raw entries into a ledger. There is no `change` if none of them could be placed. */
+export function advance(before: Ledger | undefined, entries: readonly Entry[], bounds: Bounds) {
+  const reader = readerOf(before, bounds);
+  for (const entry of entries) reader.take(entry);
+  const { settled, tail, dropped } = reader;
+  const standing = reader.hasChanged ? reader.asItStands() : undefined;
+  if (!settled || !standing) return { dropped };
+
+  const ledger: Ledger = { ...settled.course, tail };
+  const { anchor, startedAt } = standing.course;
+  const fromMs = standing.journal.rewoundToMs;
+  let { journal } = standing;
+  if (fromMs < ledger.anchor.ts || startedAt !== ledger.startedAt) {
+    ledger.pending = { fromMs: Math.min(fromMs, ledger.anchor.ts), startedAt };
+    journal = settled.journal.copy();
+    journal.bookings.push(hole(ledger.anchor.ts, anchor.ts));
   }
+  if (journal.setAside.some(({ toMs }) => toMs > ledger.anchor.ts)) ledger.tailSetsAside = true;
 
-  const [first] = certain;
-  const [anchor, ...tail] = open;
-  if (!hasChanged || !first || !anchor) return undefined;
-
-  const headMs = (tail.at(-1) ?? anchor).ts;
-  const quarters = new QuarterSeries(quarterAt(first.ts), quarterAt(headMs) + 1);
-  if (before) quarters.add(quarters.start, ...before.carry);
-  else bookHole(quarters, quarters.start * QUARTER_HOUR_MS, first.ts);
-  book(quarters, certain, bounds);
-  const carry = quarters.values(quarterAt(anchor.ts));
-  book(quarters, bestWayThrough(open), bounds);
-  bookHole(quarters, headMs, quarters.end * QUARTER_HOUR_MS);
-
-  const ledger: Ledger = { startedAt: before?.startedAt ?? first.ts, anchor, carry, tail };
-  return { ledger, quarters };
+  /** The quarter-hours and the energy set aside replace what is stored from `fromMs` on. */
+  const change = {
+    ledger,
+    fromMs: journal.fromMs,
+    quarters: journal.quartersUntil(anchor.ts),
+    setAside: journal.setAside,
+  };
+  return { dropped, change };
 }
 
 /**
- * The latest quarter-hours with a live reading counted in. It counts only against the newest entry,
- * only from the same quarter-hour, and only if the ledger would take it as the next entry.
+ * The quarter-hours that read differently from those stored, if any: under a pending revision, or
+ * with a live reading counted in.
  */
-export function quartersWithReading(ledger: Ledger, reading: TimedRegisters, bounds: Bounds) {
+export function unstoredQuarters(ledger: Ledger, bounds: Bounds, reading?: Entry) {
+  const takesReading = reading && countsNext(ledger, reading, bounds);
+  if (!takesReading && !ledger.pending) return undefined;
+  const reader = readerOf(ledger, bounds);
+  if (takesReading) reader.take(reading);
+  const standing = reader.asItStands();
+  return standing?.journal.quartersUntil(standing.course.anchor.ts);
+}
+
+/** Only against the newest entry, in the same quarter-hour, and if it casts no doubt on that entry. */
+function countsNext(ledger: Ledger, reading: Entry, { notBefore }: Bounds) {
   const head = headOf(ledger);
   const follows = reading.ts > head.ts && quarterAt(reading.ts) === quarterAt(head.ts);
-  if (!follows || head.ts < bounds.notBefore || !isValidStep(head, reading)) return undefined;
-  if (!bestWayThrough([ledger.anchor, ...ledger.tail, reading]).includes(head)) return undefined;
-  return advance(ledger, [reading], bounds)?.quarters;
-}
-
-function place(raw: TimedRegisters, head: TimedRegisters | undefined, { notBefore, now }: Bounds) {
-  const { ts, epoch, importWh, exportWh, solarWh } = raw;
-  const isDated = ts >= Math.max(EARLIEST_MS, notBefore) && ts <= now + MAX_AHEAD_MS;
-  if (isDated && (!head || ts > head.ts)) return { ts, epoch, importWh, exportWh, solarWh };
-  // A meter that restarts its registers has often lost its clock too. The entry still tells where
-  // the new epoch began, so that the energy since then appears with the next good entry.
-  if (head && head.ts >= notBefore && epoch !== head.epoch) {
-    return { ts: head.ts, epoch, importWh, exportWh, solarWh };
-  }
-  return undefined;
-}
-
-/** Registers that go on where an earlier epoch left off never restarted: the change was a glitch. */
-function withoutStrays(open: TimedRegisters[], entry: TimedRegisters) {
-  if (open.at(-1)?.epoch === entry.epoch) return open;
-  const index = open.findLastIndex((earlier) => isValidStep(earlier, entry));
-  return index >= Math.max(0, open.length - 1 - MAX_SKIPPED) ? open.slice(0, index + 1) : open;
-}
-
-const bestWayThrough = (entries: TimedRegisters[]) => entriesOn(bestPaths(entries).at(-1));
-
-function certainWayThrough(entries: TimedRegisters[]) {
-  const way = entriesOn(certainPart(bestPaths(entries)));
-  const mustChoose = way.length === 1 && entries.length > MAX_TAIL_LENGTH;
-  return mustChoose ? bestWayThrough(entries).slice(0, 2) : way;
-}
-
-function book(quarters: QuarterSeries, way: TimedRegisters[], { notBefore }: Bounds) {
-  way.reduce((from, to) => {
-    const crossesDeletion = from.ts < notBefore && to.ts >= notBefore;
-    if (!crossesDeletion && isValidStep(from, to)) bookEnergy(quarters, from, to);
-    else bookHole(quarters, from.ts, to.ts);
-    return to;
-  });
+  if (!follows || head.ts < notBefore || !isValidStep(head, reading)) return false;
+  return bestWayThrough([ledger.anchor, ...ledger.tail, reading]).includes(head);
 }

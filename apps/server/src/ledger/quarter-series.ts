@@ -44,13 +44,19 @@ export const isMeasured = (flags: number) => flags === HAS_DATA;
 export const consumedOf = (importWh: number, exportWh: number, solarWh: number) =>
   Math.max(0, importWh + solarWh - exportWh);
 
-export type QuarterValues = [importWh: number, exportWh: number, solarWh: number, flags: number];
+export type QuarterValues = [
+  importWh: number,
+  exportWh: number,
+  solarWh: number,
+  flags: number,
+  deficitWh?: number,
+];
 
 /**
  * The stored format: import, export and solar Wh as 24-bit little-endian numbers, then a byte of
  * flags. A quarter-hour at the highest believable power takes 21 bits.
  */
-const QUARTER_BYTES = 10;
+export const QUARTER_BYTES = 10;
 export const MAX_QUARTER_WH = 0xffffff;
 const STORED_FLAGS = 0xff;
 const OFFSET = { importWh: 0, exportWh: 3, solarWh: 6, flags: 9 };
@@ -60,6 +66,8 @@ export class QuarterSeries {
   private readonly view: DataView;
   /** The flags that are not stored. A series that was only measured has none. */
   private marks: Uint16Array | undefined;
+  /** By how much export passed import and solar in parts of a quarter-hour. Few have any. */
+  deficits: Map<number, number> | undefined;
 
   constructor(
     readonly start: number,
@@ -82,7 +90,12 @@ export class QuarterSeries {
   }
 
   consumedWh(quarter: number) {
-    return consumedOf(this.importWh(quarter), this.exportWh(quarter), this.solarWh(quarter));
+    const exportWh = this.exportWh(quarter) - this.deficitWh(quarter);
+    return consumedOf(this.importWh(quarter), exportWh, this.solarWh(quarter));
+  }
+
+  deficitWh(quarter: number) {
+    return this.deficits?.get(quarter) ?? 0;
   }
 
   flags(quarter: number) {
@@ -93,11 +106,25 @@ export class QuarterSeries {
 
   values(quarter: number): QuarterValues {
     const flags = this.flags(quarter);
-    return [this.importWh(quarter), this.exportWh(quarter), this.solarWh(quarter), flags];
+    return [
+      this.importWh(quarter),
+      this.exportWh(quarter),
+      this.solarWh(quarter),
+      flags,
+      this.deficitWh(quarter),
+    ];
   }
 
-  add(quarter: number, importWh: number, exportWh: number, solarWh: number, flags: number) {
+  add(
+    quarter: number,
+    importWh: number,
+    exportWh: number,
+    solarWh: number,
+    flags: number,
+    deficitWh = 0,
+  ) {
     const position = this.positionOf(quarter);
+    if (deficitWh > 0) this.addDeficit(quarter, deficitWh);
     this.addWh(position + OFFSET.importWh, importWh);
     this.addWh(position + OFFSET.exportWh, exportWh);
     this.addWh(position + OFFSET.solarWh, solarWh);
@@ -108,11 +135,18 @@ export class QuarterSeries {
     this.marks[quarter - this.start] = merged & ~STORED_FLAGS;
   }
 
+  addDeficit(quarter: number, deficitWh: number) {
+    if (!this.has(quarter)) return;
+    (this.deficits ??= new Map()).set(quarter, this.deficitWh(quarter) + deficitWh);
+  }
+
   /** Takes over what is stored of the quarter-hours that both series have. */
   overwriteWith(other: QuarterSeries) {
     const start = Math.max(this.start, other.start);
     const end = Math.min(this.end, other.end);
     if (start >= end) return;
+    this.deficits?.forEach((_, quarter, all) => other.has(quarter) && all.delete(quarter));
+    other.deficits?.forEach((deficitWh, quarter) => this.addDeficit(quarter, deficitWh));
     other.bytes.copy(
       this.bytes,
       this.positionOf(start),

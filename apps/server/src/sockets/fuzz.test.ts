@@ -70,8 +70,8 @@ test('no message of a meter fails the server or puts a malformed frame on a phon
     await link.roundTrip();
     await clock.advance(5000);
   }
-  link.send({ type: 'log', entries: [entry(Number.MAX_SAFE_INTEGER, clock.now())] });
-  while ((await link.next('ack')).upTo !== Number.MAX_SAFE_INTEGER);
+  link.send({ type: 'log', entries: [entry(seq + 1, clock.now())] });
+  while ((await link.next('ack')).upTo !== seq + 1);
 
   expect(faultsOf(server)).toEqual([]);
   expect(phone.all('frame').length).toBeGreaterThan(10);

@@ -50,22 +50,55 @@ export const logEntrySchema = z.object({
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;
 
-const inSeqOrder = (entries: { seq: number }[]) =>
-  entries.every((entry, index) => entry.seq > (entries[index - 1]?.seq ?? 0));
+const readable = registerWh.nullable().catch(null);
 
-const logSchemaOf = <Entry extends { seq: number }>(entry: z.ZodType<Entry>) =>
+/** What is left of an entry whose time and epoch are sound, and at least one register. */
+export const damagedEntrySchema = logEntrySchema
+  .extend({
+    importWh: readable,
+    exportWh: readable,
+    solarWh: readable,
+    offAt: logEntrySchema.shape.offAt.catch(undefined),
+    phases: logEntrySchema.shape.phases.catch(undefined),
+  })
+  .refine(({ importWh, exportWh, solarWh }) => (importWh ?? exportWh ?? solarWh) !== null);
+/** A register that could not be read is null. */
+export type ReceivedEntry = z.infer<typeof damagedEntrySchema>;
+
+/** Why entries that were acknowledged are not in the history. */
+export const dropReasonSchema = z.enum([
+  'repeated',
+  'no_owner',
+  'before_history',
+  'in_future',
+  'out_of_order',
+  'bad_registers',
+  'damaged',
+  'wild_seq',
+]);
+export type DropReason = z.infer<typeof dropReasonSchema>;
+export type DropCounts = Partial<Record<DropReason, number>>;
+
+export const inSeqOrder = (entries: { seq: number }[]) =>
+  entries.every(
+    ({ seq }, index) => Number.isSafeInteger(seq) && seq > (entries[index - 1]?.seq ?? 0),
+  );
+
+const logSchemaOf = <Entry>(entries: z.ZodType<Entry[], unknown[]>) =>
   z.object({
     type: z.literal('log'),
     entries: z
       .array(z.unknown())
       .min(1, 'expected at least 1 entry')
       .max(MAX_LOG_ENTRIES, `expected at most ${MAX_LOG_ENTRIES} entries`)
-      .pipe(z.array(entry).refine(inSeqOrder, 'expected ascending seq')),
+      .pipe(entries),
   });
 
-export const logMessageSchema = logSchemaOf(logEntrySchema);
+export const logMessageSchema = logSchemaOf(
+  z.array(logEntrySchema).refine(inSeqOrder, 'expected ascending seq'),
+);
 /** The least that can be acknowledged. A meter resends a refused log for ever. */
-export const damagedLogSchema = logSchemaOf(z.looseObject({ seq }));
+export const damagedLogSchema = logSchemaOf(z.array(z.looseObject({ seq: z.number() })));
 
 function readingSchemaOf(phases: number, solarChannels: number) {
   const values = (count: number, value: z.ZodNumber) =>
@@ -144,7 +177,11 @@ export const toMeterSchema = z.discriminatedUnion('type', [
     config: meterConfigSchema,
   }),
   z.object({ type: z.literal('config'), config: meterConfigSchema }),
-  z.object({ type: z.literal('ack'), upTo: z.int() }),
+  z.object({
+    type: z.literal('ack'),
+    upTo: z.int(),
+    dropped: z.record(z.string(), z.int()).optional(),
+  }),
   z.object({ type: z.literal('error'), code: meterErrorCodeSchema, message: z.string() }),
 ]);
 export type ToMeter = z.infer<typeof toMeterSchema>;

@@ -1,5 +1,6 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import { type ColumnDefinitionBuilder, type Kysely, sql } from 'kysely';
 import { childOf, key, required } from '../columns';
+import { repairStoredHistory } from './009-history-repair';
 
 const zeroAtFirst = (column: ColumnDefinitionBuilder) => column.notNull().defaultTo(0);
 
@@ -47,4 +48,21 @@ export async function up(db: Kysely<unknown>) {
     .addColumn('rows', 'bytea', required)
     .addPrimaryKeyConstraint('historyChunksKey', ['layerId', 'start', 'quantity'])
     .execute();
+
+  await repairCursors(db);
+  await repairStoredHistory(db);
+}
+
+async function repairCursors(db: Kysely<unknown>) {
+  // No meter has logged this much: one wild entry has made all later ones pass for old.
+  await sql`update "meterLogs" set "lastSeq" = 0 where "lastSeq" >= ${sql.lit(2 ** 31)}`.execute(
+    db,
+  );
+  await sql`update "meterLogs" set "ownedSeq" = "lastSeq"`.execute(db);
+  // A log that no history has taken was acknowledged without an owner, at some unknown time.
+  await sql`
+    update "meterLogs" set "ownedSeq" = 0, "unownedUntil" = ${sql.lit(Number.MAX_SAFE_INTEGER)}
+    where serial not in (
+      select serial from meters join "energyLedgers" on "meterId" = id where ledger is not null
+    )`.execute(db);
 }

@@ -1,0 +1,71 @@
+import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { expect, test } from 'vitest';
+import { quarterAt } from '../../calendar/dates';
+import { type Site, sitesAt } from '../../energy/testing/site';
+import { toDayRows, writeDays } from '../../history/quarter-store';
+import { HAS_DATA, HAS_HOLE, IS_SPREAD, QuarterSeries } from '../../ledger/quarter-series';
+import { entryAt, msOf } from '../../ledger/testing/logs';
+import { repairStoredHistory } from './009-history-repair';
+
+const addSite = sitesAt('2027-01-06T12:00Z');
+const START = msOf('2026-06-01T00:00Z');
+
+type Quarter = [importWh: number, flags?: number];
+const times = (count: number, ...quarter: Quarter) => Array<Quarter>(count).fill(quarter);
+const FALL: Quarter = [0, HAS_HOLE];
+
+/** A meter whose quarter-hours and ledger are as 0.2.0 stored them, and then repaired. */
+async function repaired(quarters: Quarter[]) {
+  const site = await addSite();
+  const { db } = site.server;
+  const series = new QuarterSeries(quarterAt(START), quarterAt(START) + quarters.length + 1);
+  quarters.forEach(([wh, flags = HAS_DATA], n) => series.add(series.start + n, wh, 0, 0, flags));
+  await writeDays(db, [...toDayRows(site.meter.id, series)]);
+  const anchor = entryAt(START + quarters.length * QUARTER_HOUR_MS, { importWh: 20_000_000 });
+  const ledger = JSON.stringify({ startedAt: START, anchor, carry: [0, 0, 0, 0], tail: [] });
+  const openDay = Math.floor(quarterAt(anchor.ts) / 96);
+  await db.deleteFrom('energyLedgers').execute();
+  await db
+    .insertInto('energyLedgers')
+    .values({ meterId: site.meter.id, resumedAt: 0, ledger, openDay })
+    .execute();
+  await repairStoredHistory(db as never);
+  return { site, anchor };
+}
+
+const importedWh = async (site: Site) => (await site.insights()).lifetime.importWh;
+const setAsideWh = async ({ server, meter }: Site) => {
+  const rows = server.db.selectFrom('energySetAside').selectAll().where('meterId', '=', meter.id);
+  return (await rows.execute()).map(({ importWh }) => importWh);
+};
+
+test.for<[string, Quarter[], number, number[]]>([
+  ['a return from zero', [FALL, ...times(4, 0), [651_250]], 250, [651_000]],
+  [
+    'a return after a silence',
+    [FALL, ...times(3, 0), ...times(13, 923_000, HAS_DATA | IS_SPREAD)],
+    3250,
+    [11_995_750],
+  ],
+  ['a flipped bit', [[65_786]], 250, [65_536]],
+  ['a catch-up', [...times(192, 0), [48_250]], 48_250, []],
+  ['a sauna', [[5250]], 5250, []],
+  ['a workshop', times(2, 100_000), 200_000, []],
+])('stored history with %s', async ([, fault, keptWh, setAside]) => {
+  const { site } = await repaired([...times(192, 250), ...fault, ...times(8, 250)]);
+  expect(await importedWh(site)).toBe(200 * 250 + keptWh);
+  expect(await setAsideWh(site)).toEqual(setAside);
+});
+
+test('a lifetime register in the first quarter-hour is set aside', async () => {
+  const { site } = await repaired([[1_000_000], ...times(8, 250)]);
+  expect([await importedWh(site), await setAsideWh(site)]).toEqual([2000, [1_000_000]]);
+});
+
+test('the ledger knows the site from its stored history', async () => {
+  const { site, anchor } = await repaired(times(192, 250));
+  await site.send([
+    { ...anchor, ts: anchor.ts + QUARTER_HOUR_MS, importWh: anchor.importWh + 65_786 },
+  ]);
+  expect([await importedWh(site), await setAsideWh(site)]).toEqual([193 * 250, [65_536]]);
+});
