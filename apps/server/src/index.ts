@@ -10,6 +10,7 @@ export { backUp, moveToPostgres, restore } from './db/backup';
 export { batchesOf } from './db/database';
 export { sqliteFileIn } from './db/sqlite';
 export { rollUpClosedMonths } from './energy/closed-months';
+export { describeSerial, listEnrolled, listUsers } from './fleet/support-lists';
 export { createLogWriter } from './history/log-writer';
 export { applyImport, removeImport, startImport } from './imports/imports';
 export { enrollMeters } from './meters/enroll';

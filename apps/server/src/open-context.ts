@@ -2,9 +2,10 @@ import { systemClock, type Clock } from '@smart-meter/core/clock';
 import { pino, type DestinationStream } from 'pino';
 import { Registry } from 'prom-client';
 import { alertHooks } from './alerts/hooks';
+import { lossyLogOutput } from './background/log-output';
 import { openBus } from './bus/open-bus';
 import type { ServerContext } from './context';
-import { openDatabase } from './db/database';
+import { openDatabase, type OpenOptions } from './db/database';
 import { noteHooks } from './fleet/notes';
 import { energyHooks } from './history/hooks';
 import { importHooks } from './imports/hooks';
@@ -14,7 +15,7 @@ import { tariffHooks } from './tariffs/hooks';
 /** How the domains above `meters` take part in a meter's changes, in this order. */
 const meterHooks = [noteHooks, alertHooks, energyHooks, importHooks, tariffHooks];
 
-export interface ContextOptions {
+export interface ContextOptions extends OpenOptions {
   settings: Settings;
   clock?: Clock;
   /** Standard output by default. */
@@ -22,12 +23,14 @@ export interface ContextOptions {
 }
 
 export async function openContext(options: ContextOptions): Promise<ServerContext> {
-  const { settings, clock = systemClock, logTo } = options;
+  const { settings, clock = systemClock } = options;
+  const metrics = new Registry();
+  const logTo = options.logTo ?? lossyLogOutput(process.stdout, metrics);
   const log = pino({ level: settings.logLevel, serializers: { err: withoutPayload } }, logTo);
-  const db = await openDatabase(settings);
+  const db = await openDatabase(settings, options);
   try {
     const bus = await openBus(settings.natsUrl, db, log);
-    return { db, bus, clock, log, settings, metrics: new Registry(), meterHooks };
+    return { db, bus, clock, log, settings, metrics, meterHooks };
   } catch (error) {
     await db.destroy();
     throw error;

@@ -6,7 +6,7 @@ import { get } from 'node:https';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openSignIn } from './testing/browser-sign-in';
-import { startTestServer } from './testing/test-server';
+import { startTestServer, TestServer } from './testing/test-server';
 import { createTestStorage } from './testing/test-storage';
 
 async function scratchFolder() {
@@ -20,6 +20,14 @@ test('health does not say 200 while the database is gone', async () => {
   expect((await server.client().get('/health')).body).toEqual({ status: 'ok' });
   await server.db.destroy();
   expect((await server.client().get('/health')).status).toBe(503);
+});
+
+test('a second server cannot start on a database without NATS, until the first has gone', async () => {
+  const first = await startTestServer({ env: { NATS_URL: undefined } });
+  const second = new TestServer(first.clock, first.env);
+  await expect(second.start()).rejects.toThrow('another server is using this database');
+  await first.stop();
+  await (await second.start()).stop();
 });
 
 test('metrics are not on the public port, and name routes without ids', async () => {

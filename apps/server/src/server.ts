@@ -7,6 +7,7 @@ import { registerAccountRoutes } from './accounts/routes';
 import { runWritesOnce } from './accounts/write-once';
 import { registerAlertRoutes } from './alerts/routes';
 import type { ServerContext } from './context';
+import { lockForServer } from './db/server-lock';
 import { registerFleetRoutes } from './fleet/routes';
 import { createLogWriter } from './history/log-writer';
 import { reportSetAside } from './history/set-aside-report';
@@ -63,6 +64,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     })());
 
   try {
+    stops.push(await lockForServer(settings, context.log));
     const app = await createApp(context, options.checkReply);
     const accessTokens = await openAccessTokens(context);
     const limits = createLimits(context);

@@ -134,7 +134,7 @@ test('accounts can be managed while NATS is down', async () => {
 
 test.each([
   [['meter', 'enroll', '.'], '', {}, '. is a folder'],
-  [['user', 'token', EMAIL], '', {}, `there is no account for ${EMAIL}`],
+  [['user', 'token', EMAIL], '', {}, 'cannot open .* there is no database; check DATA_DIR'],
   [['user', 'add', EMAIL], 'short', {}, 'password: at least 8 characters'],
   [['serve'], '', { HOST: '0.0.0.0' }, 'HOST: 0.0.0.0 is a public address without TLS'],
 ])('%j fails with one line that names the cause', async (args, input, settings, cause) => {

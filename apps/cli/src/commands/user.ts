@@ -1,17 +1,11 @@
 import { MINUTE_MS } from '@smart-meter/core/clock';
-import type { ServerContext } from '@smart-meter/server';
 import { InvalidArgumentError, type Command } from 'commander';
+import { accountOf } from '../account-of';
+import { printTable, timeOf } from '../print-table';
 import { readPassword } from '../read-password';
 import { withContext } from '../with-context';
 
 const MAX_TOKEN_MINUTES = 30 * 24 * 60;
-
-async function accountOf({ db }: ServerContext, email: string) {
-  const { findUserByEmail } = await import('@smart-meter/server');
-  const user = await findUserByEmail(db, email);
-  if (!user) throw new Error(`there is no account for ${email}`);
-  return user;
-}
 
 function parseMinutes(text: string) {
   const minutes = Number(text);
@@ -27,11 +21,31 @@ export function registerUser(program: Command) {
     .description('create an account; the password comes from standard input')
     .action(async (email: string) => {
       const password = await readPassword('Password: ');
-      await withContext(async (context, { createUser }) => {
-        const created = await createUser(context, { email, password });
-        console.log(`Created ${created.email}.`);
-      });
+      await withContext(
+        async (context, { createUser }) => {
+          const created = await createUser(context, { email, password });
+          console.log(`Created ${created.email}.`);
+        },
+        { mayComeFirst: true },
+      );
     });
+
+  user
+    .command('list')
+    .description('list the accounts, with how many meters each owns and shares')
+    .action(() =>
+      withContext(async ({ db }, { listUsers }) => {
+        const rows = (await listUsers(db)).map((row) => [
+          row.email,
+          row.emailVerified ? 'yes' : 'no',
+          row.owned,
+          row.shared,
+          timeOf(row.createdAt),
+          row.displayName,
+        ]);
+        printTable([['EMAIL', 'CONFIRMED', 'OWNS', 'SHARES', 'CREATED', 'NAME'], ...rows]);
+      }),
+    );
 
   user
     .command('confirm <email>')

@@ -1,9 +1,9 @@
-import { connect, type Msg } from '@nats-io/transport-node';
+import type { Msg, NatsConnection, Subscription } from '@nats-io/transport-node';
 import { SECOND_MS } from '@smart-meter/core/clock';
 import type { Logger } from 'pino';
 import type { Answer, Bus, Question } from './bus';
 import { channelOf, createLocalBus } from './local-bus';
-import { natsOptions } from './nats-options';
+import { keepTryingNats } from './nats-connection';
 import { trackPeers } from './nats-peers';
 import type { Questions } from './topics';
 
@@ -15,33 +15,44 @@ const CLOSE_TIMEOUT_MS = SECOND_MS;
  * so it keeps serving its own meters and phones while NATS is down.
  */
 export async function connectNatsBus(url: string, fleet: string, log: Logger): Promise<Bus> {
-  const nats = await connect(natsOptions(url));
   const local = createLocalBus();
   const subjectOf = (channel: string) => `smart-meter.${fleet}.${channel}`;
-  let connected = true;
+  const closing = new AbortController();
+  /** Each subscribes once there is a connection. */
+  const waiting = new Set<(nats: NatsConnection) => void>();
+  let nats: NatsConnection | undefined;
+  let connected = false;
 
   // The client buffers without limit while it is disconnected.
   function send(subject: string, message: unknown) {
     if (!connected) return;
     try {
-      nats.publish(subject, JSON.stringify(message));
+      nats?.publish(subject, JSON.stringify(message));
     } catch (err) {
       log.warn({ err, subject }, 'could not publish on the bus');
     }
   }
 
   function receive<Message>(subject: string, handler: (message: Message, raw: Msg) => void) {
-    const subscription = nats.subscribe(subject, {
-      callback(failure, raw) {
-        try {
-          if (failure) throw failure;
-          handler(raw.json(), raw);
-        } catch (err) {
-          log.warn({ err, subject }, 'dropped a message from the bus');
-        }
-      },
-    });
-    return () => subscription.unsubscribe();
+    let subscription: Subscription | undefined;
+    const subscribe = (connection: NatsConnection) => {
+      subscription = connection.subscribe(subject, {
+        callback(failure, raw) {
+          try {
+            if (failure) throw failure;
+            handler(raw.json(), raw);
+          } catch (err) {
+            log.warn({ err, subject }, 'dropped a message from the bus');
+          }
+        },
+      });
+    };
+    if (nats) subscribe(nats);
+    else waiting.add(subscribe);
+    return both(
+      () => waiting.delete(subscribe),
+      () => subscription?.unsubscribe(),
+    );
   }
 
   const peers = trackPeers(
@@ -61,7 +72,7 @@ export async function connectNatsBus(url: string, fleet: string, log: Logger): P
       ),
     async ask(name, question) {
       const answers = await local.ask(name, question);
-      if (!connected || peers.count() === 0) return answers;
+      if (!nats || !connected || peers.count() === 0) return answers;
       try {
         const replies = await nats.requestMany(subjectOf(`ask.${name}`), JSON.stringify(question), {
           strategy: 'count',
@@ -85,29 +96,48 @@ export async function connectNatsBus(url: string, fleet: string, log: Logger): P
         ),
       ),
     async close() {
+      closing.abort();
       peers.leave();
       await local.close();
-      const giveUp = setTimeout(() => void nats.close(), CLOSE_TIMEOUT_MS);
-      await Promise.race([nats.drain().catch(() => nats.close()), nats.closed()]);
-      clearTimeout(giveUp);
+      if (nats) await drain(nats);
     },
   };
 
-  async function followStatus() {
-    for await (const { type } of nats.status()) {
+  function join() {
+    connected = true;
+    peers.join();
+    bus.publish('nodeJoined', null);
+  }
+
+  async function followStatus(connection: NatsConnection) {
+    for await (const { type } of connection.status()) {
       if (type === 'disconnect') {
         connected = false;
         log.warn('lost the connection to NATS');
       } else if (type === 'reconnect') {
-        connected = true;
         log.info('reconnected to NATS');
-        peers.join();
-        bus.publish('nodeJoined', null);
+        join();
       }
     }
   }
-  void followStatus();
+
+  await keepTryingNats(url, log, closing.signal, (connection) => {
+    nats = connection;
+    for (const subscribe of waiting) subscribe(connection);
+    waiting.clear();
+    join();
+    void followStatus(connection);
+  }).catch(async (error: unknown) => {
+    await bus.close();
+    throw error;
+  });
   return bus;
+}
+
+async function drain(nats: NatsConnection) {
+  const giveUp = setTimeout(() => void nats.close(), CLOSE_TIMEOUT_MS);
+  await Promise.race([nats.drain().catch(() => nats.close()), nats.closed()]);
+  clearTimeout(giveUp);
 }
 
 const both = (first: () => void, second: () => void) => () => {

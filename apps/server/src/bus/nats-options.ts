@@ -16,6 +16,7 @@ export function natsOptions(addresses: string): NodeConnectionOptions {
     ...(url.protocol === 'tls:' && { tls: {} }),
     name: 'smart-meter',
     noEcho: true,
+    timeout: 5 * SECOND_MS,
     maxReconnectAttempts: -1,
     ignoreAuthErrorAbort: true,
     reconnectTimeWait: SECOND_MS / 2,

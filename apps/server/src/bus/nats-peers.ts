@@ -32,7 +32,6 @@ export function trackPeers(
       if (performance.now() - at > FORGET_AFTER_MS) heardAt.delete(peer);
     }
   }, HEARTBEAT_MS);
-  announce('joining');
 
   return {
     count: () => heardAt.size,

@@ -9,7 +9,7 @@ export async function openBus(natsUrl: string | undefined, db: Db, log: Logger):
   // Loaded on demand: a single machine should not pay for the client in start-up time or memory.
   const { connectNatsBus } = await import('./nats-bus');
   return connectNatsBus(natsUrl, await fleetName(db), log).catch((cause: Error) => {
-    throw new Error(`cannot reach NATS at NATS_URL: ${cause.message}`, { cause });
+    throw new Error(`NATS at NATS_URL refuses this node: ${cause.message}`, { cause });
   });
 }
 

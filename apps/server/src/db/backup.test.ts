@@ -1,13 +1,16 @@
-import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { readSettings } from '../settings';
 import { dumpTables, furnishAccount, HISTORY_WH, lifetimeSolarWh } from '../testing/furnished';
 import { startTestServer } from '../testing/test-server';
 import { createTestStorage, TEST_DATABASE_URL } from '../testing/test-storage';
 import { backUp, moveToPostgres, restore } from './backup';
+import { inScratchFolder } from './scratch-folder';
 import { sqliteFileIn } from './sqlite';
+
+vi.mock('node:fs/promises', { spy: true });
 
 const onSqlite = { env: { DATABASE_URL: undefined } };
 const NOW = new Date('2027-01-06T12:00:00Z');
@@ -76,6 +79,44 @@ test('a damaged database does not block its own restore', async () => {
   expect(await dumpTables((await server.start()).db)).toEqual(dump);
 });
 
+test('a restore that is cut short at its last step leaves the database that was there', async () => {
+  const { server, settings, file } = await backedUp(onSqlite);
+  await server.addUser('later@example.com');
+  const before = await dumpTables(server.db);
+  await server.stop();
+
+  const real = await vi.importActual<typeof import('node:fs/promises')>('node:fs/promises');
+  vi.mocked(rename).mockImplementation((from, to) =>
+    to === sqliteFileIn(settings.dataDir)
+      ? Promise.reject(new Error('killed'))
+      : real.rename(from, to),
+  );
+  onTestFinished(() => void vi.mocked(rename).mockReset());
+  await expect(restore(settings, file, NOW)).rejects.toThrow('killed');
+  expect(await dumpTables((await server.start()).db)).toEqual(before);
+});
+
+test('a server does not start empty beside a database that was put aside', async () => {
+  const server = await startTestServer(onSqlite);
+  const file = sqliteFileIn(server.context.settings.dataDir);
+  await server.stop();
+  await rename(file, `${file}.before-restore-2027`);
+  await expect(server.start()).rejects.toThrow('restore a backup');
+});
+
+test('a backup removes what a killed one left, but not the work of one that runs', async () => {
+  const { settings, file } = await backedUp(onSqlite);
+  const folder = join(file, '..');
+  for (const name of ['smart-meter-unfinished-a1B2c3', '.smart-meter-d4E5f6']) {
+    await mkdir(join(folder, name));
+    await writeFile(join(folder, name, 'smart-meter.db'), 'keys');
+  }
+  await inScratchFolder(folder, async (running) => {
+    await backUp(settings, `${file}2`);
+    expect(await readdir(folder)).toEqual(['nightly.db', 'nightly.db2', basename(running)]);
+  });
+});
+
 test('a cut, empty or newer backup replaces nothing', async () => {
   const { server, settings, file, dump } = await backedUp(onSqlite);
   await server.stop();
@@ -88,7 +129,7 @@ test('a cut, empty or newer backup replaces nothing', async () => {
   new Sqlite(file).exec("insert into migrations values ('999-future')").close();
   await expect(restore(settings, file, NOW)).rejects.toThrow('newer version');
 
-  expect(await readdir(settings.dataDir)).toEqual(['smart-meter.db']);
+  expect(await readdir(settings.dataDir)).toEqual(['serve.lock', 'smart-meter.db']);
   expect(await dumpTables((await server.start()).db)).toEqual(dump);
 });
 
@@ -102,7 +143,9 @@ test.skipIf(!TEST_DATABASE_URL)(
     await expect(moveToPostgres(place)).rejects.toThrow('stop the server first');
 
     await server.stop();
-    await moveToPostgres(place);
+    const { kept } = await moveToPostgres(place);
+    await expect(server.start()).rejects.toThrow('moved to PostgreSQL; set DATABASE_URL');
+    await rename(kept, sqliteFileIn(settings.dataDir));
     await expect(moveToPostgres(place)).rejects.toThrow('already holds data');
     const moved = await startTestServer({ env });
     expect(await dumpTables(moved.db)).toEqual(dump);

@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs';
-import { chmod, copyFile, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { chmod, copyFile, link, open, rename } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql } from 'kysely';
 import { copyRows } from './copy-rows';
 import { openDatabase, type DatabasePlace, type Db } from './database';
 import { pendingMigrations } from './migrate';
-import { createPrivateFile, sqliteFileIn } from './sqlite';
+import { inScratchFolder } from './scratch-folder';
+import { createPrivateFile, MOVED_SUFFIX, REPLACED_SUFFIX, sqliteFileIn } from './sqlite';
 
 /** Writes a consistent copy while the server runs. From either database, it is one SQLite file. */
 export async function backUp(place: DatabasePlace, file: string) {
@@ -41,10 +42,15 @@ export async function restore(place: DatabasePlace, file: string, now: Date) {
     // Refuses a backup from a newer version before anything is replaced.
     await (await openDatabase({ dataDir: scratch })).destroy();
     const present = sqliteFileIn(place.dataDir);
-    const kept = `${present}.before-restore-${now.toISOString().replaceAll(':', '')}`;
+    const kept = `${present}${REPLACED_SUFFIX}${now.toISOString().replaceAll(':', '')}`;
     const hadDatabase = existsSync(present);
-    if (hadDatabase) refuseIfInUse(present);
-    for (const part of ['', '-wal', '-shm']) {
+    if (hadDatabase) {
+      refuseIfInUse(present);
+      // A second name, so that there is a database at every moment: one rename replaces it.
+      await link(present, kept).catch(() => copyFile(present, kept));
+    }
+    // Only a damaged database still has these.
+    for (const part of ['-wal', '-shm']) {
       if (existsSync(present + part)) await rename(present + part, kept + part);
     }
     await moveDurably(draft, present);
@@ -52,11 +58,16 @@ export async function restore(place: DatabasePlace, file: string, now: Date) {
   });
 }
 
-/** Copies the SQLite database into the empty PostgreSQL one, and counts the rows. */
+/** Copies the SQLite database into the empty PostgreSQL one, and puts the file aside. */
 export async function moveToPostgres({ dataDir, databaseUrl }: DatabasePlace) {
   if (!databaseUrl) throw new Error('set DATABASE_URL to the PostgreSQL database to move to');
-  refuseIfInUse(existingFileIn(dataDir));
-  return copyToPostgres(dataDir, { dataDir, databaseUrl });
+  const file = existingFileIn(dataDir);
+  refuseIfInUse(file);
+  const rows = await copyToPostgres(dataDir, { dataDir, databaseUrl });
+  // Under its own name, a command without DATABASE_URL would go on changing it.
+  const kept = file + MOVED_SUFFIX;
+  await moveDurably(file, kept);
+  return { rows, kept };
 }
 
 const copyToPostgres = async (dataDir: string, place: DatabasePlace) =>
@@ -95,7 +106,8 @@ async function copyBetween(source: Db, openTarget: () => Promise<Db>) {
 
 function existingFileIn(dataDir: string) {
   const file = sqliteFileIn(dataDir);
-  if (!existsSync(file)) throw new Error(`there is no database at ${file}; check DATA_DIR`);
+  if (!existsSync(file))
+    throw new Error(`there is no database at ${file}; check DATA_DIR and DATABASE_URL`);
   return file;
 }
 
@@ -132,13 +144,6 @@ function refuseIfInUse(file: string) {
     if (!code.startsWith('SQLITE_BUSY')) throw cause;
     throw new Error(`${file} is in use; stop the server first`, { cause });
   }
-}
-
-/** Work in progress stays beside its destination, so that one rename puts it there whole. */
-async function inScratchFolder<Result>(parent: string, use: (folder: string) => Promise<Result>) {
-  await mkdir(parent, { recursive: true, mode: 0o700 });
-  const folder = await mkdtemp(join(parent, '.smart-meter-'));
-  return use(folder).finally(() => rm(folder, { recursive: true, force: true }));
 }
 
 async function moveDurably(from: string, to: string) {

@@ -2,8 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { isPostgres, type Db } from './database';
 
-/** With up to 32 columns, this many rows fit one statement on both databases. */
-const BATCH_ROWS = 1000;
+/** With up to 64 columns, this many rows fit one statement on both databases. */
+const BATCH_ROWS = 500;
 
 type Row = Record<string, unknown>;
 

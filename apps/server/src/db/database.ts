@@ -1,6 +1,14 @@
+import { existsSync, readdirSync } from 'node:fs';
 import { Kysely, PostgresAdapter, sql, type SelectQueryBuilder } from 'kysely';
 import { migrate, pendingMigrations } from './migrate';
-import { createPrivateFile, sqliteDialect, sqliteFileIn } from './sqlite';
+import { migrations } from './migrations';
+import {
+  createPrivateFile,
+  MOVED_SUFFIX,
+  REPLACED_SUFFIX,
+  sqliteDialect,
+  sqliteFileIn,
+} from './sqlite';
 import type { Tables } from './tables';
 
 export type { Tables };
@@ -28,8 +36,16 @@ export function* batchesOf<Item>(items: readonly Item[], size = 1000) {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
+export interface OpenOptions {
+  /** A command that needs data must not make an empty database of a mistyped setting. */
+  mustExist?: boolean;
+}
+
 /** Opens the database, creating it or bringing it up to this version's format first. */
-export async function openDatabase(place: DatabasePlace): Promise<Db> {
+export async function openDatabase(
+  place: DatabasePlace,
+  { mustExist }: OpenOptions = {},
+): Promise<Db> {
   const file = sqliteFileIn(place.dataDir);
   let db: Db | undefined;
   try {
@@ -37,11 +53,15 @@ export async function openDatabase(place: DatabasePlace): Promise<Db> {
       const { postgresDialect } = await import('./postgres');
       db = new Kysely({ dialect: postgresDialect(place.databaseUrl) });
     } else {
+      if (!existsSync(file)) refuseEmptyStart(place.dataDir, mustExist);
       createPrivateFile(file);
       db = new Kysely({ dialect: sqliteDialect(file) });
     }
     // First, so that nothing is written to a database from a newer version.
     const pending = await pendingMigrations(db);
+    if (mustExist && pending.length === Object.keys(migrations).length) {
+      throw new Error('it is empty; check that the settings are those of the server');
+    }
     if (!isPostgres(db)) await tuneSqlite(db);
     if (pending.length > 0) await migrate(db, isPostgres(db));
     return db;
@@ -50,6 +70,19 @@ export async function openDatabase(place: DatabasePlace): Promise<Db> {
     const { message, code } = cause as NodeJS.ErrnoException;
     const name = place.databaseUrl ? 'the database at DATABASE_URL' : file;
     throw new Error(`cannot open ${name}: ${message || code}`, { cause });
+  }
+}
+
+/** A new database in the place of one that was there would look like a healthy server without users. */
+function refuseEmptyStart(dataDir: string, mustExist = false) {
+  const left = existsSync(dataDir) ? readdirSync(dataDir) : [];
+  if (left.some((name) => name.endsWith(MOVED_SUFFIX))) {
+    throw new Error('its data was moved to PostgreSQL; set DATABASE_URL');
+  }
+  const replaced = left.find((name) => name.includes(REPLACED_SUFFIX));
+  if (replaced) throw new Error(`it is missing, though ${replaced} is there; restore a backup`);
+  if (mustExist) {
+    throw new Error('there is no database; check DATA_DIR, or run "smart-meter serve" to make one');
   }
 }
 

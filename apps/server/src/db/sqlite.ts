@@ -19,6 +19,10 @@ const CACHED_SQL_CHARACTERS = 256 * 1024;
 
 export const sqliteFileIn = (dataDir: string) => join(dataDir, 'smart-meter.db');
 
+/** What is added to the name of a database that is no longer the one in use. */
+export const MOVED_SUFFIX = '.moved-to-postgres';
+export const REPLACED_SUFFIX = '.before-restore-';
+
 /** SQLite gives its -wal and -shm files the mode of the database, so they are private too. */
 export function createPrivateFile(file: string) {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });

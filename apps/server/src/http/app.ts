@@ -12,6 +12,7 @@ import type { Api } from './api';
 import { ApiError, parseInput } from './api-error';
 import { refuseConnection, sendError } from './errors';
 import { acceptFiles, FILE_TIME_MS, limitBodyTime } from './file-bodies';
+import { registerHealthCheck } from './health-check';
 import { MAX_BODY_BYTES, MAX_BODY_DEPTH } from './limits';
 import { observeRequests } from './metrics';
 import { publishOpenApi } from './openapi';
@@ -63,25 +64,7 @@ export async function createApp(context: ServerContext, checkReply?: ReplyCheck)
     await app.register(cors, { origin: webOrigins, methods: 'GET,POST,PUT,PATCH,DELETE' });
   }
   await publishOpenApi(app);
-
-  app.get(
-    '/health',
-    {
-      schema: {
-        summary: 'Answers 200 while the server can work',
-        security: [],
-        response: { 200: z.object({ status: z.literal('ok') }) },
-      },
-    },
-    async () => {
-      const probe = context.db.selectFrom('migrations').select('name').limit(1);
-      await probe.execute().catch((err: unknown) => {
-        context.log.error({ err }, 'the health check failed');
-        throw new ApiError('unavailable', 'The server cannot use its database');
-      });
-      return { status: 'ok' as const };
-    },
-  );
+  registerHealthCheck(app, context);
   return app;
 }
 

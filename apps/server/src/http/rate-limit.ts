@@ -1,35 +1,32 @@
 import { SECOND_MS, type Clock } from '@smart-meter/core/clock';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from './api-error';
+import { TokenBucket } from './token-bucket';
 
 const MAX_KEYS = 100_000;
 
 /** A token bucket per key: `count` at once, which come back evenly over `periodMs`. */
 export class RateLimit {
-  /** When each bucket is full again. Bounded by size, which unlike `max` allocates on demand. */
-  private readonly fullAt = new LRUCache<string, number>({
-    maxSize: MAX_KEYS,
-    sizeCalculation: () => 1,
-  });
-  private readonly tokenMs: number;
+  /** Bounded by size, which unlike `max` allocates on demand. */
+  private readonly buckets: LRUCache<string, TokenBucket>;
   private readonly lastAttempts = new Map<string, Promise<unknown>>();
 
   constructor(
     private readonly clock: Clock,
     count: number,
-    private readonly periodMs: number,
+    periodMs: number,
   ) {
-    this.tokenMs = periodMs / count;
+    const rate = { burst: count, perSecond: (count * SECOND_MS) / periodMs };
+    this.buckets = new LRUCache({
+      maxSize: MAX_KEYS,
+      sizeCalculation: () => 1,
+      memoMethod: () => new TokenBucket(rate),
+    });
   }
 
   /** Takes a token and returns 0, or returns the milliseconds until there is one. */
   take(key: string) {
-    const now = this.clock.now();
-    const fullAt = Math.max(this.fullAt.get(key) ?? now, now) + this.tokenMs;
-    const waitMs = fullAt - now - this.periodMs;
-    if (waitMs >= this.tokenMs / 2) return waitMs;
-    this.fullAt.set(key, fullAt);
-    return 0;
+    return this.buckets.memo(key).take(this.clock.now());
   }
 
   /** Takes a token or throws a 429 that starts with `tooMany`. */
@@ -65,7 +62,6 @@ export class RateLimit {
 
   /** For limits on failures: take first, so that parallel attempts count, and refund a success. */
   refund(key: string) {
-    const fullAt = this.fullAt.get(key);
-    if (fullAt !== undefined) this.fullAt.set(key, fullAt - this.tokenMs);
+    this.buckets.get(key)?.refund();
   }
 }

@@ -1,4 +1,4 @@
-import type { Rate } from '../sockets/allowance';
+import type { Rate } from '../http/token-bucket';
 
 /** A full log message takes about 450 KiB with its phases. docs/firmware/meter-link.md lists these limits. */
 export const MAX_MESSAGE_BYTES = 512 * 1024;

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@smart-meter/core/clock';
-import type { Rate } from '../sockets/allowance';
+import type { Rate } from '../http/token-bucket';
 
 // docs/operator/phone-link.md lists these limits.
 export const MAX_MESSAGE_BYTES = 4096;

@@ -4,7 +4,7 @@ import { fromPhoneSchema, PHONE_CLOSE } from '@smart-meter/core/link/phone-link'
 import type { WebSocket } from 'ws';
 import type { Access } from '../accounts/access-tokens';
 import type { Arrival } from '../bus/topics';
-import { Allowance, describeRate } from '../sockets/allowance';
+import { describeRate, TokenBucket } from '../http/token-bucket';
 import { parseMessage, Unreadable } from '../sockets/json-message';
 import { closeSocket } from '../sockets/upgrades';
 import { AUTH_DEADLINE_MS, MESSAGE_RATE } from './limits';
@@ -33,7 +33,7 @@ export class PhoneLink {
   readonly meters = new Map<string, Shown>();
   access: Access | undefined;
   isReady = false;
-  private readonly messages = new Allowance(MESSAGE_RATE);
+  private readonly messages = new TokenBucket(MESSAGE_RATE);
   private authenticated = Promise.resolve();
   private cancelDeadline: () => void;
 
@@ -95,7 +95,7 @@ export class PhoneLink {
 
   private spend() {
     if (!this.isOpen) return false;
-    if (this.messages.take(this.opening.clock.now())) return true;
+    if (this.messages.take(this.opening.clock.now()) === 0) return true;
     this.close(PHONE_CLOSE.tooFrequent, `the limit is ${describeRate(MESSAGE_RATE)}`);
     return false;
   }

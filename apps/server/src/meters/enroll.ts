@@ -58,7 +58,7 @@ export async function enrollMeters(context: ServerContext, input: readonly unkno
   const assigned: MeterRow[] = [];
   let enrolled = 0;
   await context.db.transaction().execute(async (tx) => {
-    for (const batch of batchesOf(lines)) {
+    for (const batch of batchesOf(lines, 500)) {
       enrolled += await storeKeys(tx, batch);
       assigned.push(...(await assignOwners(context, tx, batch, now)));
     }
