@@ -10,10 +10,11 @@ import { noteHooks } from './fleet/notes';
 import { energyHooks } from './history/hooks';
 import { importHooks } from './imports/hooks';
 import type { Settings } from './settings';
+import { sharingHooks } from './sharing/hooks';
 import { tariffHooks } from './tariffs/hooks';
 
 /** How the domains above `meters` take part in a meter's changes, in this order. */
-const meterHooks = [noteHooks, alertHooks, energyHooks, importHooks, tariffHooks];
+const meterHooks = [sharingHooks, noteHooks, alertHooks, energyHooks, importHooks, tariffHooks];
 
 export interface ContextOptions extends OpenOptions {
   settings: Settings;

@@ -25,12 +25,14 @@ import { announceWrites } from './live/changes';
 import { Feeds } from './live/feeds';
 import { registerNowRoute } from './live/now-route';
 import { registerRecentRoute } from './live/recent-route';
+import { startMailSender } from './mail/sender';
 import { registerMeterRoutes } from './meters/routes';
 import { closeContext, type ContextOptions, openContext } from './open-context';
 import { startRealtime } from './realtime';
 import { registerAccountDeletion } from './retention/account-deletion';
 import { startRetention } from './retention/retention';
 import { refuseCleartext } from './settings';
+import { registerSharingRoutes } from './sharing/routes';
 import { registerTariffRoutes } from './tariffs/routes';
 
 /** How long requests in progress may take once the server is stopping. */
@@ -75,6 +77,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     ]);
     stops.push(() => logWriter.idle());
     stops.push(startRetention(context));
+    stops.push(await startMailSender(context));
     stops.push(() => drain(app));
     stops.push(
       startRealtime(context, { server: app.server, feeds, logWriter, accessTokens, limits }),
@@ -90,6 +93,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       registerMeterRoutes(api, context, limits);
       registerKeyRoutes(api, context);
       registerFleetRoutes(api, context);
+      registerSharingRoutes(api, context, limits);
       registerRecentRoute(api, context, feeds);
       registerNowRoute(api, context, feeds);
       registerAlertRoutes(api, context);

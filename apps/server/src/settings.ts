@@ -53,6 +53,14 @@ const environmentSchema = z.object({
     .describe('Addresses or ranges of the proxies that end TLS'),
   METRICS_PORT: wholeNumber(0, 65535).optional().describe('Port for Prometheus metrics (off)'),
   METRICS_HOST: z.string().default('127.0.0.1').describe('Address for metrics (127.0.0.1)'),
+  SMTP_URL: urlOf(/^smtps?$/, 'smtp://user:password@mail.example.com:587')
+    .optional()
+    .describe('Mail server, for verifying addresses, password resets and alerts (off)'),
+  MAIL_FROM: z
+    .string()
+    .regex(/^[^\r\n]*[^\s@]@[^\s@]+$/, 'expected a sender such as Meters <meters@example.com>')
+    .optional()
+    .describe("Sender of that mail (no-reply at PUBLIC_URL's host)"),
   APP_ID: z
     .string()
     .regex(/^[a-z][\w-]*(\.[\w-]+)+$/i, 'expected an identifier such as com.example.smartmeter')
@@ -89,9 +97,24 @@ export function readSettings(environment: Record<string, string | undefined>) {
     trustedProxies: env.TRUSTED_PROXIES,
     metricsPort: env.METRICS_PORT,
     metricsHost: env.METRICS_HOST,
+    mail: env.SMTP_URL ? mailSettingsOf(env.SMTP_URL, env) : undefined,
     appId: env.APP_ID,
     redirectUris: env.REDIRECT_URIS,
     apiCallsPerMinute: env.API_CALLS_PER_MINUTE,
+  };
+}
+
+function mailSettingsOf(url: string, env: z.output<typeof environmentSchema>) {
+  if (!env.PUBLIC_URL && (!isLoopback(env.HOST) || env.TRUSTED_PROXIES.length > 0)) {
+    throw new Error('SMTP_URL needs PUBLIC_URL, the address to which mailed links lead');
+  }
+  const ownHost = env.PUBLIC_URL ? new URL(env.PUBLIC_URL).hostname : 'localhost';
+  const { hostname, searchParams } = new URL(url);
+  return {
+    url,
+    from: env.MAIL_FROM ?? `Smart Meter <no-reply@${ownHost}>`,
+    // A reset link is as good as a password, so it crosses no network in clear unless the URL says so.
+    requireTls: !isLoopback(hostname) && searchParams.get('requireTLS') !== 'false',
   };
 }
 

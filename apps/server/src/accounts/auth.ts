@@ -1,13 +1,14 @@
-import type { AddressInfo } from 'node:net';
 import cookie from '@fastify/cookie';
 import formbody from '@fastify/formbody';
 import { phoneRedirectUri, WEB_APP_PATH } from '@smart-meter/core/api/account';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import type { Limits } from '../http/limits';
+import { ownOrigins } from '../http/own-origins';
 import { protectPages } from '../http/security-headers';
 import type { AccessTokens } from './access-tokens';
 import { createCodeGrant, type CodeGrant } from './code-grant';
+import { registerLinkRoutes } from './link-routes';
 import { registerSignInRoutes } from './sign-in-routes';
 import { registerTokenRoutes } from './token-routes';
 
@@ -19,27 +20,24 @@ export interface AuthParts {
   accessTokens: AccessTokens;
   limits: Limits;
   codeGrant: CodeGrant;
+  /** Where mailed links lead. */
+  origin(): string;
 }
 
 /** The routes under /auth, which take no bearer token. */
 export async function registerAuth(
   app: Api,
-  given: Omit<AuthParts, 'codeGrant'> & { servesWebApp: boolean },
+  given: Omit<AuthParts, 'codeGrant' | 'origin'> & { servesWebApp: boolean },
 ) {
-  const { appId, publicUrl, redirectUris, tls } = given.context.settings;
-
-  // From the settings and the socket, never from a request's Host header.
-  function ownOrigins() {
-    if (publicUrl) return [publicUrl];
-    const { port } = app.server.address() as AddressInfo;
-    return ['127.0.0.1', 'localhost'].map((host) => `${tls ? 'https' : 'http'}://${host}:${port}`);
-  }
+  const { settings } = given.context;
+  const origins = () => ownOrigins(app, settings);
   const codeGrant = createCodeGrant(given.context, () => [
-    phoneRedirectUri(appId),
+    phoneRedirectUri(settings.appId),
     SCRIPT_REDIRECT_URI,
-    ...(given.servesWebApp ? ownOrigins().map((origin) => origin + WEB_APP_PATH) : []),
-    ...redirectUris,
+    ...(given.servesWebApp ? origins().map((origin) => origin + WEB_APP_PATH) : []),
+    ...settings.redirectUris,
   ]);
+  const parts = { ...given, codeGrant, origin: () => origins()[0] };
 
   await app.register(async (auth: Api) => {
     await protectPages(auth);
@@ -48,7 +46,8 @@ export async function registerAuth(
     auth.addHook('onRequest', async (_request, reply) => {
       reply.headers({ 'cache-control': 'no-store', pragma: 'no-cache' });
     });
-    registerTokenRoutes(auth, { ...given, codeGrant });
-    registerSignInRoutes(auth, { ...given, codeGrant });
+    registerTokenRoutes(auth, parts);
+    registerSignInRoutes(auth, parts);
+    registerLinkRoutes(auth, parts);
   });
 }

@@ -56,6 +56,13 @@ export async function replacePassword(
     .execute();
   await tx.deleteFrom('readOnlyKeys').where('userId', '=', userId).execute();
   await tx.deleteFrom('authorizationCodes').where('userId', '=', userId).execute();
+  await tx
+    .deleteFrom('mailLinks')
+    .where((row) => row.and({ userId, used: 0 }))
+    .where('purpose', '!=', 'verify')
+    .execute();
   const owned = tx.selectFrom('meters').select('id').where('ownerId', '=', userId);
-  await tx.deleteFrom('transferCodes').where('meterId', 'in', owned).execute();
+  for (const codes of ['transferCodes', 'invites'] as const) {
+    await tx.deleteFrom(codes).where('meterId', 'in', owned).execute();
+  }
 }

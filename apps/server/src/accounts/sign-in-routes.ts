@@ -4,14 +4,13 @@ import {
   OAUTH_CLIENT_ID,
   passwordSchema,
 } from '@smart-meter/core/api/account';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Api } from '../http/api';
-import { ApiError } from '../http/api-error';
-import { toApiError } from '../http/errors';
 import type { AuthParts } from './auth';
-import { formPage, type Problems } from './pages/form-page';
-import { noticePage, pagePolicy } from './pages/layout';
+import type { Problems } from './pages/fields';
+import { formPage } from './pages/form-page';
+import { FORM_TYPE, pageErrors, pageResponse, refusalOf, sendPage, typedText } from './pages/replies';
 import { TEXTS } from './pages/texts';
 import { passwordStampOf } from './passwords';
 import { digestOf, randomSecret } from './secrets';
@@ -31,8 +30,7 @@ const querySchema = z.object({
 });
 type Query = z.infer<typeof querySchema>;
 
-const typed = z.string().default('');
-const formSchema = z.object({ email: typed, password: typed, csrf: typed });
+const formSchema = z.object({ email: typedText, password: typedText, csrf: typedText });
 type Form = z.infer<typeof formSchema>;
 
 export function registerSignInRoutes(auth: Api, parts: AuthParts) {
@@ -41,30 +39,18 @@ export function registerSignInRoutes(auth: Api, parts: AuthParts) {
   // The prefix stops a sibling domain from planting the cookie.
   const csrfCookie = secure ? '__Host-csrf' : 'csrf';
 
-  const sendPage = (reply: FastifyReply, html: string) =>
-    reply
-      .type('text/html; charset=utf-8')
-      .header('content-security-policy', pagePolicy(codeGrant.redirectUris()))
-      .send(html);
-
   function sendForm(reply: FastifyReply, query: Query, email = '', problems: Problems = {}) {
     const csrf = reply.request.cookies[csrfCookie] || randomSecret();
     reply.setCookie(csrfCookie, csrf, { path: '/', httpOnly: true, sameSite: 'lax', secure });
-    return sendPage(reply, formPage({ query, csrf, email, problems }));
+    const page = formPage({ query, csrf, email, problems, sendsMail: Boolean(context.settings.mail) });
+    return sendPage(reply, page, codeGrant.redirectUris());
   }
 
-  const route = {
-    // A request that the app would never make is answered here, and never redirected.
-    errorHandler(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-      const { status, message } = toApiError(error, request);
-      void sendPage(reply.code(status), noticePage(message));
-    },
-  };
+  const route = pageErrors(TEXTS.cannotStart);
   const redirect_uri = z
     .string()
     .refine((uri) => codeGrant.redirectUris().includes(uri), 'not registered with this server');
-  const page = { content: { 'text/html': { schema: z.string() } } };
-  const response = { 200: page, 303: z.undefined(), '4xx': page };
+  const response = { ...pageResponse, 303: z.undefined() };
   const schema = { security: [], querystring: querySchema.extend({ redirect_uri }), response };
 
   auth.get(
@@ -80,7 +66,7 @@ export function registerSignInRoutes(auth: Api, parts: AuthParts) {
       schema: {
         ...schema,
         summary: "That page's form; redirects to the app with a code",
-        consumes: ['application/x-www-form-urlencoded'],
+        consumes: FORM_TYPE,
         body: formSchema,
       },
     },
@@ -103,13 +89,9 @@ export function registerSignInRoutes(auth: Api, parts: AuthParts) {
         const signedIn = { id: user.id, passwordStamp: passwordStampOf(user) };
         return await reply.redirect(await codeGrant.authorize(query, signedIn), 303);
       } catch (error) {
-        if (!(error instanceof ApiError)) throw error;
-        if (error.retryAfterSeconds) reply.header('retry-after', error.retryAfterSeconds);
-        const isTaken = error.code === 'email_taken';
-        return refuse(
-          error.status,
-          isTaken ? { email: TEXTS.emailTaken } : { form: error.message },
-        );
+        const { code, message } = refusalOf(error, reply);
+        const problems = code === 'email_taken' ? { email: TEXTS.emailTaken } : { form: message };
+        return sendForm(reply, query, body.email, problems);
       }
     },
   );

@@ -1,5 +1,6 @@
 import { ApiError } from '../http/api-error';
 import type { AuthParts } from './auth';
+import { mailLink } from './mail-links';
 import { passwordMatches, passwordStampOf } from './passwords';
 import { createUser, findUserByEmail } from './users';
 
@@ -29,7 +30,12 @@ export async function signIn({ context, limits }: AuthParts, attempt: Attempt) {
 export async function signUp(parts: AuthParts, attempt: Attempt) {
   parts.limits.signUpsByAddress.require(attempt.address, 'Too many new accounts from this network');
   try {
-    return await createUser(parts.context, attempt, 'visitor');
+    const user = await createUser(parts.context, attempt, 'visitor');
+    if (parts.context.settings.mail) {
+      const link = { userId: user.id, email: user.email, origin: parts.origin() };
+      await mailLink(parts.context, { ...link, purpose: 'verify' });
+    }
+    return user;
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'email_taken') throw error;
     // After a double tap or a lost reply, the account is the caller's own.

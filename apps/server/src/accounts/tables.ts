@@ -12,6 +12,18 @@ export interface UserRow {
   deletedAt: number | null;
 }
 
+export type LinkPurpose = 'verify' | 'change' | 'reset';
+
+export interface MailLinkRow {
+  hash: string;
+  userId: string;
+  purpose: LinkPurpose;
+  /** Where it was sent. */
+  email: string;
+  used: 0 | 1;
+  expiresAt: number;
+}
+
 export interface AccountTables {
   readOnlyKeys: {
     id: string;
@@ -24,6 +36,7 @@ export interface AccountTables {
   /** Keys that the first node to start generates, and that all nodes share. */
   secrets: { name: string; value: string };
   users: UserRow;
+  mailLinks: MailLinkRow;
   authorizationCodes: {
     hash: string;
     userId: string;

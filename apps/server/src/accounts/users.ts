@@ -3,7 +3,6 @@ import {
   emailSchema,
   knownEmailSchema,
   passwordSchema,
-  type User,
 } from '@smart-meter/core/api/account';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
@@ -69,12 +68,3 @@ export const changeUser = (db: Db, id: string, changes: Partial<UserRow>) =>
 
 /** The operator's word that this account belongs to whoever holds its address. */
 export const confirmUser = (db: Db, id: string) => changeUser(db, id, { emailVerified: 1 });
-
-export const toUser = ({ id, email, displayName, currency, createdAt }: UserRow): User => ({
-  id,
-  authSubject: id,
-  email,
-  displayName,
-  currency,
-  createdAt: new Date(createdAt).toISOString(),
-});

@@ -23,8 +23,9 @@ export function repeat(
   }
   void run();
   const stop = context.clock.every(intervalMs, run);
-  return () => {
+  const stopAndWait = () => {
     stop();
     return latest;
   };
+  return Object.assign(stopAndWait, { runNow: run });
 }

@@ -32,6 +32,7 @@ export interface Topics {
   rulesChanged: { meterId: string };
   stateChanged: { meterId: string };
   alert: { userId: string; event: AlertEvent };
+  mailQueued: null;
   linkOpened: { nodeId: string; serial: string; at: number };
   /** Asks for these meters' readings, for a limited time. */
   watch: { nodeId: string; meterIds: string[] };

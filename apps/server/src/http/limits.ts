@@ -18,6 +18,9 @@ export const createLimits = ({ clock, settings }: ServerContext) => ({
   wrongPasswordsByEmail: new RateLimit(clock, 10, 15 * MINUTE_MS),
   wrongPasswordsBySession: new RateLimit(clock, 10, 15 * MINUTE_MS),
   wrongPasswordsByAddress: new RateLimit(clock, 100, 15 * MINUTE_MS),
+  mailsByAccount: new RateLimit(clock, 5, HOUR_MS),
+  resetsByEmail: new RateLimit(clock, 5, HOUR_MS),
+  resetsByAddress: new RateLimit(clock, 30, HOUR_MS),
   signUpsByAddress: new RateLimit(clock, 100, HOUR_MS),
   /** Turns only refusals into 429s, so a faulty client never shuts out its neighbours. */
   badCredentialsByAddress: new RateLimit(clock, 300, MINUTE_MS),

@@ -77,7 +77,6 @@ export async function removeMeter(context: ServerContext, tx: Db, meter: MeterRo
     await tx.deleteFrom('meters').where('id', '=', meter.id).execute();
     return;
   }
-  await tx.deleteFrom('transferCodes').where('meterId', '=', meter.id).execute();
   await tx.deleteFrom('grantedSessions').where('meterId', '=', meter.id).execute();
   await removeMembers(context, tx, meter);
   const deleted = await changeMeter(tx, meter.id, {

@@ -7,8 +7,6 @@ import {
   meterPatchSchema,
   meterSchema,
   permissionToChange,
-  redeemSchema,
-  transferSchema,
 } from '@smart-meter/core/api/meters';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
@@ -21,7 +19,6 @@ import { columnsOfPatch } from './meter-patch';
 import { announceChange, changeMeter, reconfigureMeter, toMeter } from './meter-store';
 import { deleteMeter } from './ownership';
 import { knownTimezoneSchema } from './timezone';
-import { offerTransfer, redeemTransfer } from './transfers';
 
 const response = { 200: meterSchema };
 
@@ -111,20 +108,5 @@ function registerOwnershipRoutes(api: Api, context: ServerContext, limits: Limit
       },
     },
     ({ userId, body }) => addMeter(context, userId, body),
-  );
-
-  api.post(
-    '/meters/:id/transfer',
-    { schema: { summary: 'Make a transfer code', params, response: { 200: transferSchema } } },
-    (request) => offerTransfer(context, request.userId, request.params.id),
-  );
-
-  api.post(
-    '/transfer/redeem',
-    { schema: { summary: 'Take a meter over with its code', body: redeemSchema, response } },
-    ({ userId, body }) =>
-      limits.wrongCodesByAccount.attempt(userId, 'Too many wrong codes', async () =>
-        toMeter(await redeemTransfer(context, userId, body), 'owner'),
-      ),
   );
 }

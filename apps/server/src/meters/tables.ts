@@ -60,6 +60,4 @@ export interface MeterTables {
   claimNonces: { nonce: string; userId: string; serial: string; expiresAt: number };
   /** The Bluetooth sessions that may confirm a reservation. */
   grantedSessions: { meterId: string; session: string };
-  /** A used or voided code is deleted. */
-  transferCodes: { meterId: string; codeHash: string; expiresAt: number };
 }

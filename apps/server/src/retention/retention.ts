@@ -11,6 +11,10 @@ const EXPIRING = [
   'sessions',
   'claimNonces',
   'transferCodes',
+  'invites',
+  'handovers',
+  'mailLinks',
+  'outbox',
   'writeReceipts',
   'imports',
 ] as const;

@@ -5,6 +5,7 @@ import { findUserByEmail } from '../accounts/users';
 import { isPostgres, type Db } from '../db/database';
 import { createLogWriter } from '../history/log-writer';
 import { furnishHistory } from '../history/testing/furnish';
+import { recordHandover } from '../sharing/handovers';
 import { openSignIn, signInAs } from './browser-sign-in';
 import { claim } from './claiming';
 import type { TestMeter, TestServer, TestUser } from './test-server';
@@ -76,11 +77,15 @@ export async function furnishAccount(server: TestServer, email?: string) {
   const reserved = (await claim(user, await server.addMeter())).body;
   await user.post('/claims', { serial: meter.serial });
   const { code } = (await user.post(`/meters/${meter.id}/transfer`)).body;
+  const invite = (await user.post(`/meters/${meter.id}/invites`, { role: 'viewer' })).body.code;
+  const asItWas = { id: meter.id, name: 'Site 12', ownerId: partner.id };
+  await recordHandover(server.db, asItWas, user.id, true, now);
   const tokens = await signInAs(server, user);
   await (await openSignIn(server)).submit(user);
 
   return {
     user,
+    partner,
     meter,
     deleted,
     reserved,
@@ -89,6 +94,7 @@ export async function furnishAccount(server: TestServer, email?: string) {
     deviceToken,
     key,
     code,
+    invite,
     tokens,
     waitingFile,
   };

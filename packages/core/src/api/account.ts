@@ -45,8 +45,14 @@ export const userSchema = z.object({
   id: z.string(),
   authSubject: z.string(),
   email: z.string(),
+  emailVerified: z.boolean(),
+  /** A new address whose link has not been followed yet. */
+  pendingEmail: z.string().nullable(),
   displayName: z.string().nullable(),
   currency: z.string(),
+  alertsByMail: z.boolean(),
+  /** Whether this server can send mail at all. */
+  mailEnabled: z.boolean(),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -54,11 +60,20 @@ export type User = z.infer<typeof userSchema>;
 export const userPatchSchema = z.strictObject({
   displayName: displayNameSchema.nullable().optional(),
   currency: currencySchema.optional(),
+  alertsByMail: z.boolean().optional(),
 });
 export type UserPatch = z.input<typeof userPatchSchema>;
 
+const currentPasswordSchema = z.string().min(1, 'must not be empty').max(PASSWORD_MAX_LENGTH);
+
+export const emailChangeSchema = z.strictObject({
+  email: emailSchema,
+  password: currentPasswordSchema,
+});
+export type EmailChange = z.infer<typeof emailChangeSchema>;
+
 export const passwordChangeSchema = z.strictObject({
-  currentPassword: z.string().min(1, 'must not be empty').max(PASSWORD_MAX_LENGTH),
+  currentPassword: currentPasswordSchema,
   newPassword: passwordSchema,
 });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;

@@ -123,23 +123,3 @@ export type AddMeter = z.infer<typeof addMeterSchema>;
 
 export const addedMeterSchema = meterSchema.extend({ grant: z.string() });
 export type AddedMeter = z.infer<typeof addedMeterSchema>;
-
-/** Without 0, 1, I, L, O and U, which are misread or misheard. */
-export const TRANSFER_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
-export const TRANSFER_CODE_LENGTH = 8;
-
-/** Takes a code as people type or paste it: any letter case, with spaces or dashes. */
-const transferCodeSchema = z
-  .string()
-  .max(64)
-  .overwrite((typed) => typed.replace(/[\s\u2010-\u2015\u2212-]/g, '').toUpperCase())
-  .regex(/^[A-Z0-9]{8}$/, `expected ${TRANSFER_CODE_LENGTH} letters and digits`);
-
-export const transferSchema = z.object({ code: z.string(), expiresAt: instantSchema });
-export type Transfer = z.infer<typeof transferSchema>;
-
-export const redeemSchema = z.strictObject({
-  code: transferCodeSchema,
-  serial: serialSchema.optional(),
-});
-export type Redeem = z.infer<typeof redeemSchema>;

@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { serialSchema } from '../meter';
+import { memberRoleSchema, roleSchema } from '../roles';
 import { idSchema, instantSchema } from './fields';
 
 /** Without 0, 1, I, L, O and U, which are misread or misheard. */
@@ -7,23 +9,24 @@ export const CODE_LENGTH = 8;
 export const MAX_MEMBERS = 20;
 
 /** Takes a code as people type or paste it: any letter case, with spaces or dashes. */
-export const codeSchema = z
+const codeSchema = z
   .string()
   .max(64)
   .overwrite((typed) => typed.replace(/[\s\p{Cf}\u2010-\u2015\u2212-]/gu, '').toUpperCase())
   .regex(/^[A-Z0-9]{8}$/, `expected ${CODE_LENGTH} letters and digits`);
 export const codeRequestSchema = z.strictObject({ code: codeSchema });
 
+/** With `serial`, a transfer code for any other meter is refused and stays unused. */
+export const redeemSchema = codeRequestSchema.extend({ serial: serialSchema.optional() });
+export type Redeem = z.infer<typeof redeemSchema>;
+
 /** A transfer code or an invite, the only time that it can be read. */
 export const issuedCodeSchema = z.object({ code: z.string(), expiresAt: instantSchema });
 export type IssuedCode = z.infer<typeof issuedCodeSchema>;
 
-export const invitedRoleSchema = z.enum(['viewer', 'installer']);
-export type InvitedRole = z.infer<typeof invitedRoleSchema>;
-
-export const inviteRequestSchema = z.strictObject({ role: invitedRoleSchema });
-export const inviteParamsSchema = z.object({ id: idSchema, role: invitedRoleSchema });
-export const openInviteSchema = z.object({ role: invitedRoleSchema, expiresAt: instantSchema });
+export const inviteRequestSchema = z.strictObject({ role: memberRoleSchema });
+export const inviteParamsSchema = z.object({ id: idSchema, role: memberRoleSchema });
+export const openInviteSchema = z.object({ role: memberRoleSchema, expiresAt: instantSchema });
 export type OpenInvite = z.infer<typeof openInviteSchema>;
 
 const personSchema = z.object({ email: z.string(), displayName: z.string().nullable() });
@@ -31,7 +34,7 @@ export type Person = z.infer<typeof personSchema>;
 
 export const memberSchema = personSchema.extend({
   userId: z.string(),
-  role: z.enum(['owner', ...invitedRoleSchema.options]),
+  role: roleSchema,
 });
 export type Member = z.infer<typeof memberSchema>;
 export const memberParamsSchema = z.object({ id: idSchema, userId: idSchema });

@@ -2,10 +2,9 @@ import {
   addMeterSchema,
   claimRequestSchema,
   meterPatchSchema,
-  redeemSchema,
-  TRANSFER_CODE_ALPHABET,
   type Meter,
 } from '@smart-meter/core/api/meters';
+import { CODE_ALPHABET, redeemSchema } from '@smart-meter/core/api/sharing';
 import { DAY_MS } from '@smart-meter/core/clock';
 import { checksOf } from '@smart-meter/core/health/kinds';
 import {
@@ -122,7 +121,7 @@ export const meterRoutes: Handlers = {
     const { state, id } = call;
     if (ownMeter(call).state === 'provisioning') refuse('meter_reserved');
     voidCodes(state, id);
-    const code = `K7PM4XQ${TRANSFER_CODE_ALPHABET[++state.lastId % TRANSFER_CODE_ALPHABET.length]}`;
+    const code = `K7PM4XQ${CODE_ALPHABET[++state.lastId % CODE_ALPHABET.length]}`;
     const expiresAtMs = Date.now() + DAY_MS;
     state.transferCodes.set(code, { meterId: id, expiresAtMs });
     return { code, expiresAt: new Date(expiresAtMs).toISOString() };

@@ -69,5 +69,5 @@ export const page = (title: string, lead: string, content: Markup) =>
       </body>
     </html>`.text;
 
-export const noticePage = (cause: string) =>
-  page(TEXTS.cannotStart, TEXTS.startAgain, html`<p class="banner" role="alert">${cause}</p>`);
+export const noticePage = ({ title, lead }: { title: string; lead: string }, cause: string) =>
+  page(title, lead, html`<p class="banner" role="alert">${cause}</p>`);

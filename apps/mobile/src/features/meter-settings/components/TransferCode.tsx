@@ -2,14 +2,15 @@ import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, View } from 'react-native';
-import type { Meter, Transfer } from '@smart-meter/core/api/meters';
+import type { Meter } from '@smart-meter/core/api/meters';
+import type { IssuedCode } from '@smart-meter/core/api/sharing';
 import { formatMoment } from '@/lib/locale';
 import { radius, space, themedStyles } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 
-export function TransferCode({ meter, transfer }: { meter: Meter; transfer: Transfer }) {
+export function TransferCode({ meter, transfer }: { meter: Meter; transfer: IssuedCode }) {
   const { t } = useTranslation('meterSettings');
   const styles = useStyles();
   const [outcome, setOutcome] = useState<'copied' | 'shareFailed' | null>(null);

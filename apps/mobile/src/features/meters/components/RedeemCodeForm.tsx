@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { redeemSchema, TRANSFER_CODE_LENGTH, type Meter } from '@smart-meter/core/api/meters';
+import type { Meter } from '@smart-meter/core/api/meters';
+import { CODE_LENGTH, redeemSchema } from '@smart-meter/core/api/sharing';
 import { hasCode } from '@/lib/failure';
 import { space } from '@/lib/theme';
 import { Button } from '@/shared/components/Button';
@@ -47,7 +48,7 @@ export function RedeemCodeForm({ serial, onRedeemed, onTyped }: Props) {
         control={control}
         name="code"
         label={t('redeem.label')}
-        invalidText={t('redeem.malformed', { length: TRANSFER_CODE_LENGTH })}
+        invalidText={t('redeem.malformed', { length: CODE_LENGTH })}
         onChangeText={onTyped}
         autoCapitalize="characters"
         autoComplete="off"

@@ -1,4 +1,5 @@
-import type { Meter, MeterPatch, Redeem, Transfer } from '@smart-meter/core/api/meters';
+import type { Meter, MeterPatch } from '@smart-meter/core/api/meters';
+import type { IssuedCode, Redeem } from '@smart-meter/core/api/sharing';
 import { http } from '@/lib/http';
 import { routes } from '@/lib/routes';
 
@@ -10,6 +11,6 @@ export const metersService = {
   remove: async (id: string) => void (await http.delete(routes.meter(id))),
   restartHistory: async (id: string) =>
     (await http.post<Meter>(routes.restartHistory(id), {})).data,
-  createTransfer: async (id: string) => (await http.post<Transfer>(routes.transfer(id), {})).data,
+  createTransfer: async (id: string) => (await http.post<IssuedCode>(routes.transfer(id), {})).data,
   redeem: async (request: Redeem) => (await http.post<Meter>(routes.redeem, request)).data,
 };
