@@ -1,0 +1,164 @@
+import type { Role } from '@smart-meter/core/roles';
+import { provenClaim } from './claiming';
+import { PAST_ENERGY, TARIFF, type furnishAccount } from './furnished';
+import type { TestServer, TestUser } from './test-server';
+
+/** A furnished account, whose `user` is the owner, and somebody who calls about it. */
+export type Scene = Awaited<ReturnType<typeof furnishAccount>> & {
+  server: TestServer;
+  caller: TestUser;
+};
+
+/** `{id}` is the meter's unless `params` says otherwise. */
+export interface Call {
+  params?: Record<string, string>;
+  query?: string;
+  body?: unknown;
+  /** Sent in place of a JSON body. */
+  file?: string;
+}
+
+/**
+ * `anyone` needs no token. `account` is about the caller's own data. `holder` names a thing of one
+ * user's, which is 404 to all others. A list gives the roles that may; the other members get 403.
+ */
+export type Audience = 'anyone' | 'account' | 'holder' | Role[];
+
+// Spelled out here, apart from the server's own table, so that a mistake in that is noticed.
+const MEMBERS: Role[] = ['owner', 'viewer', 'installer'];
+const HOUSEHOLD: Role[] = ['owner', 'viewer'];
+const FITTERS: Role[] = ['owner', 'installer'];
+const OWNER: Role[] = ['owner'];
+
+/** May prepare what the call needs, as the owner. */
+type Prepare = (scene: Scene) => Call | Promise<Call>;
+
+const body = (value: unknown) => () => ({ body: value });
+const theRule = ({ rule }: Scene) => ({ params: { id: rule.id } });
+const theImport = ({ waitingFile }: Scene) => ({ params: { importId: waitingFile.id } });
+const theHandover = async ({ user }: Scene) => (await user.get('/handovers')).body[0].id;
+
+/** A code for a meter of somebody else's altogether. */
+const codeFrom =
+  (path: string, terms: object): Prepare =>
+  async ({ server }) => {
+    const owner = await server.addUser();
+    const { id } = await server.addMeter({ owner });
+    return { body: { code: (await owner.post(`/meters/${id}/${path}`, terms)).body.code } };
+  };
+
+/**
+ * Every route, with who may call it and a call that works for them. After a comma comes a note
+ * for a second call of one route. The calls run in this order, the deletions last.
+ */
+export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
+  'GET /health': ['anyone'],
+  'GET /openapi.json': ['anyone'],
+  'GET /auth/authorize': ['anyone'],
+  'POST /auth/authorize': ['anyone'],
+  'POST /auth/token': ['anyone'],
+  'POST /auth/refresh': ['anyone'],
+  'POST /auth/revoke': ['anyone'],
+
+  'GET /me': ['account'],
+  'PATCH /me': ['account', body({ displayName: 'Changed' })],
+  'POST /me/password': [
+    'account',
+    ({ caller }) => ({ body: { currentPassword: caller.password, newPassword: caller.password } }),
+  ],
+  'DELETE /me': ['account'],
+
+  'GET /meters': ['account'],
+  'POST /claims': ['account', ({ meter }) => ({ body: { serial: meter.serial } })],
+  'POST /meters': [
+    'account',
+    async ({ server, caller }) => ({ body: await provenClaim(caller, await server.addMeter()) }),
+  ],
+  'GET /meters/{id}': [MEMBERS],
+  'PATCH /meters/{id}': [OWNER, body({ name: 'Changed' })],
+  'PATCH /meters/{id}, its cost': [OWNER, body({ systemCost: '7777.77', fuseAmps: 35 })],
+  'PATCH /meters/{id}, its zone': [OWNER, body({ timezone: 'Europe/Paris' })],
+  'PATCH /meters/{id}, its clamps': [FITTERS, body({ clamps: [{ channel: 0, invert: true }] })],
+  'PATCH /meters/{id}, its site': [FITTERS, body({ fuseAmps: 63 })],
+  'DELETE /meters/{id}': [OWNER],
+
+  'POST /meters/{id}/invites': [OWNER, body({ role: 'installer' })],
+  'GET /meters/{id}/invites': [OWNER],
+  'DELETE /meters/{id}/invites/{role}': [OWNER, () => ({ params: { role: 'viewer' } })],
+  'GET /meters/{id}/members': [MEMBERS],
+  'DELETE /meters/{id}/members/{userId}': [
+    OWNER,
+    ({ partner }) => ({ params: { userId: partner.id } }),
+  ],
+  'POST /meters/{id}/transfer': [OWNER, body({})],
+  'GET /meters/{id}/transfer': [OWNER],
+  'DELETE /meters/{id}/transfer': [OWNER],
+  'POST /transfer/redeem': ['account', codeFrom('transfer', {})],
+  'POST /invites/redeem': ['account', codeFrom('invites', { role: 'viewer' })],
+  'POST /codes/redeem': ['account', codeFrom('invites', { role: 'installer' })],
+  'GET /handovers': ['account'],
+  'POST /handovers/{id}/answer': [
+    'holder',
+    async (scene) => ({ params: { id: await theHandover(scene) }, body: { keepInstaller: false } }),
+  ],
+  'DELETE /handovers/{id}': [
+    'holder',
+    async (scene) => {
+      const { server, user } = scene;
+      const { id } = await server.addMeter({ owner: user });
+      const { code } = (await user.post(`/meters/${id}/transfer`)).body;
+      await (await server.addUser()).post('/transfer/redeem', { code });
+      return { params: { id: (await user.get('/handovers')).body.at(-1).id } };
+    },
+  ],
+
+  'GET /alert-rules': ['account'],
+  'POST /alert-rules': [
+    MEMBERS,
+    ({ meter }) => ({ body: { meterId: meter.id, kind: 'meter_offline', enabled: true } }),
+  ],
+  'GET /alert-rules/{id}': ['holder', theRule],
+  'PATCH /alert-rules/{id}': [
+    'holder',
+    (scene) => ({ ...theRule(scene), body: { enabled: false } }),
+  ],
+  'DELETE /alert-rules/{id}': ['holder', theRule],
+  'GET /alert-events': ['account'],
+  'POST /alert-events/read': ['account', ({ eventId }) => ({ body: { ids: [eventId] } })],
+  'PUT /device-tokens': ['account', body({ token: 'the-callers-own', platform: 'ios' })],
+  'DELETE /device-tokens/{token}': [
+    'account',
+    ({ deviceToken }) => ({ params: { token: deviceToken } }),
+  ],
+
+  'GET /meters/{id}/recent': [MEMBERS],
+  'GET /meters/{id}/buckets': [MEMBERS, () => ({ query: 'granularity=day' })],
+  'GET /meters/{id}/summary': [MEMBERS],
+  'GET /meters/{id}/export': [MEMBERS, () => ({ query: 'granularity=day' })],
+  'GET /meters/{id}/insights': [MEMBERS],
+
+  'GET /meters/{id}/tariffs': [HOUSEHOLD],
+  'GET /meters/{id}/tariff': [HOUSEHOLD],
+  'PUT /meters/{id}/tariff': [OWNER, body(TARIFF)],
+  'POST /meters/{id}/tariff/preview': [HOUSEHOLD, body(TARIFF)],
+  'POST /meters/{id}/tariff/confirm': [OWNER],
+  'DELETE /meters/{id}/tariffs/{effectiveFrom}': [
+    OWNER,
+    () => ({ params: { effectiveFrom: '2026-01-01' } }),
+  ],
+
+  'GET /meters/{id}/imports': [MEMBERS],
+  'POST /meters/{id}/imports': [OWNER, () => ({ file: PAST_ENERGY })],
+  'GET /meters/{id}/imports/{importId}': [OWNER, theImport],
+  'POST /meters/{id}/imports/{importId}/preview': [
+    OWNER,
+    (scene) => ({ ...theImport(scene), body: {} }),
+  ],
+  'POST /meters/{id}/imports/{importId}/apply': [
+    OWNER,
+    (scene) => ({ ...theImport(scene), body: {} }),
+  ],
+  'DELETE /meters/{id}/imports/{importId}': [OWNER, theImport],
+
+  'POST /meters/{id}/history/restart': [OWNER],
+};
