@@ -1,7 +1,9 @@
 import { PHONE_CLOSE } from '@smart-meter/core/link/phone-link';
 import type { Role } from '@smart-meter/core/roles';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { MailServer } from './mail/testing/mail-server';
 import { connectMeter, connectPhone, dialPhone, sendReading } from './sockets/testing/links';
+import { eventually } from './sockets/testing/test-socket';
 import { allRoutes, withAnyIds, type Route } from './testing/all-routes';
 import { provenClaim } from './testing/claiming';
 import { dumpTables, furnishAccount, TARIFF } from './testing/furnished';
@@ -15,7 +17,9 @@ const SYSTEM_COST = '7777.77';
 let server: TestServer;
 let routes: Route[];
 beforeAll(async () => {
-  server = await startSharedTestServer();
+  const mailServer = await new MailServer().start();
+  server = await startSharedTestServer({ env: { SMTP_URL: mailServer.url } });
+  server.onClose(() => mailServer.stop());
   routes = await allRoutes(server);
 });
 afterAll(() => server.close());
@@ -45,6 +49,8 @@ async function sceneFor(standing: Standing): Promise<Scene> {
     await caller.post('/invites/redeem', { code });
   }
   if (standing === 'former viewer') await owner.delete(`/meters/${meter.id}/members/${caller.id}`);
+  // The outbox must be at rest before tables are compared.
+  await eventually(async () => expect((await dumpTables(server.db)).outbox).toEqual([]));
   return { ...account, server, caller };
 }
 
@@ -181,6 +187,9 @@ test('no schema has a field that could be meant for a Wi-Fi password', () => {
   );
   expect(suspects.map(({ name }) => name).sort()).toEqual([
     'POST /auth/authorize',
+    'POST /auth/confirm',
+    'POST /auth/reset',
+    'POST /me/email-change',
     'POST /me/password',
   ]);
 });

@@ -14,7 +14,14 @@ import {
 } from './mail-links';
 import type { Problems } from './pages/fields';
 import * as pages from './pages/link-pages';
-import { FORM_TYPE, pageErrors, pageResponse, refusalOf, sendPage, typedText } from './pages/replies';
+import {
+  FORM_TYPE,
+  pageErrors,
+  pageResponse,
+  refusalOf,
+  sendPage,
+  typedText,
+} from './pages/replies';
 import { TEXTS } from './pages/texts';
 import { signIn } from './sign-in';
 import type { LinkPurpose, MailLinkRow } from './tables';
@@ -63,7 +70,11 @@ interface LinkPage {
   purposes: LinkPurpose[];
   page(email: string, problems?: Problems): string;
   /** Gives what is wrong with the form, or nothing once the link has done its work. */
-  submit(link: MailLinkRow, password: string, request: FastifyRequest): Promise<Problems | undefined>;
+  submit(
+    link: MailLinkRow,
+    password: string,
+    request: FastifyRequest,
+  ): Promise<Problems | undefined>;
 }
 
 function registerLinkPage(auth: Api, { context }: AuthParts, definition: LinkPage) {

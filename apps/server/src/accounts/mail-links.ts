@@ -54,7 +54,9 @@ export const findLink = (context: ServerContext, token: string, purposes: LinkPu
     .executeTakeFirst();
 
 export async function pendingEmailOf(context: ServerContext, userId: string) {
-  const pending = validLinks(context).where((row) => row.and({ userId, purpose: 'change', used: 0 }));
+  const pending = validLinks(context).where((row) =>
+    row.and({ userId, purpose: 'change', used: 0 }),
+  );
   return (await pending.executeTakeFirst())?.email ?? null;
 }
 

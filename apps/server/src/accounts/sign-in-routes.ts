@@ -10,7 +10,14 @@ import type { Api } from '../http/api';
 import type { AuthParts } from './auth';
 import type { Problems } from './pages/fields';
 import { formPage } from './pages/form-page';
-import { FORM_TYPE, pageErrors, pageResponse, refusalOf, sendPage, typedText } from './pages/replies';
+import {
+  FORM_TYPE,
+  pageErrors,
+  pageResponse,
+  refusalOf,
+  sendPage,
+  typedText,
+} from './pages/replies';
 import { TEXTS } from './pages/texts';
 import { passwordStampOf } from './passwords';
 import { digestOf, randomSecret } from './secrets';
@@ -42,7 +49,13 @@ export function registerSignInRoutes(auth: Api, parts: AuthParts) {
   function sendForm(reply: FastifyReply, query: Query, email = '', problems: Problems = {}) {
     const csrf = reply.request.cookies[csrfCookie] || randomSecret();
     reply.setCookie(csrfCookie, csrf, { path: '/', httpOnly: true, sameSite: 'lax', secure });
-    const page = formPage({ query, csrf, email, problems, sendsMail: Boolean(context.settings.mail) });
+    const page = formPage({
+      query,
+      csrf,
+      email,
+      problems,
+      sendsMail: Boolean(context.settings.mail),
+    });
     return sendPage(reply, page, codeGrant.redirectUris());
   }
 

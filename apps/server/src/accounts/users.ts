@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  emailSchema,
-  knownEmailSchema,
-  passwordSchema,
-} from '@smart-meter/core/api/account';
+import { emailSchema, knownEmailSchema, passwordSchema } from '@smart-meter/core/api/account';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Db } from '../db/database';

@@ -7,35 +7,52 @@ import type { AlertEventRow } from './tables';
 /** A power cut across a fleet must not fill a mailbox. */
 const MAILS_AN_HOUR = 20;
 
-const LAST_ONE = `There were ${MAILS_AN_HOUR} alerts within an hour. While it stays so busy, the next ones are only in the app.`;
-const FOOTER = 'To stop these mails, switch off “Alerts by mail” under Account in the Smart Meter app.';
+const LAST_ONE = `That makes ${MAILS_AN_HOUR} alerts within an hour. While it stays so busy, further ones are only in the app.`;
+const FOOTER =
+  'To stop these mails, switch off “Alerts by mail” under Account in the Smart Meter app.';
 
-/** Queues a mail for a stored event if its user asked for that, and tells whether it did. */
-export async function mailAlert(tx: Db, event: AlertEventRow) {
-  const { userId, ts } = event;
-  const wanted = await tx
-    .selectFrom(['users', 'meters'])
-    .select(['email', 'timezone'])
-    .where('users.id', '=', userId)
-    .where('meters.id', '=', event.meterId)
+/** Queues mail for events that were just stored, to those who asked for it. Tells if there was any. */
+export async function mailAlerts(tx: Db, events: AlertEventRow[]) {
+  if (events.length === 0) return false;
+  const subscribers = await tx
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where('id', 'in', [...new Set(events.map(({ userId }) => userId))])
     .where((row) => row.and({ alertsByMail: 1, emailVerified: 1 }))
-    .executeTakeFirst();
-  if (!wanted) return false;
+    .execute();
+
+  for (const { id: userId, email: recipient } of subscribers) {
+    const own = events.filter((event) => event.userId === userId);
+    const room = MAILS_AN_HOUR - (await countEarlier(tx, userId, own));
+    for (const [index, event] of own.slice(0, room).entries()) {
+      const { message: subject } = toAlertEvent(event);
+      const notes = index === room - 1 ? [LAST_ONE, FOOTER] : [FOOTER];
+      const text = [subject, await localTimeOf(tx, event), ...notes].join('\n\n');
+      await queueMail(
+        tx,
+        { userId, recipient, subject, text, expiresAt: event.ts + DAY_MS },
+        event.ts,
+      );
+    }
+  }
+  return subscribers.length > 0;
+}
+
+/** The user's other alerts of the last hour, counted up to the limit. */
+async function countEarlier(tx: Db, userId: string, fresh: AlertEventRow[]) {
   const lastHour = await tx
     .selectFrom('alertEvents')
     .select('id')
     .where('userId', '=', userId)
-    .where('ts', '>', ts - HOUR_MS)
-    .limit(MAILS_AN_HOUR + 1)
+    .where('ts', '>', (fresh[0]?.ts ?? 0) - HOUR_MS)
+    .limit(MAILS_AN_HOUR + fresh.length)
     .execute();
-  if (lastHour.length > MAILS_AN_HOUR) return false;
+  return lastHour.length - fresh.length;
+}
 
-  const { message } = toAlertEvent(event);
-  const timeZone = wanted.timezone;
-  const time = new Date(ts).toLocaleString('en-GB', { dateStyle: 'long', timeStyle: 'short', timeZone });
-  const lastOne = lastHour.length === MAILS_AN_HOUR ? [LAST_ONE] : [];
-  const text = [`${message}.`, `${time} (${timeZone})`, ...lastOne, FOOTER].join('\n\n');
-  const mail = { userId, recipient: wanted.email, subject: message, text, expiresAt: ts + DAY_MS };
-  await queueMail(tx, mail, ts);
-  return true;
+async function localTimeOf(tx: Db, { meterId, ts }: AlertEventRow) {
+  const meter = tx.selectFrom('meters').select('timezone').where('id', '=', meterId);
+  const { timezone: timeZone } = await meter.executeTakeFirstOrThrow();
+  const format = { dateStyle: 'long', timeStyle: 'short', timeZone } as const;
+  return `${new Date(ts).toLocaleString('en-GB', format)} (${timeZone})`;
 }

@@ -4,6 +4,7 @@ import type { ServerContext } from '../context';
 import { type Db, lockRows } from '../db/database';
 import type { MeterRow } from '../meters/tables';
 import { toAlertEvent } from './alert-event';
+import { mailAlerts } from './alert-mail';
 import type { AlertEventRow, AlertRuleRow } from './tables';
 
 export const SILENCE_MS = 30 * MINUTE_MS;
@@ -65,10 +66,11 @@ export class Episodes {
  * Holding the meter makes each alert fire once, and only for someone who still has it, however many nodes try.
  */
 export async function withAlerts<Result>(
-  { db, bus, clock }: ServerContext,
+  { db, bus, clock, settings }: ServerContext,
   meterIds: string[],
   work: (episodes: Episodes) => Promise<Result>,
 ) {
+  let isMailed = false;
   const { result, events } = await db.transaction().execute(async (tx) => {
     const query = tx
       .selectFrom('meters')
@@ -79,8 +81,11 @@ export async function withAlerts<Result>(
       .orderBy('id');
     const meters = await lockRows(tx, query).execute();
     const episodes = new Episodes(tx, clock.now(), new Map(meters.map((row) => [row.id, row])));
-    return { result: await work(episodes), events: episodes.events };
+    const result = await work(episodes);
+    if (settings.mail) isMailed = await mailAlerts(tx, episodes.events);
+    return { result, events: episodes.events };
   });
+  if (isMailed) bus.publish('mailQueued', null);
   for (const row of events) bus.publish('alert', { userId: row.userId, event: toAlertEvent(row) });
   return result;
 }

@@ -11,7 +11,9 @@ import { RateLimit } from './rate-limit';
 async function prepare() {
   const server = await startTestServer();
   const user = await server.addUser();
-  const routes = (await allRoutes(server)).filter(({ path }) => path !== '/auth/authorize');
+  const routes = (await allRoutes(server)).filter(
+    ({ path }) => !/^\/auth\/(authorize|forgot|reset|confirm)$/.test(path),
+  );
   const send = async (method: string, path: string, body: string, type = 'application/json') => {
     const headers = { authorization: `Bearer ${user.token}`, 'content-type': type };
     return readAnswer(await fetch(server.url + path, { method, headers, body }));

@@ -15,7 +15,10 @@ function outcomeOf({ command, responseCode }: SmtpError): SendOutcome {
   return responseCode >= 500 ? 'rejected' : 'deferred';
 }
 
-export async function openSmtp({ url, from, requireTls }: NonNullable<Settings['mail']>, log: Logger) {
+export async function openSmtp(
+  { url, from, requireTls }: NonNullable<Settings['mail']>,
+  log: Logger,
+) {
   // Loaded here, so that a server without mail does not carry it.
   const { createTransport } = await import('nodemailer');
   const transport = createTransport({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { sql } from 'kysely';
+import { mailLink } from '../accounts/mail-links';
 import { findUserByEmail } from '../accounts/users';
 import { isPostgres, type Db } from '../db/database';
 import { createLogWriter } from '../history/log-writer';
@@ -80,6 +81,12 @@ export async function furnishAccount(server: TestServer, email?: string) {
   const invite = (await user.post(`/meters/${meter.id}/invites`, { role: 'viewer' })).body.code;
   const asItWas = { id: meter.id, name: 'Site 12', ownerId: partner.id };
   await recordHandover(server.db, asItWas, user.id, true, now);
+  await mailLink(server.context, {
+    userId: user.id,
+    purpose: 'verify',
+    email: user.email,
+    origin: server.url,
+  });
   const tokens = await signInAs(server, user);
   await (await openSignIn(server)).submit(user);
 

@@ -56,6 +56,12 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
   'GET /openapi.json': ['anyone'],
   'GET /auth/authorize': ['anyone'],
   'POST /auth/authorize': ['anyone'],
+  'GET /auth/forgot': ['anyone'],
+  'POST /auth/forgot': ['anyone'],
+  'GET /auth/reset': ['anyone'],
+  'POST /auth/reset': ['anyone'],
+  'GET /auth/confirm': ['anyone'],
+  'POST /auth/confirm': ['anyone'],
   'POST /auth/token': ['anyone'],
   'POST /auth/refresh': ['anyone'],
   'POST /auth/revoke': ['anyone'],
@@ -65,6 +71,20 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
   'POST /me/password': [
     'account',
     ({ caller }) => ({ body: { currentPassword: caller.password, newPassword: caller.password } }),
+  ],
+  'POST /me/email-verification': ['account'],
+  'POST /me/email-change': [
+    'account',
+    ({ caller }) => ({ body: { email: `new-${caller.email}`, password: caller.password } }),
+  ],
+  'DELETE /me/email-change': ['account'],
+  'GET /me/keys': ['account'],
+  'POST /me/keys': ['account', body({ name: 'Mine' })],
+  'DELETE /me/keys/{id}': [
+    'holder',
+    async ({ user }) => ({
+      params: { id: (await user.post('/me/keys', { name: 'Old' })).body.id },
+    }),
   ],
   'DELETE /me': ['account'],
 
@@ -80,6 +100,7 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
   'PATCH /meters/{id}, its zone': [OWNER, body({ timezone: 'Europe/Paris' })],
   'PATCH /meters/{id}, its clamps': [FITTERS, body({ clamps: [{ channel: 0, invert: true }] })],
   'PATCH /meters/{id}, its site': [FITTERS, body({ fuseAmps: 63 })],
+  'PUT /meters/{id}/note': [MEMBERS, body({ note: 'Mine' })],
   'DELETE /meters/{id}': [OWNER],
 
   'POST /meters/{id}/invites': [OWNER, body({ role: 'installer' })],
@@ -131,6 +152,7 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
     ({ deviceToken }) => ({ params: { token: deviceToken } }),
   ],
 
+  'GET /meters/{id}/now': [MEMBERS],
   'GET /meters/{id}/recent': [MEMBERS],
   'GET /meters/{id}/buckets': [MEMBERS, () => ({ query: 'granularity=day' })],
   'GET /meters/{id}/summary': [MEMBERS],
@@ -149,7 +171,7 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
 
   'GET /meters/{id}/imports': [MEMBERS],
   'POST /meters/{id}/imports': [OWNER, () => ({ file: PAST_ENERGY })],
-  'GET /meters/{id}/imports/{importId}': [OWNER, theImport],
+  'GET /meters/{id}/imports/{importId}': [MEMBERS, theImport],
   'POST /meters/{id}/imports/{importId}/preview': [
     OWNER,
     (scene) => ({ ...theImport(scene), body: {} }),

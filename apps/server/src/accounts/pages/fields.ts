@@ -1,4 +1,4 @@
-import { html, type Markup } from './layout';
+import { html, type Markup } from '../../http/html';
 import { TEXTS } from './texts';
 
 export interface Problems {

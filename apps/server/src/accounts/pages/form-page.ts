@@ -1,5 +1,6 @@
+import { html } from '../../http/html';
 import { emailField, form, passwordField, type Problems } from './fields';
-import { html, page } from './layout';
+import { page } from './layout';
 import { FORGOT_PATH } from './link-pages';
 import { TEXTS } from './texts';
 
@@ -35,7 +36,9 @@ export function formPage({ query, csrf, email, problems, sendsMail }: FormState)
     html`${form(problems, fields, texts.submit)}
       <p class="other">
         ${texts.otherQuestion}
-        <a href="/auth/authorize?${queryFor(isSignUp ? 'sign-in' : 'sign-up')}">${texts.otherLink}</a>
+        <a href="/auth/authorize?${queryFor(isSignUp ? 'sign-in' : 'sign-up')}"
+          >${texts.otherLink}</a
+        >
       </p>
       ${!isSignUp && forgotten}`,
   );

@@ -1,5 +1,6 @@
+import { html } from '../../http/html';
 import { emailField, form, passwordField, type Problems } from './fields';
-import { html, page } from './layout';
+import { page } from './layout';
 import { TEXTS } from './texts';
 
 export const FORGOT_PATH = '/auth/forgot';

@@ -56,6 +56,9 @@ export const TEXTS = {
   noPassword: 'Enter your password.',
   badPassword: `Use ${PASSWORD_MIN_LENGTH} to ${PASSWORD_MAX_LENGTH} characters.`,
   staleForm: 'This page had expired. Allow cookies for this site, and try again.',
-  cannotStart: { title: 'Sign-in cannot start', lead: 'Close this page and start again from the app.' },
+  cannotStart: {
+    title: 'Sign-in cannot start',
+    lead: 'Close this page and start again from the app.',
+  },
   cannotOpen: { title: 'This page cannot open', lead: 'Nothing was changed.' },
 } as const;
