@@ -129,7 +129,7 @@ describe.each(STANDINGS)("a meter's %s", (standing) => {
       const shown = hidden.filter((secret) => JSON.stringify(body).includes(secret));
       expect.soft(shown, entry.name).toEqual([]);
       // An account's own currency is a preference, and no meter's.
-      if (standing === 'installer' && entry.path !== '/me') {
+      if (standing === 'installer' && !/^\/me\b/.test(entry.path)) {
         expect.soft(moneyIn(body), entry.name).toEqual([]);
       }
     }

@@ -84,7 +84,7 @@ function registerLinkPage(auth: Api, { context }: AuthParts, definition: LinkPag
   async function answer(reply: FastifyReply, token: string, password?: string) {
     const link = await findLink(context, token, purposes);
     if (!link) return sendPage(reply.code(404), pages.lapsedPage(kind));
-    if (link.used) return sendPage(reply, pages.donePage(kind, link.email));
+    if (link.used) return sendPage(reply, pages.usedPage(kind, link.email));
     if (password === undefined) return sendPage(reply, page(link.email));
     try {
       const problems = await submit(link, password, reply.request);
@@ -98,7 +98,7 @@ function registerLinkPage(auth: Api, { context }: AuthParts, definition: LinkPag
     }
   }
 
-  auth.get(path, { ...route, schema }, ({ query }, reply) => answer(reply, query.token));
+  auth.get(path, { ...route, schema }, async ({ query }, reply) => answer(reply, query.token));
   const form = { consumes: FORM_TYPE, body: z.object({ password: typedText }) };
   auth.post(
     path,
@@ -119,7 +119,7 @@ function registerForgotPage(auth: Api, { context, limits, origin }: AuthParts) {
   auth.get(
     pages.FORGOT_PATH,
     { ...needsMail, schema: { ...schema, summary: 'The page for a forgotten password' } },
-    ({ query }, reply) => sendPage(reply, pages.forgotPage(query.back)),
+    async ({ query }, reply) => sendPage(reply, pages.forgotPage(query.back)),
   );
 
   auth.post(

@@ -44,7 +44,7 @@ test('a reset takes the account from whoever signed up with the address, once', 
   const done = await submitForm(link, { password: 'the customer’s own' });
   expect(done.body).toContain('Password changed');
   expect((await phone.get('/me')).status).toBe(401);
-  await submitForm(link, { password: 'a second try' });
+  expect((await submitForm(link, { password: 'a second try' })).body).toContain('first saved');
   expect((await submitForm(older, { password: 'a second try' })).status).toBe(404);
 
   const { access_token } = await signInAs(server, { ...visitor, password: 'the customer’s own' });

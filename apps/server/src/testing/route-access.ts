@@ -100,6 +100,7 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
   'PATCH /meters/{id}, its zone': [OWNER, body({ timezone: 'Europe/Paris' })],
   'PATCH /meters/{id}, its clamps': [FITTERS, body({ clamps: [{ channel: 0, invert: true }] })],
   'PATCH /meters/{id}, its site': [FITTERS, body({ fuseAmps: 63 })],
+  'GET /meters/{id}/note': [MEMBERS],
   'PUT /meters/{id}/note': [MEMBERS, body({ note: 'Mine' })],
   'DELETE /meters/{id}': [OWNER],
 

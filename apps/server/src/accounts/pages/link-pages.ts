@@ -42,5 +42,11 @@ export function confirmPage(email: string, problems: Problems = {}) {
 export const donePage = (kind: 'reset' | 'confirm', email: string) =>
   page(TEXTS[kind].doneTitle, TEXTS[kind].done(email), html``);
 
+/** A second tap finds this, and so does someone who comes back to type another password. */
+export const usedPage = (kind: 'reset' | 'confirm', email: string) =>
+  kind === 'confirm'
+    ? donePage(kind, email)
+    : page(TEXTS.reset.doneTitle, TEXTS.reset.used, resetLink(TEXTS.reset.again));
+
 export const lapsedPage = (kind: 'reset' | 'confirm') =>
   page(TEXTS.lapsed, TEXTS[kind].lapsed, kind === 'reset' ? resetLink(TEXTS.reset.again) : html``);

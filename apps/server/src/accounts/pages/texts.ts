@@ -34,6 +34,7 @@ export const TEXTS = {
     doneTitle: 'Password changed',
     done: (email: string) => `Go back to the app, and sign in as ${email} with the new password.`,
     lapsed: 'It works for an hour, and only until the password is changed.',
+    used: 'This link has done its work. Sign in with the password that you first saved with it.',
     again: 'Get a new link',
   },
   confirm: {
