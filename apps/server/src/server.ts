@@ -12,6 +12,7 @@ import { registerFleetRoutes } from './fleet/routes';
 import { createLogWriter } from './history/log-writer';
 import { reportSetAside } from './history/set-aside-report';
 import { rollUpClosedMonths } from './energy/closed-months';
+import { registerBillRoutes } from './bills/routes';
 import { registerEnergyRoutes } from './energy/routes';
 import type { Api } from './http/api';
 import { createApp, type ReplyCheck } from './http/app';
@@ -34,6 +35,7 @@ import { startRetention } from './retention/retention';
 import { refuseCleartext } from './settings';
 import { registerSharingRoutes } from './sharing/routes';
 import { registerTariffRoutes } from './tariffs/routes';
+import { registerSeriesRoutes } from './tariffs/series-routes';
 
 /** How long requests in progress may take once the server is stopping. */
 const DRAIN_MS = 5 * SECOND_MS;
@@ -97,7 +99,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       registerRecentRoute(api, context, feeds);
       registerNowRoute(api, context, feeds);
       registerAlertRoutes(api, context);
-      registerTariffRoutes(api, context, feeds);
+      registerTariffRoutes(api, context);
+      registerSeriesRoutes(api, context);
+      registerBillRoutes(api, context, feeds);
       registerEnergyRoutes(api, context, feeds);
       registerImportRoutes(api, context);
       registerInsightRoutes(api, context, feeds);

@@ -33,6 +33,9 @@ const TWO_DIGITS = Array.from({ length: 32 }, (_, count) => String(count).padSta
 export const isoMonthOf = (month: number) => TWO_DIGITS[month - januaryOf(month) + 1] ?? '';
 export const isoDayOf = (day: number) => TWO_DIGITS[day - firstDayOf(monthOf(day)) + 1] ?? '';
 
+/** Such as `04-01`. */
+export const monthDayOf = (day: number) => `${isoMonthOf(monthOf(day))}-${isoDayOf(day)}`;
+
 export const isoDateOf = (day: number) =>
   `${1970 + januaryOf(monthOf(day)) / 12}-${isoMonthOf(monthOf(day))}-${isoDayOf(day)}`;
 

@@ -1,38 +1,20 @@
 import {
+  type Bucket,
   type Buckets,
   type Granularity,
-  type Totals,
   MAX_BUCKETS,
+  type Totals,
 } from '@smart-meter/core/api/energy';
-import { ApiError } from '../http/api-error';
+import { Pace } from '../background/pace';
 import { type DayRange, isoDateOf, isoMinuteOf } from '../calendar/dates';
 import { type Period, periodsOf } from '../calendar/periods';
+import { ApiError } from '../http/api-error';
+import { BillChange } from '../money/bill-change';
+import { marksOf } from './marks';
 import type { MeterHistory } from './meter-history';
+import { type Figures, isWithinDay, loadPeriods } from './periods';
 import { describePeriod } from './summary';
 import { Tally } from './tally';
-
-/** Loads a range, and gives the function that sums any of its periods. */
-export async function loadPeriods(
-  history: MeterHistory,
-  granularity: Granularity,
-  range: DayRange,
-) {
-  if (granularity === 'day' || granularity === 'month') {
-    const totals = await history.days(range);
-    return (period: Period) => totals.tally(period.days);
-  }
-  const series = await history.quarters(range);
-  return ({ days: { from: day }, start, end, within }: Period) => {
-    const local = within ?? history.calendar.day(day);
-    const prices = history.prices.on(day);
-    const tally = new Tally();
-    for (let quarter = start; quarter < end; quarter++) {
-      const slot = local.slots[quarter - local.start] ?? 0;
-      tally.addQuarter(series, quarter, prices.rateAt(day, slot));
-    }
-    return tally;
-  };
-}
 
 export async function bucketsOf(
   history: MeterHistory,
@@ -46,32 +28,58 @@ export async function bucketsOf(
     throw new ApiError('invalid_input', message);
   }
 
-  const tallyOf = await loadPeriods(history, granularity, range);
-  const total = new Tally();
-  const buckets = periods.map((period) => {
-    const { start, end, days, label } = period;
-    const tally = tallyOf(period);
-    total.add(tally);
-    return {
-      start: `${isoMinuteOf(start)}:00.000Z`,
-      end: `${isoMinuteOf(end)}:00.000Z`,
-      date: isoDateOf(days.from),
-      label,
-      coverage: tally.coverage(end - start),
-      ...totalsOf(history, tally),
-    };
-  });
+  // The parts of the last day come from its quarter-hours alone.
+  const billing = await history.billing(range, range.to - (isWithinDay(granularity) ? 1 : 0));
+  const next = await loadPeriods(history, billing, granularity, range);
+  const total = { tally: new Tally(), money: new BillChange() };
+  const buckets: Bucket[] = [];
+  const pace = new Pace();
+  for (const period of periods) {
+    const figures = next(period);
+    total.tally.add(figures.tally);
+    total.money.add(figures.money);
+    buckets.push(bucketOf(history, period, figures, granularity));
+    if (pace.isDue) await pace.rest();
+  }
   return {
     buckets,
     totals: totalsOf(history, total),
     ...history.describeCalendar(),
-    ...describePeriod(history, range, total),
+    ...describePeriod(history, range, total.tally),
   };
 }
 
-const totalsOf = (history: MeterHistory, tally: Tally): Totals => ({
-  ...tally.energy,
-  cost: history.money(tally.cost),
-  earnings: history.money(tally.earnings),
-  savings: history.solarMoney(tally.savings),
+function bucketOf(
+  history: MeterHistory,
+  period: Period,
+  figures: Figures,
+  granularity: Granularity,
+) {
+  const { start, end, days, label } = period;
+  const { tally, money } = figures;
+  const bucket: Bucket = {
+    start: `${isoMinuteOf(start)}:00.000Z`,
+    end: `${isoMinuteOf(end)}:00.000Z`,
+    date: isoDateOf(days.from),
+    label,
+    coverage: tally.coverage(end - start),
+    ...totalsOf(history, figures),
+    ...marksOf(history, tally, days),
+  };
+  // Every month reaches its tiers and has its peak, so those surprise only in shorter buckets.
+  const reasons = money.reasons?.filter(
+    (reason) => granularity !== 'month' || !/^(tier|new_peak|peak)/.test(reason),
+  );
+  if (reasons?.length) bucket.reasons = reasons;
+  return bucket;
+}
+
+const totalsOf = (history: MeterHistory, { tally, money }: Figures): Totals => ({
+  consumedWh: tally.consumedWh,
+  solarWh: tally.solarWh,
+  importWh: tally.importWh,
+  exportWh: tally.exportWh,
+  cost: history.money(money.cost),
+  earnings: history.money(money.earnings),
+  savings: history.solarMoney(money.savings),
 });

@@ -1,7 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Granularity } from '@smart-meter/core/api/energy';
-import { type Amount, formatAmount } from '../money/amounts';
-import { loadPeriods } from './buckets';
+import type { Energy, Granularity } from '@smart-meter/core/api/energy';
+import { Pace } from '../background/pace';
+import { formatAmount } from '../money/amounts';
 import {
   type DayRange,
   daysOfMonths,
@@ -14,6 +13,8 @@ import {
 import { type Period, periodsOf } from '../calendar/periods';
 import type { ZoneCalendar } from '../calendar/zone-calendar';
 import type { MeterHistory } from './meter-history';
+import { marksOf, UNKNOWN_FIELDS } from './marks';
+import { type Figures, loadPeriods } from './periods';
 import type { Tally } from './tally';
 
 /** Without it, Excel reads a name such as "Küche" in a legacy encoding. */
@@ -21,19 +22,34 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Live frames flow between two pieces of the file. */
 const PIECE_LENGTH = 64 * 1024;
 
+type MoneyName = 'cost' | 'earnings' | 'savings';
+
 interface Column {
   header: string;
-  cell(tally: Tally, period: Period): string;
+  cell(figures: Figures, period: Period): string;
 }
 
-// A period without data is not a period of zero.
-const energyColumn = (title: string, energyWh: (tally: Tally) => number): Column => ({
+// A period without data is not a period of zero, and neither is what a file did not say.
+const isKnown = (tally: Tally, field: keyof Energy) =>
+  tally.quartersWithData > 0 && !tally.hasOnly(UNKNOWN_FIELDS[field]);
+
+const energyColumn = (title: string, field: keyof Energy): Column => ({
   header: `${title} (kWh)`,
-  cell: (tally) => (tally.quartersWithData > 0 ? (energyWh(tally) / 1000).toFixed(3) : ''),
+  cell: ({ tally }) => (isKnown(tally, field) ? (tally[field] / 1000).toFixed(3) : ''),
 });
-const moneyColumn = (header: string, amount: (tally: Tally) => Amount): Column => ({
+const moneyColumn = (header: string, name: MoneyName, restsOn: keyof Energy): Column => ({
   header,
-  cell: (tally) => (tally.quartersWithData > 0 ? formatAmount(amount(tally)) : ''),
+  cell: ({ tally, money }) =>
+    isKnown(tally, restsOn) || money[name] !== 0 ? formatAmount(money[name]) : '',
+});
+
+/** Such as `imported coarse unknown:solarWh`. */
+const marksColumn = (history: MeterHistory): Column => ({
+  header: 'Marks',
+  cell: ({ tally }, { days }) =>
+    Object.entries(marksOf(history, tally, days))
+      .flatMap(([mark, fields]) => (fields === true ? mark : fields.map((of) => `${mark}:${of}`)))
+      .join(' '),
 });
 
 /**
@@ -50,19 +66,16 @@ function columnsOf(history: MeterHistory, granularity: Granularity) {
   const unit = `(${currency})`;
   const consumed = meter.unmeteredSolar && !hasSolar ? 'Consumed from grid' : 'Consumed';
 
-  const columns = [energyColumn(consumed, (tally) => tally.consumedWh)];
-  if (hasSolar) columns.push(energyColumn('Solar', (tally) => tally.solarWh));
-  columns.push(
-    energyColumn('Import', (tally) => tally.importWh),
-    energyColumn('Export', (tally) => tally.exportWh),
-  );
+  const columns = [energyColumn(consumed, 'consumedWh')];
+  if (hasSolar) columns.push(energyColumn('Solar', 'solarWh'));
+  columns.push(energyColumn('Import', 'importWh'), energyColumn('Export', 'exportWh'));
   if (currency === null) return columns;
 
   columns.push(
-    moneyColumn(`Grid cost ${unit}`, (tally) => tally.cost),
-    moneyColumn(`Export earnings ${unit}`, (tally) => tally.earnings),
+    moneyColumn(`Grid cost ${unit}`, 'cost', 'importWh'),
+    moneyColumn(`Export earnings ${unit}`, 'earnings', 'exportWh'),
   );
-  if (hasSolar) columns.push(moneyColumn(`Savings ${unit}`, (tally) => tally.savings));
+  if (hasSolar) columns.push(moneyColumn(`Savings ${unit}`, 'savings', 'consumedWh'));
   if (granularity === 'day' || granularity === 'month') {
     columns.push({
       header: `Standing charge ${unit}`,
@@ -77,22 +90,26 @@ export async function* csvOf(history: MeterHistory, granularity: Granularity, ra
   const { calendar } = history;
   const name = textCell(history.meter.name);
   const columns = columnsOf(history, granularity);
+  const billing = await history.billing(range);
+  const hasMarks = Object.keys(marksOf(history, billing.tally(range), range)).length > 0;
+  if (hasMarks) columns.push(marksColumn(history));
   const headers = ['Meter', 'Start', 'End', 'Coverage', ...columns.map(({ header }) => header)];
   let csv = `${BYTE_ORDER_MARK}${headers.join()}\r\n`;
+  const pace = new Pace();
 
   for (const month of monthsIn(range)) {
     const days = overlapOf(daysOfMonths(month), range);
-    const tallyOf = await loadPeriods(history, granularity, days);
+    const next = await loadPeriods(history, billing, granularity, days);
     for (const period of periodsOf(calendar, granularity, days)) {
-      const tally = tallyOf(period);
+      const figures = next(period);
       const { start, end } = period;
       const times = `${localTimeOf(calendar, start)},${localTimeOf(calendar, end)}`;
-      const figures = columns.map(({ cell }) => cell(tally, period)).join();
-      csv += `${name},${times},${tally.coverage(end - start)},${figures}\r\n`;
-      if (csv.length < PIECE_LENGTH) continue;
+      const cells = columns.map(({ cell }) => cell(figures, period)).join();
+      csv += `${name},${times},${figures.tally.coverage(end - start)},${cells}\r\n`;
+      if (csv.length < PIECE_LENGTH && !pace.isDue) continue;
       yield csv;
       csv = '';
-      await nextTurn();
+      await pace.rest();
     }
   }
   yield csv;

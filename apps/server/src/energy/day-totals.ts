@@ -1,35 +1,28 @@
-import type { PriceHistory } from '../money/price-history';
-import type { DayRange } from '../calendar/dates';
+import { type DayRange, monthOf } from '../calendar/dates';
+import type { RunningBill } from '../money/running-bill';
 import type { MonthRollup } from './month-rollup';
 import { Tally } from './tally';
 
-/** The roll-ups of a range of local days, from which any part of it can be summed and priced. */
+/** The roll-ups of consecutive months, from which any part of them can be summed or billed. */
 export class DayTotals {
-  constructor(
-    private readonly months: readonly MonthRollup[],
-    private readonly prices: PriceHistory,
-  ) {}
+  constructor(private readonly months: readonly MonthRollup[]) {}
 
   tally(range: DayRange) {
     const tally = new Tally();
-    for (const month of this.months) {
-      if (month.days.from < range.to && month.days.to > range.from) {
-        month.addTo(tally, range, this.prices);
-      }
-    }
+    for (const month of this.monthsOf(range)) month.addToTally(tally, range);
     return tally;
   }
 
-  /** The earliest of the days with the most solar energy, if any had some. */
-  sunniestDay() {
-    let sunniest: number | undefined;
-    let mostWh = 0;
-    for (const month of this.months) {
-      for (let day = month.days.from; day < month.days.to; day++) {
-        const solarWh = month.solarWhOn(day);
-        if (solarWh > mostWh) [sunniest, mostWh] = [day, solarWh];
-      }
-    }
-    return sunniest;
+  addToBill(bill: RunningBill, range: DayRange) {
+    for (const month of this.monthsOf(range)) month.addToBill(bill, range);
+    return bill;
+  }
+
+  private monthsOf({ from, to }: DayRange) {
+    const first = monthOf(this.months[0]?.days.from ?? 0);
+    return this.months.slice(
+      Math.max(0, monthOf(from) - first),
+      Math.max(0, monthOf(to - 1) - first + 1),
+    );
   }
 }

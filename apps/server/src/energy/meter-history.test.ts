@@ -118,8 +118,8 @@ describe('changes of the meter', () => {
     await again.send(sinceNoon, 1);
 
     const { buckets, currency } = await again.buckets('hour');
-    expect(currency).toBeNull();
-    expect((await again.user.get(again.path)).body.systemCost).toBeNull();
+    expect(currency).toBe('EUR');
+    expect((await again.user.get(again.path)).body.systemCost).toBe('12500');
     expect(buckets.slice(11, 14)).toMatchObject([
       { importWh: 1000, coverage: 'measured' },
       { importWh: 0, coverage: 'none' },

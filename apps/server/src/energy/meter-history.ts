@@ -12,7 +12,10 @@ import { type DayRange, isoDateOf, monthsIn, overlapOf, quarterAt } from '../cal
 import { calendarOf, type ZoneCalendar } from '../calendar/zone-calendar';
 import { DayTotals } from './day-totals';
 import type { TimedRegisters } from '../ledger/fewest-faults';
-import { MonthRollup } from './month-rollup';
+import { MonthRollup, type Quarters } from './month-rollup';
+import { Billing } from './billing';
+import { firstDayThatMatters } from '../money/carry';
+import { Markets } from '../prices/series-rates';
 import { StoredHistory } from '../history/stored-history';
 import { settledRollups } from './rollup-store';
 import type { Tally } from './tally';
@@ -34,7 +37,8 @@ export class MeterHistory {
   readonly today: number;
   /** From the history's first day through today; empty without any. */
   readonly lifetime: DayRange;
-  private readonly now: number;
+  readonly now: number;
+  private markets: Promise<Markets> | undefined;
   private reading: Promise<TimedRegisters | undefined> | undefined;
 
   private constructor(
@@ -43,6 +47,7 @@ export class MeterHistory {
     readonly stored: StoredHistory,
     readonly prices: PriceHistory,
     private readonly live?: LiveReadings,
+    private readonly isTrial = false,
   ) {
     this.calendar = calendarOf(meter.timezone);
     this.hasSolar = stored.hasSolar;
@@ -78,7 +83,7 @@ export class MeterHistory {
 
   /** The same energy at other prices. */
   withPrices(prices: PriceHistory) {
-    const other = new MeterHistory(this.context, this.meter, this.stored, prices, this.live);
+    const other = new MeterHistory(this.context, this.meter, this.stored, prices, this.live, true);
     other.reading = this.latestReading();
     return other;
   }
@@ -89,6 +94,35 @@ export class MeterHistory {
     const [start, end] = [calendar.startOf(from), calendar.startOf(to)];
     const reading = end > stored.settledUntil ? await this.latestReading() : undefined;
     return stored.quarters(start, end, reading);
+  }
+
+  async pricedQuarters(range: DayRange): Promise<Quarters> {
+    return { series: await this.quarters(range), ratesOf: await this.seriesRates(range) };
+  }
+
+  async seriesRates({ from, to }: DayRange) {
+    const markets = await this.openMarkets();
+    return markets.ratesIn({ start: this.calendar.startOf(from), end: this.calendar.startOf(to) });
+  }
+
+  /** No bill starts before the history does. */
+  get billBounds(): DayRange {
+    return { from: this.lifetime.from, to: Infinity };
+  }
+
+  /**
+   * The energy and money of a range, with as much of the past as its bills need. It has no bills
+   * for a caller who sees no money, and no energy from `loadedUntil` on.
+   */
+  async billing(range: DayRange, loadedUntil = range.to) {
+    const { prices, billBounds: bounds } = this;
+    const { from, to } = overlapOf(range, this.lifetime);
+    if (this.currency === null || from >= to) {
+      return new Billing(await this.days({ from, to: loadedUntil }));
+    }
+    const days = { from: firstDayThatMatters(prices, from, bounds), to };
+    const totals = await this.days({ from: days.from, to: loadedUntil });
+    return Billing.of(totals, { prices, bounds, days });
   }
 
   /** Settled months come from their roll-ups, and the rest from quarter-hours. */
@@ -102,10 +136,10 @@ export class MeterHistory {
       const days = calendar.month(month);
       rollups.push(
         settled.get(month) ??
-          MonthRollup.of(days, await this.quarters(overlapOf(range, days)), calendar, prices),
+          MonthRollup.of(days, await this.pricedQuarters(overlapOf(range, days)), calendar, prices),
       );
     }
-    return new DayTotals(rollups, prices);
+    return new DayTotals(rollups);
   }
 
   /** Judged on the quarter-hours whose entries are due, and for a lifetime only from its start. */
@@ -143,11 +177,15 @@ export class MeterHistory {
     return this.calendar.dayAt(quarter * QUARTER_HOUR_MS);
   }
 
-  private settledRollups(months: number[]) {
-    const { calendar, prices, meter, stored } = this;
+  private openMarkets() {
+    return (this.markets ??= Markets.open(this.context.db, this.prices.seriesIds));
+  }
+
+  private async settledRollups(months: number[]) {
+    const { calendar, prices, meter, stored, isTrial } = this;
     return settledRollups(
       this.context,
-      { meterId: meter.id, stored, calendar, prices },
+      { meterId: meter.id, stored, calendar, prices, markets: await this.openMarkets(), isTrial },
       months.filter((month) => calendar.month(month).end <= stored.settledUntil),
     );
   }

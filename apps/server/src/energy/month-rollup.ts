@@ -1,120 +1,72 @@
-import type { DayPrices } from '../money/day-prices';
-import type { PriceHistory } from '../money/price-history';
 import { type DayRange, overlapOf } from '../calendar/dates';
-import type { LocalDay, ZoneCalendar } from '../calendar/zone-calendar';
-import {
-  consumedOf,
-  HAS_DATA,
-  IS_SPREAD,
-  isFull,
-  type QuarterSeries,
-} from '../ledger/quarter-series';
-import type { Tally } from './tally';
+import type { ZoneCalendar } from '../calendar/zone-calendar';
+import type { QuarterSeries } from '../ledger/quarter-series';
+import { lengthOf, type PlanHistory } from '../money/cycle';
+import type { RunningBill } from '../money/running-bill';
+import type { RatesOfPlan } from '../prices/series-rates';
+import { type Alteration, DayCounter } from './day-counter';
+import { Tally, TALLY_COLUMNS } from './tally';
+
+/** A range's quarter-hours, with the series' prices of the same time. */
+export interface Quarters {
+  series: QuarterSeries;
+  ratesOf: RatesOfPlan;
+}
 
 /**
- * The stored format, for each day: consumed Wh, three counts of quarter-hours in a byte each and a
- * spare byte, then import, export and solar Wh for each price band. Wh are 32-bit little-endian.
+ * A row for each local day of a month: its tally, then its usage as the tariff's schedule counts it.
+ * It holds none of the tariff's prices.
  */
-const DAY = { consumedWh: 0, withData: 4, full: 5, spread: 6, bands: 8 };
-const BAND = { importWh: 0, exportWh: 4, solarWh: 8, bytes: 12 };
-
-/** Whole Wh for each local day of a month and each price band. It holds no money. */
 export class MonthRollup {
-  private readonly view: DataView;
-  private readonly dayBytes: number;
+  private readonly width: number;
 
   constructor(
     readonly days: DayRange,
-    readonly bytes: Buffer,
+    readonly rows: Float64Array,
   ) {
-    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-    this.dayBytes = bytes.length / (days.to - days.from);
+    this.width = rows.length / lengthOf(days);
   }
 
-  static of(days: DayRange, series: QuarterSeries, calendar: ZoneCalendar, history: PriceHistory) {
-    const spans = history.spansOf(days);
-    const bandCount = Math.max(...spans.map(({ prices }) => prices.rates.length));
-    const bytes = Buffer.alloc((days.to - days.from) * (DAY.bands + bandCount * BAND.bytes));
-    const rollup = new MonthRollup(days, bytes);
-    for (const { from, to, prices } of spans) {
+  static of(
+    days: DayRange,
+    { series, ratesOf }: Quarters,
+    calendar: ZoneCalendar,
+    plans: PlanHistory,
+    alter?: Alteration,
+  ) {
+    const spans = plans.spansOf(days);
+    const width = TALLY_COLUMNS + 2 * Math.max(...spans.map(({ plan }) => plan.schedule.halfWidth));
+    const rows = new Float64Array(lengthOf(days) * width);
+    for (const { from, to, plan } of spans) {
+      const rates = ratesOf(plan);
       for (let day = from; day < to; day++) {
         const local = calendar.day(day);
+        const end = local.start + local.slots.length;
         if (local.start >= series.end) break;
-        rollup.book(day, local, prices, series);
+        if (end <= series.start) continue;
+        const at = (day - days.from) * width;
+        const counter = new DayCounter(plan, day, rates, rows, at + TALLY_COLUMNS);
+        rows.set(counter.count(new Tally(), series, local, local.start, end, alter).toRow(), at);
       }
     }
-    return rollup;
+    return new MonthRollup(days, rows);
   }
 
-  /** Adds the days of `range` that lie in this month. The bands must be those it was made with. */
-  addTo(tally: Tally, range: DayRange, history: PriceHistory) {
-    for (const { from, to, prices } of history.spansOf(overlapOf(range, this.days))) {
-      this.addAlike(tally, this.positionOf(from), this.positionOf(to), prices);
-    }
+  /** These two add the days of `range` that lie in this month. */
+  addToTally(tally: Tally, range: DayRange) {
+    const { from, to } = overlapOf(range, this.days);
+    for (let day = from; day < to; day++) tally.addRow(this.rows, this.positionOf(day));
   }
 
-  solarWhOn(day: number) {
-    let solarWh = 0;
-    for (let offset = DAY.bands; offset < this.dayBytes; offset += BAND.bytes) {
-      solarWh += this.view.getUint32(this.positionOf(day) + offset + BAND.solarWh, true);
+  /** The bill's tariffs must count energy as those that it was made with. */
+  addToBill(bill: RunningBill, range: DayRange) {
+    const { from, to } = overlapOf(range, this.days);
+    for (let day = from; day < to; day++) {
+      bill.addDay(day, this.rows, this.positionOf(day) + TALLY_COLUMNS);
     }
-    return solarWh;
-  }
-
-  /** Adds the days between two positions, which all have the same prices. */
-  private addAlike(tally: Tally, start: number, end: number, { rates }: DayPrices) {
-    const { view, dayBytes } = this;
-    for (let position = start; position < end; position += dayBytes) {
-      tally.consumedWh += view.getUint32(position + DAY.consumedWh, true);
-      tally.quartersWithData += view.getUint8(position + DAY.withData);
-      tally.fullQuarters += view.getUint8(position + DAY.full);
-      tally.spreadQuarters += view.getUint8(position + DAY.spread);
-    }
-    for (let band = 0; band < rates.length; band++) {
-      let importWh = 0;
-      let exportWh = 0;
-      let solarWh = 0;
-      const first = start + DAY.bands + band * BAND.bytes;
-      for (let position = first; position < end; position += dayBytes) {
-        importWh += view.getUint32(position + BAND.importWh, true);
-        exportWh += view.getUint32(position + BAND.exportWh, true);
-        solarWh += view.getUint32(position + BAND.solarWh, true);
-      }
-      tally.addEnergy(importWh, exportWh, solarWh, rates[band]);
-    }
-  }
-
-  private book(day: number, { start, slots }: LocalDay, prices: DayPrices, series: QuarterSeries) {
-    const position = this.positionOf(day);
-    const bands = prices.bandsOn(day);
-    let [consumedWh, withData, full, spread] = [0, 0, 0, 0];
-    for (let index = 0; index < slots.length; index++) {
-      const quarter = start + index;
-      const flags = series.flags(quarter);
-      if (!(flags & HAS_DATA)) continue;
-      const importWh = series.importWh(quarter);
-      const exportWh = series.exportWh(quarter);
-      const solarWh = series.solarWh(quarter);
-      const bandPosition = position + DAY.bands + (bands[slots[index] ?? 0] ?? 0) * BAND.bytes;
-      this.addWh(bandPosition + BAND.importWh, importWh);
-      this.addWh(bandPosition + BAND.exportWh, exportWh);
-      this.addWh(bandPosition + BAND.solarWh, solarWh);
-      consumedWh += consumedOf(importWh, exportWh, solarWh);
-      withData++;
-      if (isFull(flags)) full++;
-      if (flags & IS_SPREAD) spread++;
-    }
-    this.addWh(position + DAY.consumedWh, consumedWh);
-    this.view.setUint8(position + DAY.withData, withData);
-    this.view.setUint8(position + DAY.full, full);
-    this.view.setUint8(position + DAY.spread, spread);
   }
 
   private positionOf(day: number) {
-    return (day - this.days.from) * this.dayBytes;
-  }
-
-  private addWh(position: number, energyWh: number) {
-    this.view.setUint32(position, this.view.getUint32(position, true) + energyWh, true);
+    return (day - this.days.from) * this.width;
   }
 }

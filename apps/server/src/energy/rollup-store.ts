@@ -1,94 +1,105 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
-import type { ServerContext } from '../context';
-import { batchesOf } from '../db/database';
-import type { PriceHistory } from '../money/price-history';
+import { Pace } from '../background/pace';
 import type { ZoneCalendar } from '../calendar/zone-calendar';
-import { MonthRollup } from './month-rollup';
+import type { ServerContext } from '../context';
+import { bytesOf, floatsOf } from '../db/floats';
 import type { StoredHistory } from '../history/stored-history';
 import type { EnergyTables } from '../history/tables';
+import type { PriceHistory } from '../money/price-history';
+import type { Markets } from '../prices/series-rates';
+import { MonthRollup } from './month-rollup';
 
-/** Live frames flow between two steps of a long roll-up. */
-const MONTHS_PER_STEP = 3;
+/** Names the layout of a roll-up's rows, so that a new one makes them all again. */
+const FORMAT = 2;
+const MONTHS_PER_SAVE = 6;
 
 /** Those read lately, by meter and basis. Like a stored one, none of them can be stale. */
 const recent = new LRUCache<string, MonthRollup>({
-  maxSize: 8 * 1024 * 1024,
-  sizeCalculation: ({ bytes }, key) => bytes.length + key.length + 500,
+  maxSize: 16 * 1024 * 1024,
+  sizeCalculation: ({ rows }, key) => rows.byteLength + key.length + 500,
 });
 
-/** Everything besides the quarter-hours that a roll-up depends on. */
+/** Everything that a roll-up depends on. */
 export interface RollupSource {
   meterId: string;
   stored: StoredHistory;
   calendar: ZoneCalendar;
   prices: PriceHistory;
+  markets: Markets;
+  /** The prices are only being tried, so their roll-ups must not replace the stored ones. */
+  isTrial: boolean;
 }
 
 /**
- * The roll-ups of consecutive months whose quarter-hours can no longer change.
+ * The roll-ups of consecutive months whose quarter-hours change only with a revision.
  *
- * Each row names the history, calendar and price bands that it was made with, and is made again
- * when they differ. So no change of zone, zone rules or tariff can leave a stale one in use, and
- * nodes need no lock to write them.
+ * Each row names the history, calendar, schedules and series that it was made with, and is made
+ * again when they differ. So no change can leave a stale one in use, and nodes need no lock.
  */
 export async function settledRollups(
   context: ServerContext,
   source: RollupSource,
   months: number[],
 ) {
+  const { meterId, calendar, isTrial } = source;
+  const pace = new Pace();
   const rollups = new Map<number, MonthRollup>();
+  const missing = new Map<number, string>();
   for (const month of months) {
-    const known = recent.get(source.meterId + basisOf(source, month));
+    const basis = basisOf(source, month);
+    const known = recent.get(meterId + basis) ?? (isTrial && recent.get(`?${meterId}${basis}`));
     if (known) rollups.set(month, known);
+    else missing.set(month, basis);
+    if (pace.isDue) await pace.rest();
   }
-  const missing = months.filter((month) => !rollups.has(month));
-  if (missing.length === 0) return rollups;
+  if (missing.size === 0) return rollups;
 
   const stored = await context.db
     .selectFrom('energyMonths')
     .select(['month', 'basis', 'days'])
-    .where('meterId', '=', source.meterId)
-    .where('month', '>=', Math.min(...missing))
-    .where('month', '<=', Math.max(...missing))
+    .where('meterId', '=', meterId)
+    .where('month', '>=', Math.min(...missing.keys()))
+    .where('month', '<=', Math.max(...missing.keys()))
     .execute();
   for (const { month, basis, days } of stored) {
-    if (basis !== basisOf(source, month)) continue;
-    const rollup = new MonthRollup(source.calendar.month(month), days);
-    recent.set(source.meterId + basis, rollup);
+    if (basis !== missing.get(month)) continue;
+    const rollup = new MonthRollup(calendar.month(month), floatsOf(days));
+    recent.set(meterId + basis, rollup);
     rollups.set(month, rollup);
+    missing.delete(month);
   }
 
-  const stale = missing.filter((month) => !rollups.has(month));
-  for (const step of batchesOf(stale, MONTHS_PER_STEP)) {
-    const fresh: EnergyTables['energyMonths'][] = [];
-    for (const month of step) {
-      const rollup = await sumMonth(source, month);
-      rollups.set(month, rollup);
-      fresh.push({
-        meterId: source.meterId,
-        month,
-        basis: basisOf(source, month),
-        days: rollup.bytes,
-      });
-    }
-    await save(context, fresh);
-    await nextTurn();
+  const fresh: EnergyTables['energyMonths'][] = [];
+  for (const [month, basis] of missing) {
+    if (pace.isDue) await pace.rest();
+    const rollup = await sumMonth(source, month);
+    rollups.set(month, rollup);
+    if (isTrial) recent.set(`?${meterId}${basis}`, rollup);
+    else fresh.push({ meterId, month, basis, days: bytesOf(rollup.rows) });
+    if (fresh.length === MONTHS_PER_SAVE) await save(context, fresh.splice(0));
   }
+  if (fresh.length > 0) await save(context, fresh);
   return rollups;
 }
 
-function basisOf({ stored, calendar, prices }: RollupSource, month: number) {
+function basisOf({ stored, calendar, prices, markets }: RollupSource, month: number) {
   const local = calendar.month(month);
-  const revision = stored.revisionOf(calendar.startOf(local.from), local.end);
-  return `${revision};${local.signature}${prices.layoutOf(local)}`;
+  const span = { start: calendar.startOf(local.from), end: local.end };
+  let basis = `${FORMAT};${stored.revisionOf(span.start, span.end)};${local.signature}`;
+  let previous = '';
+  for (const { from, plan } of prices.spansOf(local)) {
+    const { key } = plan.schedule;
+    if (key !== previous) basis += `;${from}:${key}${markets.revisionOf(plan, span)}`;
+    previous = key;
+  }
+  return basis;
 }
 
-async function sumMonth(source: RollupSource, month: number) {
-  const { stored, calendar, prices } = source;
+async function sumMonth({ stored, calendar, prices, markets }: RollupSource, month: number) {
   const local = calendar.month(month);
-  const series = await stored.quarters(calendar.startOf(local.from), local.end);
-  return MonthRollup.of(local, series, calendar, prices);
+  const span = { start: calendar.startOf(local.from), end: local.end };
+  const series = await stored.quarters(span.start, span.end);
+  return MonthRollup.of(local, { series, ratesOf: await markets.ratesIn(span) }, calendar, prices);
 }
 
 /** A roll-up that cannot be saved, say on a full disk, still answers the request that made it. */

@@ -4,7 +4,6 @@ import {
   bucketsSchema,
   exportQuerySchema,
   type Granularity,
-  type SummaryQuery,
   summaryQuerySchema,
   summarySchema,
 } from '@smart-meter/core/api/energy';
@@ -12,7 +11,6 @@ import { idParamsSchema as params } from '@smart-meter/core/api/fields';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
-import { ApiError } from '../http/api-error';
 import { requireMeter } from '../meters/guard';
 import { bucketsOf } from './buckets';
 import {
@@ -25,6 +23,7 @@ import {
 } from '../calendar/dates';
 import { csvFileNameOf, csvOf } from './csv-export';
 import { type LiveReadings, MeterHistory } from './meter-history';
+import { rangeOf } from './ranges';
 import { summarise } from './summary';
 
 export function registerEnergyRoutes(api: Api, context: ServerContext, live: LiveReadings) {
@@ -62,8 +61,8 @@ export function registerEnergyRoutes(api: Api, context: ServerContext, live: Liv
     async (request) => {
       const history = await openHistory(request.userId, request.params.id);
       const range = rangeOf(request.query, { from: history.today, to: history.today + 1 });
-      const tally = (await history.days(range)).tally(range);
-      return { ...history.describeCalendar(), ...summarise(history, range, tally) };
+      const billing = await history.billing(range);
+      return { ...history.describeCalendar(), ...summarise(history, billing, range) };
     },
   );
 
@@ -89,12 +88,6 @@ export function registerEnergyRoutes(api: Api, context: ServerContext, live: Liv
         .send(Readable.from(csvOf(history, granularity, range), { objectMode: false }));
     },
   );
-}
-
-function rangeOf({ from, to }: SummaryQuery, usual: DayRange): DayRange {
-  const range = { from: from ? dayOf(from) : usual.from, to: to ? dayOf(to) : usual.to };
-  if (range.to < range.from) throw new ApiError('invalid_input', 'to: must not be before from');
-  return range;
 }
 
 /** The day, month or year that a chart of this granularity shows. */

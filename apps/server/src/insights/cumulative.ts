@@ -1,8 +1,8 @@
 import type { Cumulative } from '@smart-meter/core/api/insights';
 import { type DayRange, firstDayOf, isoDateOf, monthOf } from '../calendar/dates';
-import type { DayTotals } from '../energy/day-totals';
+import type { Billing } from '../energy/billing';
 import type { MeterHistory } from '../energy/meter-history';
-import { Tally } from '../energy/tally';
+import { BillChange } from '../money/bill-change';
 
 const MAX_POINTS = 120;
 
@@ -17,19 +17,21 @@ function endOfStep(step: Cumulative['step'], day: number) {
   return firstDayOf(step === 'month' ? month + 1 : month - (month % 3) + 3);
 }
 
-export function cumulativeOf(history: MeterHistory, totals: DayTotals): Cumulative {
+export function cumulativeOf(history: MeterHistory, billing: Billing): Cumulative {
   const { lifetime } = history;
   const step = stepFor(lifetime);
   const points: Cumulative['points'] = [];
-  const soFar = new Tally();
+  const soFar = new BillChange();
+  let solarWh = 0;
   for (let from = lifetime.from; from < lifetime.to;) {
     const days = { from, to: Math.min(lifetime.to, endOfStep(step, from)) };
-    const tally = totals.tally(days);
-    soFar.add(tally);
+    const tally = billing.tally(days);
+    soFar.add(billing.money(days));
+    solarWh += tally.solarWh;
     points.push({
       date: isoDateOf(days.to - 1),
       coverage: history.coverageSoFar(tally, days, true),
-      solarWh: soFar.solarWh,
+      solarWh,
       savings: history.money(soFar.savings),
       solarUsedSavings: history.money(soFar.solarUsedSavings),
       earnings: history.money(soFar.earnings),

@@ -7,8 +7,9 @@ import {
   januaryOf,
   monthOf,
 } from '../calendar/dates';
-import type { DayTotals } from '../energy/day-totals';
+import type { Billing } from '../energy/billing';
 import type { MeterHistory } from '../energy/meter-history';
+import { marksOf } from '../energy/marks';
 import { summarise } from '../energy/summary';
 import { cumulativeOf } from './cumulative';
 import { compareMonths } from './month-comparison';
@@ -19,59 +20,68 @@ export async function readInsights(history: MeterHistory): Promise<Insights> {
   const { today, lifetime, hasSolar, meter } = history;
   const month = monthOf(today);
   const recent = { from: Math.min(firstDayOf(month - 1), today - RECENT_DAYS), to: lifetime.to };
-  const [totals, series] = await Promise.all([history.days(lifetime), history.quarters(recent)]);
+  const [billing, series] = await Promise.all([
+    history.billing(lifetime),
+    history.quarters(recent),
+  ]);
 
-  const summarySince = (from: number) => {
-    const range = { from, to: lifetime.to };
-    return summarise(history, range, totals.tally(range));
-  };
-  const whole = totals.tally(lifetime);
+  const summarySince = (from: number) => summarise(history, billing, { from, to: lifetime.to });
+  const whole = billing.tally(lifetime);
   const hasSolarHistory = hasSolar && whole.quartersWithData > 0;
   const { co2GramsPerKWh } = meter;
+  const soundSolarWh = whole.solarWh - whole.suspectSolarWh;
 
   return {
     ...history.describeCalendar(),
     lifetime: {
-      ...summarise(history, { from: Math.min(lifetime.from, today), to: lifetime.to }, whole),
+      ...summarySince(Math.min(lifetime.from, today)),
       coverage: history.coverageSoFar(whole, lifetime, true),
     },
     dayToDate: summarySince(today),
     monthToDate: summarySince(firstDayOf(month)),
     yearToDate: summarySince(firstDayOf(januaryOf(month))),
-    cumulative: hasSolarHistory ? cumulativeOf(history, totals) : null,
+    cumulative: hasSolarHistory ? cumulativeOf(history, billing) : null,
     typicalDay: typicalDayOf(history, series),
-    monthComparison: compareMonths(history, totals, series),
-    solarByMonth: hasSolarHistory ? solarByMonthOf(history, totals) : null,
-    bestDay: bestDayOf(history, totals),
-    alwaysOn: alwaysOnOf(history, series),
-    payback: hasSolar ? paybackOf(history, totals, whole.savings) : null,
+    monthComparison: compareMonths(history, billing, series),
+    solarByMonth: hasSolarHistory ? solarByMonthOf(history, billing) : null,
+    bestDay: bestDayOf(history, billing),
+    alwaysOn: await alwaysOnOf(history, billing, series),
+    payback: hasSolar ? paybackOf(history, billing) : null,
     co2AvoidedGrams:
       hasSolar && co2GramsPerKWh !== null
-        ? Math.round((whole.solarWh * co2GramsPerKWh) / 1000)
+        ? Math.round((soundSolarWh * co2GramsPerKWh) / 1000)
         : null,
   };
 }
 
 /** A period in progress is partial here, since it stands beside whole ones. */
-function solarTotalOf({ calendar }: MeterHistory, totals: DayTotals, days: DayRange) {
-  const tally = totals.tally(days);
+function solarTotalOf(history: MeterHistory, billing: Billing, days: DayRange) {
+  const { calendar } = history;
+  const tally = billing.tally(days);
   const quarters = calendar.startOf(days.to) - calendar.startOf(days.from);
-  return { solarWh: tally.solarWh, coverage: tally.coverage(quarters) };
+  const marks = marksOf(history, tally, days);
+  return { solarWh: tally.solarWh, coverage: tally.coverage(quarters), ...marks };
 }
 
-function solarByMonthOf(history: MeterHistory, totals: DayTotals): SolarMonth[] {
+function solarByMonthOf(history: MeterHistory, billing: Billing): SolarMonth[] {
   return Array.from({ length: 12 }, (_, index) => {
     const month = monthOf(history.today) - 11 + index;
     return {
       date: isoDateOf(firstDayOf(month)),
-      ...solarTotalOf(history, totals, daysOfMonths(month)),
-      yearBefore: solarTotalOf(history, totals, daysOfMonths(month - 12)),
+      ...solarTotalOf(history, billing, daysOfMonths(month)),
+      yearBefore: solarTotalOf(history, billing, daysOfMonths(month - 12)),
     };
   });
 }
 
-function bestDayOf(history: MeterHistory, totals: DayTotals) {
-  const day = totals.sunniestDay();
+/** The earliest of the days with the most solar energy, if any had some. */
+function bestDayOf(history: MeterHistory, billing: Billing) {
+  let day: number | undefined;
+  let mostWh = 0;
+  for (let from = history.lifetime.from; from < history.lifetime.to; from++) {
+    const { solarWh, suspectSolarWh } = billing.tally({ from, to: from + 1 });
+    if (solarWh - suspectSolarWh > mostWh) [day, mostWh] = [from, solarWh - suspectSolarWh];
+  }
   if (day === undefined) return null;
-  return { date: isoDateOf(day), ...solarTotalOf(history, totals, { from: day, to: day + 1 }) };
+  return { date: isoDateOf(day), ...solarTotalOf(history, billing, { from: day, to: day + 1 }) };
 }

@@ -1,20 +1,29 @@
 import type { MonthComparison } from '@smart-meter/core/api/insights';
 import { daysOfMonths, monthOf } from '../calendar/dates';
-import type { DayTotals } from '../energy/day-totals';
-import { isFull, type QuarterSeries } from '../ledger/quarter-series';
+import type { Billing } from '../energy/billing';
+import {
+  IS_SUSPECT,
+  isFull,
+  type QuarterSeries,
+  UNKNOWN_EXPORT,
+  UNKNOWN_IMPORT,
+} from '../ledger/quarter-series';
 import type { MeterHistory } from '../energy/meter-history';
 import { Tally } from '../energy/tally';
 
 const changeOf = (nowWh: number, beforeWh: number) =>
   beforeWh === 0 ? null : (nowWh - beforeWh) / beforeWh;
 
+const isSound = (flags: number) =>
+  isFull(flags) && !(flags & (IS_SUSPECT | UNKNOWN_IMPORT | UNKNOWN_EXPORT));
+
 export function compareMonths(
   history: MeterHistory,
-  totals: DayTotals,
+  billing: Billing,
   series: QuarterSeries,
 ): MonthComparison {
   const lastMonth = daysOfMonths(monthOf(history.today) - 1);
-  const total = totals.tally(lastMonth);
+  const total = billing.tally(lastMonth);
   return {
     span: commonSpanOf(history, series),
     lastMonthTotal: { ...total.energy, coverage: history.coverageSoFar(total, lastMonth) },
@@ -39,7 +48,7 @@ function commonSpanOf({ calendar, today }: MeterHistory, series: QuarterSeries) 
       const twinIndex = twin.slots === day.slots ? index : twin.slots.indexOf(slot);
       if (twinIndex < 0 || (twin.slots !== day.slots && day.slots.indexOf(slot) !== index)) return;
       const [quarter, twinQuarter] = [day.start + index, twin.start + twinIndex];
-      if (!isFull(series.flags(quarter)) || !isFull(series.flags(twinQuarter))) {
+      if (!isSound(series.flags(quarter)) || !isSound(series.flags(twinQuarter))) {
         hasLeftOut = firstDay > 0;
         return;
       }

@@ -1,25 +1,26 @@
 import type { Payback } from '@smart-meter/core/api/insights';
-import { daysOfMonths, isoDateOf, monthOf, monthsIn } from '../calendar/dates';
-import type { DayTotals } from '../energy/day-totals';
+import { dayOf, daysOfMonths, isoDateOf, monthOf, monthsIn } from '../calendar/dates';
+import type { Billing } from '../energy/billing';
 import type { MeterHistory } from '../energy/meter-history';
-import { type Amount, formatAmount, parseAmount, plus } from '../money/amounts';
+import { formatAmount, parseAmount, plus } from '../money/amounts';
 
 const HORIZON_MONTHS = 50 * 12;
 /** How much of a month must be covered for it to stand for its season. */
 const MIN_COVERED_SHARE = 2 / 3;
 
-export function paybackOf(
-  history: MeterHistory,
-  totals: DayTotals,
-  savings: Amount,
-): Payback | null {
-  const { systemCost, savedBefore } = history.meter;
+export function paybackOf(history: MeterHistory, billing: Billing): Payback | null {
+  const { systemCost, savedBefore, savedBeforeUntil, createdAt } = history.meter;
   if (systemCost === null || history.currency === null) return null;
 
+  const { lifetime, calendar } = history;
+  // Unless the owner says otherwise, "saved before" covers any imported years, which must not count twice.
+  const coveredUntil = savedBeforeUntil ? dayOf(savedBeforeUntil) : calendar.dayAt(createdAt);
+  const from = Number(savedBefore) > 0 ? coveredUntil : lifetime.from;
+  const { savings } = billing.money({ from, to: lifetime.to });
   const cost = BigInt(parseAmount(systemCost));
   const recovered = BigInt(plus(parseAmount(savedBefore ?? '0'), savings));
   const remaining = recovered < cost ? cost - recovered : 0n;
-  const seasons = savingsBySeason(history, totals);
+  const seasons = savingsBySeason(history, billing);
   const monthsMissing = 12 - seasons.size;
   const canProject = remaining > 0n && monthsMissing === 0;
   const day = canProject ? dayOfPayback(remaining, history.today, seasons) : undefined;
@@ -41,7 +42,7 @@ export function paybackOf(
 }
 
 /** For each calendar month, the savings of its latest well-covered instance, scaled to its length. */
-function savingsBySeason({ calendar, lifetime, today }: MeterHistory, totals: DayTotals) {
+function savingsBySeason({ calendar, lifetime, today }: MeterHistory, billing: Billing) {
   const seasons = new Map<number, bigint>();
   const thisMonth = monthOf(today);
   // The running month comes last, so that a whole month of the year before is preferred to it.
@@ -55,8 +56,10 @@ function savingsBySeason({ calendar, lifetime, today }: MeterHistory, totals: Da
     if (seasons.has(month % 12)) continue;
     const local = calendar.month(month);
     const quarters = local.end - calendar.startOf(local.from);
-    const { savings, fullQuarters } = totals.tally(local);
+    const tally = billing.tally(local);
+    const fullQuarters = tally.fullQuarters - tally.doubtedFullQuarters;
     if (fullQuarters < quarters * MIN_COVERED_SHARE) continue;
+    const { savings } = billing.money(local);
     seasons.set(month % 12, (BigInt(savings) * BigInt(quarters)) / BigInt(fullQuarters));
   }
   return seasons;

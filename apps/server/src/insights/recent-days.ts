@@ -1,9 +1,12 @@
 import { type AlwaysOn, RECENT_DAYS, type TypicalDay } from '@smart-meter/core/api/insights';
 import { QUARTERS_PER_HOUR } from '../calendar/dates';
 import { isMeasured, type QuarterSeries } from '../ledger/quarter-series';
+import type { Billing } from '../energy/billing';
 import type { MeterHistory } from '../energy/meter-history';
+import { siteOf } from '../meters/site';
+import { steadyCostOf } from './steady-cost';
 
-// Both figures leave out spread energy, which has lost the shape of the day.
+// Both figures leave out spread energy, which has lost the shape of the day, and what is suspect.
 
 const MIN_ALWAYS_ON_DAYS = 3;
 const HOURS_PER_YEAR = 365 * 24;
@@ -37,7 +40,13 @@ export function typicalDayOf(history: MeterHistory, series: QuarterSeries): Typi
 }
 
 /** The median of each day's lowest quarter-hour, so that one holiday or one party moves nothing. */
-export function alwaysOnOf(history: MeterHistory, series: QuarterSeries): AlwaysOn | null {
+export async function alwaysOnOf(
+  history: MeterHistory,
+  billing: Billing,
+  series: QuarterSeries,
+): Promise<AlwaysOn | null> {
+  // A battery feeds the night's load unseen.
+  if (siteOf(history.meter).battery) return null;
   const lowestWh: number[] = [];
   for (const { start, slots } of recentDaysOf(history)) {
     if (!slots.every((_, index) => isMeasured(series.flags(start + index)))) continue;
@@ -59,6 +68,6 @@ export function alwaysOnOf(history: MeterHistory, series: QuarterSeries): Always
   if (medianWh === undefined || lowestWh.length < MIN_ALWAYS_ON_DAYS) return null;
   const loadW = medianWh * QUARTERS_PER_HOUR;
   const yearlyWh = loadW * HOURS_PER_YEAR;
-  const yearlyCost = history.money(history.prices.on(history.today).steadyCost(yearlyWh));
+  const yearlyCost = history.money(await steadyCostOf(history, billing, yearlyWh));
   return { loadW, days: lowestWh.length, yearlyWh, yearlyCost };
 }

@@ -87,6 +87,7 @@ export const toMeter = (row: MeterRow, role: Role): Meter => ({
   configPending: row.pendingConfigStamp !== null,
   systemCost: may(role, 'viewMoney') ? row.systemCost : null,
   savedBefore: may(role, 'viewMoney') ? row.savedBefore : null,
+  savedBeforeUntil: row.savedBeforeUntil,
   co2GramsPerKWh: row.co2GramsPerKWh,
   unmeteredSolar: row.unmeteredSolar === null ? null : row.unmeteredSolar === 1,
 });

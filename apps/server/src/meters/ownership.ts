@@ -30,6 +30,7 @@ export function newMeterRow(
     netting,
     systemCost: null,
     savedBefore: null,
+    savedBeforeUntil: null,
     co2GramsPerKWh: null,
     unmeteredSolar: null,
     site: null,

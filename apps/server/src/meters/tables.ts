@@ -30,6 +30,8 @@ export interface MeterRow {
   netting: Netting;
   systemCost: string | null;
   savedBefore: string | null;
+  /** A local date. `savedBefore` already holds the savings of the history before it. */
+  savedBeforeUntil: string | null;
   co2GramsPerKWh: number | null;
   unmeteredSolar: 0 | 1 | null;
   /** JSON, or null while nothing is known: see `site.ts`. */

@@ -1,17 +1,42 @@
 import { randomUUID } from 'node:crypto';
-import type { Tariff, TariffWindow } from '@smart-meter/core/api/tariffs';
-import { NO_RULES } from '@smart-meter/core/tariff/terms';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '../db/database';
 import { changeMeter } from '../meters/meter-store';
-import { firstDayOfTariff, PriceHistory } from '../money/price-history';
+import { carriesOver, PriceHistory } from '../money/price-history';
 import type { TariffRow } from '../money/tables';
 
-export const readPriceHistory = async (db: Db, meterId: string) =>
-  new PriceHistory(
-    await db.selectFrom('tariffs').selectAll().where('meterId', '=', meterId).execute(),
-  );
+/** A long price history is read in pieces, between which live frames pass. */
+const TARIFFS_PER_READ = 100;
 
-const restamp = (tx: Db, meterId: string) =>
+export async function readPriceHistory(db: Db, meterId: string) {
+  const rows: TariffRow[] = [];
+  for (let isLast = false; !isLast;) {
+    const piece = await db
+      .selectFrom('tariffs')
+      .selectAll()
+      .where('meterId', '=', meterId)
+      .where('effectiveFrom', '>', rows.at(-1)?.effectiveFrom ?? '')
+      .orderBy('effectiveFrom')
+      .limit(TARIFFS_PER_READ)
+      .execute();
+    rows.push(...piece);
+    isLast = piece.length < TARIFFS_PER_READ;
+    if (!isLast) await nextTurn();
+  }
+  return new PriceHistory(rows, rows.some(carriesOver) ? await readCarries(db, meterId) : []);
+}
+
+const readCarries = (db: Db, meterId: string) =>
+  db
+    .selectFrom('paperBills')
+    .selectAll()
+    .where('meterId', '=', meterId)
+    .where((row) => row.or([row('bankedKWh', 'is not', null), row('credit', 'is not', null)]))
+    .orderBy('fromDate')
+    .execute();
+
+/** Makes every node read this meter's prices again. */
+export const restamp = (tx: Db, meterId: string) =>
   changeMeter(tx, meterId, { tariffStamp: randomUUID() });
 
 export async function setNeedsConfirmation(tx: Db, meterId: string, needsConfirmation: 0 | 1) {
@@ -44,26 +69,12 @@ export async function writeTariffs(
   await restamp(tx, meterId);
   // These are in the tariff's currency, so they go when it changes or goes: nothing is converted.
   if (before.currency !== null && before.currency !== after.currency) {
-    await changeMeter(tx, meterId, { systemCost: null, savedBefore: null });
+    await changeMeter(tx, meterId, { systemCost: null, savedBefore: null, savedBeforeUntil: null });
+    await tx.deleteFrom('paperBills').where('meterId', '=', meterId).execute();
   }
 }
 
 function rowsOnlyIn(one: PriceHistory, other: PriceHistory) {
   const others = new Set(other.rows);
   return one.rows.filter((row) => !others.has(row));
-}
-
-/** An entry of a price history, as the API gives it. */
-export function toTariff(history: PriceHistory, row: TariffRow, today: number): Tariff {
-  const index = history.indexOn(firstDayOfTariff(row));
-  const current = history.indexOn(today);
-  return {
-    ...row,
-    ...NO_RULES,
-    windows: JSON.parse(row.windows) as TariffWindow[],
-    effectiveTo: history.rows[index + 1]?.effectiveFrom ?? null,
-    status: index === current ? 'current' : index < current ? 'past' : 'future',
-    needsConfirmation: row.needsConfirmation === 1,
-    updatedAt: new Date(row.updatedAt).toISOString(),
-  };
 }

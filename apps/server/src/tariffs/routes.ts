@@ -3,32 +3,30 @@ import {
   type TariffChange,
   tariffInputSchema,
   tariffParamsSchema,
-  monthPreviewSchema,
   tariffSchema,
 } from '@smart-meter/core/api/tariffs';
 import * as z from 'zod';
-import type { ServerContext } from '../context';
 import { calendarOf } from '../calendar/zone-calendar';
-import { type LiveReadings, MeterHistory } from '../energy/meter-history';
+import type { ServerContext } from '../context';
+import { batchesOf } from '../db/database';
+import { MeterHistory } from '../energy/meter-history';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
+import { listBody } from '../http/long-list';
 import { requireMeter } from '../meters/guard';
 import type { MeterRow } from '../meters/tables';
-import { previewChange } from './preview';
 import { pricesOf } from '../prices/price-cache';
-import { PriceHistory } from '../money/price-history';
-import { applyChange } from './tariff-change';
-import {
-  readPriceHistory,
-  setNeedsConfirmation,
-  toTariff,
-  writeTariffs,
-} from '../prices/tariff-store';
+import { readPriceHistory, setNeedsConfirmation, writeTariffs } from '../prices/tariff-store';
+import { applyChange, withEnd } from './tariff-change';
+import { toTariff } from './tariff-reply';
+
+/** Each may have 48 windows. */
+const TARIFFS_PER_PIECE = 20;
 
 const response = { 200: tariffSchema };
 const noContent = { 204: z.null() };
 
-export function registerTariffRoutes(api: Api, context: ServerContext, live: LiveReadings) {
+export function registerTariffRoutes(api: Api, context: ServerContext) {
   const { db, clock } = context;
   const todayAt = (meter: MeterRow) => calendarOf(meter.timezone).dayAt(clock.now());
 
@@ -41,7 +39,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
     db.transaction().execute(async (tx) => {
       const meter = await requireMeter(tx, userId, meterId, 'manage');
       const before = await readPriceHistory(tx, meter.id);
-      const { after, entry } = applyChange(before, change, meter, clock.now());
+      const { after, entry } = await applyChange(tx, before, change, meter, clock.now());
       await writeTariffs(tx, meter.id, before, after);
       await setNeedsConfirmation(tx, meter.id, 0);
       return toTariff(after, entry, todayAt(meter));
@@ -56,9 +54,14 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
         response: { 200: z.array(tariffSchema) },
       },
     },
-    async (request) => {
+    async (request, reply) => {
       const { prices, today } = await readPrices(request.userId, request.params.id);
-      return prices.rows.map((row) => toTariff(prices, row, today));
+      async function* pieces() {
+        for (const rows of batchesOf([...prices.rows], TARIFFS_PER_PIECE)) {
+          yield rows.map((row) => toTariff(prices, row, today));
+        }
+      }
+      return listBody(reply, pieces());
     },
   );
 
@@ -68,7 +71,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
     async (request) => {
       const { prices, today } = await readPrices(request.userId, request.params.id);
       const row = prices.rowOn(today);
-      if (!row) throw new ApiError('not_found', 'This meter has no tariff');
+      if (!row || prices.hasEnded) throw new ApiError('not_found', 'This meter has no tariff');
       return toTariff(prices, row, today);
     },
   );
@@ -80,24 +83,6 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
       const saved = await saveTariff(request.userId, request.params.id, request.body);
       await MeterHistory.rollUp(context, request.params.id);
       return saved;
-    },
-  );
-
-  api.post(
-    '/meters/:id/tariff/preview',
-    {
-      config: { writesNothing: true },
-      schema: {
-        summary: 'What this month would cost with a tariff, without saving it',
-        params,
-        body: tariffInputSchema,
-        response: { 200: monthPreviewSchema },
-      },
-    },
-    async (request) => {
-      const meter = await requireMeter(db, request.userId, request.params.id, 'viewMoney');
-      const history = await MeterHistory.open(context, meter, live);
-      return previewChange(history, request.body, clock.now());
     },
   );
 
@@ -130,7 +115,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext, live: Liv
         if (kept.length === before.rows.length) {
           throw new ApiError('not_found', `No tariff is in effect from ${effectiveFrom}`);
         }
-        await writeTariffs(tx, id, before, new PriceHistory(kept));
+        await writeTariffs(tx, id, before, withEnd(before.withRows(kept), before.endDay));
       });
       return reply.code(204).send(null);
     },

@@ -16,6 +16,8 @@ export const HISTORY_WH = 134_400;
 /** A viewer of every such account's meter. */
 const PARTNER = 'partner@example.com';
 export const PAST_ENERGY = 'Day,Import kWh\n2020-06-01,5\n2020-06-02,4';
+export const PAPER_BILL = { from: '2026-05-01', to: '2026-06-01', total: '80' };
+export const PRICE_FILE = 'start,price\n2026-06-01T00:00Z,0.1\n2026-06-01T01:00Z,0.2\n';
 export const TARIFF = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08' };
 
 /** Logs a steady 400 W of import and 800 W of solar, of which 200 W is exported, up to `toMs`. */
@@ -53,6 +55,8 @@ export async function furnishAccount(server: TestServer, email?: string) {
   await furnishHistory(server, meter.id, since);
   await user.patch(`/meters/${meter.id}`, { name: 'Barn ☀️', co2GramsPerKWh: 380.5 });
   await user.put(`/meters/${meter.id}/tariff`, { ...TARIFF, effectiveFrom: '2026-01-01' });
+  await user.put(`/meters/${meter.id}/paper-bills`, PAPER_BILL);
+  await user.upload('/price-series/market?currency=EUR', PRICE_FILE, 'text/csv', 'PUT');
 
   const newRule = { meterId: meter.id, kind: 'import_above', thresholdW: 5000, enabled: true };
   const rule = (await user.post('/alert-rules', newRule)).body;

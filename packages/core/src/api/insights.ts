@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {
   coverageSchema,
   energySchema,
+  marksSchema,
   meterCalendarSchema,
   moneySchema,
   periodSummarySchema,
@@ -56,7 +57,7 @@ const monthComparisonSchema = z.object({
 });
 export type MonthComparison = z.infer<typeof monthComparisonSchema>;
 
-const solarTotalSchema = z.object({ solarWh: z.int(), coverage: coverageSchema });
+const solarTotalSchema = marksSchema.extend({ solarWh: z.int(), coverage: coverageSchema });
 
 const solarMonthSchema = solarTotalSchema.extend({
   /** The month's first day. */

@@ -9,6 +9,7 @@ import {
   wiringSchema,
 } from '../meter';
 import { type Permission, roleSchema } from '../roles';
+import { localDateSchema } from './energy';
 import { amountSchema, instantSchema, lineSchema } from './fields';
 import { findingKindSchema, healthSummarySchema } from './health';
 import { sitePatchSchema, siteSchema } from './site';
@@ -58,6 +59,8 @@ export const meterSchema = z.object({
   /** In the tariff's currency, like `savedBefore`. Both are null for an installer. */
   systemCost: z.string().nullable(),
   savedBefore: z.string().nullable(),
+  /** `savedBefore` covers the history before this date; by default, before the meter was added. */
+  savedBeforeUntil: z.iso.date().nullish(),
   co2GramsPerKWh: z.number().nullable(),
   /** Whether the site has solar that this meter does not measure; null until the owner says. */
   unmeteredSolar: z.boolean().nullable(),
@@ -82,6 +85,7 @@ export const meterPatchSchema = z
     clamps: z.array(clampPatchSchema).max(6),
     systemCost: amountSchema.nullable(),
     savedBefore: amountSchema.nullable(),
+    savedBeforeUntil: localDateSchema.nullable(),
     co2GramsPerKWh: co2FactorSchema.nullable(),
     unmeteredSolar: z.boolean().nullable(),
   })

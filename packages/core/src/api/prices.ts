@@ -40,8 +40,8 @@ export const dayPricesSchema = z.object({
 });
 export type DayPrices = z.infer<typeof dayPricesSchema>;
 
-export const MAX_SERIES_BYTES = 20 * 1024 * 1024;
-export const MAX_OWN_SERIES = 20;
+export const MAX_SERIES_BYTES = 20_000_000;
+export const MAX_OWN_SERIES = 10;
 
 /** `GET /price-series` lists the caller's own and the operator's. */
 export const priceSeriesSchema = z.object({

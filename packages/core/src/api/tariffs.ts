@@ -30,7 +30,7 @@ const changeSchema = z.strictObject({
   exportPrice: priceSchema,
   /**
    * A date, today by default: from then until the next entry, in place of an entry of the same date.
-   * Earlier days keep their prices. `start`: in place of the whole price history.
+   * The oldest entry also prices all before it. `start`: in place of the whole price history.
    */
   effectiveFrom: effectiveFromSchema.optional(),
   /** For the prices of a past period: from this date on, the price history stays as it is. */
@@ -165,13 +165,13 @@ const billSchema = z.object({
   cost: z.string(),
   earnings: z.string(),
   standingCharge: z.string(),
-  /** Cost + standing charge − earnings. */
+  /** What the days add to their bills: cost − earnings, with all other charges and taxes. */
   total: z.string(),
 });
 export type Bill = z.infer<typeof billSchema>;
 
 /** This month so far. Nothing is saved. */
-export const monthPreviewSchema = z.object({
+const monthPreviewSchema = z.object({
   from: z.iso.date(),
   today: z.iso.date(),
   coverage: coverageSchema,

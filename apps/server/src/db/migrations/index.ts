@@ -8,6 +8,7 @@ import * as tariffStamp from './006-tariff-stamp';
 import * as members from './007-members';
 import * as access from './008-access';
 import * as history from './009-history';
+import * as bills from './010-bills';
 import * as health from './011-health';
 import * as imports from './013-imports';
 import * as assumedZone from './014-assumed-zone';
@@ -23,6 +24,7 @@ export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void>
   '007-members': members,
   '008-access': access,
   '009-history': history,
+  '010-bills': bills,
   '011-health': health,
   '013-imports': imports,
   '014-assumed-zone': assumedZone,
