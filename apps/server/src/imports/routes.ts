@@ -14,7 +14,7 @@ import { readFileBody } from '../http/file-bodies';
 import { requireMeter } from '../meters/guard';
 import { findImport, importsOf, toImport } from './import-store';
 import { applyImport, previewImport, removeImport, startImport } from './imports';
-import { limitReading } from './reading-limit';
+import { limitReading } from '../http/reading-limit';
 
 const ALL = '/meters/:id/imports';
 const ONE = `${ALL}/:importId`;

@@ -9,11 +9,14 @@ import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { readFileBody } from '../http/file-bodies';
+import { limitReading } from '../http/reading-limit';
 import { knownTimezoneSchema } from '../meters/timezone';
 import { loadSeries } from '../prices/load-series';
 import { listSeries, removeSeries } from '../prices/series-store';
 
 export function registerSeriesRoutes(api: Api, context: ServerContext) {
+  const inTurn = limitReading();
+
   api.get(
     '/price-series',
     {
@@ -38,7 +41,9 @@ export function registerSeriesRoutes(api: Api, context: ServerContext) {
     },
     async (request) => {
       const options = { ownerId: request.userId, ...request.params, ...request.query };
-      return loadSeries(context, options, await readFileBody(request, MAX_SERIES_BYTES));
+      return inTurn(request.userId, async () =>
+        loadSeries(context, options, await readFileBody(request, MAX_SERIES_BYTES)),
+      );
     },
   );
 

@@ -1,4 +1,4 @@
-import { ApiError } from '../http/api-error';
+import { ApiError } from './api-error';
 
 const MAX_AT_ONCE = 3;
 const RETRY_AFTER_SECONDS = 5;
