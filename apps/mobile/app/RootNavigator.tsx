@@ -15,6 +15,11 @@ import { BillLinesPage } from './meter/BillLinesPage';
 import { BillPage } from './meter/BillPage';
 import { InsightsPage } from './meter/InsightsPage';
 import { DashboardPage } from './meter/DashboardPage';
+import { HealthPage } from './meter/HealthPage';
+import { SolarPage } from './meter/SolarPage';
+import { SupplyPage } from './meter/SupplyPage';
+import { CommissioningPage } from './meter/CommissioningPage';
+import { CommissioningRecordPage } from './meter/CommissioningRecordPage';
 import { InstallerSettingsPage } from './meter/InstallerSettingsPage';
 import { MeterSettingsPage } from './meter/MeterSettingsPage';
 import { MeterSetupPage } from './meter/MeterSetupPage';
@@ -56,6 +61,11 @@ export function RootNavigator() {
             <Stack.Screen name="Bill" component={BillPage} />
             <Stack.Screen name="BillLines" component={BillLinesPage} />
             <Stack.Screen name="MeterSettings" component={MeterSettingsPage} />
+            <Stack.Screen name="Health" component={HealthPage} />
+            <Stack.Screen name="Solar" component={SolarPage} />
+            <Stack.Screen name="Supply" component={SupplyPage} />
+            <Stack.Screen name="Commissioning" component={CommissioningPage} />
+            <Stack.Screen name="CommissioningRecord" component={CommissioningRecordPage} />
             <Stack.Screen name="InstallerSettings" component={InstallerSettingsPage} />
             <Stack.Screen name="Import" component={ImportPage} />
             <Stack.Screen name="Setup" component={MeterSetupPage} />

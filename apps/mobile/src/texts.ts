@@ -2,15 +2,19 @@ import { accountTexts } from '@/features/account/texts';
 import { alertsTexts } from '@/features/alerts/texts';
 import { authTexts } from '@/features/auth/texts';
 import { billsTexts } from '@/features/bills/texts';
+import { commissioningTexts } from '@/features/commissioning/texts';
 import { dashboardTexts } from '@/features/dashboard/texts';
 import { energyTexts } from '@/features/energy/texts';
 import { importsTexts } from '@/features/imports/texts';
+import { healthTexts } from '@/features/health/texts';
 import { insightsTexts } from '@/features/insights/texts';
+import { installationTexts } from '@/features/installation/texts';
 import { liveTexts } from '@/features/live/texts';
 import { meterListTexts } from '@/features/meter-list/texts';
 import { meterSettingsTexts } from '@/features/meter-settings/texts';
 import { metersTexts } from '@/features/meters/texts';
 import { pricesTexts } from '@/features/prices/texts';
+import { phaseHistoryTexts } from '@/features/phase-history/texts';
 import { setupTexts } from '@/features/setup/texts';
 import { statisticsTexts } from '@/features/statistics/texts';
 import { tariffsTexts } from '@/features/tariffs/texts';
@@ -25,15 +29,19 @@ const english = {
   alerts: alertsTexts,
   auth: authTexts,
   bills: billsTexts,
+  commissioning: commissioningTexts,
   dashboard: dashboardTexts,
   energy: energyTexts,
   imports: importsTexts,
+  health: healthTexts,
   insights: insightsTexts,
+  installation: installationTexts,
   live: liveTexts,
   meterList: meterListTexts,
   meterSettings: meterSettingsTexts,
   meters: metersTexts,
   prices: pricesTexts,
+  phaseHistory: phaseHistoryTexts,
   setup: setupTexts,
   statistics: statisticsTexts,
   tariffs: tariffsTexts,

@@ -13,6 +13,7 @@ import { createLogWriter } from './history/log-writer';
 import { reportSetAside } from './history/set-aside-report';
 import { rollUpClosedMonths } from './energy/closed-months';
 import { registerBillRoutes } from './bills/routes';
+import { registerCommissioningRoutes } from './commissioning/routes';
 import { registerEnergyRoutes } from './energy/routes';
 import type { Api } from './http/api';
 import { createApp, type ReplyCheck } from './http/app';
@@ -104,6 +105,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       registerBillRoutes(api, context, feeds);
       registerEnergyRoutes(api, context, feeds);
       registerImportRoutes(api, context);
+      registerCommissioningRoutes(api, context);
       registerInsightRoutes(api, context, feeds);
     });
     if (webAppDir) await serveWebApp(app, webAppDir);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { InstallerSettings } from '@/features/installation/components/InstallerSettings';
 import { useMeter } from '@/features/meters/hooks/useMeter';
-import { ClampSettings } from '@/features/wiring/components/ClampSettings';
 import type { PageProps } from '@/lib/navigation';
 import { Page } from '@/shared/components/Page';
 import { PendingPage } from '@/shared/components/PendingPage';
@@ -12,7 +12,7 @@ export function InstallerSettingsPage({ route }: PageProps<'InstallerSettings'>)
   if (!meter) return <PendingPage title={t('installer.title')} queries={[query]} />;
   return (
     <Page title={t('installer.title')} subtitle={meter.name}>
-      <ClampSettings meter={meter} />
+      <InstallerSettings meter={meter} />
     </Page>
   );
 }

@@ -8,6 +8,7 @@ export function MeterSetupPage({ route, navigation }: PageProps<'Setup'>) {
   const leave = (finished: Finished | undefined) => {
     if (!finished) return navigation.goBack();
     navigation.replace('Dashboard', { meterId: finished.meterId });
+    if (finished.checkNext) navigation.navigate('Commissioning', { meterId: finished.meterId });
   };
   return meterId ? (
     <KnownMeterSetup meterId={meterId} resume={resume} onClosed={leave} />

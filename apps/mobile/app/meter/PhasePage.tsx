@@ -1,31 +1,58 @@
-import { phasesOf } from '@smart-meter/core/meter';
+import { phaseNameOf } from '@smart-meter/core/api/site';
+import type { Phase } from '@smart-meter/core/meter';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { PhaseDetail } from '@/features/dashboard/components/PhaseDetail';
 import { useMeter } from '@/features/meters/hooks/useMeter';
+import { PhaseHistoryBrowser } from '@/features/phase-history/components/PhaseHistoryBrowser';
 import type { PageProps } from '@/lib/navigation';
-import { ErrorState } from '@/shared/components/ErrorState';
-import { LoadingCards } from '@/shared/components/LoadingCards';
+import { space } from '@/lib/theme';
 import { Page } from '@/shared/components/Page';
+import { PendingPage } from '@/shared/components/PendingPage';
 import { Segments } from '@/shared/components/Segments';
 
-export function PhasePage({ route, navigation }: PageProps<'Phase'>) {
-  const { t } = useTranslation('dashboard');
-  const { data: meter, error, refetch } = useMeter(route.params.meterId);
-  const phases = phasesOf(meter?.kind ?? 'three_phase');
-  // A link can name a phase that this meter does not have.
-  const phase = phases.includes(route.params.phase) ? route.params.phase : 'R';
+const RANGES = ['now', 'day', 'month', 'year'] as const;
+
+export function PhasePage({ route: { params }, navigation }: PageProps<'Phase'>) {
+  const { t } = useTranslation(['phaseHistory', 'common']);
+  const query = useMeter(params.meterId);
+  const [range, setRange] = useState<(typeof RANGES)[number]>('now');
+  const meter = query.data;
+  if (!meter) return <PendingPage title={t('title')} queries={[query]} />;
+
+  const phases = meter.phasesInUse;
+  // A link can name a phase that this site does not have.
+  const phase = phases.includes(params.phase) ? params.phase : (phases[0] ?? 'R');
+  const nameOf = (each: Phase) => t('phase', { phase: phaseNameOf(meter, each) });
   return (
-    <Page title={t('phases.name', { phase })} subtitle={meter?.name}>
-      {meter && phases.length > 1 && (
+    <Page title={nameOf(phase)} subtitle={meter.name}>
+      <View style={styles.controls}>
+        {phases.length > 1 && (
+          <Segments
+            label={t('title')}
+            options={phases.map((value) => ({ value, label: nameOf(value) }))}
+            value={phase}
+            onChange={(chosen) => navigation.setParams({ phase: chosen })}
+          />
+        )}
         <Segments
-          label={t('phases.title', { count: phases.length })}
-          options={phases.map((value) => ({ value, label: t('phases.name', { phase: value }) }))}
-          value={phase}
-          onChange={(chosen) => navigation.setParams({ phase: chosen })}
+          label={t('common:period.label')}
+          options={RANGES.map((value) => ({
+            value,
+            label: value === 'now' ? t('now') : t(`common:period.units.${value}`),
+          }))}
+          value={range}
+          onChange={setRange}
         />
+      </View>
+      {range === 'now' ? (
+        <PhaseDetail meter={meter} phase={phase} />
+      ) : (
+        <PhaseHistoryBrowser meter={meter} phase={phase} unit={range} />
       )}
-      {meter && <PhaseDetail meter={meter} phase={phase} />}
-      {!meter && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingCards />)}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ controls: { gap: space.sm } });

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@smart-meter/core/clock';
 import {
   formatDecimal,
   formatKWh,
@@ -18,6 +19,25 @@ const kWhNumberText = (energyWh: number) => formatKWh(energyWh, phoneLocale());
 
 export const kWhText = (energyWh: number | null) =>
   energyWh === null ? UNKNOWN : i18n.t('kWh', { value: kWhNumberText(energyWh) });
+
+const unitText = (unit: 'volts' | 'amps', value: number | null) =>
+  value === null ? UNKNOWN : i18n.t(`number.echo.${unit}`, { value: numberText(value, 1) });
+
+export const voltsText = (volts: number | null) => unitText('volts', volts);
+export const ampsText = (amps: number | null) => unitText('amps', amps);
+
+/** "40 s", "25 min", "4 h 5 min" or "12 days". */
+export function durationText(lengthMs: number) {
+  const part = (unit: 'seconds' | 'minutes' | 'hours' | 'days', count: number) =>
+    i18n.t(`duration.${unit}`, { count });
+  if (lengthMs < MINUTE_MS) return part('seconds', Math.round(lengthMs / SECOND_MS));
+  if (lengthMs >= 2 * DAY_MS) return part('days', Math.round(lengthMs / DAY_MS));
+  const allMinutes = Math.round(lengthMs / MINUTE_MS);
+  const [hours, minutes] = [Math.floor(allMinutes / 60), allMinutes % 60];
+  return [hours && part('hours', hours), minutes && part('minutes', minutes)]
+    .filter(Boolean)
+    .join(' ');
+}
 
 export const moneyText = (amount: string | null, currency: string | null) =>
   amount === null || currency === null ? UNKNOWN : formatMoney(amount, currency, phoneLocale());

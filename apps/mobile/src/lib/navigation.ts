@@ -22,6 +22,12 @@ export type StackParams = {
   OtherPlan: { meterId: string };
   MeterSettings: { meterId: string };
   Import: { meterId: string };
+  Health: { meterId: string };
+  Solar: { meterId: string };
+  Supply: { meterId: string };
+  /** `step` goes straight to the clamp test. */
+  Commissioning: { meterId: string; step?: 'clamps' };
+  CommissioningRecord: { meterId: string };
   InstallerSettings: { meterId: string };
   /** With `meterId`, gives that meter a new Wi-Fi network, or resumes its unfinished setup. */
   Setup: { meterId?: string; resume?: boolean } | undefined;

@@ -1,5 +1,6 @@
 import { amountSchema } from '@smart-meter/core/api/fields';
 import { co2FactorSchema } from '@smart-meter/core/api/meters';
+import { fuseAmpsSchema, nominalVoltsSchema, solarKWpSchema } from '@smart-meter/core/api/site';
 import {
   readTypedAmount,
   readTypedDailyCharge,
@@ -31,6 +32,7 @@ const plainNumber = (limits: z.ZodType) => ({
   limits,
   show: (value: string) => numberText(value),
 });
+const asNumber = z.string().transform(Number);
 const upTo = (max: number) => priceSchema.refine((value) => Number(value) <= max);
 
 const NUMBER_KINDS = {
@@ -40,6 +42,10 @@ const NUMBER_KINDS = {
   demandPrice: { ...plainNumber(priceSchema), show: priceText },
   kWh: plainNumber(kWhSchema),
   kW: plainNumber(priceSchema),
+  kWp: plainNumber(asNumber.pipe(solarKWpSchema)),
+  volts: plainNumber(asNumber.pipe(nominalVoltsSchema)),
+  amps: plainNumber(asNumber.pipe(fuseAmpsSchema)),
+  degrees: plainNumber(upTo(90)),
   percent: plainNumber(upTo(100)),
   factor: plainNumber(upTo(100)),
   co2Factor: {
@@ -50,7 +56,7 @@ const NUMBER_KINDS = {
       if (!inKg) return typed;
       return { kind: 'ambiguous', choices: [String(Number(`${typed.value}e3`)), typed.value] };
     },
-    limits: z.string().transform(Number).pipe(co2FactorSchema),
+    limits: asNumber.pipe(co2FactorSchema),
     show: (value: string) => numberText(value),
   },
 };

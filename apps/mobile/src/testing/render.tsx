@@ -16,6 +16,9 @@ const DESTINATIONS = [
   'Tariff',
   'Bill',
   'MeterSettings',
+  'Health',
+  'Commissioning',
+  'CommissioningRecord',
   'InstallerSettings',
   'Setup',
 ];

@@ -1,5 +1,6 @@
 import type { AccountTables } from '../accounts/tables';
 import type { AlertTables } from '../alerts/tables';
+import type { CommissioningTables } from '../commissioning/tables';
 import type { EnergyTables } from '../history/tables';
 import type { ImportTables } from '../imports/tables';
 import type { MailTables } from '../mail/tables';
@@ -12,6 +13,7 @@ export type Tables = { migrations: { name: string } } & AccountTables &
   MailTables &
   MeterTables &
   SharingTables &
+  CommissioningTables &
   EnergyTables &
   ImportTables &
   TariffTables &

@@ -70,6 +70,7 @@ export async function furnishAccount(server: TestServer, email?: string) {
   const partner = (await findUserByEmail(server.db, PARTNER)) ?? (await server.addUser(PARTNER));
   await server.addMember(meter, partner, 'viewer');
   await user.put(`/meters/${meter.id}/note`, { note: 'Barn key under the stone' });
+  await user.post(`/meters/${meter.id}/commissioning`, { clamps: [], readings: [] });
   const key = (await user.post('/me/keys', { name: 'Barn display' })).body;
   const deviceToken = randomUUID();
   await user.withKey(randomUUID()).put('/device-tokens', { token: deviceToken, platform: 'ios' });

@@ -153,6 +153,15 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
     ({ deviceToken }) => ({ params: { token: deviceToken } }),
   ],
 
+  'GET /meters/{id}/commissioning': [MEMBERS],
+  'POST /meters/{id}/commissioning': [FITTERS, body({ clamps: [], readings: [] })],
+  'GET /meters/{id}/commissioning/{recordId}/page': [
+    MEMBERS,
+    async ({ user, meter }) => ({
+      params: { recordId: (await user.get(`/meters/${meter.id}/commissioning`)).body[0].id },
+    }),
+  ],
+
   'GET /meters/{id}/now': [MEMBERS],
   'GET /meters/{id}/recent': [MEMBERS],
   'GET /meters/{id}/buckets': [MEMBERS, () => ({ query: 'granularity=day' })],

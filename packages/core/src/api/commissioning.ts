@@ -75,3 +75,8 @@ export const isProven = (outcome: ClampOutcome) => outcome === 'passed' || outco
 
 export const isFault = (outcome: ClampOutcome) =>
   outcome === 'reversed' || outcome === 'wrong_phase' || outcome === 'unplugged';
+
+export function resultOfClamps(clamps: readonly ClampResult[]): CommissioningRecord['result'] {
+  if (clamps.some(({ outcome }) => isFault(outcome))) return 'failed';
+  return clamps.every(({ outcome }) => isProven(outcome)) ? 'passed' : 'incomplete';
+}

@@ -26,8 +26,8 @@ const FITS: readonly ClampFit[] = [
 const HEATER_TOLERANCE_DEGREES = 15;
 /** Grid codes let an inverter run at a power factor of 0.9. */
 const INVERTER_TOLERANCE_DEGREES = 27;
-/** Above the standby draw of a large inverter. */
-const SUNSHINE_VA = 250;
+/** Above the standby draw of a large inverter, whose filters also draw reactive power all night. */
+const SUNSHINE_W = 200;
 
 function fitAt(watts: number, vars: number, toleranceDegrees: number) {
   const sixths = (Math.atan2(vars, watts) / Math.PI) * 3;
@@ -68,6 +68,6 @@ export function fitOfStep(off: ClampPower, on: ClampPower): ClampFit | undefined
 
 /** Nothing while too little is generated on this phase to tell. */
 export function fitOfSolarClamp({ solarW = 0, solarVar = 0 }: PhaseFrame): ClampFit | undefined {
-  if (Math.hypot(solarW, solarVar) < SUNSHINE_VA) return undefined;
+  if (Math.abs(solarW) < SUNSHINE_W) return undefined;
   return fitAt(solarW, solarVar, INVERTER_TOLERANCE_DEGREES);
 }

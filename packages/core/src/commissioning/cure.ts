@@ -1,4 +1,4 @@
-import { PHASES, type Phase } from '../meter';
+import { channelOf, PHASES, type Phase } from '../meter';
 import type { ClampFit } from './clamp-fit';
 
 export type ClampRole = 'grid' | 'solar';
@@ -15,22 +15,15 @@ export interface ClampChange {
   phaseOf?: Phase;
 }
 
-/** The channel whose power is reported under this phase. Grid channels come first. */
-export function channelOf({ phaseOf }: ClampSettings, role: ClampRole, phase: Phase) {
-  const first = role === 'solar' ? PHASES.length : 0;
-  const index = phaseOf.slice(first, first + PHASES.length).indexOf(phase);
-  return first + (index < 0 ? PHASES.indexOf(phase) : index);
-}
-
 export function flipOf(settings: ClampSettings, role: ClampRole, phase: Phase): ClampChange {
-  const channel = channelOf(settings, role, phase);
+  const channel = channelOf(settings.phaseOf, role, phase);
   return { channel, invert: !settings.invert[channel] };
 }
 
 /** Trades phases with the clamp that has `to`, so that each phase keeps exactly one clamp. */
 export const moveOf = (settings: ClampSettings, role: ClampRole, from: Phase, to: Phase) => [
-  { channel: channelOf(settings, role, from), phaseOf: to },
-  { channel: channelOf(settings, role, to), phaseOf: from },
+  { channel: channelOf(settings.phaseOf, role, from), phaseOf: to },
+  { channel: channelOf(settings.phaseOf, role, to), phaseOf: from },
 ];
 
 /**

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { toFrame } from '../frame';
-import { PHASES, type Phase } from '../meter';
+import { channelOf, PHASES, type Phase } from '../meter';
 import { fitOfSolarClamp, isRight } from './clamp-fit';
-import { channelOf, cureOf, phaseOfFit } from './cure';
+import { cureOf, phaseOfFit } from './cure';
 import { advanceRound, endUnseen, NEW_ROUND, type Round } from './kettle-test';
 
 type Load = [watts: number, vars: number];
@@ -118,7 +118,7 @@ test('two clamps on one conductor, no step and no amps each say why there is no 
 
 test('solar clamps are judged only in sunshine', () => {
   const row = { phase: 'R', gridW: 0, loadW: 0 } as const;
-  expect(fitOfSolarClamp({ ...row, solarW: -120 })).toBeUndefined();
+  expect(fitOfSolarClamp({ ...row, solarW: -120, solarVar: -300 })).toBeUndefined();
   expect(isRight(fitOfSolarClamp({ ...row, solarW: 900, solarVar: -430 })!)).toBe(true);
   expect(fitOfSolarClamp({ ...row, solarW: -900 })).toEqual({ conductor: 'own', isReversed: true });
   expect(fitOfSolarClamp({ ...row, solarW: -500, solarVar: 866 })?.conductor).toBe('next');
@@ -149,7 +149,9 @@ test('the cures put any fitting of three clamps right, whichever way the supply 
         }
       }
     }
-    const conductors = PHASES.map((phase) => site.conductors[channelOf(site, 'grid', phase)]);
+    const conductors = PHASES.map(
+      (phase) => site.conductors[channelOf(site.phaseOf, 'grid', phase)],
+    );
     expect(conductors).toEqual([0, 1, 2]);
     read(site, loads).forEach((row, at) => expect(row.gridW).toBeCloseTo(loads[at]![0]));
   });

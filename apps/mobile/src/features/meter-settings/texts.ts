@@ -8,9 +8,16 @@ export const meterSettingsTexts = {
   timeZoneHint: 'Days and months follow this zone, for all of the history.',
   tariff: { title: 'Tariff', subtitle: 'What you pay and earn per kWh' },
   installation: 'Installation',
+  health: 'Health',
   installer: { title: 'Installer settings', subtitle: 'The site, the clamps and netting' },
   wifi: { title: 'Re-run Wi-Fi setup', subtitle: 'After a new router or password' },
-  about: { title: 'About', serial: 'Serial', kind: 'Kind', firmware: 'Firmware' },
+  about: {
+    title: 'About',
+    serial: 'Serial',
+    kind: 'Kind',
+    firmware: 'Firmware',
+    timeZone: 'Time zone',
+  },
   transfer: {
     title: 'Hand over',
     subtitle: 'Give this meter to another account',

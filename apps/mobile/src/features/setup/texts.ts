@@ -1,7 +1,6 @@
 export const setupTexts = {
   title: 'Add meter',
   rerunTitle: 'Wi-Fi setup',
-  stepOf: 'Step {{number}} of {{count}}',
   continues: 'Setup then continues by itself.',
   access: {
     title: 'Set up over Bluetooth',
@@ -256,6 +255,9 @@ export const setupTexts = {
     tariffHint: 'Optional: you can set it later.',
     tariffKept: 'These prices came with the meter. Check that they are yours.',
     skipTariff: 'Skip the tariff and finish',
+    unchecked:
+      'The wiring is not checked yet. If you finish now, the meter will say so until it is.',
+    check: 'Check the installation',
     finish: 'Finish',
     rerunTitle: 'The meter is on its new network',
     rerunMessage: 'Its history and settings are unchanged.',

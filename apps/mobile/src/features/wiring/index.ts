@@ -1,3 +1,2 @@
-export { WiringCheck } from './components/WiringCheck';
 export { WiringStatus } from './components/WiringStatus';
 export { WiringWarnings } from './components/WiringWarnings';

@@ -1,21 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { space, useColors } from '@/lib/theme';
+import { space, tones, useColors, type Tone } from '@/lib/theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
-const tones = {
-  info: { color: 'importText', tint: 'importTint' },
-  warning: { color: 'warningText', tint: 'warningTint' },
-  danger: { color: 'dangerText', tint: 'dangerTint' },
-} as const;
-
 /** The picture of a step that has no list or form: an icon sending out rings. */
-export function StepIllustration({ icon, tone }: { icon: IconName; tone: keyof typeof tones }) {
+export function StepIllustration({ icon, tone }: { icon: IconName; tone: Tone }) {
   const ring = { borderColor: useColors()[tones[tone].tint] };
   return (
     <View aria-hidden style={[styles.ring, styles.outer, ring]}>
       <View style={[styles.ring, styles.inner, ring]}>
-        <IconTile name={icon} size={84} {...tones[tone]} />
+        <IconTile name={icon} size={84} color={tones[tone].text} tint={tones[tone].tint} />
       </View>
     </View>
   );

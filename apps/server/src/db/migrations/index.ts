@@ -10,6 +10,7 @@ import * as access from './008-access';
 import * as history from './009-history';
 import * as bills from './010-bills';
 import * as health from './011-health';
+import * as commissioning from './012-commissioning';
 import * as imports from './013-imports';
 import * as assumedZone from './014-assumed-zone';
 
@@ -26,6 +27,7 @@ export const migrations: Record<string, { up(db: Kysely<unknown>): Promise<void>
   '009-history': history,
   '010-bills': bills,
   '011-health': health,
+  '012-commissioning': commissioning,
   '013-imports': imports,
   '014-assumed-zone': assumedZone,
 };

@@ -5,13 +5,13 @@ import { AppText } from '@/shared/components/AppText';
 
 export const PHASE_LETTER_SIZE = 30;
 
-/** A phase's colour, which never stands without its letter. */
-export function PhaseLetter({ phase }: { phase: Phase }) {
+/** A phase's colour, which never stands without its letter, or the site's `name` for it. */
+export function PhaseLetter({ phase, name = phase }: { phase: Phase; name?: string }) {
   const colors = useColors();
   return (
     <View aria-hidden style={[styles.ring, { borderColor: colors[`phase${phase}`] }]}>
       <AppText variant="label" maxFontSizeMultiplier={1.3} style={styles.letter}>
-        {phase}
+        {name}
       </AppText>
     </View>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { METER_NAME_MAX_LENGTH, meterNameSchema, type Meter } from '@smart-meter/core/api/meters';
+import { may } from '@smart-meter/core/roles';
 import { useUpdateMeter } from '@/features/meters/hooks/useUpdateMeter';
 import { describeFailure } from '@/lib/failure';
 import { Card } from '@/shared/components/Card';
@@ -16,6 +17,16 @@ export function GeneralCard({ meter }: { meter: Meter }) {
   const rename = useUpdateMeter(meter.id);
   const setZone = useUpdateMeter(meter.id);
   const params = { meterId: meter.id };
+  const tariff = (
+    <ListRow
+      icon="pricetag-outline"
+      title={t('tariff.title')}
+      subtitle={t('tariff.subtitle')}
+      onPress={() => navigation.navigate('Tariff', params)}
+    />
+  );
+  if (!may(meter.role, 'viewMoney')) return null;
+  if (!may(meter.role, 'manage')) return <Card>{tariff}</Card>;
   return (
     <Card>
       <ListRow
@@ -24,12 +35,7 @@ export function GeneralCard({ meter }: { meter: Meter }) {
         subtitle={meter.name}
         onPress={() => setRenaming(true)}
       />
-      <ListRow
-        icon="pricetag-outline"
-        title={t('tariff.title')}
-        subtitle={t('tariff.subtitle')}
-        onPress={() => navigation.navigate('Tariff', params)}
-      />
+      {tariff}
       <TimeZoneField
         value={(setZone.isPending && setZone.variables.timezone) || meter.timezone}
         hint={t('timeZoneHint')}

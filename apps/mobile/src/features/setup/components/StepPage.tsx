@@ -1,20 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { space } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { IconButton } from '@/shared/components/IconButton';
 import { Page } from '@/shared/components/Page';
+import { StepHeading } from '@/shared/components/StepHeading';
 import { useWizard } from '../hooks/useWizard';
-import { StepProgress, type StepNumber } from './StepProgress';
 
-/** Any larger, and "Connecting" breaks in two on a small phone. */
-const TITLE_SCALE = 1.5;
+const STEP_COUNT = 7;
 
 interface Props {
-  number: StepNumber;
+  number: number;
   title: string;
   message?: string;
   /** Something has been typed, so leaving asks first. */
@@ -40,8 +36,6 @@ export function StepPage({ number, title, message, dirty, isJoining, footer, chi
     if (action.type === 'GO_BACK' || action.type === 'POP') back();
     else leave(() => navigation.dispatch(action));
   });
-  // Steps change by themselves, with no navigation for a screen reader to notice.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <Page
@@ -50,13 +44,7 @@ export function StepPage({ number, title, message, dirty, isJoining, footer, chi
       action={<IconButton icon="close" label={t('common:cancel')} onPress={cancel} />}
       footer={footer}
     >
-      <View style={styles.heading}>
-        <StepProgress number={number} />
-        <AppText variant="title" heading={2} maxFontSizeMultiplier={TITLE_SCALE}>
-          {title}
-        </AppText>
-        {!!message && <AppText color="muted">{message}</AppText>}
-      </View>
+      <StepHeading number={number} count={STEP_COUNT} title={title} message={message} />
       {children}
       <ConfirmSheet
         danger={!isJoining}
@@ -71,5 +59,3 @@ export function StepPage({ number, title, message, dirty, isJoining, footer, chi
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ heading: { gap: space.xs, marginBottom: space.xs } });

@@ -6,7 +6,7 @@ import { useSimpleTariff } from '@/features/tariffs';
 import { meterDetailsSchema } from '../schemas/details.schema';
 
 /** The last step's two forms. Neither is saved while one has a wrong field. */
-export function useMeterDetails(meter: Meter, onSaved: () => void) {
+export function useMeterDetails(meter: Meter, onSaved: (checkNext: boolean) => void) {
   const update = useUpdateMeter(meter.id);
   const tariff = useSimpleTariff(meter);
   const { control, handleSubmit, formState, reset } = useForm({
@@ -14,14 +14,14 @@ export function useMeterDetails(meter: Meter, onSaved: () => void) {
     defaultValues: { name: meter.name, timezone: meter.timezoneAssumed ? '' : meter.timezone },
   });
 
-  const save = (withTariff: boolean) =>
+  const save = ({ withTariff = true, checkNext = false } = {}) =>
     handleSubmit(async (details) => {
       if (withTariff && !(await tariff.validate())) return;
       // The zone goes first: it decides which day the tariff starts on.
       update.mutate(details, {
         onSuccess: async () => {
           reset(details);
-          if (!withTariff || (await tariff.save())) onSaved();
+          if (!withTariff || (await tariff.save())) onSaved(checkNext);
         },
       });
     })();
@@ -32,7 +32,6 @@ export function useMeterDetails(meter: Meter, onSaved: () => void) {
     isDirty: formState.isDirty || tariff.isDirty,
     isSaving: update.isPending || tariff.isSaving,
     error: update.error ?? tariff.error,
-    save: () => save(true),
-    saveWithoutTariff: () => save(false),
+    save,
   };
 }

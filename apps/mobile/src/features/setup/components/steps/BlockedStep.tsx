@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
 import type { IconName } from '@/shared/components/Icon';
+import { Waiting } from '@/shared/components/Waiting';
 import { useObstacle } from '../../hooks/useObstacle';
 import type { Obstacle } from '../../machine/state';
 import { StepIllustration } from '@/shared/components/StepIllustration';
 import { StepPage } from '../StepPage';
-import { Waiting } from '../Waiting';
 
 const ICONS: Partial<Record<Obstacle, IconName>> = {
   location_off: 'location',

@@ -2,15 +2,16 @@ import { METER_NAME_MAX_LENGTH } from '@smart-meter/core/api/meters';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PhaseTable, PowerTiles } from '@/features/dashboard';
+import { HealthLine } from '@/features/health';
 import { LiveStatus } from '@/features/live/components/LiveStatus';
 import { useMeter } from '@/features/meters/hooks/useMeter';
 import { SimpleTariffFields } from '@/features/tariffs';
-import { WiringCheck } from '@/features/wiring';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { FailureBanner } from '@/shared/components/FailureBanner';
 import { FormTextField } from '@/shared/components/FormTextField';
+import { NoteLine } from '@/shared/components/NoteLine';
 import { TimeZoneField } from '@/shared/components/TimeZoneField';
 import { useArrivalStatus } from '../../hooks/useArrivalStatus';
 import { useMeterDetails } from '../../hooks/useMeterDetails';
@@ -24,7 +25,9 @@ export function DetailsStep({ meter: arrived }: StateOf<'online'>) {
   // An earlier visit to this step may have saved a name.
   const meter = useMeter(arrived.id).data ?? arrived;
   const status = useArrivalStatus(meter.id);
-  const { control, tariff, ...form } = useMeterDetails(meter, () => act({ type: 'finish' }));
+  const { control, tariff, ...form } = useMeterDetails(meter, (checkNext) =>
+    act({ type: 'finish', checkNext }),
+  );
   const cameWithPrices = tariff.fields.currencyLocked;
 
   return (
@@ -36,13 +39,28 @@ export function DetailsStep({ meter: arrived }: StateOf<'online'>) {
       footer={
         <>
           <FailureBanner error={form.error} />
-          <Button label={t('details.finish')} loading={form.isSaving} onPress={form.save} />
+          <Button
+            label={t('details.check')}
+            loading={form.isSaving}
+            onPress={() => form.save({ checkNext: true })}
+          />
+          <Button
+            compact
+            variant="plain"
+            label={t('details.finish')}
+            disabled={form.isSaving}
+            onPress={form.save}
+          />
         </>
       }
     >
       <LiveStatus meter={meter} />
       <PowerTiles meter={meter} />
-      <WiringCheck meter={meter} />
+      {meter.health.state === 'unchecked' ? (
+        <NoteLine icon="help-circle-outline" text={t('details.unchecked')} />
+      ) : (
+        <HealthLine meter={meter} />
+      )}
       <Card>
         <FormTextField
           control={control}
@@ -74,7 +92,7 @@ export function DetailsStep({ meter: arrived }: StateOf<'online'>) {
             variant="plain"
             label={t('details.skipTariff')}
             disabled={form.isSaving}
-            onPress={form.saveWithoutTariff}
+            onPress={() => form.save({ withTariff: false })}
           />
         )}
       </Card>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useMeters } from '@/features/meters/hooks/useMeters';
 import { Card } from '@/shared/components/Card';
 import { NoteLine } from '@/shared/components/NoteLine';
+import { Waiting } from '@/shared/components/Waiting';
 import { useWizard } from '../../hooks/useWizard';
 import type { StateOf } from '../../machine/state';
 import { ChoiceCard } from '../ChoiceCard';
@@ -9,7 +10,6 @@ import { ChoiceList } from '../ChoiceList';
 import { StepIllustration } from '@/shared/components/StepIllustration';
 import { SignalBars } from '../SignalBars';
 import { StepPage } from '../StepPage';
-import { Waiting } from '../Waiting';
 
 const HELP = [
   { key: 'power', icon: 'flash-outline' },

@@ -4,6 +4,7 @@ import { useIsLive } from '@/features/live/hooks/useLive';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { NoteLine } from '@/shared/components/NoteLine';
+import { Waiting } from '@/shared/components/Waiting';
 import { useWizard } from '../../hooks/useWizard';
 import { lacks5GHz, type StateOf } from '../../machine/state';
 import { ChoiceCard } from '../ChoiceCard';
@@ -12,7 +13,6 @@ import { DetectedMeter } from '../DetectedMeter';
 import { NetworkCard } from '../NetworkCard';
 import { ObstacleBanner } from '../ObstacleBanner';
 import { StepPage } from '../StepPage';
-import { Waiting } from '../Waiting';
 
 /** The site's own network is nearly always among the strongest, even in a block of flats. */
 const SHOWN_AT_FIRST = 8;

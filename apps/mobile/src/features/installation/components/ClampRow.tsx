@@ -1,4 +1,7 @@
-import type { Phase } from '@smart-meter/core/meter';
+import type { Meter } from '@smart-meter/core/api/meters';
+import { phaseNameOf } from '@smart-meter/core/api/site';
+import { flipOf, type ClampRole } from '@smart-meter/core/commissioning/cure';
+import { PHASES, type Phase } from '@smart-meter/core/meter';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LivePower } from '@/features/live/components/LivePower';
@@ -6,34 +9,40 @@ import { PhaseLetter } from '@/features/live/components/PhaseLetter';
 import { space, TAP_SIZE } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Toggle } from '@/shared/components/Toggle';
+import type { WiringChange } from './WiringChangeSheet';
 
 interface Props {
-  meterId: string;
-  clamp: 'grid' | 'solar';
+  meter: Meter;
+  clamp: ClampRole;
   phase: Phase;
-  flipped: boolean;
-  disabled: boolean;
-  onFlip: () => void;
+  onChange: (change: WiringChange) => void;
 }
 
 /** Shows what the clamp reads now, so that the effect of a flip is seen on the spot. */
-export function ClampRow({ meterId, clamp, phase, flipped, disabled, onFlip }: Props) {
-  const { t } = useTranslation('wiring');
-  const name = t(`clamps.${clamp}`, { phase });
+export function ClampRow({ meter, clamp, phase, onChange }: Props) {
+  const { t } = useTranslation('installation');
+  const name = t(`clamps.${clamp}`, { phase: phaseNameOf(meter, phase) });
+  const flip = flipOf(meter, clamp, phase);
+  const isFlipped = !flip.invert;
+  const input = PHASES[flip.channel % PHASES.length] ?? phase;
+  const settings = [
+    isFlipped && t('clamps.isFlipped'),
+    input !== phase && t('clamps.onInput', { input: phaseNameOf(meter, input) }),
+  ].filter(Boolean);
   return (
     <View style={styles.row}>
-      <PhaseLetter phase={phase} />
+      <PhaseLetter phase={phase} name={phaseNameOf(meter, phase)} />
       <View style={styles.texts}>
         <AppText variant="strong">{name}</AppText>
         <View style={styles.details}>
           <AppText variant="caption" color="muted">
-            {t(flipped ? 'clamps.isFlipped' : 'clamps.asFitted')}
+            {settings.join(' · ') || t('clamps.asFitted')}
           </AppText>
           <LivePower
             aria-hidden
             withUnit
             variant="label"
-            meterId={meterId}
+            meterId={meter.id}
             phase={phase}
             quantity={`${clamp}W`}
           />
@@ -41,9 +50,8 @@ export function ClampRow({ meterId, clamp, phase, flipped, disabled, onFlip }: P
       </View>
       <Toggle
         label={t('clamps.flip', { clamp: name })}
-        value={flipped}
-        disabled={disabled}
-        onChange={onFlip}
+        value={isFlipped}
+        onChange={() => onChange({ kind: 'flip', subject: name, patch: { clamps: [flip] } })}
       />
     </View>
   );

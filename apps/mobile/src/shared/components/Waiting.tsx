@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, useColors } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
+import { AppText } from './AppText';
 
 export function Waiting({ label }: { label: string }) {
   const colors = useColors();

@@ -1,0 +1,1 @@
+export { CommissioningRow } from './components/CommissioningRow';

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Finding } from '@smart-meter/core/api/health';
+import type { Meter, MeterPatch } from '@smart-meter/core/api/meters';
+import { flipOf } from '@smart-meter/core/commissioning/cure';
+import { may } from '@smart-meter/core/roles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WiringChangeSheet, type WiringChange } from '@/features/installation';
+import { Button } from '@/shared/components/Button';
+import { NoteLine } from '@/shared/components/NoteLine';
+import { Question } from './Question';
+
+/** The cure that the server names for a finding, as far as this user may apply it. */
+export function Remedy({ meter, finding }: { meter: Meter; finding: Finding }) {
+  const { t } = useTranslation('health');
+  const navigation = useNavigation();
+  const [change, setChange] = useState<WiringChange>();
+  const { remedy, question, clamp, phases } = finding;
+  const params = { meterId: meter.id };
+
+  if (remedy === 'advice') return null;
+  if (remedy === 'supply_report') {
+    const open = () => navigation.navigate('Supply', params);
+    return <Button variant="secondary" label={t('remedy.supplyReport')} onPress={open} />;
+  }
+  if (remedy === 'answer') return question && <Question meter={meter} question={question} />;
+  if (!may(meter.role, 'install')) {
+    return <NoteLine icon="lock-closed-outline" text={t('remedy.notYours')} />;
+  }
+  if (remedy === 'guided_test') {
+    const start = () => navigation.navigate('Commissioning', { ...params, step: 'clamps' });
+    return <Button label={t('remedy.guidedTest')} onPress={start} />;
+  }
+  if (remedy === 'clamp_position' && !meter.features?.includes('gridClamps')) return null;
+
+  const isFlip = remedy === 'flip';
+  const patch: MeterPatch = isFlip
+    ? { clamps: phases.map((phase) => flipOf(meter, clamp ?? 'grid', phase)) }
+    : { gridClamps: 'load' };
+  return (
+    <>
+      <Button
+        label={isFlip ? t('remedy.flip', { count: phases.length }) : t('remedy.atLoad')}
+        onPress={() => setChange({ kind: isFlip ? 'flip' : 'atLoad', count: phases.length, patch })}
+      />
+      <WiringChangeSheet meter={meter} change={change} onClose={() => setChange(undefined)} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Finding } from '@smart-meter/core/api/health';
+import type { Meter } from '@smart-meter/core/api/meters';
+import { phaseNameOf, type Site } from '@smart-meter/core/api/site';
+import { voltageLimits } from '@smart-meter/core/health/limits';
+import type { Phase } from '@smart-meter/core/meter';
+import { durationText, kWhText, moneyText, shareText, voltsText } from '@/lib/figures';
+import { i18n } from '@/lib/i18n';
+import { formatMoment } from '@/lib/locale';
+
+/** "R", "R and Y" or "R, Y and B", by the site's names. */
+export function phasesText(site: Site, phases: readonly Phase[]) {
+  const [first = '', second, third] = phases.map((phase) => phaseNameOf(site, phase));
+  if (!second) return first;
+  return third
+    ? i18n.t('health:phases.three', { first, second, third })
+    : i18n.t('health:phases.two', { first, second });
+}
+
+type Subject = Pick<Finding, 'kind' | 'phases'> & Partial<Pick<Finding, 'clamp'>>;
+
+export function findingTitle(meter: Meter, { kind, phases, clamp }: Subject) {
+  const count = Math.max(1, phases.length);
+  const isOfClamp = kind === 'clamp_reversed' || kind === 'clamp_wrong_phase';
+  const title =
+    isOfClamp && clamp
+      ? i18n.t(`health:clampTitles.${kind}.${clamp}`, { count })
+      : i18n.t(`health:kinds.${kind}.title`);
+  if (phases.length === 0 || meter.kind === 'single_phase') return title;
+  return i18n.t('health:titleOnPhases', { title, phases: phasesText(meter, phases) });
+}
+
+export function spanText({ from, to }: Pick<Finding, 'from' | 'to'>) {
+  const moment = formatMoment(from);
+  if (to === null) return i18n.t('health:since', { moment });
+  const duration = durationText(Date.parse(to) - Date.parse(from));
+  return i18n.t('health:lasted', { moment, duration });
+}
+
+/** The measured figures behind a finding, where it has any. */
+export function evidenceText(meter: Meter, finding: Finding) {
+  const { kind, volts, lostShare, exportWh, solarWh } = finding;
+  if (volts !== null && (kind === 'voltage_low' || kind === 'voltage_high')) {
+    const { lowV, highV } = voltageLimits(meter.nominalVolts);
+    const limit = voltsText(kind === 'voltage_low' ? lowV : highV);
+    return i18n.t('health:evidence.volts', { volts: voltsText(volts), limit });
+  }
+  if (kind === 'solar_low' && lostShare !== null) {
+    return i18n.t('health:evidence.lostShare', { share: shareText(lostShare) });
+  }
+  if (exportWh === null || solarWh === null) return undefined;
+  return i18n.t('health:evidence.balance', {
+    exported: kWhText(exportWh),
+    solar: kWhText(solarWh),
+  });
+}
+
+/** The server gives an installer no money, so none is shown. */
+export function costText({ kind, suspect, lostWhPerDay, costPerDay, currency, status }: Finding) {
+  if (status === 'mistaken') return i18n.t('health:cost.mistaken');
+  if (lostWhPerDay !== null) {
+    const energy = kWhText(lostWhPerDay);
+    if (costPerDay === null) return i18n.t('health:cost.energy', { energy });
+    return i18n.t('health:cost.money', { energy, money: moneyText(costPerDay, currency) });
+  }
+  const effect = i18n.t(`health:kinds.${kind}.effect`);
+  return suspect ? `${effect} ${i18n.t('health:cost.suspect')}` : effect;
+}
