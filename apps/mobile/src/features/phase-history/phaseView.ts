@@ -1,6 +1,6 @@
 import type { PhaseFigures, PhaseHistory } from '@smart-meter/core/api/phases';
 import type { Phase } from '@smart-meter/core/meter';
-import { bucketTicks, bucketTitle } from '@/lib/bucketLabels';
+import { bucketTicks, bucketTitle } from '@/shared/components/charts/bucketLabels';
 import type { DateUnit } from '@/lib/dates';
 
 /** One phase of a period, in the shape that its charts take. */

@@ -3,7 +3,7 @@ import type { Phase } from '@smart-meter/core/meter';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasEarlyFirmware } from '@/features/installation';
-import { GRANULARITY_OF } from '@/lib/bucketLabels';
+import { GRANULARITY_OF } from '@/shared/components/charts/bucketLabels';
 import { startOf, type DateUnit } from '@/lib/dates';
 import { AsOf } from '@/shared/components/AsOf';
 import { EmptyState } from '@/shared/components/EmptyState';

@@ -11,7 +11,7 @@ import { ErrorState } from '@/shared/components/ErrorState';
 import { Page } from '@/shared/components/Page';
 import { Segments } from '@/shared/components/Segments';
 import { Skeleton } from '@/shared/components/Skeleton';
-import { GRANULARITY_OF } from '@/lib/bucketLabels';
+import { GRANULARITY_OF } from '@/shared/components/charts/bucketLabels';
 import { useStatisticsPeriod } from '../hooks/useStatisticsPeriod';
 import { viewsOf, type StatisticsView } from '../views';
 import { PeriodStepper } from '@/shared/components/PeriodStepper';

@@ -15,7 +15,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { ChartLegend } from '@/shared/components/charts/ChartLegend';
 import type { TooltipContent } from '@/shared/components/charts/ChartTooltip';
-import { bucketTicks, bucketTitle } from '@/lib/bucketLabels';
+import { bucketTicks, bucketTitle } from '@/shared/components/charts/bucketLabels';
 import { VIEWS, type StatisticsView } from '../views';
 import { PeriodTotals } from './PeriodTotals';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { startOf, type DateUnit } from '@/lib/dates';
 import { useBuckets } from '@/features/energy/hooks/useBuckets';
-import { GRANULARITY_OF } from '@/lib/bucketLabels';
+import { GRANULARITY_OF } from '@/shared/components/charts/bucketLabels';
 
 /** The chosen day, month or year and its buckets. It opens on the meter's today. */
 export function useStatisticsPeriod(meterId: string) {

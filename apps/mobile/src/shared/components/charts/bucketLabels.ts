@@ -1,7 +1,7 @@
 import type { Bucket } from '@smart-meter/core/api/energy';
-import { dateText, type DateUnit } from './dates';
-import { i18n } from './i18n';
-import type { Tick } from '@/shared/components/charts/axis';
+import { dateText, type DateUnit } from '@/lib/dates';
+import { i18n } from '@/lib/i18n';
+import type { Tick } from './axis';
 
 type Labelled = Pick<Bucket, 'date' | 'label'>;
 
