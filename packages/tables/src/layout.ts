@@ -1,7 +1,7 @@
 import { DELIMITERS, headRows } from './csv-rows';
 import { FileError } from './file-error';
 import { isNoValue, readNumberCell } from './number-cell';
-import { readTimeCell, readTimeOfDay } from './time-cell';
+import { readDateAndTime, readTimeCell, readTimeOfDay } from './time-cell';
 
 const HEAD_ROWS = 200;
 /** With this many times of day as headers, a row is a day and a column one of its intervals. */
@@ -15,11 +15,11 @@ export interface TimeSource {
   timeOfDay?: number;
 }
 
-export function timeCellOf({ date, timeOfDay }: TimeSource, cells: string[]) {
+export function timeIn({ date, timeOfDay }: TimeSource, cells: string[]) {
   const day = cells[date] ?? '';
-  if (timeOfDay === undefined) return day;
+  if (timeOfDay === undefined) return readTimeCell(day);
   const time = cells[timeOfDay] ?? '';
-  return `${day} ${readTimeOfDay(time) ?? `${time}:00`}`;
+  return readDateAndTime(day, readTimeOfDay(time) ?? `${time}:00`);
 }
 
 export interface Layout {
@@ -105,8 +105,10 @@ function unfolding(headers: string[]) {
 
 function sortColumns(headers: string[], rows: string[][]) {
   const dated = rows.filter((cells) => cells.some(isTime));
-  const cellsOf = (column: number) =>
-    dated.map((cells) => cells[column] ?? '').filter((cell) => !isNoValue(cell));
+  const byColumn = headers.map((_, column) =>
+    dated.map((cells) => cells[column] ?? '').filter((cell) => !isNoValue(cell)),
+  );
+  const cellsOf = (column: number) => byColumn[column] ?? [];
   const mostly = (test: (cell: string) => unknown) => (column: number) =>
     cellsOf(column).filter(test).length * 2 >= cellsOf(column).length;
   const columns = headers.map((_, column) => column);
@@ -134,7 +136,7 @@ function sortColumns(headers: string[], rows: string[][]) {
   const first = { date, timeOfDay };
   const second = hasEnd ? { date: endDate ?? date, timeOfDay: endTime } : undefined;
   const wallOf = (source: TimeSource, cells: string[]) => {
-    const time = readTimeCell(timeCellOf(source, cells));
+    const time = timeIn(source, cells);
     return time?.dayFirstMs || (time?.monthFirstMs ?? NaN);
   };
   const backwards = dated.filter((cells) => second && wallOf(second, cells) < wallOf(first, cells));

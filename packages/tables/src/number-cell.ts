@@ -12,7 +12,7 @@ export interface NumberCell {
 }
 
 const MAX_LENGTH = 48;
-const PLAIN = /^-?\d+(?:([.,])\d+)?$/;
+const PLAIN = /^-?\d+(?:[.,]\d+)?$/;
 const ONE_GROUP = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 const WRITTEN_WITH = {
   '.': /^[+-]?(?=.*\d)(\d{1,3}(,\d{2,3})*,\d{3}|\d*)(\.\d*)?(e[+-]?\d+)?$/i,
@@ -26,9 +26,8 @@ export const isNoValue = (cell: string) => NO_VALUE.test(cell);
 /** Reads `1234.5`, `1 234,5`, `1,234.5 W`, and the negative `−310`, `(310)` and `310-`. */
 export function readNumberCell(cell: string): NumberCell | undefined {
   if (cell.length > MAX_LENGTH) return undefined;
-  const plain = PLAIN.exec(cell);
-  if (plain) {
-    const mark = plain[1] as DecimalMark | undefined;
+  if (PLAIN.test(cell)) {
+    const mark = cell.includes('.') ? '.' : cell.includes(',') ? ',' : undefined;
     const value = Number(mark === ',' ? cell.replace(',', '.') : cell);
     return { value, mark, mayBeGrouped: mark && ONE_GROUP.test(cell) };
   }

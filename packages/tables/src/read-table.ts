@@ -1,11 +1,10 @@
 import { eachRow } from './csv-rows';
 import { FileError, quoted } from './file-error';
-import { type Layout, layoutOf, timeCellOf, type TimeSource } from './layout';
+import { layoutOf, timeIn, type TimeSource } from './layout';
 import { type DecimalMark, readNumberCell } from './number-cell';
-import { NumberColumn, onlyMarkOf } from './number-column';
+import { NumberColumn } from './number-column';
 import { TextColumn } from './text-column';
 import { headOf } from './text-pieces';
-import { readTimeCell } from './time-cell';
 import { TimeColumn } from './time-column';
 
 const SAMPLE_ROWS = 5;
@@ -19,7 +18,7 @@ export interface Table {
   /** The header and the first rows, as they are written. */
   sample: string[][];
   /** Each row's line in the file. */
-  lines: number[];
+  lines: Uint32Array;
   time: TimeColumn;
   /** A second time in each row, which is its end. */
   end: TimeColumn | undefined;
@@ -29,10 +28,8 @@ export interface Table {
   decimalMark: DecimalMark | undefined;
 }
 
-function timeReader(source: TimeSource, { headers }: Layout) {
-  const header = [source.date, source.timeOfDay ?? -1].map((at) => headers[at] ?? '').join(' ');
-  return { column: new TimeColumn(header), cellOf: (cells: string[]) => timeCellOf(source, cells) };
-}
+const textOf = ({ date, timeOfDay }: TimeSource, cells: string[]) =>
+  timeOfDay === undefined ? (cells[date] ?? '') : `${cells[date] ?? ''} ${cells[timeOfDay] ?? ''}`;
 
 /**
  * Reads CSV as people save it: any separator, a title above the header, rows of units or totals,
@@ -41,13 +38,16 @@ function timeReader(source: TimeSource, { headers }: Layout) {
 export async function readTable(bytes: Uint8Array, maxCells: number): Promise<Table> {
   const layout = layoutOf(headOf(bytes));
   const { headers, units, numberColumns, textColumns } = layout;
-  const start = timeReader(layout.start, layout);
-  const end = layout.end && timeReader(layout.end, layout);
+  // Memory is taken from the system only where it is written.
+  const maxRows = Math.min(Math.floor(maxCells / headers.length), bytes.length);
+  const start = new TimeColumn(textOf(layout.start, headers), maxRows);
+  const end = layout.end && new TimeColumn(textOf(layout.end, headers), maxRows);
   const numbers = numberColumns.map(
-    (at) => new NumberColumn(headers[at] ?? '', at, units[at] ?? ''),
+    (at) => new NumberColumn(headers[at] ?? '', at, units[at] ?? '', maxRows),
   );
-  const texts = textColumns.map((at) => new TextColumn(headers[at] ?? '', at));
-  const lines: number[] = [];
+  const texts = textColumns.map((at) => new TextColumn(headers[at] ?? '', at, maxRows));
+  const lines = new Uint32Array(maxRows);
+  let rowCount = 0;
   /** Numbers without a date are a total at the file's end, and a fault before it. */
   let undated: FileError | undefined;
 
@@ -57,29 +57,28 @@ export async function readTable(bytes: Uint8Array, maxCells: number): Promise<Ta
   function skip(cells: string[], line: number) {
     if (!numberColumns.some((at) => readNumberCell(cells[at] ?? ''))) return;
     if (!cells.some((cell) => TOTALS.test(cell))) {
-      undated ??= notATime(start.cellOf(cells), line);
+      undated ??= notATime(textOf(layout.start, cells), line);
       if (/\d/.test(cells[layout.start.date] ?? '')) throw undated;
     }
     for (const column of numbers) column.witness(cells[column.place] ?? '', line);
   }
 
   function take(cells: string[], line: number) {
-    const cell = start.cellOf(cells);
-    const time = readTimeCell(cell);
+    const time = timeIn(layout.start, cells);
     if (!time) return skip(cells, line);
     if (undated) throw undated;
     if (cells.length > headers.length && cells.slice(headers.length).some(Boolean)) {
       throw FileError.at(line, `${cells.length} values under ${headers.length} columns`);
     }
-    if (lines.push(line) * headers.length > maxCells) {
+    if (rowCount === maxRows) {
       throw FileError.at(line, `the file has over ${maxCells / 1e6} million cells. Split it`);
     }
-    start.column.add(time, cell, line);
-    if (end) {
-      const endCell = end.cellOf(cells);
-      const endTime = readTimeCell(endCell);
+    lines[rowCount++] = line;
+    start.add(time, textOf(layout.start, cells), line);
+    if (layout.end) {
+      const [endTime, endCell] = [timeIn(layout.end, cells), textOf(layout.end, cells)];
       if (!endTime) throw notATime(endCell, line);
-      end.column.add(endTime, endCell, line);
+      end?.add(endTime, endCell, line);
     }
     for (const column of numbers) column.add(cells[column.place] ?? '', line);
     for (const column of texts) column.add(cells[column.place] ?? '');
@@ -89,16 +88,17 @@ export async function readTable(bytes: Uint8Array, maxCells: number): Promise<Ta
     if (line < layout.firstLine) return;
     for (const row of layout.unfold(cells)) take(row, line);
   });
-  if (lines.length === 0) throw undated ?? new FileError('no row has a date that can be read');
+  if (rowCount === 0) throw undated ?? new FileError('no row has a date that can be read');
+  const marks = new Set(numbers.flatMap(({ mark }) => mark ?? []));
   return {
     delimiter: layout.delimiter,
     title: layout.title,
     sample: [headers, ...layout.firstRows.slice(0, SAMPLE_ROWS)],
-    lines,
-    time: start.column,
-    end: end?.column,
+    lines: lines.subarray(0, rowCount),
+    time: start,
+    end,
     numbers,
     texts: texts.filter((column) => !column.isFreeText),
-    decimalMark: onlyMarkOf(numbers.map(({ proofs }) => proofs)),
+    decimalMark: marks.size === 1 ? [...marks][0] : undefined,
   };
 }

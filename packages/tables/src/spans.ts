@@ -1,56 +1,31 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@smart-meter/core/clock';
 import { FileError } from './file-error';
-import { instantsOf, inTimeOrder, inTurns, type TimeReading, usualGap } from './instants';
+import {
+  inTurns,
+  type Readings,
+  readingsOn,
+  timelineOf,
+  type TimeReading,
+  usualGap,
+} from './instants';
 import type { Table } from './read-table';
 
 const END_HEADER = /(?<![a-z])(end|ending|ended|until|to)(?![a-z])/i;
 const START_HEADER = /(?<![a-z])(start|starting|begin|from)/i;
 
-/** A series' rows in time order, each with its instant and its value. */
-export interface Readings {
-  rows: number[];
-  instants: Float64Array;
-  values: Float64Array;
-}
-
-/** `values` has one for each row of the table; `rows` picks those of this series. */
-export async function readingsOf(
-  table: Table,
-  reading: TimeReading,
-  values: Float64Array,
-  rows: number[] = table.lines.map((_, row) => row),
-): Promise<Readings> {
-  const valueAt = (place: number) => values[rows[place] ?? 0] ?? NaN;
-  // Portals fill the hour that the clocks skip with zeros.
-  const instants = await instantsOf(table, reading, rows, (row) => !values[row]);
-  const places = inTimeOrder(instants, (one, other) => {
-    if (Object.is(valueAt(one), valueAt(other))) return undefined;
-    const lines = [one, other].map((place) => table.lines[rows[place] ?? 0]).join(' and ');
-    return new FileError(`lines ${lines} have the same time but other values`);
-  });
-  const sorted = {
-    rows: new Array<number>(places.length),
-    instants: new Float64Array(places.length),
-    values: new Float64Array(places.length),
-  };
-  await inTurns(places.length, (index) => {
-    const place = places[index] ?? 0;
-    sorted.rows[index] = rows[place] ?? 0;
-    sorted.instants[index] = instants[place] ?? NaN;
-    sorted.values[index] = valueAt(place);
-  });
-  return sorted;
-}
+/** `column` has a value for each row of the table. */
+export const readingsOf = async (table: Table, reading: TimeReading, column: Float64Array) =>
+  readingsOn(table, await timelineOf(table, reading), column);
 
 /** The usual time from one row to the next, in any series. */
-function stepOf(walls: number[]) {
+function stepOf(walls: Float64Array) {
   const stepMs = usualGap([...new Set(walls.slice(0, 4096))].sort((one, other) => one - other));
   if (stepMs) return stepMs;
   throw new FileError('at least two times are needed, to tell how long a row lasts');
 }
 
 /** A time marks its interval's end if the header says so, or if rows run from 00:15 to 24:00. */
-export function timesMarkEnds({ time, end }: Table, order: TimeReading['order']) {
+function timesMarkEnds({ time, end }: Table, order: TimeReading['order']) {
   if (end || time.precision !== 'time' || START_HEADER.test(time.header)) return false;
   if (END_HEADER.test(time.header)) return true;
   const walls = time.wallsMs(order);
@@ -79,7 +54,7 @@ function writtenEnds(table: Table, reading: TimeReading, { rows, instants }: Rea
     // 00:14 and 23:59:59 name the last minute or second that belongs to the row.
     const isLastMinute = written % (5 * MINUTE_MS) >= 4 * MINUTE_MS;
     const wallMs = isLastMinute ? (Math.floor(written / MINUTE_MS) + 1) * MINUTE_MS : written;
-    const offsetMs = end.offsetsMs[row] ?? NaN;
+    const offsetMs = end.offsetAt(row);
     if (!Number.isNaN(offsetMs) || !reading.clock) return wallMs - offsetMs;
     const later = reading.clock.instantsAt(wallMs).find((ms) => ms > startMs);
     const isNextDay = wallMs <= (starts[row] ?? NaN);

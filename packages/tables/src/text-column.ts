@@ -5,12 +5,16 @@ const MAX_LABELS = 32;
 export class TextColumn {
   readonly labels: string[] = [];
   /** For each row, its place in `labels`. */
-  readonly codes: number[] = [];
+  readonly codes: Uint8Array;
+  private length = 0;
 
   constructor(
     readonly header: string,
     readonly place: number,
-  ) {}
+    maxRows: number,
+  ) {
+    this.codes = new Uint8Array(maxRows);
+  }
 
   get isFreeText() {
     return this.labels.length > MAX_LABELS;
@@ -19,6 +23,6 @@ export class TextColumn {
   add(cell: string) {
     if (this.isFreeText) return;
     const known = this.labels.indexOf(cell);
-    this.codes.push(known < 0 ? this.labels.push(cell) - 1 : known);
+    this.codes[this.length++] = known < 0 ? this.labels.push(cell) - 1 : known;
   }
 }

@@ -21,15 +21,18 @@ const TIME =
   /(\d\d?):(\d\d)(?::(\d\d(?:\.\d+)?))?\s*([ap]m)?\s*(Z|(?:UTC|GMT)?[+-]\d\d(?::?\d\d)?|UTC|GMT)?/;
 /** Of `00:00 - 00:15`, only the start is read. */
 const RANGE_END = /(?: (?:[-–]|to) .+)?/;
-const DATE_AND_TIME = new RegExp(
-  `^${WEEKDAY.source}(?:${DATE.source}|${COMPACT_DATE.source})(?:[T,\\s]+${TIME.source})?${RANGE_END.source}$`,
+const DATE_PART = new RegExp(
+  `^${WEEKDAY.source}(?:${DATE.source}|${COMPACT_DATE.source})(?:[T,\\s]+|${RANGE_END.source})$`,
   'i',
 );
+const TIME_PART = new RegExp(`^${TIME.source}${RANGE_END.source}$`, 'i');
+/** Every minute of a day, in summer and in winter. */
+const REMEMBERED_PARTS = 4096;
 const MONTH_AND_YEAR = /^(20\d\d)[-/ ](\d\d|[a-z]{3,9})$|^(\d\d?|[a-z]{3,9})[-/ ](20\d\d)$/i;
 const TIME_OF_DAY = /^(\d\d?:\d\d(?::\d\d)?(?:\s*[ap]m)?)(?:\s*(?:[-–]|to)\s*\d\d?:\d\d.*)?$/i;
 
 /** The start of a cell such as `14:15` or `14:15-14:30`. */
-export const readTimeOfDay = (cell: string) => TIME_OF_DAY.exec(cell)?.[1];
+export const readTimeOfDay = remembering((cell) => TIME_OF_DAY.exec(cell)?.[1]);
 
 const monthOf = (text: string) =>
   Number(text) || (MONTH.exec(text)?.findLastIndex((name) => name !== undefined) ?? NaN);
@@ -65,30 +68,64 @@ function exactly(ms: number, offsetMs: number, precision: Precision): TimeCell |
   return ms ? { dayFirstMs: ms, monthFirstMs: ms, offsetMs, precision } : undefined;
 }
 
-/** Reads a month, a date, a date with a time, or Unix seconds or milliseconds. */
-export function readTimeCell(cell: string): TimeCell | undefined {
-  if (cell.length > MAX_LENGTH) return undefined;
-  const match = DATE_AND_TIME.exec(cell);
-  if (!match) {
-    if (/^(9\d{8}|[12]\d{9})$/.test(cell)) return exactly(Number(cell) * SECOND_MS, 0, 'time');
-    if (/^(9\d{11}|[12]\d{12})$/.test(cell)) return exactly(Number(cell), 0, 'time');
-    const [, year, month, monthBefore = '', yearAfter = ''] = MONTH_AND_YEAR.exec(cell) ?? [];
-    return exactly(midnightOf(year ?? yearAfter, month ?? monthBefore, '1'), NaN, 'month');
-  }
+/** Rows share their dates and times of day, so each is worked out once. */
+function remembering<Result>(read: (part: string) => Result) {
+  const known = new Map<string, Result>();
+  return (part: string) => {
+    let result = known.get(part);
+    if (result !== undefined) return result;
+    if (known.size >= REMEMBERED_PARTS) known.clear();
+    known.set(part, (result = read(part)));
+    return result;
+  };
+}
 
+const readDatePart = remembering((part) => {
+  const match = DATE_PART.exec(part);
+  if (!match) return undefined;
   const [, first, mark = '', second, third, year = '', month = '', day = ''] = match;
-  const [dayFirst, monthFirst] = midnightsOf(first ?? year, mark, second ?? month, third ?? day);
-  const [hour, minute = 0, seconds = 0, half, offset] = match.slice(8);
-  const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour ?? 0);
+  const [dayFirstMs, monthFirstMs] = midnightsOf(
+    first ?? year,
+    mark,
+    second ?? month,
+    third ?? day,
+  );
+  return dayFirstMs || monthFirstMs ? { dayFirstMs, monthFirstMs } : undefined;
+});
+
+const readTimePart = remembering((part) => {
+  const [, hour, minute, seconds = 0, half, offset] = TIME_PART.exec(part) ?? [];
+  const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
   const timeMs = hours * HOUR_MS + Number(minute) * MINUTE_MS + Number(seconds) * SECOND_MS;
   const offsetMs = offsetOf(offset);
   const isPossible = timeMs <= 24 * HOUR_MS && Number(minute) < 60;
-  if (!isPossible || Math.abs(offsetMs) > 14 * HOUR_MS || !(dayFirst || monthFirst))
-    return undefined;
-  return {
-    dayFirstMs: dayFirst + timeMs,
-    monthFirstMs: monthFirst + timeMs,
-    offsetMs,
-    precision: hour === undefined ? 'day' : 'time',
-  };
+  return isPossible && !(Math.abs(offsetMs) > 14 * HOUR_MS) ? { timeMs, offsetMs } : undefined;
+});
+
+function readWithoutTime(cell: string): TimeCell | undefined {
+  const date = readDatePart(cell);
+  if (date) return { ...date, offsetMs: NaN, precision: 'day' };
+  if (/^(9\d{8}|[12]\d{9})$/.test(cell)) return exactly(Number(cell) * SECOND_MS, 0, 'time');
+  if (/^(9\d{11}|[12]\d{12})$/.test(cell)) return exactly(Number(cell), 0, 'time');
+  const [, year, month, monthBefore = '', yearAfter = ''] = MONTH_AND_YEAR.exec(cell) ?? [];
+  return exactly(midnightOf(year ?? yearAfter, month ?? monthBefore, '1'), NaN, 'month');
+}
+
+export function readDateAndTime(datePart: string, timePart: string): TimeCell | undefined {
+  if (datePart.length + timePart.length > MAX_LENGTH) return undefined;
+  const date = readDatePart(datePart);
+  const time = date && readTimePart(timePart);
+  if (!date || !time) return undefined;
+  const [dayFirstMs, monthFirstMs] = [
+    date.dayFirstMs + time.timeMs,
+    date.monthFirstMs + time.timeMs,
+  ];
+  return { dayFirstMs, monthFirstMs, offsetMs: time.offsetMs, precision: 'time' };
+}
+
+/** Reads a month, a date, a date with a time, or Unix seconds or milliseconds. */
+export function readTimeCell(cell: string): TimeCell | undefined {
+  if (cell.length > MAX_LENGTH) return undefined;
+  const hour = cell.search(/(?<=[T,\s])\d\d?:/i);
+  return hour < 0 ? readWithoutTime(cell) : readDateAndTime(cell.slice(0, hour), cell.slice(hour));
 }

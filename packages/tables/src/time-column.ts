@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@smart-meter/core/clock';
 import { FileError, quoted } from './file-error';
 import type { Precision, TimeCell } from './time-cell';
 
@@ -7,24 +8,31 @@ const EARLIEST_MS = Date.UTC(2000, 0, 1);
 
 /** A column's clock readings, kept in both date orders until the whole file has been seen. */
 export class TimeColumn {
-  readonly offsetsMs: number[] = [];
   /** The finest that any row has. */
   precision: Precision = 'month';
   /** A row such as `03/06/2019`, whose two readings differ. */
   private twoWay: (TimeCell & { cell: string; line: number }) | undefined;
-  private readonly walls: Record<DateOrder, number[]> = { day_first: [], month_first: [] };
+  private readonly walls: Record<DateOrder, Float64Array>;
+  private readonly offsetMinutes: Float32Array;
+  private length = 0;
   private readonly ruledOut: Partial<Record<DateOrder, FileError>> = {};
 
-  constructor(readonly header: string) {}
+  constructor(
+    readonly header: string,
+    maxRows: number,
+  ) {
+    this.walls = { day_first: new Float64Array(maxRows), month_first: new Float64Array(maxRows) };
+    this.offsetMinutes = new Float32Array(maxRows);
+  }
 
   add(time: TimeCell, cell: string, line: number) {
     const { dayFirstMs, monthFirstMs, precision } = time;
     if ((dayFirstMs || monthFirstMs) < EARLIEST_MS) {
       throw FileError.at(line, `${quoted(cell)} is before 2000`);
     }
-    this.walls.day_first.push(dayFirstMs);
-    this.walls.month_first.push(monthFirstMs);
-    this.offsetsMs.push(time.offsetMs);
+    this.walls.day_first[this.length] = dayFirstMs;
+    this.walls.month_first[this.length] = monthFirstMs;
+    this.offsetMinutes[this.length++] = time.offsetMs / MINUTE_MS;
     if (precision === 'time' || this.precision === 'month') this.precision = precision;
     if (dayFirstMs === monthFirstMs) return;
 
@@ -57,6 +65,11 @@ export class TimeColumn {
       throw FileError.at(this.twoWay?.line, `${quoted(this.twoWay?.cell ?? '')} ${message}`);
     }
     if (this.ruledOut[order]) throw this.ruledOut[order];
-    return this.walls[order];
+    return this.walls[order].subarray(0, this.length);
+  }
+
+  /** From UTC, in milliseconds; NaN where the row does not say. */
+  offsetAt(row: number) {
+    return (this.offsetMinutes[row] ?? NaN) * MINUTE_MS;
   }
 }

@@ -1,4 +1,5 @@
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { ZoneOffsets } from '@smart-meter/core/zone-offsets';
 import { LRUCache } from 'lru-cache';
 import {
   type DayRange,
@@ -8,7 +9,6 @@ import {
   QUARTERS_PER_HOUR,
   utcDayOf,
 } from './dates';
-import { ZoneOffsets } from './zone-offsets';
 
 /** Further than any zone lies from UTC. */
 const MAX_OFFSET = 15 * QUARTERS_PER_HOUR;

@@ -50,7 +50,7 @@ test.each([
   [CLEAN.replace('310', ''), /line 3: a value is missing/],
   [CLEAN.replace('310', 'low'), /line 3: "low" is not a number/],
   [CLEAN.replace('310', '9e9'), /more than 5 MW/],
-  [CLEAN.replace('12:15', '12:00'), /lines 2 and 3 have the same start/],
+  [CLEAN.replace('12:15', '12:00'), /lines 2 and 3 have the same time/],
   [CLEAN.replace('solar_w', 'solar_kw'), /unexpected solar columns/],
   ['start,grid_w\n1780315200,1', /at least two rows/],
   ['', /no rows with a date/],

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { PHASES, type Channels } from '@smart-meter/core/meter';
 import { FileError } from '@smart-meter/tables/file-error';
-import { clockFor, instantsOf, inTimeOrder, usualGap } from '@smart-meter/tables/instants';
+import { clockFor, readingsOn, timelineOf, usualGap } from '@smart-meter/tables/instants';
 import { readTable, type Table } from '@smart-meter/tables/read-table';
 import type { Recording } from './recording';
 
@@ -40,26 +40,25 @@ export async function parseRecording(bytes: Uint8Array, timezone?: string): Prom
   const table = await readTable(bytes, MAX_CELLS);
   const [grid, solar] = [wattsOf('grid', table), wattsOf('solar', table)];
   const clock = clockFor(table, timezone);
-  const local = table.time.offsetsMs.findIndex(Number.isNaN);
+  const local = table.lines.findIndex((_, row) => Number.isNaN(table.time.offsetAt(row)));
   if (local >= 0 && !clock && table.time.order) {
     throw FileError.at(table.lines[local], 'the time has no offset. Add one, or give --timezone');
   }
 
-  const instants = await instantsOf(table, { clock });
-  const rows = inTimeOrder(instants, (one, other) =>
-    [...grid, ...solar].every((watts) => watts[one] === watts[other])
-      ? undefined
-      : new FileError(
-          `lines ${table.lines[one]} and ${table.lines[other]} have the same start but other watts`,
-        ),
-  );
-  const startsMs = Float64Array.from(rows, (row) => instants[row] ?? NaN);
+  const timeline = await timelineOf(table, { clock });
+  const inOrder = async (column: Float64Array) =>
+    (await readingsOn(table, timeline, column)).values;
+  const [gridW, solarW] = [
+    await Promise.all(grid.map(inOrder)),
+    await Promise.all(solar.map(inOrder)),
+  ];
+  const startsMs = timeline.instants;
   const [startMs, lastMs, intervalMs] = [startsMs[0], startsMs.at(-1), usualGap(startsMs)];
   if (!startMs || !lastMs || !intervalMs) throw new FileError('at least two rows are needed');
 
   function rowAt(index: number) {
-    const inRow = (column: Float64Array) => column[rows[index] ?? 0] ?? NaN;
-    return { startMs: inRow(instants), solarW: solar.map(inRow), gridW: grid.map(inRow) };
+    const inRow = (column: Float64Array) => column[index] ?? NaN;
+    return { startMs: inRow(startsMs), solarW: solarW.map(inRow), gridW: gridW.map(inRow) };
   }
   return { startsMs, rowAt, intervalMs, startMs, endMs: lastMs + intervalMs };
 }

@@ -1,8 +1,16 @@
 import { type ColumnRole, type ImportUnit, importUnitSchema } from '@smart-meter/core/api/imports';
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
-import { clockFor, SkippedTime, type TimeReading } from '@smart-meter/tables/instants';
+import {
+  clockFor,
+  type Readings,
+  readingsOn,
+  SkippedTime,
+  type Timeline,
+  timelineOf,
+  type TimeReading,
+} from '@smart-meter/tables/instants';
 import { readTable, type Table } from '@smart-meter/tables/read-table';
-import { eachSpan, type Readings, readingsOf } from '@smart-meter/tables/spans';
+import { eachSpan } from '@smart-meter/tables/spans';
 import { WallClock } from '@smart-meter/tables/wall-clock';
 import { MAX_ROW_DAYS } from '../file-energy';
 import type { Interview } from '../interview';
@@ -46,16 +54,18 @@ async function onItsClock<Result>(
     if (!(error instanceof SkippedTime)) throw error;
     const answer = interview.ask('clock', error.time, ['standard_time', 'utc']);
     if (!answer) return undefined;
-    const standard = new WallClock(timezone).standardTime(Date.parse(`${error.time}Z`));
-    reading = { order, clock: new WallClock(answer === 'utc' ? 'UTC' : standard) };
+    const standard = WallClock.of(timezone).withoutSummerTime(Date.parse(`${error.time}Z`));
+    reading = { order, clock: answer === 'utc' ? WallClock.of('UTC') : standard };
     return { reading, result: await read(reading) };
   }
 }
 
 /** A series whose values do not tell counts as the others do, if those agree. */
-function countingsOf(sources: Source[], table: Table, interview: Interview) {
-  const told = sources.map(({ unit, readings }) =>
-    isPower(unit) ? 'per_row' : (countingOf(readings) ?? (table.end && 'per_row')),
+async function countingsOf(sources: Source[], table: Table, interview: Interview) {
+  const told = await Promise.all(
+    sources.map(async ({ unit, readings }) =>
+      isPower(unit) ? 'per_row' : ((await countingOf(readings)) ?? (table.end && 'per_row')),
+    ),
   );
   const ofEnergy = told.filter((_, index) => !isPower(sources[index]?.unit ?? 'W'));
   const sure = new Set(ofEnergy.filter((each) => each && each !== 'either'));
@@ -69,7 +79,7 @@ function countingsOf(sources: Source[], table: Table, interview: Interview) {
 
 async function book(table: Table, reading: TimeReading, sources: Source[], tools: ReaderTools) {
   const { energy, interview } = tools;
-  const countings = countingsOf(sources, table, interview);
+  const countings = await countingsOf(sources, table, interview);
   if (!countings) return;
   const blanks: [ColumnRole, number, number][] = [];
   for (const [index, { role, unit, readings, rows }] of sources.entries()) {
@@ -100,7 +110,7 @@ export const readEnergyTable: Reader = async (bytes, tools) => {
   const { interview } = tools;
   const table = await readTable(bytes, MAX_CELLS);
   const order = dateOrderOf(table, interview);
-  const all = seriesOf(table);
+  const all = await seriesOf(table);
   const roles = rolesOf(all, interview);
   const used = all.filter((_, index) => roles[index] !== 'ignore');
   const missingUnit = missingUnitOf(table, used, interview);
@@ -108,9 +118,12 @@ export const readEnergyTable: Reader = async (bytes, tools) => {
 
   async function readSources(reading: TimeReading) {
     const sources: Source[] = [];
+    const timelines = new Map<Series['rows'], Timeline>();
     for (const series of used) {
       const { column, rows, unit = missingUnit ?? 'Wh' } = series;
-      const readings = await readingsOf(table, reading, column.values(decimalMark), rows);
+      const timeline = timelines.get(rows) ?? (await timelineOf(table, reading, rows));
+      timelines.set(rows, timeline);
+      const readings = await readingsOn(table, timeline, column.values(decimalMark));
       sources.push({ ...series, role: roles[all.indexOf(series)] ?? 'ignore', unit, readings });
     }
     return sources;

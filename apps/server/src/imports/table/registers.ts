@@ -1,6 +1,5 @@
 import { DAY_MS } from '@smart-meter/core/clock';
-import { inTurns } from '@smart-meter/tables/instants';
-import type { Readings } from '@smart-meter/tables/spans';
+import { inTurns, type Readings } from '@smart-meter/tables/instants';
 
 /** So many rises in a row are no coincidence; a spring's months are fewer. */
 const SURE_RISES = 20;
@@ -9,27 +8,28 @@ const LOOK_AHEAD = 1000;
 
 export type Counting = 'per_row' | 'running_total';
 
-function stepsOf({ values }: Readings) {
+async function stepsOf({ values }: Readings) {
+  let zeros = 0;
+  await inTurns(values.length, (index) => (zeros += Number(values[index] === 0)));
   // Loggers write 0 for a register that they could not read.
-  const zerosAreFaults =
-    values.reduce((count, value) => count + Number(value === 0), 0) < values.length / 10;
+  const zerosAreFaults = zeros < values.length / 10;
   const steps = { rises: 0, drops: 0, largestRise: 0, least: Infinity };
   let previous = NaN;
-  for (const value of values) {
-    if (Number.isNaN(value) || (value === 0 && zerosAreFaults)) continue;
+  await inTurns(values.length, (index) => {
+    const value = values[index] ?? NaN;
+    if (Number.isNaN(value) || (value === 0 && zerosAreFaults)) return;
     if (value > previous) steps.rises++;
     if (value < previous) steps.drops++;
-    if (value > previous && previous > 0)
-      steps.largestRise = Math.max(steps.largestRise, value - previous);
+    if (previous > 0) steps.largestRise = Math.max(steps.largestRise, value - previous);
     if (value > 0) steps.least = Math.min(steps.least, value);
     previous = value;
-  }
+  });
   return steps;
 }
 
 /** Told from the values. `either`: they never change. Undefined: they could be both. */
-export function countingOf(readings: Readings): Counting | 'either' | undefined {
-  const { rises, drops, largestRise, least } = stepsOf(readings);
+export async function countingOf(readings: Readings): Promise<Counting | 'either' | undefined> {
+  const { rises, drops, largestRise, least } = await stepsOf(readings);
   if (drops + rises === 0) return 'either';
   if (drops * 4 > rises) return 'per_row';
   const dwarfsItsSteps = drops === 0 && rises >= 2 && least > 50 * largestRise;
@@ -39,13 +39,13 @@ export function countingOf(readings: Readings): Counting | 'either' | undefined 
 }
 
 /** Visits the difference between each reading of a register and the one before. */
-export function eachRise(
+export async function eachRise(
   readings: Readings,
   visit: (startMs: number, endMs: number, rise: number, row: number) => void,
 ) {
   const { rows, instants, values } = readings;
   const days = ((instants.at(-1) ?? 0) - (instants[0] ?? 0)) / DAY_MS;
-  const { drops } = stepsOf(readings);
+  const { drops } = await stepsOf(readings);
   /** As an inverter's "yield today" does. */
   const restartsDaily = drops >= 2 && drops >= days / 2 && values.length > days * 4;
   let last = { ms: NaN, value: NaN };

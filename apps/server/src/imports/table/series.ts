@@ -1,5 +1,6 @@
 import { type ImportUnit, MAX_IMPORT_COLUMNS } from '@smart-meter/core/api/imports';
 import { FileError } from '@smart-meter/tables/file-error';
+import { inTurns } from '@smart-meter/tables/instants';
 import { isNoValue } from '@smart-meter/tables/number-cell';
 import type { NumberColumn } from '@smart-meter/tables/number-column';
 import type { Table } from '@smart-meter/tables/read-table';
@@ -7,7 +8,8 @@ import type { TextColumn } from '@smart-meter/tables/text-column';
 import { unitIn } from '../units';
 import { roleOf } from './vocabulary';
 
-const PROBED_ROWS = 20_000;
+const PROBED_TIMES = 200;
+const MAX_PROBED_ROWS = 2000;
 
 /** One run of values: a column, or those of its rows that carry one label. */
 export interface Series {
@@ -23,49 +25,56 @@ export interface Series {
 const isUnitColumn = ({ header, labels }: TextColumn) =>
   /^(units?|uom)$/i.test(header) || labels.some((label) => label.length <= 3 && unitIn(label));
 
-/** The share of rows whose time has come before, under the same labels. */
-function repeatsUnder(columns: TextColumn[], { time }: Table) {
+/** The rows of the first days. A file may list all of one quantity before the next. */
+async function probedRowsOf({ time }: Table) {
   const walls = time.wallsMs(time.order ?? 'day_first');
-  // A file may list all of one quantity before the next, so the probe follows a few days through it.
-  const probed = new Set(walls.slice(0, PROBED_ROWS / 16));
-  const keys: string[] = [];
-  walls.forEach((wallMs, row) => {
-    if (keys.length >= PROBED_ROWS || !probed.has(wallMs)) return;
-    keys.push(`${wallMs} ${time.offsetsMs[row]} ${columns.map(({ codes }) => codes[row]).join()}`);
+  const probed = new Set(walls.subarray(0, PROBED_TIMES));
+  const rows: { row: number; time: string }[] = [];
+  await inTurns(walls.length, (row) => {
+    if (rows.length >= MAX_PROBED_ROWS || !probed.has(walls[row] ?? NaN)) return;
+    rows.push({ row, time: `${walls[row]} ${time.offsetAt(row)}` });
   });
-  return 1 - new Set(keys).size / keys.length;
+  return rows;
 }
 
 /** In a file with a row for each quantity, the columns that say which. */
-function labelColumnsOf(table: Table) {
+async function labelColumnsOf(table: Table) {
   const varying = table.texts.filter(
     ({ labels }) => labels.filter((label) => !isNoValue(label)).length > 1,
   );
   const chosen = varying.filter(isUnitColumn);
   if (varying.length === 0) return chosen;
+  const probed = await probedRowsOf(table);
+  /** The share of rows whose time has come before, under the same labels. */
+  const repeatsUnder = (columns: TextColumn[]) => {
+    const keys = probed.map(({ row, time }) =>
+      [time, ...columns.map(({ codes }) => codes[row])].join(),
+    );
+    return 1 - new Set(keys).size / keys.length;
+  };
   const namesQuantities = ({ labels }: TextColumn) => Number(labels.every(roleOf));
   // The hour that the clocks repeat accounts for a few.
-  while (repeatsUnder(chosen, table) > 0.1) {
+  while (repeatsUnder(chosen) > 0.1) {
     const [best] = varying
-      .map((column) => ({ column, repeats: repeatsUnder([...chosen, column], table) }))
+      .map((column) => ({ column, repeats: repeatsUnder([...chosen, column]) }))
       .sort(
         (a, b) => a.repeats - b.repeats || namesQuantities(b.column) - namesQuantities(a.column),
       );
-    if (!best || best.repeats >= repeatsUnder(chosen, table)) break;
+    if (!best || best.repeats >= repeatsUnder(chosen)) break;
     chosen.push(best.column);
   }
   return chosen;
 }
 
-function groupRows(columns: TextColumn[], rowCount: number) {
+async function groupRows(columns: TextColumn[], rowCount: number) {
   const groups = new Map<number, number[]>();
-  for (let row = 0; row < rowCount; row++) {
+  await inTurns(rowCount, (row) => {
     const key = columns.reduce(
       (sum, { codes, labels }) => sum * labels.length + (codes[row] ?? 0),
       0,
     );
     if (!groups.get(key)?.push(row)) groups.set(key, [row]);
-  }
+  });
   return [...groups.values()];
 }
 
@@ -75,10 +84,10 @@ function headerOf({ header, place }: NumberColumn, { numbers }: Table) {
   return header && !isShared ? header : `${header} #${place + 1}`.trim();
 }
 
-export function seriesOf(table: Table): Series[] {
-  const labelColumns = labelColumnsOf(table);
+export async function seriesOf(table: Table): Promise<Series[]> {
+  const labelColumns = await labelColumnsOf(table);
   const groups =
-    labelColumns.length > 0 ? groupRows(labelColumns, table.lines.length) : [undefined];
+    labelColumns.length > 0 ? await groupRows(labelColumns, table.lines.length) : [undefined];
   const numbers = table.numbers.filter(({ isEmpty }) => !isEmpty);
   if (groups.length * numbers.length > MAX_IMPORT_COLUMNS) {
     throw new FileError(

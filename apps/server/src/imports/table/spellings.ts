@@ -16,9 +16,7 @@ export function dateOrderOf({ time, end }: Table, interview: Interview) {
 }
 
 export function decimalMarkOf(table: Table, used: Series[], interview: Interview) {
-  const doubted = used.find(
-    ({ column }) => column.doubt && Object.keys(column.proofs).length !== 1,
-  );
+  const doubted = used.find(({ column }) => column.doubt && !column.mark);
   const cell = doubted?.column.doubt?.cell;
   if (table.decimalMark || !cell) return table.decimalMark;
 

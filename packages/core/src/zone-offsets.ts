@@ -1,8 +1,7 @@
-import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import { QUARTERS_PER_DAY } from './dates';
+import { DAY_MS, QUARTER_HOUR_MS } from './clock';
 
 /** No zone changes its offset twice in this time. */
-const PROBE_STEP = 4 * QUARTERS_PER_DAY;
+const PROBE_STEP = (4 * DAY_MS) / QUARTER_HOUR_MS;
 const BLOCK_LENGTH = 8 * PROBE_STEP;
 
 /** The offset from UTC, in quarter-hours, that holds from one quarter-hour up to another. */
@@ -12,7 +11,10 @@ interface Stretch {
   offset: number;
 }
 
-/** A zone's offsets. Intl takes microseconds to give one, so its changes are found once and kept. */
+/**
+ * A zone's offsets. Intl takes microseconds to give one, so its changes are found once and kept.
+ * For Node only: Hermes does not name offsets.
+ */
 export class ZoneOffsets {
   private readonly format: Intl.DateTimeFormat;
   private readonly blocks = new Map<number, Stretch[]>();
