@@ -6,6 +6,7 @@ import { registerFactory } from './commands/factory';
 import { registerData } from './commands/data';
 import { registerImport } from './commands/import';
 import { registerMeter } from './commands/meter';
+import { registerPrices } from './commands/prices';
 import { registerServe } from './commands/serve';
 import { registerSimulate } from './commands/simulate';
 import { registerUser } from './commands/user';
@@ -21,12 +22,14 @@ registerServe(program);
 registerUser(program);
 registerMeter(program);
 registerImport(program);
+registerPrices(program);
 registerData(program);
 registerFactory(program);
 registerSimulate(program);
 
 for (const command of program.commands) {
-  if (!['user', 'meter', 'import', 'backup', 'restore'].includes(command.name())) continue;
+  if (!['user', 'meter', 'import', 'prices', 'backup', 'restore'].includes(command.name()))
+    continue;
   command.addHelpText(
     'afterAll',
     '\nSet DATA_DIR (./data) or DATABASE_URL as the server has them.',

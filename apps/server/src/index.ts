@@ -19,5 +19,7 @@ export { presentMeters } from './meters/meter-store';
 export { releaseMeter } from './meters/ownership';
 export { knownTimezoneSchema } from './meters/timezone';
 export { closeContext, openContext } from './open-context';
+export { loadSeries, MAX_SERIES_BYTES, parseSeriesOptions } from './prices/load-series';
+export { listSeries, removeSeries } from './prices/series-store';
 export { deleteUser } from './retention/account-deletion';
 export { type RunningServer, type ServerOptions, startServer } from './server';

@@ -128,8 +128,8 @@ describe.each(STANDINGS)("a meter's %s", (standing) => {
       if (standing === 'owner') continue;
       const shown = hidden.filter((secret) => JSON.stringify(body).includes(secret));
       expect.soft(shown, entry.name).toEqual([]);
-      // An account's own currency is a preference, and no meter's.
-      if (standing === 'installer' && !/^\/me\b/.test(entry.path)) {
+      // An account's own currency, and the files that it sends, are no meter's.
+      if (standing === 'installer' && !/^\/(me|price-series|tariffs)\b/.test(entry.path)) {
         expect.soft(moneyIn(body), entry.name).toEqual([]);
       }
     }

@@ -35,6 +35,7 @@ import { registerAccountDeletion } from './retention/account-deletion';
 import { startRetention } from './retention/retention';
 import { refuseCleartext } from './settings';
 import { registerSharingRoutes } from './sharing/routes';
+import { registerEditorRoutes } from './tariffs/editor-routes';
 import { registerTariffRoutes } from './tariffs/routes';
 import { registerSeriesRoutes } from './tariffs/series-routes';
 
@@ -102,6 +103,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       registerAlertRoutes(api, context);
       registerTariffRoutes(api, context);
       registerSeriesRoutes(api, context);
+      registerEditorRoutes(api, context);
       registerBillRoutes(api, context, feeds);
       registerEnergyRoutes(api, context, feeds);
       registerImportRoutes(api, context);

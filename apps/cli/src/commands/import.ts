@@ -1,4 +1,3 @@
-import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import {
   type ImportAnswers,
@@ -6,6 +5,7 @@ import {
   MAX_IMPORT_BYTES,
 } from '@smart-meter/core/api/imports';
 import type { Command } from 'commander';
+import { bytesOf, printable } from '../read-file';
 import { withContext } from '../with-context';
 
 interface Options {
@@ -14,8 +14,6 @@ interface Options {
   undo?: string;
 }
 
-/** A file's text must not steer the terminal. */
-const printable = (text: string) => text.replace(/[^\P{Cc}\n]/gu, '?');
 const kWh = (energyWh: number | null) => (energyWh === null ? 'unknown' : `${energyWh / 1000} kWh`);
 
 function answersOf(pairs: string[] = []): ImportAnswers {
@@ -49,15 +47,6 @@ const describeContents = ({ from, to, totals, columns, overlap }: ImportPreview)
     `Days already measured, which stay: ${overlap.measuredDays}. From an earlier file: ${overlap.importedDays}.`,
   ].join('\n');
 
-async function bytesOf(path: string) {
-  const found = await stat(path);
-  if (found.isDirectory()) throw new Error(`${path} is a folder`);
-  if (found.size > MAX_IMPORT_BYTES) {
-    throw new Error(`${path} is larger than ${MAX_IMPORT_BYTES / 1e6} MB. Split it`);
-  }
-  return readFile(path);
-}
-
 export function registerImport(program: Command) {
   program
     .command('import <serial> [file]')
@@ -80,7 +69,10 @@ export function registerImport(program: Command) {
 
         const answers = answersOf(options.answer);
         const read = await server
-          .startImport(context, meter, await bytesOf(path), { name: basename(path), answers })
+          .startImport(context, meter, await bytesOf(path, MAX_IMPORT_BYTES), {
+            name: basename(path),
+            answers,
+          })
           .catch(({ message }: Error) =>
             Promise.reject(new Error(printable(`${path}: ${message}`))),
           );

@@ -11,7 +11,7 @@ import { alreadyYours, invalidCode, issueCode, lockMeterOfCode } from './codes';
 import { announceHandover, recordHandover } from './handovers';
 
 /** What the giver paid and saved is theirs, unless they choose to pass it on. */
-const WITHOUT_COSTS = { systemCost: null, savedBefore: null };
+const WITHOUT_COSTS = { systemCost: null, savedBefore: null, savedBeforeUntil: null };
 
 export const offerTransfer = (
   context: ServerContext,

@@ -2,7 +2,6 @@ import {
   MAX_SERIES_BYTES,
   priceSeriesSchema,
   seriesParamsSchema as params,
-  seriesUploadQuerySchema,
   seriesUploadSchema,
 } from '@smart-meter/core/api/prices';
 import * as z from 'zod';
@@ -10,8 +9,7 @@ import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { readFileBody } from '../http/file-bodies';
 import { limitReading } from '../http/reading-limit';
-import { knownTimezoneSchema } from '../meters/timezone';
-import { loadSeries } from '../prices/load-series';
+import { loadSeries, seriesQuerySchema } from '../prices/load-series';
 import { listSeries, removeSeries } from '../prices/series-store';
 
 export function registerSeriesRoutes(api: Api, context: ServerContext) {
@@ -35,7 +33,7 @@ export function registerSeriesRoutes(api: Api, context: ServerContext) {
       schema: {
         summary: 'Add the prices of a CSV file to a series of your own',
         params,
-        querystring: seriesUploadQuerySchema.extend({ timezone: knownTimezoneSchema.optional() }),
+        querystring: seriesQuerySchema,
         response: { 200: seriesUploadSchema },
       },
     },

@@ -1,6 +1,6 @@
 import type { Role } from '@smart-meter/core/roles';
 import { provenClaim } from './claiming';
-import { PAST_ENERGY, TARIFF, type furnishAccount } from './furnished';
+import { PAPER_BILL, PAST_ENERGY, PRICE_FILE, TARIFF, type furnishAccount } from './furnished';
 import type { TestServer, TestUser } from './test-server';
 
 /** A furnished account, whose `user` is the owner, and somebody who calls about it. */
@@ -169,6 +169,27 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
   'GET /meters/{id}/export': [MEMBERS, () => ({ query: 'granularity=day' })],
   'GET /meters/{id}/insights': [MEMBERS],
 
+  'GET /meters/{id}/bills': [HOUSEHOLD],
+  'GET /meters/{id}/prices': [HOUSEHOLD],
+  'POST /meters/{id}/what-if': [HOUSEHOLD, body({ solarFactor: 2 })],
+  'GET /meters/{id}/paper-bills': [HOUSEHOLD],
+  'PUT /meters/{id}/paper-bills': [OWNER, body(PAPER_BILL)],
+  'DELETE /meters/{id}/paper-bills/{from}': [OWNER, () => ({ params: { from: PAPER_BILL.from } })],
+  'GET /price-series': ['account'],
+  'PUT /price-series/{name}': [
+    'account',
+    () => ({ params: { name: 'mine' }, query: 'currency=EUR', file: PRICE_FILE }),
+  ],
+  'DELETE /price-series/{name}': [
+    'holder',
+    async ({ user }) => {
+      await user.upload('/price-series/owners?currency=EUR', PRICE_FILE, 'text/csv', 'PUT');
+      return { params: { name: 'owners' } };
+    },
+  ],
+  'POST /tariffs/from-urdb': ['account', body({ energyratestructure: [[{ rate: 0.1 }]] })],
+  'GET /holidays/places': ['account'],
+  'GET /holidays': ['account', () => ({ query: 'country=BE&fromYear=2026&toYear=2026' })],
   'GET /meters/{id}/tariffs': [HOUSEHOLD],
   'GET /meters/{id}/tariff': [HOUSEHOLD],
   'PUT /meters/{id}/tariff': [OWNER, body(TARIFF)],

@@ -1,4 +1,6 @@
 import type { Buckets, Summary } from '@smart-meter/core/api/energy';
+import type { Bill } from '@smart-meter/core/api/bills';
+import { HOUR_MS } from '@smart-meter/core/clock';
 import type { Insights } from '@smart-meter/core/api/insights';
 import { MAX_LOG_ENTRIES } from '@smart-meter/core/link/meter-link';
 import type { Channels } from '@smart-meter/core/meter';
@@ -87,6 +89,24 @@ export class Site {
 
   insights(): Promise<Insights> {
     return bodyOf(this.get('insights'));
+  }
+
+  bills(from?: string, to?: string): Promise<Bill[]> {
+    return bodyOf(this.get('bills', { from, to }));
+  }
+
+  /** The body of a write that must succeed. */
+  write(method: 'post' | 'put', route: string, body: object) {
+    return bodyOf(this.user[method](`${this.path}/${route}`, body));
+  }
+
+  /** One price for each hour from `from`, as a series of the owner's. */
+  uploadSeries(name: string, from: string, prices: (number | string)[]) {
+    const rows = prices.map(
+      (price, hour) => `${new Date(msOf(from) + hour * HOUR_MS).toISOString()},${price}`,
+    );
+    const file = ['start,price', ...rows].join('\n');
+    return bodyOf(this.user.upload(`/price-series/${name}?currency=EUR`, file, 'text/csv', 'PUT'));
   }
 
   saveTariff(tariff: object) {
