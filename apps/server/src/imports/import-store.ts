@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { deserialize, serialize } from 'node:v8';
 import { constants, gunzip, gzip } from 'node:zlib';
 import type { HistoryImport } from '@smart-meter/core/api/imports';
 import { DAY_MS } from '@smart-meter/core/clock';
@@ -37,12 +38,12 @@ export async function findImport({ db, clock }: ServerContext, meterId: string, 
   return row;
 }
 
-/** Keeps a file for a day, in place of the meter's oldest ones that wait. */
-export async function keepFile(
+/** Keeps a draft for a day, in place of the meter's oldest ones that wait. */
+export async function keepDraft(
   { db, clock }: ServerContext,
   meterId: string,
   name: string | null,
-  file: Uint8Array,
+  draft: unknown,
 ) {
   const waiting = await importsOf(db, meterId)
     .where('appliedAt', 'is', null)
@@ -52,25 +53,27 @@ export async function keepFile(
     await db.deleteFrom('imports').where('id', '=', id).where('appliedAt', 'is', null).execute();
   }
 
-  const packed = await promisify(gzip)(file, ZLIB);
+  const packed = await promisify(gzip)(serialize(draft), ZLIB);
   const blank = { contents: null, progress: null, appliedAt: null };
   const row = { id: randomUUID(), meterId, name, ...blank, expiresAt: clock.now() + DAY_MS };
   await db.insertInto('imports').values(row).execute();
   for (let part = 0; part * PART_BYTES < packed.length; part++) {
     const bytes = packed.subarray(part * PART_BYTES, (part + 1) * PART_BYTES);
-    await db.insertInto('importFiles').values({ importId: row.id, part, bytes }).execute();
+    await db.insertInto('importDrafts').values({ importId: row.id, part, bytes }).execute();
     await nextTurn();
   }
   return row;
 }
 
-export async function loadFile(db: Db, importId: string) {
+export async function loadDraft<Draft>(db: Db, importId: string) {
   const parts = await db
-    .selectFrom('importFiles')
+    .selectFrom('importDrafts')
     .select('bytes')
     .where('importId', '=', importId)
     .orderBy('part')
     .execute();
   if (parts.length === 0) throw noSuchImport();
-  return promisify(gunzip)(Buffer.concat(parts.map(({ bytes }) => bytes)), ZLIB);
+  return deserialize(
+    await promisify(gunzip)(Buffer.concat(parts.map(({ bytes }) => bytes)), ZLIB),
+  ) as Draft;
 }

@@ -10,33 +10,39 @@ import { ApiError } from '../http/api-error';
 import { requireMeter } from '../meters/guard';
 import type { MeterRow } from '../meters/tables';
 import { FileContents } from './contents';
-import { findImport, keepFile, loadFile, noSuchImport, toImport } from './import-store';
+import { findImport, keepDraft, loadDraft, noSuchImport, toImport } from './import-store';
 import { readFile } from './read-file';
 
 /** The shares of the time that applying a large file takes. */
 const PROGRESS = { loaded: 0.1, read: 0.6, stored: 0.8 };
 
+/** What waits to be applied: the file while a question is open, and else what was read from it. */
+type Draft = Uint8Array | Awaited<ReturnType<typeof readFile>>;
+
 async function read(
   { clock }: ServerContext,
   { timezone }: MeterRow,
-  file: Uint8Array,
+  draft: Draft,
   answers: ImportAnswers,
 ) {
-  const { layer, ...understanding } = await readFile(file, answers, { timezone, now: clock.now() });
-  const contents = layer && (await FileContents.of(layer, calendarOf(timezone)));
-  return { layer, contents, understanding };
+  const isFile = draft instanceof Uint8Array;
+  const reading = isFile ? await readFile(draft, answers, { timezone, now: clock.now() }) : draft;
+  const contents = reading.layer && (await FileContents.of(reading.layer, calendarOf(timezone)));
+  return { reading, contents };
 }
 
 async function describe(
-  context: ServerContext,
+  { db }: ServerContext,
   meter: MeterRow,
-  file: Uint8Array,
-  answers: ImportAnswers,
+  { reading, contents }: Awaited<ReturnType<typeof read>>,
 ) {
-  const { contents, understanding } = await read(context, meter, file, answers);
-  const overlap = await contents?.overlapWith(await StoredHistory.open(context.db, meter));
+  const { format, sample, columns, questions } = reading;
+  const overlap = await contents?.overlapWith(await StoredHistory.open(db, meter));
   return {
-    ...understanding,
+    format,
+    sample,
+    columns,
+    questions,
     ...contents?.summary,
     isCoarse: contents?.isCoarse ?? false,
     chart: contents?.chart ?? { step: 'day' as const, bars: [] },
@@ -51,8 +57,10 @@ export async function startImport(
   file: Uint8Array,
   { name = null, answers = {} }: { name?: string | null; answers?: ImportAnswers },
 ): Promise<ImportPreview> {
-  const description = await describe(context, meter, file, answers);
-  return { ...toImport(await keepFile(context, meter.id, name, file)), ...description };
+  const understood = await read(context, meter, file, answers);
+  const draft: Draft = understood.contents ? understood.reading : file;
+  const row = await keepDraft(context, meter.id, name, draft);
+  return { ...toImport(row), ...(await describe(context, meter, understood)) };
 }
 
 export async function previewImport(
@@ -63,10 +71,8 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const row = await findImport(context, meter.id, id);
   if (row.appliedAt !== null) throw new ApiError('conflict', 'This file has been applied already');
-  return {
-    ...toImport(row),
-    ...(await describe(context, meter, await loadFile(context.db, id), answers)),
-  };
+  const understood = await read(context, meter, await loadDraft<Draft>(context.db, id), answers);
+  return { ...toImport(row), ...(await describe(context, meter, understood)) };
 }
 
 /** All or nothing. Applying it again changes nothing. */
@@ -83,11 +89,14 @@ export async function applyImport(
   const report = (progress: number | null) => update(db).set({ progress }).execute();
 
   try {
-    const file = await loadFile(db, id);
+    const draft = await loadDraft<Draft>(db, id);
     await report(PROGRESS.loaded);
-    const { layer, contents, understanding } = await read(context, meter, file, answers);
+    const {
+      reading: { layer, questions },
+      contents,
+    } = await read(context, meter, draft, answers);
     if (!layer || !contents) {
-      const open = understanding.questions.map(({ id, text }) => `${id}: ${text}`);
+      const open = questions.map(({ id, text }) => `${id}: ${text}`);
       throw new ApiError('invalid_input', open.slice(0, 5).join('; '));
     }
     await report(PROGRESS.read);
@@ -100,7 +109,7 @@ export async function applyImport(
         expiresAt: null,
       };
       await update(tx).set(applied).returning('id').executeTakeFirstOrThrow(noSuchImport);
-      await tx.deleteFrom('importFiles').where('importId', '=', id).execute();
+      await tx.deleteFrom('importDrafts').where('importId', '=', id).execute();
     });
     await report(PROGRESS.stored);
     const startMs = calendarOf(meter.timezone).startOf(contents.range.from) * QUARTER_HOUR_MS;

@@ -180,7 +180,7 @@ test('a waiting file is dropped after a day, by a fourth one, and by a restart o
   expect(await apply(ids[2])).toBe(404);
   await owner.post(`${path}/history/restart`);
   expect((await owner.get(`${path}/imports`)).body).toEqual([]);
-  expect(await server.db.selectFrom('importFiles').selectAll().execute()).toEqual([]);
+  expect(await server.db.selectFrom('importDrafts').selectAll().execute()).toEqual([]);
 });
 
 describe.skipIf(!existsSync(measuredFile('exports')))('the sample exports', () => {

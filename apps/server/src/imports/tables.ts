@@ -12,6 +12,6 @@ export interface ImportRow {
 
 export interface ImportTables {
   imports: ImportRow;
-  /** The gzipped file in parts, kept only until it is applied. */
-  importFiles: { importId: string; part: number; bytes: Buffer };
+  /** Gzipped and in parts, kept only until it is applied. */
+  importDrafts: { importId: string; part: number; bytes: Buffer };
 }

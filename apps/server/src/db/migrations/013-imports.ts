@@ -15,10 +15,10 @@ export async function up({ schema }: Kysely<unknown>) {
   await schema.createIndex('importsByMeter').on('imports').column('meterId').execute();
 
   await schema
-    .createTable('importFiles')
+    .createTable('importDrafts')
     .addColumn('importId', 'text', childOf('imports.id'))
     .addColumn('part', 'integer', required)
     .addColumn('bytes', 'bytea', required)
-    .addPrimaryKeyConstraint('importFilesKey', ['importId', 'part'])
+    .addPrimaryKeyConstraint('importDraftsKey', ['importId', 'part'])
     .execute();
 }
