@@ -10,6 +10,7 @@ import type { ServerContext } from './context';
 import { lockForServer } from './db/server-lock';
 import { registerFleetRoutes } from './fleet/routes';
 import { createLogWriter } from './history/log-writer';
+import { registerCorrectionRoutes } from './history/routes';
 import { reportSetAside } from './history/set-aside-report';
 import { rollUpClosedMonths } from './energy/closed-months';
 import { registerBillRoutes } from './bills/routes';
@@ -106,6 +107,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       registerEditorRoutes(api, context);
       registerBillRoutes(api, context, feeds);
       registerEnergyRoutes(api, context, feeds);
+      registerCorrectionRoutes(api, context);
       registerImportRoutes(api, context);
       registerCommissioningRoutes(api, context);
       registerInsightRoutes(api, context, feeds);

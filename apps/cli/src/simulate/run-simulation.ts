@@ -10,6 +10,7 @@ import type { PowerSource } from '@smart-meter/simulator/sources/power-source';
 import { channelsFor, readRecording } from '@smart-meter/simulator/sources/read-recording';
 import { recordedPower, replayed, type Recording } from '@smart-meter/simulator/sources/recording';
 import { stopRequested } from '../stop-requested';
+import { watchDrops } from './dropped-entries';
 import { describeEnergy, powerOnAll, sendLogs, showProgress, watchForTrouble } from './fleet';
 import { enrollNewMeters, readIdentities } from './identities';
 import { refuseContradictions, refuseTooMuchHistory, type SimulateOptions } from './options';
@@ -107,10 +108,12 @@ async function runFleet(
   { backfill }: SimulateOptions,
   signal: AbortSignal,
 ) {
+  const checkStored = watchDrops(meters);
   await powerOnAll(meters, signal);
   await sendLogs(meters, signal);
   if (backfill && signal.aborted) throw new Error('stopped before the server had all of the log');
-  if (backfill || signal.aborted) return;
+  if (backfill) return checkStored();
+  if (signal.aborted) return;
 
   console.error(`${meters.length} online. Ctrl-C stops the simulation.`);
   if (!endMs) return void (await once(signal, 'abort'));

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '@smart-meter/core/clock';
 import { apiClient } from '@smart-meter/server/testing/api-client';
@@ -70,6 +71,21 @@ test.skipIf(!hasMeasuredData)(
     expect(later.body.buckets).toMatchObject([{ coverage: 'none' }]);
   },
 );
+
+test('a back-fill that the server cannot place fails, and prints no totals', async () => {
+  const owner = await addOwner();
+  const keys = join(server.dataDir, 'two-years.jsonl');
+  async function recordingOf(year: number) {
+    const file = join(server.dataDir, `${year}.csv`);
+    const rows = ['00', '01', '02', '03'].map((hour) => `${year}-06-01T${hour}:00:00Z,1000`);
+    await writeFile(file, ['time,grid_w', ...rows].join('\n'));
+    return file;
+  }
+  await simulate('--backfill', await recordingOf(2025), '--owner', owner.email, '--save', keys);
+  const older = simulate(keys, '--backfill', await recordingOf(2024));
+  await expect(older).rejects.toThrow(/did not store \d+ log entries, because they are older/);
+  await expect(older).rejects.not.toThrow('Counted');
+});
 
 test('a fleet comes online with its history, and Ctrl-C leaves nothing running', async () => {
   const owner = await addOwner();

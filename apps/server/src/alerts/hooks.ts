@@ -1,3 +1,4 @@
+import { hasSolar } from '@smart-meter/core/meter';
 import type { Db } from '../db/database';
 import type { MeterHooks } from '../meters/hooks';
 
@@ -19,5 +20,13 @@ export const alertHooks: MeterHooks = {
       .where('meterId', '=', id)
       .where('judgeAt', 'is not', null)
       .execute(),
+  /** Without solar clamps, every day would look like a low one. */
+  async replaced(tx, { id, kind }) {
+    if (hasSolar(kind)) return;
+    await tx
+      .deleteFrom('alertRules')
+      .where((rule) => rule.and({ meterId: id, kind: 'solar_below_expected' }))
+      .execute();
+  },
   membersRemoved: (tx, { id }, userIds) => forgetAlerts(tx, id, userIds),
 };

@@ -25,8 +25,8 @@ const DAYS_PER_TURN = 128;
 export interface LogBatch {
   serial: string;
   entries: readonly ReceivedEntry[];
-  /** The link has not heard of an owner, so it has not asked for the log on behalf of one. */
-  isUnowned?: boolean;
+  /** The meter for which the link asked for the log, or null for none. Another has yet to ask. */
+  askedFor?: string | null;
 }
 
 /** The span is that of the quarter-hours that were written. */
@@ -117,9 +117,10 @@ async function takeFreshEntries(tx: Db, batches: readonly LogBatch[]) {
 
   const logs = new Map<MeterRow, ReceivedEntry[]>();
   const droppedBySerial = new Map<string, DropCounts>();
-  for (const { serial, entries, isUnowned } of batches) {
+  for (const { serial, entries, askedFor } of batches) {
     const cursor = cursors.get(serial);
-    const meter = isUnowned ? undefined : meters.get(serial);
+    const present = meters.get(serial);
+    const meter = askedFor === undefined || askedFor === present?.id ? present : undefined;
     const fresh = cursor ? takeFresh(cursor, entries, meter) : [];
     if (meter && fresh.length > 0) logs.set(meter, [...(logs.get(meter) ?? []), ...fresh]);
 

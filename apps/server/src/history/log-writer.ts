@@ -29,7 +29,7 @@ export interface LogWriter {
   append(
     serial: string,
     entries: readonly ReceivedEntry[],
-    isUnowned?: boolean,
+    askedFor?: string | null,
   ): Promise<DropCounts>;
   /** Resolves when nothing is waiting to be written. */
   idle(): Promise<void>;
@@ -90,8 +90,8 @@ export function createLogWriter(context: ServerContext, listeners: LogListener[]
   });
 
   return {
-    append: (serial, entries, isUnowned) =>
-      new Promise((resolve, reject) => queue.add({ serial, entries, isUnowned, resolve, reject })),
+    append: (serial, entries, askedFor) =>
+      new Promise((resolve, reject) => queue.add({ serial, entries, askedFor, resolve, reject })),
     async idle() {
       await queue.idle();
       await Promise.all(followUps);

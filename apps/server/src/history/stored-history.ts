@@ -12,7 +12,7 @@ import {
   startedAtOf,
   unstoredQuarters,
 } from '../ledger/ledger';
-import { overlaps, QuarterSeries, type Span } from '../ledger/quarter-series';
+import { IS_SPREAD, overlaps, QuarterSeries, type Span } from '../ledger/quarter-series';
 import type { MeterRow } from '../meters/tables';
 import { editsOf } from './edits';
 import { readLayers } from './layer-rows';
@@ -39,7 +39,7 @@ export class StoredHistory {
   readonly settledUntil: number;
   /** Also true if only an earlier meter or an import has solar. */
   readonly hasSolar: boolean;
-  private readonly ledger: Ledger | undefined;
+  readonly ledger: Ledger | undefined;
   private readonly revisions: Revision[];
   private readonly layers: EditRow[];
 
@@ -82,6 +82,14 @@ export class StoredHistory {
     return this.start >= this.end;
   }
 
+  get hasImports() {
+    return this.layers.length > 0;
+  }
+
+  isErased({ start, end }: Span) {
+    return this.editsOfKind('erasure').some((each) => each.start <= start && each.end >= end);
+  }
+
   /** The first quarter-hour that the history covers from its beginning. */
   get firstWholeQuarter() {
     const measured = Math.ceil(
@@ -114,7 +122,12 @@ export class StoredHistory {
 
     const counted = await this.countedIn(span);
     const isPlain = counted.length === 0 && !this.edits.some((edit) => overlaps(edit, span));
-    if (isPlain && this.hasSolar === hasSolar(this.site.kind)) return this.measured(span, latest);
+    if (isPlain && this.hasSolar === hasSolar(this.site.kind)) {
+      const series = await this.measured(span, latest);
+      // A layer that touches a gap anywhere shapes all of it.
+      const mayCutGap = (series.flags(span.start) | series.flags(span.end - 1)) & IS_SPREAD;
+      if (!mayCutGap || !this.hasImports) return series;
+    }
 
     const reach = await this.reachOf(span);
     const layers = this.layers.filter((layer) => overlaps(layer, reach));

@@ -30,7 +30,7 @@ export interface EditRow {
   meterId: string;
   /** A `scrap` is a layer that is not yet, or no longer, part of the history. */
   kind: 'layer' | 'scrap' | 'erasure' | 'suspicion' | 'earlier_meter';
-  /** What its maker knows it by: an import's id, a finding's, or a serial. */
+  /** What its maker knows it by: an import's id, or a finding's. */
   key: string;
   start: number;
   end: number;

@@ -7,7 +7,7 @@ const FIRST_RETRY_MS = 2 * SECOND_MS;
 
 /** Stores one link's log messages in order, and acknowledges each after its commit. */
 export class LogIntake {
-  private readonly waiting: (LogMessage & { upTo: number; isUnowned: boolean })[] = [];
+  private readonly waiting: (LogMessage & { upTo: number; askedFor: string | null })[] = [];
   private failures = 0;
   /** After a failed write, a later message would carry `logAfter` past the entries that were lost. */
   private discarding = false;
@@ -16,9 +16,9 @@ export class LogIntake {
 
   take(message: LogMessage, upTo: number) {
     if (this.discarding) return;
-    const isUnowned = !this.link.feed;
+    const askedFor = this.link.feed?.meterId ?? null;
     // A meter that does not wait for its acks is held back by TCP instead of filling our memory.
-    if (this.waiting.push({ ...message, upTo, isUnowned }) > 1) this.link.ws.pause();
+    if (this.waiting.push({ ...message, upTo, askedFor }) > 1) this.link.ws.pause();
     else void this.store();
   }
 
@@ -43,7 +43,7 @@ export class LogIntake {
     const { context, logWriter } = link.services;
     try {
       for (let next = waiting[0]; next && link.isOpen; next = waiting[0]) {
-        const dropped = await logWriter.append(link.serial, next.entries, next.isUnowned);
+        const dropped = await logWriter.append(link.serial, next.entries, next.askedFor);
         waiting.shift();
         this.failures = 0;
         this.acknowledge(next.upTo, { ...next.dropped, ...dropped });

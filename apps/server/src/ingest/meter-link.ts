@@ -97,8 +97,9 @@ export class MeterLink {
   /** Brings the link in line with the database. */
   apply({ meterId, historyKey, config, pendingConfigStamp, logAfter, rules }: LinkRecord) {
     if (meterId !== this.feed?.meterId) {
-      if (this.feed) this.services.feeds.forget(this.feed.meterId);
-      this.feed = meterId === undefined ? undefined : this.services.feeds.open(meterId);
+      if (this.feed) this.services.feeds.forget(this.feed);
+      this.feed =
+        meterId === undefined ? undefined : this.services.feeds.open(meterId, this.serial);
     }
     if (historyKey !== this.historyKey) {
       this.historyKey = historyKey;

@@ -29,7 +29,10 @@ export class Feed {
    */
   private readonly values = NO_VALUES.slice();
 
-  constructor(readonly meterId: string) {}
+  constructor(
+    readonly meterId: string,
+    readonly serial: string,
+  ) {}
 
   record(at: number, reading: Reading) {
     const { values } = this;

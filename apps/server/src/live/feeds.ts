@@ -25,14 +25,16 @@ export class Feeds {
     return this.byMeter.get(meterId);
   }
 
-  open(meterId: string) {
-    const feed = this.byMeter.get(meterId) ?? new Feed(meterId);
+  /** A meter that has replaced another starts without that one's readings. */
+  open(meterId: string, serial: string) {
+    const known = this.byMeter.get(meterId);
+    const feed = known?.serial === serial ? known : new Feed(meterId, serial);
     this.byMeter.set(meterId, feed);
     return feed;
   }
 
-  forget(meterId: string) {
-    this.byMeter.delete(meterId);
+  forget(feed: Feed) {
+    if (this.byMeter.get(feed.meterId) === feed) this.byMeter.delete(feed.meterId);
   }
 
   onThisNode() {
@@ -42,7 +44,7 @@ export class Feeds {
   dropStale(now: number) {
     for (const feed of this.byMeter.values()) {
       if (now - feed.at > RECENT_SPAN_MS) feed.recent = undefined;
-      if (now - feed.at > KEEP_LAST_FRAME_MS && !feed.link) this.forget(feed.meterId);
+      if (now - feed.at > KEEP_LAST_FRAME_MS && !feed.link) this.forget(feed);
     }
   }
 

@@ -13,6 +13,10 @@ export interface MeterHooks {
   /** `createdAt` has moved to now. */
   historyRestarted?: Hook;
   zoneChanged?: Hook;
+  /** Before a site takes over the hardware of a meter that was just added, whose row then goes. */
+  replacing?(tx: Db, site: MeterRow, added: MeterRow, nowMs: number): Promise<unknown>;
+  /** The site has another serial, and maybe another kind. Nothing is known of its clamps. */
+  replaced?: Hook;
   membersRemoved?(tx: Db, meter: MeterRow, userIds: string[]): Promise<unknown>;
 }
 
@@ -24,7 +28,7 @@ declare module '../context' {
 
 export async function runHooks(
   { meterHooks }: ServerContext,
-  change: Exclude<keyof MeterHooks, 'membersRemoved'>,
+  change: Exclude<keyof MeterHooks, 'membersRemoved' | 'replacing'>,
   tx: Db,
   meter: MeterRow,
   nowMs: number,

@@ -1,3 +1,4 @@
+import { replacementSchema } from '@smart-meter/core/api/corrections';
 import { idParamsSchema as params } from '@smart-meter/core/api/fields';
 import {
   addedMeterSchema,
@@ -18,6 +19,7 @@ import { runHooks } from './hooks';
 import { columnsOfPatch } from './meter-patch';
 import { announceChange, changeMeter, reconfigureMeter, toMeter } from './meter-store';
 import { deleteMeter } from './ownership';
+import { replaceMeter } from './replacement';
 import { knownTimezoneSchema } from './timezone';
 
 const response = { 200: meterSchema };
@@ -77,6 +79,20 @@ export function registerMeterRoutes(api: Api, context: ServerContext, limits: Li
       announceChange(context, restarted);
       return toMeter(restarted, 'owner');
     },
+  );
+
+  api.post(
+    '/meters/:id/replace',
+    {
+      schema: {
+        summary: 'Put a newly added meter in this one’s place, keeping the site',
+        params,
+        body: replacementSchema,
+        response,
+      },
+    },
+    async ({ userId, params: { id }, body }) =>
+      toMeter(await replaceMeter(context, userId, id, body.withMeterId), 'owner'),
   );
 
   registerOwnershipRoutes(api, context, limits);

@@ -33,6 +33,8 @@ const OWNER: Role[] = ['owner'];
 /** May prepare what the call needs, as the owner. */
 type Prepare = (scene: Scene) => Call | Promise<Call>;
 
+const LONG_AGO = { from: '2001-01-01', to: '2001-01-02' };
+
 const body = (value: unknown) => () => ({ body: value });
 const theRule = ({ rule }: Scene) => ({ params: { id: rule.id } });
 const theImport = ({ waitingFile }: Scene) => ({ params: { importId: waitingFile.id } });
@@ -213,5 +215,27 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
   ],
   'DELETE /meters/{id}/imports/{importId}': [OWNER, theImport],
 
+  'GET /meters/{id}/corrections': [MEMBERS],
+  'POST /meters/{id}/erasures/preview': [OWNER, body(LONG_AGO)],
+  'POST /meters/{id}/erasures': [OWNER, body(LONG_AGO)],
+  'DELETE /meters/{id}/erasures/{erasureId}': [
+    OWNER,
+    async ({ user, meter }) => ({
+      params: { erasureId: (await user.post(`/meters/${meter.id}/erasures`, LONG_AGO)).body.id },
+    }),
+  ],
+  'PATCH /meters/{id}/set-aside/{stepId}': [
+    OWNER,
+    async ({ user, meter }) => ({
+      params: { stepId: (await user.get(`/meters/${meter.id}/corrections`)).body.setAside[0].id },
+      body: { counted: false },
+    }),
+  ],
+  'POST /meters/{id}/replace': [
+    OWNER,
+    async ({ server, user }) => ({
+      body: { withMeterId: (await server.addMeter({ owner: user })).id },
+    }),
+  ],
   'POST /meters/{id}/history/restart': [OWNER],
 };

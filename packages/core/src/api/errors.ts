@@ -19,6 +19,7 @@ export const ERROR_STATUS = {
   meter_reserved: 409,
   already_yours: 409,
   other_meter: 409,
+  has_history: 409,
   too_many_members: 409,
   mail_off: 409,
   email_unverified: 409,

@@ -30,7 +30,8 @@ interface MeterEvents {
   /** An attempt to connect has failed, and another will follow. */
   unreachable: [cause: Error];
   logged: [];
-  acknowledged: [upTo: number];
+  /** `dropped` counts the entries that the server left out, by reason. */
+  acknowledged: [upTo: number, dropped?: Record<string, number>];
   refused: [error: Extract<ToMeter, { type: 'error' }>];
 }
 
@@ -217,7 +218,7 @@ export class SimulatedMeter extends EventEmitter<MeterEvents> {
         });
       case 'ack':
         this.upload.resumeAfter(message.upTo);
-        return void this.emit('acknowledged', message.upTo);
+        return void this.emit('acknowledged', message.upTo, message.dropped);
       case 'error':
         return void this.emit('refused', message);
     }
