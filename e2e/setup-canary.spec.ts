@@ -58,7 +58,7 @@ const test = base.extend<{ leaksOfASetup: () => Promise<string[]> }>({
 
     await use(async () => {
       const networks = [{ name: 'Home', password: CANARIES.right }];
-      const { meter, setup } = await site.addNewMeter({ networks });
+      const { meter, setup } = await site.addNewMeter({ networks, channels: 3 });
       const wizard = wizardOn(page);
       await openApp('setup');
       await wizard.pickMeter(meter.serial);
@@ -67,8 +67,13 @@ const test = base.extend<{ leaksOfASetup: () => Promise<string[]> }>({
       await page.getByText('Wrong password').waitFor();
       await noteStorage();
       await wizard.enterPassword(CANARIES.right);
-      await wizard.button('Finish').click();
-      await wizard.reach(meter.serial);
+      await wizard.button('Check the installation').click();
+      for (const label of ['Continue', 'Continue', 'Skip the rest', 'Save the record']) {
+        await wizard.button(label).click();
+      }
+      const downloading = page.waitForEvent('download');
+      await wizard.button('Share the record').click();
+      const record = [await readFile(await (await downloading).path())];
       await noteStorage();
       expect(setup.wifi.saved?.password).toBe(CANARIES.right);
 
@@ -96,6 +101,7 @@ const test = base.extend<{ leaksOfASetup: () => Promise<string[]> }>({
         serverLog: server.logs,
         storage,
         database,
+        record,
         heap,
       });
     });

@@ -12,8 +12,9 @@ export const transport = create({ baseURL: buildConfig.serverUrl, timeout: TIMEO
 
 transport.interceptors.response.use(
   (response) => {
-    // No route answers with a page, so this one is from a Wi-Fi network's captive portal.
-    const intercepted = String(response.headers['content-type']).includes('text/html');
+    // A page that is not marked as one of our reports is from a Wi-Fi network's captive portal.
+    const { 'content-type': type, 'content-disposition': disposition } = response.headers;
+    const intercepted = String(type).includes('text/html') && !disposition;
     reportServerReachable(!intercepted);
     if (intercepted) throw new RequestFailure('unreachable');
     return response;

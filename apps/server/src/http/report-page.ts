@@ -85,7 +85,10 @@ export function sendReport(reply: FastifyReply, { title, subtitle, conclusion, s
         </main>
       </body>
     </html>`;
+  // The app tells a report from a captive portal's page by its disposition.
   return reply
+    .header('content-disposition', 'inline')
+    .header('access-control-expose-headers', 'content-disposition')
     .type('text/html; charset=utf-8')
     .header('content-security-policy', POLICY)
     .send(page.text);
