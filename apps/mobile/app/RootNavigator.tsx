@@ -24,8 +24,10 @@ import { InstallerSettingsPage } from './meter/InstallerSettingsPage';
 import { MeterSettingsPage } from './meter/MeterSettingsPage';
 import { MeterSetupPage } from './meter/MeterSetupPage';
 import { PhasePage } from './meter/PhasePage';
+import { SharingPage } from './meter/SharingPage';
 import { StatisticsPage } from './meter/StatisticsPage';
 import { TariffPage } from './meter/TariffPage';
+import { screenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -43,7 +45,7 @@ export function RootNavigator() {
       {signedIn && <LiveConnection />}
       {/* From iOS 26 a swipe anywhere goes back, and would take over a finger on a chart. */}
       <Stack.Navigator
-        screenLayout={coveredScreens.screenLayout}
+        screenLayout={screenLayout}
         screenOptions={{
           headerShown: false,
           fullScreenGestureEnabled: false,
@@ -68,6 +70,7 @@ export function RootNavigator() {
             <Stack.Screen name="CommissioningRecord" component={CommissioningRecordPage} />
             <Stack.Screen name="InstallerSettings" component={InstallerSettingsPage} />
             <Stack.Screen name="Import" component={ImportPage} />
+            <Stack.Screen name="Sharing" component={SharingPage} />
             <Stack.Screen name="Setup" component={MeterSetupPage} />
           </>
         ) : (

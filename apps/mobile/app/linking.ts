@@ -30,6 +30,7 @@ export const linking: LinkingOptions<StackParams> = {
       CommissioningRecord: 'meters/:meterId/record',
       InstallerSettings: 'meters/:meterId/installer',
       Import: 'meters/:meterId/import',
+      Sharing: 'meters/:meterId/sharing',
       MeterSettings: 'meters/:meterId/settings',
     },
   },

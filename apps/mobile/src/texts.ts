@@ -16,6 +16,7 @@ import { metersTexts } from '@/features/meters/texts';
 import { pricesTexts } from '@/features/prices/texts';
 import { phaseHistoryTexts } from '@/features/phase-history/texts';
 import { setupTexts } from '@/features/setup/texts';
+import { sharingTexts } from '@/features/sharing/texts';
 import { statisticsTexts } from '@/features/statistics/texts';
 import { tariffsTexts } from '@/features/tariffs/texts';
 import { wiringTexts } from '@/features/wiring/texts';
@@ -43,6 +44,7 @@ const english = {
   prices: pricesTexts,
   phaseHistory: phaseHistoryTexts,
   setup: setupTexts,
+  sharing: sharingTexts,
   statistics: statisticsTexts,
   tariffs: tariffsTexts,
   whatIf: whatIfTexts,

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { AccessCard } from '@/features/account/components/AccessCard';
 import { CloseAccountCard } from '@/features/account/components/CloseAccountCard';
+import { MailCard } from '@/features/account/components/MailCard';
 import { ProfileCard } from '@/features/account/components/ProfileCard';
 import { useMe } from '@/features/account/hooks/useMe';
 import { AppText } from '@/shared/components/AppText';
@@ -15,6 +16,7 @@ export function AccountPage() {
   return (
     <Page tab title={t('title')} subtitle={user?.email} onRefresh={refetch}>
       {user && <ProfileCard user={user} />}
+      {user?.mailEnabled && <MailCard user={user} />}
       {!user &&
         (error ? (
           <ErrorState error={error} onRetry={refetch} />

@@ -5,6 +5,7 @@ import { MeterList } from '@/features/meter-list/components/MeterList';
 import { RedeemCodeSheet } from '@/features/meters/components/RedeemCodeSheet';
 import { useMeters } from '@/features/meters/hooks/useMeters';
 import { LeftSetupNotice } from '@/features/setup';
+import { HandoverNotices } from '@/features/sharing';
 import { space } from '@/lib/theme';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -35,6 +36,7 @@ export function MeterListPage() {
         }
       >
         {!meters?.length && <LeftSetupNotice />}
+        {!meters?.length && <HandoverNotices />}
         {!meters ? (
           error ? (
             <ErrorState error={error} onRetry={refetch} />
@@ -45,7 +47,12 @@ export function MeterListPage() {
           <MeterList
             meters={meters}
             onRefresh={refetch}
-            notice={<LeftSetupNotice style={{ marginBottom: space.md }} />}
+            notice={
+              <>
+                <LeftSetupNotice style={{ marginBottom: space.md }} />
+                <HandoverNotices style={{ marginBottom: space.md }} />
+              </>
+            }
           />
         ) : (
           <EmptyState

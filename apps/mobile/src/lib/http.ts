@@ -23,7 +23,7 @@ async function write<Body>(config: Request) {
   const { method, url, params, data } = config;
   const key = idempotencyKeyFor(url, [method, params, identityOf(data)]);
   try {
-    const headers = { ...config.headers, 'Idempotency-Key': key };
+    const headers = { 'Idempotency-Key': key, ...config.headers };
     const response = await transport.request<Body>({ ...config, headers });
     markAnswered(url);
     return response;

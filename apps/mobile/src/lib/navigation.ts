@@ -21,6 +21,7 @@ export type StackParams = {
   WhatIf: { meterId: string };
   OtherPlan: { meterId: string };
   MeterSettings: { meterId: string };
+  Sharing: { meterId: string };
   Import: { meterId: string };
   Health: { meterId: string };
   Solar: { meterId: string };

@@ -4,6 +4,7 @@ export const queryKeys = {
   me: ['me'],
   meters: ['meters'],
   leftJoin: ['leftJoin'],
+  handovers: ['handovers'],
   alertRules: ['alertRules'],
   alertEvents: ['alertEvents'],
   notificationPermission: ['notificationPermission'],

@@ -55,6 +55,7 @@ export async function beginSession(tokens: Tokens) {
   await clearPhoneData();
   await AsyncStorage.setItem(SIGNED_IN_MARK, 'true');
   await refreshTokenVault.write(tokens.refresh_token);
+  useAuthStore.setState({ deletion: null });
   holdAccessToken(tokens.access_token);
 }
 

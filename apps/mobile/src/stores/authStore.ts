@@ -8,6 +8,8 @@ interface AuthState {
   renewAt: number;
   /** The server ended the last session, not the user. */
   revoked: boolean;
+  /** What is known of the account's deletion, if the user asked for one. */
+  deletion: 'unconfirmed' | 'done' | null;
 }
 
 export const useAuthStore = create<AuthState>(() => ({
@@ -15,4 +17,5 @@ export const useAuthStore = create<AuthState>(() => ({
   accessToken: null,
   renewAt: 0,
   revoked: false,
+  deletion: null,
 }));

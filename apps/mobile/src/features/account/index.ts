@@ -1,1 +1,1 @@
-export { useMe } from './hooks/useMe';
+export { meQuery, useMe } from './hooks/useMe';

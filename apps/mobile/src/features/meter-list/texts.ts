@@ -1,12 +1,12 @@
 export const meterListTexts = {
   title: 'Meters',
   add: 'Add a meter',
-  redeem: 'Redeem a transfer code',
+  redeem: 'Enter a code',
   empty: {
     title: 'No meters yet',
     message: 'Stand near your meter and add it over Bluetooth to see its power live.',
     add: 'Add meter',
-    redeem: 'I have a transfer code',
+    redeem: 'I have a code',
   },
   search: 'Search meters',
   filter: { label: 'Show', all: 'All ({{total}})', offline: 'Offline ({{total}})' },

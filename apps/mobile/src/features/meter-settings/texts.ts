@@ -18,25 +18,6 @@ export const meterSettingsTexts = {
     firmware: 'Firmware',
     timeZone: 'Time zone',
   },
-  transfer: {
-    title: 'Hand over',
-    subtitle: 'Give this meter to another account',
-    question: 'Hand over this meter',
-    keeps:
-      'The new owner gets the meter with its name, tariff and all of its history. You lose access, and your alerts for it end.',
-    privacy: 'To keep the history private, delete the meter instead and let them add it.',
-    create: 'Generate transfer code',
-    replace: 'Generate a new code',
-    voids: 'A new code cancels any earlier one.',
-    expiry: 'Works once, until {{moment}}.',
-    howTo: 'The new owner enters it in their own meter list, from anywhere.',
-    copy: 'Copy',
-    copied: 'Copied',
-    share: 'Share',
-    shareFailed: 'Sharing is not available here. Copy the code instead.',
-    shared:
-      'Transfer code {{code}} for the meter “{{name}}” ({{serial}}). Enter it in the Smart Meter app before {{moment}}.',
-  },
   restart: {
     title: 'Restart history',
     subtitle: 'After fixing a clamp that was reversed',
@@ -50,7 +31,7 @@ export const meterSettingsTexts = {
     title: 'Delete meter',
     question: 'Delete “{{name}}”?',
     message:
-      'Its tariff and alerts are removed, and anyone with the meter can add it. Its history is kept for 30 days, only for you, in case you add it again.',
+      'Its tariff, alerts and sharing are removed, and anyone with the meter can add it. Its history is kept for 30 days, only for you, in case you add it again.',
     confirm: 'Delete',
   },
 } as const;

@@ -6,16 +6,22 @@ export const metersTexts = {
     choose: 'Choose a zone',
   },
   redeem: {
-    title: 'Take over a meter',
+    title: 'Enter a code',
     intro:
-      'Enter the code from the installer or the previous owner. The meter comes with its name, tariff and history.',
-    label: 'Transfer code',
-    submit: 'Take over',
-    malformed: 'A transfer code has {{length}} letters and digits.',
+      'An invite code shares someone’s meter with you. A transfer code makes it yours, with its tariff and history.',
+    anyCode: { label: 'Invite or transfer code', submit: 'Redeem code' },
+    transferCode: { label: 'Transfer code', submit: 'Take over' },
+    malformed: 'A code has {{length}} letters and digits.',
+    done: {
+      owner: '“{{name}}” is now yours',
+      viewer: 'You joined “{{name}}” as a viewer',
+      installer: 'You joined “{{name}}” as its installer',
+    },
     refused: {
       invalid_code: 'This code is wrong, used or expired. Check it, or ask for a new one.',
       other_meter: 'This code is for another meter.',
-      already_yours: 'This meter is yours already. Give the code to its new owner.',
+      already_yours: 'You have this meter already. The code is unused, so pass it on.',
+      too_many_members: 'This meter is shared with as many people as it can be. Ask its owner.',
     },
   },
 } as const;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/shared/components/Banner';
 import { Card } from '@/shared/components/Card';
 import { ConfirmRow } from '@/shared/components/ConfirmRow';
 import { ListRow } from '@/shared/components/ListRow';
@@ -10,23 +9,11 @@ import { PasswordSheet } from './PasswordSheet';
 export function AccessCard() {
   const { t } = useTranslation('account');
   const signOut = useSignOut();
-  const [password, setPassword] = useState<'kept' | 'editing' | 'changed'>('kept');
+  const [changing, setChanging] = useState(false);
   return (
     <Card>
-      <ListRow
-        icon="key-outline"
-        title={t('password.title')}
-        onPress={() => setPassword('editing')}
-      />
-      {password === 'changed' && (
-        <Banner tone="good" message={t('password.changed')} onDismiss={() => setPassword('kept')} />
-      )}
-      {password === 'editing' && (
-        <PasswordSheet
-          onChanged={() => setPassword('changed')}
-          onClose={() => setPassword('kept')}
-        />
-      )}
+      <ListRow icon="key-outline" title={t('password.title')} onPress={() => setChanging(true)} />
+      {changing && <PasswordSheet onClose={() => setChanging(false)} />}
       <ConfirmRow
         icon="log-out-outline"
         title={t('signOut.title')}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/components/Card';
 import { ConfirmRow } from '@/shared/components/ConfirmRow';
-import { useCloseAccount } from '../hooks/useCloseAccount';
+import { useWrite } from '@/shared/hooks/useWrite';
+import { closeAccount } from '../services/closeAccount';
 
 export function CloseAccountCard() {
   const { t } = useTranslation('account');
-  const closeAccount = useCloseAccount();
+  const close = useWrite({ mutationFn: closeAccount });
   return (
     <Card>
       <ConfirmRow
@@ -15,7 +16,7 @@ export function CloseAccountCard() {
         question={t('remove.question')}
         message={t('remove.message')}
         confirmLabel={t('remove.confirm')}
-        action={closeAccount}
+        action={close}
       />
     </Card>
   );

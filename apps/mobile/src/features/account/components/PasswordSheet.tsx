@@ -6,37 +6,31 @@ import {
   PASSWORD_MIN_LENGTH,
   passwordChangeSchema,
 } from '@smart-meter/core/api/account';
-import { hasCode } from '@/lib/failure';
 import { Button } from '@/shared/components/Button';
 import { FailureBanner } from '@/shared/components/FailureBanner';
 import { FormTextField } from '@/shared/components/FormTextField';
+import { NoteLine } from '@/shared/components/NoteLine';
 import { Sheet } from '@/shared/components/Sheet';
-import { usePasswordChange } from '../hooks/usePasswordChange';
+import { useWrite } from '@/shared/hooks/useWrite';
+import { meService } from '../services/me.service';
 
 const lengths = { min: PASSWORD_MIN_LENGTH, max: PASSWORD_MAX_LENGTH };
 
-export function PasswordSheet({
-  onChanged,
-  onClose,
-}: {
-  onChanged: () => void;
-  onClose: () => void;
-}) {
+export function PasswordSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('account');
-  const change = usePasswordChange();
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const submit = handleSubmit((passwords) =>
-    change.mutate(passwords, {
-      onSuccess: onChanged,
-      onError: (error) => {
-        if (!hasCode(error, 'wrong_password')) return;
-        setError('currentPassword', { type: 'server', message: t('password.currentWrong') });
-      },
-    }),
-  );
+  const { control, handleSubmit, setFocus, formState } = form;
+  const change = useWrite({
+    mutationFn: meService.changePassword,
+    onSuccess: onClose,
+    saved: t('password.changed'),
+    form,
+    refusals: { wrong_password: ['currentPassword', t('password.currentWrong')] },
+  });
+  const submit = handleSubmit((passwords) => change.mutate(passwords));
 
   return (
     <Sheet visible title={t('password.title')} dirty={formState.isDirty} onClose={onClose}>
@@ -61,7 +55,8 @@ export function PasswordSheet({
         enterKeyHint="done"
         onSubmitEditing={() => submit()}
       />
-      {!hasCode(change.error, 'wrong_password') && <FailureBanner error={change.error} />}
+      <NoteLine icon="information-circle-outline" text={t('password.voids')} />
+      <FailureBanner error={change.failure} />
       <Button label={t('password.submit')} loading={change.isPending} onPress={submit} />
     </Sheet>
   );

@@ -11,7 +11,7 @@ import { describeFailure } from '@/lib/failure';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
 import { TextEditSheet } from '@/shared/components/TextEditSheet';
-import { useUpdateMe } from '../hooks/useUpdateMe';
+import { useUpdateMe } from '../hooks/useMe';
 
 const nameOrNothing = z.union([z.string().trim().length(0), displayNameSchema]);
 

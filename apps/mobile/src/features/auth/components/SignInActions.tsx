@@ -10,6 +10,7 @@ import { useSignIn } from '../hooks/useSignIn';
 export function SignInActions() {
   const { t } = useTranslation(['auth', 'common']);
   const revoked = useAuthStore((state) => state.revoked);
+  const deletion = useAuthStore((state) => state.deletion);
   const { mutate, error, isPending, variables } = useSignIn();
   return (
     <View style={styles.actions}>
@@ -21,7 +22,10 @@ export function SignInActions() {
           action={{ label: t('common:retry'), onPress: () => mutate(variables) }}
         />
       )}
-      {revoked && !error && <Banner tone="info" message={t('revoked')} />}
+      {deletion && !error && (
+        <Banner tone={deletion === 'done' ? 'good' : 'info'} message={t(`deletion.${deletion}`)} />
+      )}
+      {revoked && !deletion && !error && <Banner tone="info" message={t('revoked')} />}
       <Button label={t('signIn')} loading={isPending} onPress={() => mutate('sign-in')} />
       <Button
         variant="plain"

@@ -1,29 +1,29 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { useDeleteMeter } from '@/features/meters/hooks/useDeleteMeter';
 import { useRestartHistory } from '@/features/meters/hooks/useRestartHistory';
+import { HandOverRow, LeaveRow, SharingRow } from '@/features/sharing';
 import { formatMoment } from '@/lib/locale';
 import { Banner } from '@/shared/components/Banner';
 import { Card } from '@/shared/components/Card';
 import { ConfirmRow } from '@/shared/components/ConfirmRow';
-import { ListRow } from '@/shared/components/ListRow';
-import { TransferSheet } from './TransferSheet';
 
 export function OwnershipCard({ meter, onDeleted }: { meter: Meter; onDeleted: () => void }) {
   const { t } = useTranslation('meterSettings');
-  const [handingOver, setHandingOver] = useState(false);
   const restart = useRestartHistory(meter.id);
   const remove = useDeleteMeter(meter.id, onDeleted);
+  if (meter.role !== 'owner') {
+    return (
+      <Card>
+        <SharingRow meter={meter} />
+        <LeaveRow meter={meter} onLeft={onDeleted} />
+      </Card>
+    );
+  }
   return (
     <Card>
-      <ListRow
-        icon="swap-horizontal"
-        title={t('transfer.title')}
-        subtitle={t('transfer.subtitle')}
-        onPress={() => setHandingOver(true)}
-      />
-      <TransferSheet meter={meter} visible={handingOver} onClose={() => setHandingOver(false)} />
+      <SharingRow meter={meter} />
+      <HandOverRow meter={meter} />
       <ConfirmRow
         danger
         icon="refresh"

@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { CODE_LENGTH, redeemSchema } from '@smart-meter/core/api/sharing';
-import { hasCode } from '@/lib/failure';
 import { space } from '@/lib/theme';
 import { Button } from '@/shared/components/Button';
 import { FailureBanner } from '@/shared/components/FailureBanner';
 import { FormTextField } from '@/shared/components/FormTextField';
-import { useRedeemCode } from '../hooks/useRedeemCode';
+import { useWrite } from '@/shared/hooks/useWrite';
+import { showToast } from '@/stores/toastStore';
+import { rememberMeter } from '../services/meterCache';
+import { metersService } from '../services/meters.service';
 
-const REFUSALS = ['invalid_code', 'other_meter', 'already_yours'] as const;
-const refusalOf = (error: unknown) => REFUSALS.find((code) => hasCode(error, code));
+const REFUSALS = ['invalid_code', 'other_meter', 'already_yours', 'too_many_members'] as const;
 
 interface Props {
-  /** Accepts only a code for this meter. */
+  /** Accepts only a transfer code for this meter. */
   serial?: string;
   onRedeemed: (meter: Meter) => void;
   onTyped?: (code: string) => void;
@@ -23,31 +24,29 @@ interface Props {
 
 export function RedeemCodeForm({ serial, onRedeemed, onTyped }: Props) {
   const { t } = useTranslation('meters');
-  const redeem = useRedeemCode();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(redeemSchema),
-    defaultValues: { code: '' },
-  });
-  const submit = handleSubmit(({ code }) =>
-    redeem.mutate(
-      { code, serial },
-      {
-        onSuccess: (meter) => onRedeemed(meter),
-        onError: (error) => {
-          const refusal = refusalOf(error);
-          if (refusal)
-            setError('code', { type: 'server', message: t(`redeem.refused.${refusal}`) });
-        },
-      },
+  const form = useForm({ resolver: zodResolver(redeemSchema), defaultValues: { code: '' } });
+  const redeem = useWrite({
+    mutationFn: metersService.redeem,
+    onSuccess(meter) {
+      rememberMeter(meter);
+      showToast(t(`redeem.done.${meter.role}`, { name: meter.name }));
+    },
+    form,
+    refusals: Object.fromEntries(
+      REFUSALS.map((code) => [code, ['code', t(`redeem.refused.${code}`)] as const]),
     ),
+  });
+  const submit = form.handleSubmit(({ code }) =>
+    redeem.mutate({ code, serial }, { onSuccess: (meter) => onRedeemed(meter) }),
   );
+  const kind = serial ? 'transferCode' : 'anyCode';
 
   return (
     <View style={styles.form}>
       <FormTextField
-        control={control}
+        control={form.control}
         name="code"
-        label={t('redeem.label')}
+        label={t(`redeem.${kind}.label`)}
         invalidText={t('redeem.malformed', { length: CODE_LENGTH })}
         onChangeText={onTyped}
         autoCapitalize="characters"
@@ -56,8 +55,8 @@ export function RedeemCodeForm({ serial, onRedeemed, onTyped }: Props) {
         enterKeyHint="done"
         onSubmitEditing={() => submit()}
       />
-      {!refusalOf(redeem.error) && <FailureBanner error={redeem.error} />}
-      <Button label={t('redeem.submit')} loading={redeem.isPending} onPress={submit} />
+      <FailureBanner error={redeem.failure} />
+      <Button label={t(`redeem.${kind}.submit`)} loading={redeem.isPending} onPress={submit} />
     </View>
   );
 }

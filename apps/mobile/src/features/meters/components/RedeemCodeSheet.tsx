@@ -20,7 +20,8 @@ export function RedeemCodeSheet({ visible, onClose }: { visible: boolean; onClos
         onTyped={(code) => setTyped(code !== '')}
         onRedeemed={(meter) => {
           close();
-          navigation.navigate('Tariff', { meterId: meter.id, confirm: true });
+          if (meter.role !== 'owner') navigation.navigate('Dashboard', { meterId: meter.id });
+          else navigation.navigate('Tariff', { meterId: meter.id, confirm: true });
         }}
       />
     </Sheet>

@@ -10,6 +10,7 @@ export const metersQuery = queryOptions({
   queryFn: async ({ signal }) => {
     const meters = await metersService.list(signal);
     const owned = new Set(meters.map(({ id }) => id));
+    meters.forEach(dropIfRoleChanged);
     for (const id of cachedMeterIds()) if (!owned.has(id)) dropMeterData(id);
     return meters;
   },
@@ -24,7 +25,7 @@ function listedMeter(meterId: string) {
 export const meterQuery = (meterId: string) =>
   queryOptions({
     queryKey: queryKeys.ofMeter(meterId, 'record'),
-    queryFn: () => metersService.get(meterId),
+    queryFn: () => metersService.get(meterId).then(dropIfRoleChanged),
     initialData: () => listedMeter(meterId).meter,
     initialDataUpdatedAt: () => listedMeter(meterId).atMs,
   });
@@ -57,6 +58,20 @@ function dropMeterData(meterId: string) {
   }
 }
 
+/** An owner who stays as installer keeps the meter, and must not keep its prices. */
+function dropIfRoleChanged(meter: Meter) {
+  const recordKey = queryKeys.ofMeter(meter.id, 'record');
+  const known = queryClient.getQueryData<Meter>(recordKey);
+  if (known && known.role !== meter.role) {
+    queryClient.setQueryData(recordKey, meter);
+    void queryClient.resetQueries({
+      queryKey: queryKeys.meter(meter.id),
+      predicate: ({ queryKey }) => !queryKey.includes('record'),
+    });
+  }
+  return meter;
+}
+
 function editList(edit: (meters: Meter[]) => Meter[]) {
   queryClient.setQueryData(metersQuery.queryKey, (meters) => meters && edit(meters));
   // An answer that is on its way may be older than this edit.
@@ -65,7 +80,7 @@ function editList(edit: (meters: Meter[]) => Meter[]) {
 
 /** Takes in a new or changed meter. */
 export function rememberMeter(meter: Meter) {
-  queryClient.setQueryData(meterQuery(meter.id).queryKey, meter);
+  queryClient.setQueryData(meterQuery(meter.id).queryKey, dropIfRoleChanged(meter));
   editList((meters) =>
     meters.some(({ id }) => id === meter.id)
       ? meters.map((listed) => (listed.id === meter.id ? meter : listed))

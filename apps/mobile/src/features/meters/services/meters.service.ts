@@ -1,5 +1,5 @@
 import type { Meter, MeterPatch } from '@smart-meter/core/api/meters';
-import type { IssuedCode, Redeem } from '@smart-meter/core/api/sharing';
+import type { Redeem } from '@smart-meter/core/api/sharing';
 import { http } from '@/lib/http';
 import { routes } from '@/lib/routes';
 
@@ -11,6 +11,8 @@ export const metersService = {
   remove: async (id: string) => void (await http.delete(routes.meter(id))),
   restartHistory: async (id: string) =>
     (await http.post<Meter>(routes.restartHistory(id), {})).data,
-  createTransfer: async (id: string) => (await http.post<IssuedCode>(routes.transfer(id), {})).data,
-  redeem: async (request: Redeem) => (await http.post<Meter>(routes.redeem, request)).data,
+  /** At a meter, only a transfer code for that meter will do. */
+  redeem: async (request: Redeem) =>
+    (await http.post<Meter>(request.serial ? routes.redeemTransfer : routes.redeemAnyCode, request))
+      .data,
 };

@@ -10,13 +10,19 @@ import { AppText } from '@/shared/components/AppText';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 
-export function TransferCode({ meter, transfer }: { meter: Meter; transfer: IssuedCode }) {
-  const { t } = useTranslation('meterSettings');
+interface Props {
+  kind: 'invite' | 'transfer';
+  meter: Meter;
+  issued: IssuedCode;
+}
+
+export function CodeTicket({ kind, meter, issued }: Props) {
+  const { t } = useTranslation('sharing');
   const styles = useStyles();
   const [outcome, setOutcome] = useState<'copied' | 'shareFailed' | null>(null);
-  const code = `${transfer.code.slice(0, 4)}-${transfer.code.slice(4)}`;
-  const moment = formatMoment(transfer.expiresAt);
-  const message = t('transfer.shared', { code, moment, name: meter.name, serial: meter.serial });
+  const code = `${issued.code.slice(0, 4)}-${issued.code.slice(4)}`;
+  const moment = formatMoment(issued.expiresAt);
+  const message = t(`${kind}.shared`, { code, moment, name: meter.name, serial: meter.serial });
 
   const copy = async () => setOutcome((await Clipboard.setStringAsync(code)) ? 'copied' : null);
   const share = () =>
@@ -31,26 +37,26 @@ export function TransferCode({ meter, transfer }: { meter: Meter; transfer: Issu
         <AppText variant="label" color="muted" center>
           {meter.name === meter.serial ? meter.serial : `${meter.name} · ${meter.serial}`}
         </AppText>
-        <AppText selectable testID="transfer-code" variant="display" center style={styles.code}>
+        <AppText selectable testID={`${kind}-code`} variant="display" center style={styles.code}>
           {code}
         </AppText>
         <AppText variant="caption" color="muted" center>
-          {t('transfer.expiry', { moment })}
+          {t('code.expiry', { moment })}
         </AppText>
       </View>
-      <AppText color="muted">{t('transfer.howTo')}</AppText>
-      {outcome === 'shareFailed' && <Banner tone="warning" message={t('transfer.shareFailed')} />}
+      <AppText color="muted">{t('code.howTo')}</AppText>
+      {outcome === 'shareFailed' && <Banner tone="warning" message={t('code.shareFailed')} />}
       <View style={styles.buttons}>
         <Button
           variant="secondary"
           icon={outcome === 'copied' ? 'checkmark' : 'copy-outline'}
-          label={t(outcome === 'copied' ? 'transfer.copied' : 'transfer.copy')}
+          label={t(outcome === 'copied' ? 'code.copied' : 'code.copy')}
           onPress={copy}
           style={styles.button}
         />
         <Button
           icon="share-outline"
-          label={t('transfer.share')}
+          label={t('code.share')}
           onPress={share}
           style={styles.button}
         />

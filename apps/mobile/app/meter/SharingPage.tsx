@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { may } from '@smart-meter/core/roles';
+import { useMeter } from '@/features/meters/hooks/useMeter';
+import { HandoverNotices } from '@/features/sharing';
+import { InviteCard } from '@/features/sharing/components/InviteCard';
+import { MembersCard } from '@/features/sharing/components/MembersCard';
+import { useMembers } from '@/features/sharing/hooks/useMembers';
+import type { PageProps } from '@/lib/navigation';
+import { Page } from '@/shared/components/Page';
+import { PendingPage } from '@/shared/components/PendingPage';
+
+export function SharingPage({ route }: PageProps<'Sharing'>) {
+  const { t } = useTranslation('sharing');
+  const meter = useMeter(route.params.meterId);
+  const members = useMembers(route.params.meterId);
+  if (!meter.data || !members.data) {
+    return <PendingPage title={t('title')} queries={[meter, members]} />;
+  }
+  return (
+    <Page title={t('title')} subtitle={meter.data.name} onRefresh={members.refetch}>
+      <HandoverNotices meterId={meter.data.id} />
+      <MembersCard meter={meter.data} members={members.data} />
+      {may(meter.data.role, 'manage') && <InviteCard meter={meter.data} />}
+    </Page>
+  );
+}

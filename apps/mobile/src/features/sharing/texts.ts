@@ -1,0 +1,105 @@
+export const sharingTexts = {
+  title: 'Sharing',
+  row: {
+    owner: 'Let family or an installer see this meter',
+    with_one: 'Shared with {{count}} person',
+    with_other: 'Shared with {{count}} people',
+    viewer: 'Shared with you as a viewer',
+    installer: 'Shared with you as an installer',
+  },
+  roles: { owner: 'Owner', viewer: 'Viewer', installer: 'Installer' },
+  rights: {
+    viewer: 'Sees everything, prices and savings too. Changes only their own alerts.',
+    installer:
+      'Sees power, energy, phases and health, but no price, cost or savings. Changes the clamps, the site’s details, the Wi-Fi and their own alerts.',
+  },
+  ownRights: {
+    viewer: 'You see everything and set your own alerts. Only the owner can change the meter.',
+    installer:
+      'You can change the clamps, the site’s details and the Wi-Fi, and set your own alerts. Prices, costs and savings stay with the household.',
+  },
+  members: {
+    title: 'Who has this meter',
+    you: '{{name}} (you)',
+    remove: 'Remove',
+    removeLabel: 'Remove {{name}}',
+    question: 'Remove {{name}}?',
+    message: 'They lose this meter at once, and their alerts for it. You can invite them again.',
+    removed: '{{name}} was removed',
+  },
+  leave: {
+    title: 'Leave this meter',
+    question: 'Leave “{{name}}”?',
+    message: 'It goes from your list, with your alerts for it. Its owner can invite you again.',
+    confirm: 'Leave',
+    done: 'You left “{{name}}”',
+  },
+  invite: {
+    title: 'Invite',
+    viewer: 'Invite a viewer',
+    installer: 'Invite an installer',
+    hints: { viewer: 'A partner, family or a colleague', installer: 'For support, without prices' },
+    create: 'Generate invite code',
+    shared:
+      'Invite code {{code}} for the meter “{{name}}”. Enter it in the Smart Meter app before {{moment}}.',
+  },
+  transfer: {
+    title: 'Hand over',
+    subtitle: 'Give this meter to another account',
+    question: 'Hand over this meter',
+    keeps:
+      'The new owner gets the meter with its name, settings, tariff and all of its history. You lose it, and so does everyone you share it with.',
+    privacy: 'To keep the history private, delete the meter instead and let them add it.',
+    includeCosts: 'Pass on the system cost',
+    includeCostsHint: 'With your earlier savings. Otherwise both are erased.',
+    stayAsInstaller: 'Ask to stay as installer',
+    stayAsInstallerHint: 'The new owner decides. You would see no prices.',
+    terms: {
+      withCosts: 'The system cost and earlier savings are passed on.',
+      withoutCosts: 'No system cost or earlier savings are passed on.',
+      staying: 'You ask to stay as installer.',
+    },
+    create: 'Generate transfer code',
+    shared:
+      'Transfer code {{code}} for the meter “{{name}}” ({{serial}}). Enter it in the Smart Meter app before {{moment}}.',
+  },
+  code: {
+    outstanding: 'A code is outstanding until {{moment}}',
+    unseen: 'Codes are not stored, so this phone cannot show it. A new one cancels it.',
+    ended: 'The last code no longer works: it was used, replaced or has expired.',
+    expiry: 'Works once, until {{moment}}.',
+    howTo: 'They enter it in their own meter list, from anywhere.',
+    replace: 'Generate a new code',
+    withdraw: 'Withdraw the code',
+    withdrawn: 'The code was withdrawn',
+    copy: 'Copy',
+    copied: 'Copied',
+    share: 'Share',
+    shareFailed: 'Sharing is not available here. Copy the code instead.',
+  },
+  handover: {
+    title: 'Handed over',
+    given: '“{{meter}}” now belongs to {{person}}.',
+    requests: {
+      pending: 'They are asked whether you stay as installer.',
+      accepted: 'They kept you as its installer.',
+      declined: 'They did not keep you as its installer.',
+    },
+    asks: 'Keep your installer?',
+    request:
+      '{{person}} handed “{{meter}}” to you, and asks to stay as its installer: to see power and health and to fix the clamps, but never prices or savings.',
+    allow: 'Allow',
+    decline: 'Decline',
+    allowed: 'They stay as installer. You can remove them under Sharing.',
+    declined: 'Only you have this meter',
+    more_one: '{{count}} more handover',
+    more_other: '{{count}} more handovers',
+  },
+  gate: {
+    title: 'Meter',
+    gone: 'This meter is no longer in your account',
+    goneWhy: 'It was deleted or handed over, or is no longer shared with you.',
+    toList: 'Back to your meters',
+    closed: 'This is not shared with you',
+  },
+} as const;
