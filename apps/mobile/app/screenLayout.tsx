@@ -12,6 +12,7 @@ const NEEDS: Partial<Record<keyof StackParams, Permission>> = {
   WhatIf: 'viewMoney',
   OtherPlan: 'viewMoney',
   InstallerSettings: 'install',
+  Commissioning: 'install',
   Import: 'manage',
 };
 
