@@ -19,7 +19,6 @@ import { setupTexts } from '@/features/setup/texts';
 import { sharingTexts } from '@/features/sharing/texts';
 import { statisticsTexts } from '@/features/statistics/texts';
 import { tariffsTexts } from '@/features/tariffs/texts';
-import { wiringTexts } from '@/features/wiring/texts';
 import { whatIfTexts } from '@/features/what-if/texts';
 import { i18n } from '@/lib/i18n';
 import { commonTexts } from '@/lib/texts';
@@ -48,7 +47,6 @@ const english = {
   statistics: statisticsTexts,
   tariffs: tariffsTexts,
   whatIf: whatIfTexts,
-  wiring: wiringTexts,
 };
 
 declare module 'i18next' {

@@ -1,9 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
+import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
+import { radius, TAP_SIZE, themedStyles } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
+
+const WIDENING = {
+  transitionProperty: ['minWidth', 'backgroundColor'],
+  transitionDuration: 220,
+  transitionTimingFunction: 'ease-out',
+} satisfies CSSStyle;
 
 interface Props {
   icon: 'flash' | 'notifications' | 'person';
@@ -16,23 +23,25 @@ interface Props {
 export function TabPill({ icon, label, selected, unread, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const reducedMotion = useReducedMotion();
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
       aria-label={unread ? t('tabs.unread', { tab: label }) : label}
       onPress={onPress}
-      style={[styles.pill, selected && styles.selected]}
     >
-      <View>
-        <Icon name={selected ? icon : `${icon}-outline`} color={selected ? 'onInk' : 'muted'} />
-        {unread && <View testID="unread-dot" style={styles.dot} />}
-      </View>
-      {selected && (
-        <AppText variant="label" color="onInk">
-          {label}
-        </AppText>
-      )}
+      <Animated.View style={[styles.pill, selected && styles.selected, !reducedMotion && WIDENING]}>
+        <View>
+          <Icon name={selected ? icon : `${icon}-outline`} color={selected ? 'onInk' : 'muted'} />
+          {unread && <View testID="unread-dot" style={styles.dot} />}
+        </View>
+        {selected && (
+          <AppText variant="label" color="onInk">
+            {label}
+          </AppText>
+        )}
+      </Animated.View>
     </Touchable>
   );
 }
@@ -41,13 +50,14 @@ const useStyles = themedStyles((colors) => ({
   pill: {
     height: TAP_SIZE,
     minWidth: 56,
+    backgroundColor: colors.card,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     borderRadius: radius.pill,
   },
-  selected: { minWidth: 116, paddingHorizontal: space.lg, backgroundColor: colors.ink },
+  selected: { minWidth: 116, backgroundColor: colors.ink },
   dot: {
     position: 'absolute',
     top: -1,

@@ -21,7 +21,7 @@ export function DashboardPage({ route }: PageProps<'Dashboard'>) {
     <Page
       title={meter.name}
       subtitle={t(`common:kinds.${meter.kind}`)}
-      footer={<MeterLinks meterId={meter.id} />}
+      footer={<MeterLinks meter={meter} />}
     >
       <LiveOverview key={meter.id} meter={meter} />
     </Page>

@@ -33,12 +33,12 @@ function findCalendarLocale() {
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** Making a format is slow on a phone, so each is made once. */
-export function dateTimeFormat(options: Intl.DateTimeFormatOptions) {
-  const key = JSON.stringify(options);
+export function dateTimeFormat(options: Intl.DateTimeFormatOptions, locale?: string) {
+  const key = JSON.stringify([locale, options]);
   let format = formats.get(key);
   if (!format) {
     calendarLocale ??= findCalendarLocale();
-    format = new Intl.DateTimeFormat(calendarLocale, { ...options, calendar: 'gregory' });
+    format = new Intl.DateTimeFormat(locale ?? calendarLocale, { ...options, calendar: 'gregory' });
     formats.set(key, format);
   }
   return format;
@@ -71,4 +71,10 @@ export function otherZone(timeZone: string) {
   } catch {
     return undefined;
   }
+}
+
+/** The hour, from 0 to 23, on a meter's clock. */
+export function hourIn(timeZone: string, instant: string) {
+  const options = { hour: 'numeric', hourCycle: 'h23', timeZone: otherZone(timeZone) } as const;
+  return parseInt(dateTimeFormat(options, 'en-GB').format(new Date(instant)), 10);
 }

@@ -108,6 +108,7 @@ export const typography = {
   display: { fontSize: 34, fontWeight: '800', letterSpacing: -0.8, fontVariant: ['tabular-nums'] },
   title: { fontSize: 28, fontWeight: '800', letterSpacing: -0.6 },
   figure: { fontSize: 22, fontWeight: '800', letterSpacing: -0.4, fontVariant: ['tabular-nums'] },
+  compact: { fontSize: 19, fontWeight: '800', letterSpacing: -0.4, fontVariant: ['tabular-nums'] },
   heading: { fontSize: 17, fontWeight: '700', letterSpacing: -0.2 },
   body: { fontSize: 15, lineHeight: 21 },
   strong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },

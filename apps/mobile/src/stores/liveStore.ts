@@ -31,8 +31,6 @@ export interface MeterLive {
   drawnTrail: Trail | null;
   /** The chart's newest step, on the server's clock. It moves on through a silence. */
   chartEndMs: number;
-  /** The wiring check ignores what came before this moment on the server's clock. */
-  rewiredAtMs: number;
 }
 
 const unheard: MeterLive = {
@@ -45,7 +43,6 @@ const unheard: MeterLive = {
   trail: null,
   drawnTrail: null,
   chartEndMs: 0,
-  rewiredAtMs: 0,
 };
 
 // A store per meter, so that a frame costs the same with 5,000 meters as with one.
@@ -143,10 +140,6 @@ export function takeRecentPower(meterId: string, recent: RecentPower, receivedAt
     chartEndMs: Math.max(chartEndMs, stepStartOf(serverNowMs)),
     serverAheadMs: serverNowMs - receivedAtMs,
   });
-}
-
-export function markRewired(meterId: string) {
-  liveStoreOf(meterId).setState(({ frame }) => ({ rewiredAtMs: frame ? Date.parse(frame.ts) : 0 }));
 }
 
 export const lastFrames = () =>

@@ -1,15 +1,25 @@
 import type { Meter } from '@smart-meter/core/api/meters';
-import { hasSolar } from '@smart-meter/core/meter';
+import { phaseNameOf } from '@smart-meter/core/api/site';
+import { hasSolar, type Phase } from '@smart-meter/core/meter';
 import type { Figures } from '@smart-meter/core/power/figures';
 import type { Quantity } from '@/features/live/powerColors';
 import { spokenGrid, spokenPower } from '@/features/live/powerText';
+import { powerOf } from '@/features/live/shownFigures';
 import { i18n } from '@/lib/i18n';
 
+export const loadOf = (meter: Meter): Quantity => (meter.battery ? 'loadAndBatteryW' : 'loadW');
+
 export const quantitiesOf = (meter: Meter): Quantity[] =>
-  hasSolar(meter.kind) ? ['solarW', 'gridW', 'loadW'] : ['gridW', 'loadW'];
+  hasSolar(meter.kind) ? ['solarW', 'gridW', loadOf(meter)] : ['gridW', loadOf(meter)];
+
+/** For test ids. */
+export const stemOf = (quantity: Quantity) => quantity.slice(0, -1);
+
+export const phaseTitle = (meter: Meter, phase: Phase) =>
+  i18n.t('dashboard:phases.name', { phase: phaseNameOf(meter, phase) });
 
 export const quantityName = (meter: Meter, quantity: Quantity) =>
-  quantity === 'loadW' && meter.unmeteredSolar
+  quantity === loadOf(meter) && meter.unmeteredSolar
     ? i18n.t('dashboard:gridPartLoad')
     : i18n.t(`dashboard:quantity.${quantity}`);
 
@@ -27,7 +37,7 @@ export function spokenFigures(
         value:
           figures && quantity === 'gridW'
             ? spokenGrid(figures.gridW)
-            : spokenPower(figures?.[quantity] ?? null),
+            : spokenPower(figures ? powerOf(figures, quantity) : null),
       }),
     )
     .join(', ');

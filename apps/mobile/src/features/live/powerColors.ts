@@ -14,7 +14,8 @@ const gridPaints: Record<GridDirection, Paint> = {
 
 const stalePaint: Paint = { mark: 'outline', text: 'muted' };
 
-export type Quantity = 'solarW' | 'gridW' | 'loadW';
+/** The meter cannot tell a battery from the load. Together they may be below zero. */
+export type Quantity = 'solarW' | 'gridW' | 'loadW' | 'loadAndBatteryW';
 
 /** The colours of a shown power. All of them turn grey when it is no longer live. */
 export function paintOf(quantity: Quantity, shownW: number | null, isLive: boolean): Paint {

@@ -1,6 +1,6 @@
 import type { LiveFrame } from '@smart-meter/core/frame';
 import type { Phase } from '@smart-meter/core/meter';
-import { figuresOf, type MeterFigures } from '@smart-meter/core/power/figures';
+import { figuresOf, type Figures, type MeterFigures } from '@smart-meter/core/power/figures';
 import type { Quantity } from './powerColors';
 
 const rounded = new WeakMap<LiveFrame, MeterFigures>();
@@ -12,9 +12,15 @@ export function figuresIn(frame: LiveFrame) {
   return figures;
 }
 
+export const powerOf = (figures: Figures, quantity: Quantity) =>
+  quantity === 'loadAndBatteryW'
+    ? (figures.loadW ?? figures.solarW + figures.gridW)
+    : figures[quantity];
+
 /** One phase's power as it is shown, or without a phase the total; null where it is not known. */
 export function wattsIn(frame: LiveFrame | null, quantity: Quantity, phase?: Phase) {
   if (!frame) return null;
   const figures = figuresIn(frame);
-  return (phase ? figures.phases.find((row) => row.phase === phase) : figures)?.[quantity] ?? null;
+  const shown = phase ? figures.phases.find((row) => row.phase === phase) : figures;
+  return shown ? powerOf(shown, quantity) : null;
 }

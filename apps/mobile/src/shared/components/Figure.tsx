@@ -9,7 +9,7 @@ const fitted = Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit
 interface Props {
   label: string;
   value: string;
-  size?: 'display' | 'figure' | 'heading';
+  size?: 'display' | 'figure' | 'compact' | 'heading';
   color?: ColorName;
   /** The colour that stands for it in a chart. */
   mark?: ColorName;

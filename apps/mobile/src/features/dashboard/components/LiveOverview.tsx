@@ -1,34 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Meter } from '@smart-meter/core/api/meters';
+import { HealthLine } from '@/features/health';
 import { useAwaitsFrame } from '@/features/live/hooks/useAwaitsFrame';
-import { WiringStatus, WiringWarnings } from '@/features/wiring';
+import { ZoneQuestion } from '@/features/meters/components/ZoneQuestion';
+import { BelowTheFold } from '@/shared/components/BelowTheFold';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { PowerChartCard } from './chart/PowerChartCard';
 import { FlowCard } from './flow/FlowCard';
 import { PhaseTable } from './phases/PhaseTable';
-import { PowerTiles } from './PowerTiles';
-import { TodayStrip } from './TodayStrip';
+import { GridTodayCard } from './today/GridTodayCard';
+import { TodayCard } from './today/TodayCard';
 
 export function LiveOverview({ meter }: { meter: Meter }) {
   const navigation = useNavigation();
   const meterId = meter.id;
   if (useAwaitsFrame(meterId)) return <LoadingCards height={200} />;
+  const healthLeads = meter.attention.length > 0 || meter.health.state === 'question';
   return (
     <>
-      <WiringWarnings
-        meter={meter}
-        onSeeClamps={() => navigation.navigate('InstallerSettings', { meterId })}
-      />
+      <ZoneQuestion meter={meter} />
+      {healthLeads && <HealthLine meter={meter} />}
       <FlowCard meter={meter} />
-      <PowerTiles meter={meter} />
+      <TodayCard meter={meter} />
       <PhaseTable
         meter={meter}
         onOpen={(phase) => navigation.navigate('Phase', { meterId, phase })}
       >
-        <WiringStatus meter={meter} />
+        {!healthLeads && <HealthLine meter={meter} />}
       </PhaseTable>
-      <PowerChartCard meter={meter} />
-      <TodayStrip meter={meter} />
+      <BelowTheFold>
+        <PowerChartCard meter={meter} />
+        <GridTodayCard meter={meter} />
+      </BelowTheFold>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { SummaryQuery } from '@smart-meter/core/api/energy';
+import { HOUR_MS, SECOND_MS } from '@smart-meter/core/clock';
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/queryKeys';
 import { energyService } from '../services/energy.service';
@@ -12,3 +13,14 @@ export function useSummary(meterId: string, range: SummaryQuery = {}, refreshMs?
     refetchInterval: useRefreshInterval(refreshMs),
   });
 }
+
+/** Today's energy and money, moving with the readings. */
+export const useTodayTotals = (meterId: string) => useSummary(meterId, {}, 5 * SECOND_MS);
+
+export const useTypicalDay = (meterId: string, enabled: boolean) =>
+  useQuery({
+    queryKey: queryKeys.ofMeter(meterId, 'typicalDay'),
+    queryFn: () => energyService.typicalDay(meterId),
+    staleTime: HOUR_MS,
+    enabled,
+  });

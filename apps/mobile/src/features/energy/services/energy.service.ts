@@ -5,6 +5,7 @@ import type {
   Summary,
   SummaryQuery,
 } from '@smart-meter/core/api/energy';
+import type { Insights } from '@smart-meter/core/api/insights';
 import { http } from '@/lib/http';
 import { routes } from '@/lib/routes';
 
@@ -14,6 +15,9 @@ export const energyService = {
 
   summary: async (meterId: string, params: SummaryQuery) =>
     (await http.get<Summary>(routes.summary(meterId), { params })).data,
+
+  typicalDay: async (meterId: string) =>
+    (await http.get<Insights>(routes.insights(meterId))).data.typicalDay,
 
   // As bytes, because decoding would drop the byte-order mark that tells Excel the encoding.
   csv: async (meterId: string, params: ExportQuery) => {

@@ -1,25 +1,29 @@
 import type { Meter } from '@smart-meter/core/api/meters';
-import { hasSolar, phasesOf } from '@smart-meter/core/meter';
+import { hasSolar } from '@smart-meter/core/meter';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Quantity } from '@/features/live/powerColors';
+import { zoneTimeText } from '@/lib/dates';
+import { otherZone } from '@/lib/locale';
 import { space } from '@/lib/theme';
 import { Card } from '@/shared/components/Card';
+import { Explanation } from '@/shared/components/Explanation';
 import { Segments } from '@/shared/components/Segments';
 import { quantitiesOf, quantityName } from '../../quantities';
 import { RecentChart } from './RecentChart';
 import { TodayChart } from './TodayChart';
 
-const RANGES = ['recent', 'today'] as const;
+const RANGES = ['today', 'recent'] as const;
 const SPLITS = ['totals', 'phases'] as const;
 
 export function PowerChartCard({ meter }: { meter: Meter }) {
   const { t } = useTranslation('dashboard');
-  const [range, setRange] = useState<(typeof RANGES)[number]>('recent');
+  const [range, setRange] = useState<(typeof RANGES)[number]>('today');
   const [split, setSplit] = useState<(typeof SPLITS)[number]>('totals');
   const [quantity, setQuantity] = useState<Quantity>('gridW');
   const byPhase = split === 'phases' ? quantity : undefined;
+  const zone = otherZone(meter.timezone);
   return (
     <Card
       testID="power-chart"
@@ -34,8 +38,7 @@ export function PowerChartCard({ meter }: { meter: Meter }) {
         />
       }
     >
-      {/* Quarter-hours are not kept by phase. */}
-      {range === 'recent' && phasesOf(meter.kind).length > 1 && (
+      {range === 'recent' && meter.phasesInUse.length > 1 && (
         <View style={styles.lines}>
           <Segments
             quiet
@@ -63,6 +66,7 @@ export function PowerChartCard({ meter }: { meter: Meter }) {
       ) : (
         <RecentChart meter={meter} byPhase={byPhase} />
       )}
+      {zone && <Explanation>{t('chart.zone', { zone: zoneTimeText(zone) })}</Explanation>}
     </Card>
   );
 }

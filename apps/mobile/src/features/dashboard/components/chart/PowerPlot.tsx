@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { coverageLegend, coverageText } from '@/features/energy/coverage';
 import { fixedDigits, kwText } from '@/features/live/powerText';
-import { i18n } from '@/lib/i18n';
 import { radius } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import type { Tick } from '@/shared/components/charts/axis';
-import { ChartLegend } from '@/shared/components/charts/ChartLegend';
+import { ChartLegend, type LegendEntry } from '@/shared/components/charts/ChartLegend';
 import { CurveChart } from '@/shared/components/charts/CurveChart';
+import type { Span } from '@/shared/components/charts/ChartFrame';
+import { lookOf, type Qualified } from '@/shared/components/charts/looks';
 import { Skeleton } from '@/shared/components/Skeleton';
 import type { PowerLine } from './powerLines';
 
@@ -20,15 +22,17 @@ interface Props {
   lines: readonly PowerLine[];
   ticks: readonly Tick[];
   titleOf: (slot: number) => string;
-  estimated?: readonly boolean[];
+  /** How far each slot can be trusted. */
+  buckets?: readonly Qualified[];
+  shading?: { spans: readonly Span[]; legend: readonly LegendEntry[] };
   loading: boolean;
   emptyText: string;
   testID: string;
 }
 
 export function PowerPlot(props: Props) {
-  const { label, lines, ticks, titleOf, estimated, loading, emptyText, testID } = props;
-  const { t } = useTranslation(['dashboard', 'energy']);
+  const { label, lines, ticks, titleOf, buckets, shading, loading, emptyText, testID } = props;
+  const { t } = useTranslation('dashboard');
   if (loading) return <Skeleton height={HEIGHT} radius={radius.control} />;
   if (lines.every(({ values }) => values.every((watts) => watts === null))) {
     return (
@@ -47,17 +51,19 @@ export function PowerPlot(props: Props) {
       return { label: line.label, color, value: kwText(watts, quantity === 'gridW') };
     });
     const isGap = lines.every(({ values }) => values[slot] === null);
-    const note = estimated?.[slot] ? t('energy:coverage.estimated') : undefined;
+    const note = buckets?.[slot] && coverageText(buckets[slot]);
     return {
       title: titleOf(slot),
       ...(isGap ? { rows: [], note: t('chart.gap') } : { rows, note }),
     };
   };
+  // A partly covered slot is a gap in the curves.
+  const drawn = buckets?.filter(({ coverage }) => coverage !== 'partial') ?? [];
   const legend = lines.flatMap(({ label, color, negativeColor }) =>
     negativeColor
       ? [
-          { label: i18n.t('dashboard:chart.import'), color },
-          { label: i18n.t('dashboard:chart.export'), color: negativeColor },
+          { label: t('chart.import'), color },
+          { label: t('chart.export'), color: negativeColor },
         ]
       : { label, color },
   );
@@ -71,17 +77,13 @@ export function PowerPlot(props: Props) {
         ticks={ticks}
         describe={describe}
         curves={lines}
-        looks={estimated?.map((is) => (is ? 'estimated' : 'measured'))}
+        looks={buckets?.map((bucket) =>
+          bucket.coverage === 'partial' ? 'measured' : lookOf(bucket),
+        )}
+        spans={shading?.spans}
       />
       <ChartLegend
-        entries={
-          estimated?.includes(true)
-            ? [
-                ...legend,
-                { label: t('energy:coverage.estimated'), color: 'outline', look: 'estimated' },
-              ]
-            : legend
-        }
+        entries={[...legend, ...coverageLegend(drawn, 'outline'), ...(shading?.legend ?? [])]}
       />
     </>
   );

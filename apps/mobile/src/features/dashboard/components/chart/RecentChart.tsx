@@ -9,6 +9,7 @@ import { useTrail } from '@/features/live/hooks/useTrail';
 import type { Quantity } from '@/features/live/powerColors';
 import { clockText } from '@/features/live/powerText';
 import { i18n } from '@/lib/i18n';
+import { otherZone } from '@/lib/locale';
 import type { Tick } from '@/shared/components/charts/axis';
 import { phaseLines, totalLines } from './powerLines';
 import { PowerPlot } from './PowerPlot';
@@ -44,7 +45,7 @@ function MovingPlot(props: Props & { ticks: Tick[]; loading: boolean }) {
       label={i18n.t('dashboard:chart.recentLabel')}
       lines={byPhase ? phaseLines(meter, slots, byPhase) : totalLines(meter, slots, phase)}
       ticks={ticks}
-      titleOf={(slot) => clockText(startMs + slot * RECENT_STEP_MS)}
+      titleOf={(slot) => clockText(startMs + slot * RECENT_STEP_MS, otherZone(meter.timezone))}
       loading={loading}
       emptyText={i18n.t('dashboard:chart.noRecent')}
     />

@@ -1,7 +1,8 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { useTranslation } from 'react-i18next';
 import { AsOf } from '@/shared/components/AsOf';
-import { useTodayQuarterHours } from '@/features/energy/hooks/useTodayQuarterHours';
+import { useBuckets } from '@/features/energy/hooks/useBuckets';
+import { priceShading, useDayPrices } from '@/features/prices';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { quarterHourLines } from './powerLines';
 import { PowerPlot } from './PowerPlot';
@@ -10,7 +11,8 @@ const TICK_LABEL = /^(00|06|12|18):00$/;
 
 export function TodayChart({ meter }: { meter: Meter }) {
   const { t } = useTranslation('dashboard');
-  const today = useTodayQuarterHours(meter.id);
+  const today = useBuckets(meter.id, { granularity: 'quarter_hour' });
+  const prices = useDayPrices(meter);
   const { data, error, refetch } = today;
   if (!data && error) return <ErrorState error={error} onRetry={refetch} />;
   const buckets = data?.buckets ?? [];
@@ -21,7 +23,8 @@ export function TodayChart({ meter }: { meter: Meter }) {
         testID="today-chart"
         label={t('chart.todayLabel')}
         lines={quarterHourLines(meter, buckets)}
-        estimated={buckets.map(({ coverage }) => coverage === 'estimated')}
+        buckets={buckets}
+        shading={priceShading(prices, buckets)}
         ticks={buckets.flatMap(({ label }, slot) =>
           TICK_LABEL.test(label) ? { slot, label } : [],
         )}

@@ -1,13 +1,12 @@
 import type { Bucket } from '@smart-meter/core/api/energy';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { HOUR_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import { phasesOf, type Phase } from '@smart-meter/core/meter';
+import type { Phase } from '@smart-meter/core/meter';
 import { isImpossibleLoad } from '@smart-meter/core/power/figures';
 import type { TrailStep } from '@smart-meter/core/power/trail';
 import { paintOf, type Quantity } from '@/features/live/powerColors';
-import { i18n } from '@/lib/i18n';
 import type { Curve } from '@/shared/components/charts/curvePaths';
-import { quantitiesOf, quantityName } from '../../quantities';
+import { phaseTitle, quantitiesOf, quantityName } from '../../quantities';
 
 /** A curve of watts. */
 export interface PowerLine extends Curve {
@@ -37,7 +36,7 @@ function linesOf(meter: Meter, valuesOf: (quantity: Quantity) => Curve['values']
     label: quantityName(meter, quantity),
     color: paintOf(quantity, 1, true).mark,
     negativeColor: quantity === 'gridW' ? paintOf(quantity, -1, true).mark : undefined,
-    fill: quantity === 'loadW' ? undefined : 'soft',
+    fill: quantity === 'solarW' || quantity === 'gridW' ? 'soft' : undefined,
     values: valuesOf(quantity),
   }));
 }
@@ -47,9 +46,9 @@ export const totalLines = (meter: Meter, slots: Slots, phase?: Phase) =>
   linesOf(meter, (quantity) => slots.map((step) => wattsIn(step, quantity, phase)));
 
 export const phaseLines = (meter: Meter, slots: Slots, quantity: Quantity): PowerLine[] =>
-  phasesOf(meter.kind).map((phase) => ({
+  meter.phasesInUse.map((phase) => ({
     quantity,
-    label: i18n.t('dashboard:phases.name', { phase }),
+    label: phaseTitle(meter, phase),
     color: `phase${phase}`,
     values: slots.map((step) => wattsIn(step, quantity, phase)),
   }));
@@ -58,13 +57,14 @@ const WH_OF: Record<Quantity, (bucket: Bucket) => number> = {
   solarW: (bucket) => bucket.solarWh,
   gridW: (bucket) => bucket.importWh - bucket.exportWh,
   loadW: (bucket) => bucket.consumedWh,
+  loadAndBatteryW: (bucket) => bucket.solarWh + bucket.importWh - bucket.exportWh,
 };
 
 /** Mean watts of each quarter-hour. A partly covered one would read too low, so it is a gap. */
 export const quarterHourLines = (meter: Meter, buckets: readonly Bucket[]) =>
   linesOf(meter, (quantity) =>
     buckets.map((bucket) =>
-      bucket.coverage === 'measured' || bucket.coverage === 'estimated'
+      (bucket.coverage === 'measured' || bucket.coverage === 'estimated') && !bucket.unknown
         ? (WH_OF[quantity](bucket) * HOUR_MS) / QUARTER_HOUR_MS
         : null,
     ),

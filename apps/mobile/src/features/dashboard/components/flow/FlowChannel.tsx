@@ -31,7 +31,7 @@ export function FlowChannel({ meterId, channel, route: forwards }: Props) {
   const bed = colors[isLive && pace !== 0 ? (`${name}Tint` as const) : 'well'];
   const path = pathThrough(route);
   return (
-    <View testID={`flow-${channel}`} style={StyleSheet.absoluteFill}>
+    <View aria-hidden testID={`flow-${channel}`} style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         <Path
           d={path}

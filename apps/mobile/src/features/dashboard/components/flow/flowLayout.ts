@@ -3,8 +3,8 @@ export interface Point {
   y: number;
 }
 
-export const NODE = { width: 92, height: 80 };
-const ROW_GAP = 24;
+const TILE = { narrowest: 104, widest: 128, share: 0.355, height: 84 };
+const ROW_GAP = 12;
 const BEND_RADIUS = 36;
 const BEND_SEGMENTS = 8;
 const WIDEST = 420;
@@ -23,24 +23,29 @@ function elbow(from: Point, to: Point): Point[] {
   return [from, ...bend, to];
 }
 
-/** The nodes' centres, and each channel from the edge of one node to the edge of another. */
-export function flowLayout(availableWidth: number, withSolar: boolean) {
+/** The tiles' places, and each channel from the edge of one tile to the edge of another. */
+export function flowLayout(availableWidth: number, withSolar: boolean, textScale: number) {
   const width = Math.min(availableWidth, WIDEST);
-  const [halfWidth, halfHeight] = [NODE.width / 2, NODE.height / 2];
-  const rowTop = withSolar ? NODE.height + ROW_GAP : 0;
+  const tile = {
+    width: Math.round(Math.min(TILE.widest, Math.max(TILE.narrowest, width * TILE.share))),
+    height: Math.round(TILE.height * textScale),
+  };
+  const [halfWidth, halfHeight] = [tile.width / 2, tile.height / 2];
+  const around = ({ x, y }: Point) => ({ ...tile, left: x - halfWidth, top: y - halfHeight });
+  const rowTop = withSolar ? tile.height + ROW_GAP : 0;
   const solar = { x: width / 2, y: halfHeight };
   const grid = { x: halfWidth, y: rowTop + halfHeight };
   const home = { x: width - halfWidth, y: grid.y };
   return {
     width,
-    height: rowTop + NODE.height,
-    nodes: { solar, grid, home },
+    height: rowTop + tile.height,
+    tiles: { solar: around(solar), grid: around(grid), load: around(home) },
     channels: {
       solarToGrid: elbow({ ...solar, x: solar.x - halfWidth }, { ...grid, y: rowTop }),
       solarToHome: elbow({ ...solar, x: solar.x + halfWidth }, { ...home, y: rowTop }),
       gridToHome: [
-        { ...grid, x: NODE.width },
-        { ...home, x: width - NODE.width },
+        { ...grid, x: tile.width },
+        { ...home, x: width - tile.width },
       ],
     },
   };

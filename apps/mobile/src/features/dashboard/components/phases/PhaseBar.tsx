@@ -1,13 +1,13 @@
 import type { Phase } from '@smart-meter/core/meter';
 import { barPercent } from '@smart-meter/core/power/bars';
-import { View } from 'react-native';
-import { LiveBar } from '@/features/live/components/LiveText';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFigure, useSign } from '@/features/live/hooks/useFigure';
-import { useIsLive } from '@/features/live/hooks/useLive';
+import { useIsLive, useLive } from '@/features/live/hooks/useLive';
 import { paintOf, type Quantity } from '@/features/live/powerColors';
-import { wattsIn } from '@/features/live/shownFigures';
+import { powerOf, wattsIn } from '@/features/live/shownFigures';
 import { radius, themedStyles, useColors } from '@/lib/theme';
 import type { MeterLive } from '@/stores/liveStore';
+import { stemOf } from '../../quantities';
 
 const THICKNESS = 6;
 
@@ -24,7 +24,7 @@ export function PhaseBar({ meterId, phase, quantity }: Props) {
   const isLive = useIsLive(meterId);
   const twoWay = useFigure(
     meterId,
-    ({ phases }) => quantity === 'gridW' || phases.some((row) => (row[quantity] ?? 0) < 0),
+    ({ phases }) => quantity === 'gridW' || phases.some((row) => (powerOf(row, quantity) ?? 0) < 0),
   );
   const sign = useSign(meterId, quantity, phase);
   const { mark } = paintOf(quantity, sign, isLive);
@@ -33,8 +33,8 @@ export function PhaseBar({ meterId, phase, quantity }: Props) {
   const side = twoWay && (sign === -1 ? styles.left : styles.right);
   return (
     <View style={styles.track}>
-      <LiveBar
-        testID={`${phase}-${quantity.slice(0, -1)}-bar`}
+      <Fill
+        testID={`${phase}-${stemOf(quantity)}-bar`}
         meterId={meterId}
         read={width}
         style={[styles.fill, side, { backgroundColor: colors[mark] }]}
@@ -42,6 +42,19 @@ export function PhaseBar({ meterId, phase, quantity }: Props) {
       {twoWay && <View style={styles.zero} />}
     </View>
   );
+}
+
+interface FillProps {
+  meterId: string;
+  /** Its width, in percent of the track's. */
+  read: (live: MeterLive) => number;
+  style: StyleProp<ViewStyle>;
+  testID: string;
+}
+
+/** Apart from the track, which a frame need not redraw. */
+function Fill({ meterId, read, style, testID }: FillProps) {
+  return <View testID={testID} style={[style, { width: `${useLive(meterId, read)}%` }]} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -6,12 +6,12 @@ import { LivePower } from '@/features/live/components/LivePower';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { useRoom } from '@/shared/hooks/useRoom';
-import { quantitiesOf, quantityName } from '../../quantities';
+import { quantitiesOf, quantityName, stemOf } from '../../quantities';
 import { PhaseBar } from './PhaseBar';
 import { columnOf, phaseColumns } from './phaseColumns';
 
-/** The figures of one phase with their bars, or without a phase the totals. */
-export function PhaseCells({ meter, phase }: { meter: Meter; phase?: Phase }) {
+/** The figures of one phase with their bars. */
+export function PhaseCells({ meter, phase }: { meter: Meter; phase: Phase }) {
   const { isTight, isStacked } = useRoom();
   return (
     <View aria-hidden style={isStacked ? phaseColumns.stackedCells : phaseColumns.cells}>
@@ -24,18 +24,18 @@ export function PhaseCells({ meter, phase }: { meter: Meter; phase?: Phase }) {
               </AppText>
             )}
             <LivePower
-              testID={`${phase ?? 'total'}-${quantity.slice(0, -1)}`}
+              testID={`${phase}-${stemOf(quantity)}`}
               variant={isTight && !isStacked ? 'label' : 'strong'}
               meterId={meter.id}
               phase={phase}
               quantity={quantity}
-              style={[styles.figure, !phase && styles.total]}
+              style={styles.figure}
             />
             {quantity === 'gridW' && (
               <GridWord meterId={meter.id} phase={phase} numberOfLines={1} style={styles.word} />
             )}
           </View>
-          {phase && <PhaseBar meterId={meter.id} phase={phase} quantity={quantity} />}
+          <PhaseBar meterId={meter.id} phase={phase} quantity={quantity} />
         </View>
       ))}
     </View>
@@ -53,5 +53,4 @@ const styles = StyleSheet.create({
   name: { minWidth: '28%' },
   word: { flexShrink: 1, fontSize: 12 },
   figure: { flexShrink: 0 },
-  total: { fontWeight: '800' },
 });

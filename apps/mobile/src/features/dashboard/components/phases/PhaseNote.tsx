@@ -1,39 +1,28 @@
 import type { Meter } from '@smart-meter/core/api/meters';
-import { phasesOf } from '@smart-meter/core/meter';
-import { IMBALANCE_FROM_W, imbalanceOf } from '@smart-meter/core/power/imbalance';
+import { phaseNameOf } from '@smart-meter/core/api/site';
+import { PHASES } from '@smart-meter/core/meter';
+import { imbalanceOf } from '@smart-meter/core/power/imbalance';
 import { useTranslation } from 'react-i18next';
-import { LiveText } from '@/features/live/components/LiveText';
-import { useFigure } from '@/features/live/hooks/useFigure';
-import { useLive } from '@/features/live/hooks/useLive';
-import { kwText } from '@/features/live/powerText';
-import { figuresIn } from '@/features/live/shownFigures';
-import { i18n } from '@/lib/i18n';
+import { useFigure, useSpokenFigures } from '@/features/live/hooks/useFigure';
 import { NoteLine } from '@/shared/components/NoteLine';
-import type { MeterLive } from '@/stores/liveStore';
 
 /** Why a load is missing from the table, or else how evenly it is spread. */
 export function PhaseNote({ meter }: { meter: Meter }) {
   const { t } = useTranslation('dashboard');
-  const hasFrame = useLive(meter.id, ({ frame }) => frame !== null);
   const loadUnknown = useFigure(meter.id, ({ phases }) => phases.some((row) => row.loadW === null));
-  if (!hasFrame || phasesOf(meter.kind).length === 1) return null;
-  if (!loadUnknown) {
-    return (
-      <NoteLine
-        testID="imbalance"
-        icon="podium-outline"
-        text={<LiveText meterId={meter.id} read={imbalanceText} />}
-      />
-    );
+  // The slow figures, so that the note does not come and go with each frame.
+  const figures = useSpokenFigures(meter.id);
+  // A battery may do anything to a single phase.
+  if (meter.battery || meter.phasesInUse.length === 1) return null;
+  if (loadUnknown) {
+    const cause = meter.unmeteredSolar ? 'unmeteredLoad' : 'unknownLoad';
+    return <NoteLine icon="help-circle-outline" text={t(`phases.${cause}`)} />;
   }
-  const cause = meter.unmeteredSolar ? 'unmeteredLoad' : 'unknownLoad';
-  return <NoteLine icon="help-circle-outline" text={t(`phases.${cause}`)} />;
-}
-
-function imbalanceText({ frame }: MeterLive) {
-  const imbalance = frame && imbalanceOf(figuresIn(frame));
-  if (!imbalance) return i18n.t('dashboard:phases.tooSmall', { from: kwText(IMBALANCE_FROM_W) });
-  const { even, gapW, heaviest, lightest } = imbalance;
-  const values = { gap: kwText(gapW), heaviest, lightest };
-  return i18n.t(`dashboard:phases.${even ? 'even' : 'uneven'}`, values);
+  const imbalance = figures && meter.phasesInUse.length === PHASES.length && imbalanceOf(figures);
+  if (!imbalance) return null;
+  const text = t(imbalance.even ? 'phases.even' : 'phases.uneven', {
+    heaviest: phaseNameOf(meter, imbalance.heaviest),
+    lightest: phaseNameOf(meter, imbalance.lightest),
+  });
+  return <NoteLine testID="imbalance" icon="podium-outline" text={text} />;
 }

@@ -1,4 +1,5 @@
 import type { Meter } from '@smart-meter/core/api/meters';
+import { phaseNameOf } from '@smart-meter/core/api/site';
 import type { Phase } from '@smart-meter/core/meter';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,8 @@ import { space, TAP_SIZE } from '@/lib/theme';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { useRoom } from '@/shared/hooks/useRoom';
-import { quantitiesOf, spokenFigures } from '../../quantities';
+import { phaseTitle, quantitiesOf, spokenFigures } from '../../quantities';
+import { FuseHeadroom } from './FuseHeadroom';
 import { PhaseCells } from './PhaseCells';
 import { CHEVRON_SIZE, phaseColumns } from './phaseColumns';
 
@@ -26,15 +28,18 @@ export function PhaseRow({ meter, phase, onOpen }: Props) {
   const spoken = spokenFigures(meter, quantitiesOf(meter), figures, useIsLive(meter.id));
   const shared = {
     testID: `phase-${phase}`,
-    'aria-label': `${t('phases.name', { phase })}. ${spoken}`,
+    'aria-label': `${phaseTitle(meter, phase)}. ${spoken}`,
     style: [phaseColumns.row, styles.row, isStacked && styles.apart],
   };
   const content = (
     <>
       <View style={phaseColumns.lead}>
-        <PhaseLetter phase={phase} />
+        <PhaseLetter phase={phase} name={phaseNameOf(meter, phase)} />
       </View>
-      <PhaseCells meter={meter} phase={phase} />
+      <View style={styles.figures}>
+        <PhaseCells meter={meter} phase={phase} />
+        <FuseHeadroom meter={meter} phase={phase} />
+      </View>
     </>
   );
   return onOpen ? (
@@ -51,5 +56,6 @@ export function PhaseRow({ meter, phase, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TAP_SIZE + space.xs, paddingVertical: space.sm },
+  figures: { flex: 1, gap: space.xs },
   apart: { alignItems: 'flex-start', paddingBottom: space.xxl },
 });

@@ -1,14 +1,13 @@
 import type { Meter } from '@smart-meter/core/api/meters';
-import { phasesOf, type Phase } from '@smart-meter/core/meter';
+import type { Phase } from '@smart-meter/core/meter';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { space, themedStyles } from '@/lib/theme';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { useRoom } from '@/shared/hooks/useRoom';
 import { quantitiesOf, quantityName } from '../../quantities';
-import { PhaseCells } from './PhaseCells';
 import { columnOf, phaseColumns } from './phaseColumns';
 import { PhaseNote } from './PhaseNote';
 import { PhaseRow } from './PhaseRow';
@@ -21,13 +20,13 @@ interface Props {
 
 export function PhaseTable({ meter, onOpen, children }: Props) {
   const { t } = useTranslation(['dashboard', 'live']);
-  const styles = useStyles();
   const { isTight, isStacked } = useRoom();
-  const phases = phasesOf(meter.kind);
+  const phases = meter.phasesInUse;
   const tail = onOpen && !isTight && <View style={phaseColumns.tail} />;
   return (
     <Card
       testID="phase-table"
+      style={styles.card}
       title={t('phases.title', { count: phases.length })}
       action={
         <AppText variant="caption" color="muted">
@@ -39,7 +38,7 @@ export function PhaseTable({ meter, onOpen, children }: Props) {
         {!isStacked && (
           <View aria-hidden style={phaseColumns.row}>
             <View style={phaseColumns.lead} />
-            <View style={phaseColumns.cells}>
+            <View style={[phaseColumns.cells, styles.names]}>
               {quantitiesOf(meter).map((quantity) => (
                 <AppText
                   key={quantity}
@@ -57,21 +56,6 @@ export function PhaseTable({ meter, onOpen, children }: Props) {
         {phases.map((phase) => (
           <PhaseRow key={phase} meter={meter} phase={phase} onOpen={onOpen} />
         ))}
-        {/* Stacked, the totals would only repeat the tiles. */}
-        {phases.length > 1 && !isStacked && (
-          <View aria-hidden style={[phaseColumns.row, styles.total]}>
-            <AppText
-              variant="label"
-              color="muted"
-              maxFontSizeMultiplier={1}
-              style={phaseColumns.lead}
-            >
-              {t('phases.total')}
-            </AppText>
-            <PhaseCells meter={meter} />
-            {tail}
-          </View>
-        )}
       </View>
       <PhaseNote meter={meter} />
       {children}
@@ -79,13 +63,8 @@ export function PhaseTable({ meter, onOpen, children }: Props) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  names: { flex: 1 },
   name: { alignSelf: 'flex-end' },
-  total: {
-    marginTop: space.xs,
-    marginBottom: space.md,
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-  },
-}));
+});

@@ -6,12 +6,12 @@ import { space } from '@/lib/theme';
 
 export const CHEVRON_SIZE = 14;
 
-/** The header, the phases and the total share these columns. */
+/** The header and the phases share these columns. */
 export const phaseColumns = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   lead: { width: PHASE_LETTER_SIZE + space.xs },
-  cells: { flex: 1, flexDirection: 'row', gap: space.md },
-  stackedCells: { flex: 1, gap: space.sm },
+  cells: { flexGrow: 1, flexDirection: 'row', gap: space.md },
+  stackedCells: { gap: space.sm },
   narrow: { flex: 1 },
   wide: { flex: 1.7 },
   tail: { width: CHEVRON_SIZE },

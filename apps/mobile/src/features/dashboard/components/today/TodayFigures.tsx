@@ -1,0 +1,71 @@
+import type { Summary } from '@smart-meter/core/api/energy';
+import type { Meter } from '@smart-meter/core/api/meters';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { kWhText, moneyText } from '@/lib/figures';
+import { space } from '@/lib/theme';
+import { Figure } from '@/shared/components/Figure';
+
+const MARKS = {
+  solarWh: 'solar',
+  consumedWh: 'home',
+  importWh: 'import',
+  exportWh: 'export',
+} as const;
+
+export type TodayFigure = keyof typeof MARKS | 'savings' | 'cost' | 'earnings';
+
+interface Props {
+  meter: Meter;
+  today: Summary;
+  names: readonly TodayFigure[];
+  /** Equal columns, so that rows line up. */
+  halves?: boolean;
+}
+
+/** In a row that wraps. Money is left out where there is none to show, as for an installer. */
+export function TodayFigures({ meter, today, names, halves }: Props) {
+  const { t } = useTranslation('dashboard');
+  const isKnown = today.coverage !== 'none';
+  const consumption = meter.unmeteredSolar
+    ? 'gridPartConsumed'
+    : meter.battery
+      ? 'consumedAndStored'
+      : 'consumedWh';
+
+  function figureOf(name: TodayFigure) {
+    if (name === 'savings' || name === 'cost' || name === 'earnings') {
+      if (today.currency === null) return null;
+      const amount = isKnown ? today[name] : null;
+      const isGain = name === 'savings' && Number(amount) > 0;
+      return {
+        value: moneyText(amount, today.currency),
+        color: isGain ? 'exportText' : 'ink',
+      } as const;
+    }
+    const isMissing = !isKnown || today.unknown?.includes(name);
+    return { value: kWhText(isMissing ? null : today[name]), mark: MARKS[name] };
+  }
+
+  return (
+    <View style={styles.row}>
+      {names.map((name) => {
+        const figure = figureOf(name);
+        const label = t(`today.${name === 'consumedWh' ? consumption : name}`);
+        return (
+          figure && (
+            <View key={name} style={[styles.cell, halves && styles.half]}>
+              <Figure testID={`today-${name}`} size="compact" label={label} {...figure} />
+            </View>
+          )
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  half: { minWidth: '45%' },
+});

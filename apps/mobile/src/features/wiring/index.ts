@@ -1,2 +1,0 @@
-export { WiringStatus } from './components/WiringStatus';
-export { WiringWarnings } from './components/WiringWarnings';
