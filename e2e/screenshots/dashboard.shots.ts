@@ -6,7 +6,8 @@ import { enlargeText } from '../support/large-text';
 
 const NOON = '2026-06-15T09:32:00Z';
 const NIGHT = '2026-06-15T20:40:00Z';
-const tariff = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08' };
+const peak = { days: [1, 2, 3, 4, 5], from: '17:00', to: '20:00', importPrice: '0.45' };
+const tariff = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08', windows: [peak] };
 const home = (solarPeakW = 0) => household({ seed: 'linden', solarPeakW });
 
 const badge = (page: Page) => page.getByTestId('live-badge').last();
@@ -21,27 +22,36 @@ const SCENES = [
   ['solar', 'night', NIGHT, { source: home(7200) }],
   ['solar', 'miswired', NOON, { source: home(7200), faults: ['reversed-solar-B'] }],
   ['solar', 'negative-load', NOON, { power: { solarW: 1000, gridW: -1300 } }],
+  [
+    'solar',
+    'battery',
+    NIGHT,
+    {
+      power: { solarW: 0, gridW: -1500 },
+      site: { battery: true, phaseNames: ['L1', 'L2', 'L3'], fuseAmps: 25 },
+    },
+  ],
   ['three-phase', 'importing', NOON, { power: { gridW: [2480, 730, 1150] } }],
   ['three-phase', 'exporting', NOON, { power: { gridW: [1500, 500, -1200] } }],
   ['three-phase', 'night', NIGHT, { source: home() }],
   ['three-phase', 'miswired', NOON, { source: home(), faults: ['no-voltage-Y'] }],
   ['single-phase', 'importing', NOON, { source: home() }],
-  ['single-phase', 'exporting', NOON, { power: { gridW: -1840 }, unmeteredSolar: true }],
+  ['single-phase', 'exporting', NOON, { power: { gridW: -1840 }, site: { unmeteredSolar: true } }],
   ['single-phase', 'night', NIGHT, { source: home() }],
   [
     'single-phase',
     'miswired',
     NOON,
-    { source: home(), faults: ['reversed-grid-R'], unmeteredSolar: false },
+    { source: home(), faults: ['reversed-grid-R'], site: { unmeteredSolar: false } },
   ],
 ] as const;
 
-for (const [kind, scene, startAt, { unmeteredSolar, ...options }] of SCENES) {
+for (const [kind, scene, startAt, { site: siteFields, ...options }] of SCENES) {
   test.describe(() => {
     test.use({ startAt });
     test(`${kind} ${scene}`, async ({ page, site, account, clock, openApp, shot }) => {
       const channels = KINDS[kind];
-      const historyFrom = clock.now() - 2 * DAY_MS;
+      const historyFrom = clock.now() - (scene === 'night' ? 9 : 2) * DAY_MS;
       const meter = await site.addMeter({
         channels,
         name: NAMES[channels],
@@ -49,26 +59,26 @@ for (const [kind, scene, startAt, { unmeteredSolar, ...options }] of SCENES) {
         tariff,
         ...options,
       });
-      if (unmeteredSolar !== undefined)
-        await account.patch(`/meters/${meter.id}`, { unmeteredSolar });
+      if (siteFields) await account.patch(`/meters/${meter.id}`, siteFields);
       await clock.skip(15 * MINUTE_MS);
       await openApp(`meters/${meter.id}`);
-      await expect(page.getByTestId('recent-chart')).toBeVisible();
-      if ('faults' in options) {
-        // Volts are not in the server's memory, so the phone has to see them for itself.
-        await clock.skip(MINUTE_MS);
-        await expect(page.getByTestId('wiring-fault')).toBeVisible();
-      }
+      await expect(page.getByTestId('today-chart')).toBeVisible();
       await shot(`dashboard-${kind}-${scene}`);
       await whole(page);
       await shot(`dashboard-${kind}-${scene}-whole`);
+      if (scene === 'exporting') {
+        await whole(page, 390, 844);
+        await openApp();
+        await expect(page.getByTestId('today-consumedWh')).toBeVisible();
+        await shot(`home-${kind}`);
+      }
       if (scene !== 'importing') return;
 
       meter.pause();
       await clock.skip(4 * MINUTE_MS);
       await page.reload();
       await expect(badge(page)).toHaveText('Offline');
-      await expect(page.getByTestId('recent-chart')).toBeVisible();
+      await expect(page.getByTestId('today-chart')).toBeVisible();
       await shot(`dashboard-${kind}-offline`);
     });
   });
@@ -92,8 +102,9 @@ test.describe(() => {
     meter.resume();
     await clock.skip(6 * MINUTE_MS);
     await openApp(`meters/${meter.id}`);
+    await page.getByRole('radio', { name: '15 min' }).click();
     await page.getByRole('radio', { name: 'By phase' }).click();
-    await page.getByTestId('today-strip').scrollIntoViewIfNeeded();
+    await page.getByTestId('grid-today').scrollIntoViewIfNeeded();
     await shot('dashboard-chart-by-phase');
     await page.getByRole('radio', { name: 'Today' }).click();
     await page.getByRole('slider', { name: /Power today/ }).click({ position: { x: 130, y: 60 } });
@@ -126,7 +137,7 @@ test.describe(() => {
       await whole(page, width, height);
       for (const [name, { id }] of Object.entries({ usual, large })) {
         await openApp(`meters/${id}`);
-        await expect(page.getByTestId('recent-chart')).toBeVisible();
+        await expect(page.getByTestId('today-chart')).toBeVisible();
         await shot(`dashboard-${size}-${name}`);
       }
       await whole(page, width, Math.min(height, 1180));

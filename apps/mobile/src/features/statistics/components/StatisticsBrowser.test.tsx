@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Buckets } from '@smart-meter/core/api/energy';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { bucketsOf, layOutChart, unpriced } from '@/features/energy/testing/answers';
+import { useConnectionStore } from '@/stores/connectionStore';
 import { fakeBackend } from '@/testing/fakeBackend';
 import { renderInApp } from '@/testing/render';
 import { StatisticsBrowser } from './StatisticsBrowser';
@@ -93,4 +94,11 @@ test('a period that could not be loaded does not show the last one’s bars', as
   backend.reachable = true;
   fireEvent.press(screen.getByText('Retry'));
   expect(await screen.findByTestId('total-energy')).toHaveTextContent('10 kWh');
+});
+
+test('totals that cannot be refreshed say when they are from', async () => {
+  await open(bucketsOf([{}]));
+  expect(screen.queryByText(/^As of/)).toBeNull();
+  act(() => useConnectionStore.setState({ hasNetwork: false }));
+  expect(screen.getByText(/^As of/)).toBeOnTheScreen();
 });
