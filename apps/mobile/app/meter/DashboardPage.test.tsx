@@ -1,6 +1,6 @@
 import { DAY_MS } from '@smart-meter/core/clock';
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { summaryOf, unpriced } from '@/features/energy/testing/answers';
 import { openLiveMeter, pass } from '@/features/live/testing/liveMeter';
 import { formatMoment } from '@/lib/locale';
@@ -14,6 +14,9 @@ const shown = (testID: string) => screen.getByTestId(testID, hidden);
 const dots = () => screen.queryAllByTestId('flow-dot', hidden);
 const SUNNY = { grid: [-400, -350, -250], solar: [1000, 1000, 1000] };
 const grey = { color: palettes.light.muted };
+
+// Jest's phone has text of twice the size, which leaves no room for the diagram.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 describe('status', () => {
   it('opens on a frame 40 s old as Offline, greyed and still', async () => {
