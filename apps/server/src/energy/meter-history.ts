@@ -169,6 +169,7 @@ export class MeterHistory {
       timezone: this.meter.timezone,
       currency: this.currency,
       today: isoDateOf(this.today),
+      hasSolar: this.hasSolar,
       firstDate: this.stored.isEmpty ? null : isoDateOf(Math.min(this.lifetime.from, this.today)),
     };
   }

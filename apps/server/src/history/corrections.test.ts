@@ -20,7 +20,7 @@ describe('erasing a period', () => {
     const site = await addSite({ timezone: 'Europe/Berlin', log: autumn(), tariff: {} });
     const before = await site.insights();
     const period = { from: '2026-10-25', to: '2026-10-26' };
-    const preview = await site.user.post(`${site.path}/erasures/preview`, period);
+    const preview = await site.get('erasures/preview', period);
     expect(preview.body).toEqual({ hasData: true, importWh: 25_000, exportWh: 0, solarWh: 0 });
     expect(await october(site)).toBe(745_000);
 

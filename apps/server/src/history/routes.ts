@@ -49,20 +49,19 @@ export function registerCorrectionRoutes(api: Api, { db, clock }: ServerContext)
     },
   );
 
-  api.post(
+  api.get(
     '/meters/:id/erasures/preview',
     {
-      config: { writesNothing: true },
       schema: {
         summary: 'The energy that erasing a period would take out',
         params,
-        body: periodSchema,
+        querystring: periodSchema,
         response: { 200: erasurePreviewSchema },
       },
     },
     async (request) => {
       const meter = await requireMeter(db, request.userId, request.params.id, 'manage');
-      return previewErasure(db, meter, request.body, clock.now());
+      return previewErasure(db, meter, request.query, clock.now());
     },
   );
 

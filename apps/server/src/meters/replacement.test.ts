@@ -113,6 +113,7 @@ test('solar history stays right under a meter without solar clamps, whose export
     exportWh: 2000,
     unknown: expect.arrayContaining(['solarWh']),
   });
+  expect((await old.summary()).hasSolar).toBe(true);
   expect(Number((await old.summary()).savings)).toBe(0);
   expect((await user.get('/alert-rules')).body).toEqual([]);
 });

@@ -216,7 +216,10 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
   'DELETE /meters/{id}/imports/{importId}': [OWNER, theImport],
 
   'GET /meters/{id}/corrections': [MEMBERS],
-  'POST /meters/{id}/erasures/preview': [OWNER, body(LONG_AGO)],
+  'GET /meters/{id}/erasures/preview': [
+    OWNER,
+    () => ({ query: `${new URLSearchParams(LONG_AGO)}` }),
+  ],
   'POST /meters/{id}/erasures': [OWNER, body(LONG_AGO)],
   'DELETE /meters/{id}/erasures/{erasureId}': [
     OWNER,

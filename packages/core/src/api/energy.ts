@@ -80,6 +80,8 @@ export const meterCalendarSchema = z.object({
   today: z.iso.date(),
   /** The first day of history; null until the first log entry. */
   firstDate: z.iso.date().nullable(),
+  /** Also true where only an import or an earlier meter has solar. */
+  hasSolar: z.boolean(),
 });
 export type MeterCalendar = z.infer<typeof meterCalendarSchema>;
 

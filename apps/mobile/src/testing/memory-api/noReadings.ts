@@ -29,6 +29,7 @@ const calendarOf = (call: Call) => ({
   currency: null,
   today: dateOf(Date.now()),
   firstDate: null,
+  hasSolar: ownMeter(call).kind === 'solar_6ch',
 });
 
 export function bucketsWithoutReadings(call: Call, query: BucketsQuery): Buckets {

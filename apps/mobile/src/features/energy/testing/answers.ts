@@ -7,6 +7,7 @@ const calendar = {
   currency: 'EUR',
   today: '2026-06-18',
   firstDate: '2026-05-01',
+  hasSolar: true,
 };
 const period = {
   from: '2026-06-18',
