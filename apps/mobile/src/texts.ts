@@ -9,6 +9,7 @@ import { importsTexts } from '@/features/imports/texts';
 import { healthTexts } from '@/features/health/texts';
 import { insightsTexts } from '@/features/insights/texts';
 import { installationTexts } from '@/features/installation/texts';
+import { keysTexts } from '@/features/keys/texts';
 import { liveTexts } from '@/features/live/texts';
 import { meterListTexts } from '@/features/meter-list/texts';
 import { meterSettingsTexts } from '@/features/meter-settings/texts';
@@ -36,6 +37,7 @@ const english = {
   health: healthTexts,
   insights: insightsTexts,
   installation: installationTexts,
+  keys: keysTexts,
   live: liveTexts,
   meterList: meterListTexts,
   meterSettings: meterSettingsTexts,

@@ -1,3 +1,4 @@
+import { KeysCard } from '@/features/keys/components/KeysCard';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { AccessCard } from '@/features/account/components/AccessCard';
@@ -24,6 +25,7 @@ export function AccountPage() {
           <LoadingCards count={1} height={200} />
         ))}
       <AccessCard />
+      <KeysCard />
       <CloseAccountCard />
       <AppText variant="caption" color="muted" center>
         {t('version', { version: Constants.expoConfig?.version ?? '' })}

@@ -1,9 +1,9 @@
+import { useMeterPages } from '@/features/meter-list/hooks/useMeterPages';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MeterList } from '@/features/meter-list/components/MeterList';
 import { RedeemCodeSheet } from '@/features/meters/components/RedeemCodeSheet';
-import { useMeters } from '@/features/meters/hooks/useMeters';
 import { LeftSetupNotice } from '@/features/setup';
 import { HandoverNotices } from '@/features/sharing';
 import { space } from '@/lib/theme';
@@ -17,7 +17,8 @@ import { Page } from '@/shared/components/Page';
 export function MeterListPage() {
   const { t } = useTranslation('meterList');
   const navigation = useNavigation();
-  const { data: meters, error, refetch } = useMeters();
+  const { query, meters } = useMeterPages();
+  const { data, error, refetch } = query;
   const [redeeming, setRedeeming] = useState(false);
   const add = () => navigation.navigate('Setup');
   const redeem = () => setRedeeming(true);
@@ -26,18 +27,18 @@ export function MeterListPage() {
       <Page
         tab
         title={t('title')}
-        scroll={!meters?.length}
+        scroll={!meters.length}
         onRefresh={refetch}
         action={
           <>
-            <IconButton icon="key-outline" label={t('redeem')} onPress={redeem} />
+            <Button compact variant="plain" label={t('redeem')} onPress={redeem} />
             <IconButton filled icon="add" label={t('add')} onPress={add} />
           </>
         }
       >
-        {!meters?.length && <LeftSetupNotice />}
-        {!meters?.length && <HandoverNotices />}
-        {!meters ? (
+        {!meters.length && <LeftSetupNotice />}
+        {!meters.length && <HandoverNotices />}
+        {!data ? (
           error ? (
             <ErrorState error={error} onRetry={refetch} />
           ) : (
@@ -45,8 +46,6 @@ export function MeterListPage() {
           )
         ) : meters.length > 0 ? (
           <MeterList
-            meters={meters}
-            onRefresh={refetch}
             notice={
               <>
                 <LeftSetupNotice style={{ marginBottom: space.md }} />

@@ -1,3 +1,4 @@
+import { NoteCard } from '@/features/meter-list/components/NoteCard';
 import { useTranslation } from 'react-i18next';
 import { AboutCard } from '@/features/meter-settings/components/AboutCard';
 import { GeneralCard } from '@/features/meter-settings/components/GeneralCard';
@@ -20,6 +21,7 @@ export function MeterSettingsPage({ route, navigation }: PageProps<'MeterSetting
       <LeftSetupNotice meterId={meter.id} />
       <GeneralCard meter={meter} />
       <InstallationCard meter={meter} />
+      <NoteCard meterId={meter.id} />
       <AboutCard meter={meter} />
       <OwnershipCard meter={meter} onDeleted={leave} />
     </Page>

@@ -2,7 +2,10 @@ const meter = (meterId: string) => ['meter', meterId] as const;
 
 export const queryKeys = {
   me: ['me'],
+  keys: ['keys'],
+  /** Every meter at once, for pickers. The list's pages start with this key too. */
   meters: ['meters'],
+  meterPages: (view: object = {}) => ['meters', 'pages', view] as const,
   leftJoin: ['leftJoin'],
   handovers: ['handovers'],
   alertRules: ['alertRules'],

@@ -1,4 +1,10 @@
-import type { MeterFilter, MeterPage, MeterSort, MetersQuery } from '@smart-meter/core/api/fleet';
+import {
+  type MeterFilter,
+  type MeterPage,
+  type MeterSort,
+  type MetersQuery,
+  usualSortOf,
+} from '@smart-meter/core/api/fleet';
 import { severityOf } from '@smart-meter/core/health/kinds';
 import { foldForSearch } from '@smart-meter/core/search';
 import type { Db } from '../db/database';
@@ -69,10 +75,7 @@ export async function readMeterPage(
       })
     : all;
 
-  const shown = sorted(
-    found.filter(FILTERS[filter]),
-    query.sort ?? (filter === 'attention' ? 'worst' : 'name'),
-  );
+  const shown = sorted(found.filter(FILTERS[filter]), query.sort ?? usualSortOf(filter));
   const end = offset + limit;
   const meters = await readSeenMeters(db, shown.slice(offset, end));
   return {

@@ -12,6 +12,9 @@ export type MeterFilter = (typeof METER_FILTERS)[number];
 export const METER_SORTS = ['name', 'worst', 'newest', 'serial'] as const;
 export type MeterSort = (typeof METER_SORTS)[number];
 
+export const usualSortOf = (filter: MeterFilter): MeterSort =>
+  filter === 'attention' ? 'worst' : 'name';
+
 /** `GET /meters`. With `limit` it gives a page, and without it every meter. */
 export const metersQuerySchema = z
   .strictObject({
@@ -20,7 +23,6 @@ export const metersQuerySchema = z
     /** Every word must be in the name, the serial or the caller's note. */
     search: z.string().max(MAX_SEARCH_LENGTH),
     filter: z.enum(METER_FILTERS),
-    /** By default `worst` for the filter `attention`, and else `name`. */
     sort: z.enum(METER_SORTS),
   })
   .partial()

@@ -12,11 +12,21 @@ interface Props {
   message: string;
   confirmLabel: string;
   danger?: boolean;
+  /** The row names a thing rather than the act, so only its question looks dangerous. */
+  plainRow?: boolean;
   action: Write;
 }
 
 /** A row that asks before it acts, and keeps the question open if the action fails. */
-export function ConfirmRow({ question, message, confirmLabel, danger, action, ...row }: Props) {
+export function ConfirmRow({
+  question,
+  message,
+  confirmLabel,
+  danger,
+  plainRow,
+  action,
+  ...row
+}: Props) {
   const [asking, setAsking] = useState(false);
   const close = () => setAsking(false);
   const ask = () => {
@@ -25,7 +35,7 @@ export function ConfirmRow({ question, message, confirmLabel, danger, action, ..
   };
   return (
     <>
-      <ListRow {...row} look={danger ? 'danger' : 'plain'} onPress={ask} />
+      <ListRow {...row} look={danger && !plainRow ? 'danger' : 'plain'} onPress={ask} />
       <ConfirmSheet
         visible={asking}
         title={question}

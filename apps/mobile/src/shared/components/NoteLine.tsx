@@ -9,17 +9,27 @@ interface Props {
   text: ReactNode;
   color?: ColorName;
   iconColor?: ColorName;
+  /** Cuts a longer text short. */
+  lines?: number;
   testID?: string;
   /** An action at the end of the line. */
   children?: ReactNode;
 }
 
 /** A quiet remark inside a card. */
-export function NoteLine({ icon, text, color = 'muted', iconColor, testID, children }: Props) {
+export function NoteLine({
+  icon,
+  text,
+  color = 'muted',
+  iconColor,
+  lines,
+  testID,
+  children,
+}: Props) {
   return (
     <View testID={testID} style={styles.note}>
       <Icon name={icon} size={18} color={iconColor ?? color} />
-      <AppText variant="caption" color={color} style={styles.text}>
+      <AppText variant="caption" color={color} numberOfLines={lines} style={styles.text}>
         {text}
       </AppText>
       {children}

@@ -1,7 +1,9 @@
+import { space } from '@/lib/theme';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { Button } from './Button';
 import { FailureBanner } from './FailureBanner';
@@ -14,17 +16,19 @@ interface Props {
   initial: string;
   schema: z.ZodType<string, string>;
   invalidText: string;
+  multiline?: boolean;
   save: (text: string) => Promise<unknown>;
   onClose: () => void;
 }
 
-/** Edits one line of text. Mount it to open it. */
+/** Edits one text. Mount it to open it. */
 export function TextEditSheet({
   title,
   label,
   initial,
   schema,
   invalidText,
+  multiline,
   save,
   onClose,
 }: Props) {
@@ -43,11 +47,14 @@ export function TextEditSheet({
         name="text"
         label={label}
         invalidText={invalidText}
-        enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        {...(multiline
+          ? { multiline, textAlignVertical: 'top', style: styles.lines }
+          : { enterKeyHint: 'done', onSubmitEditing: () => submit() })}
       />
       <FailureBanner error={failure} />
       <Button label={t('save')} loading={formState.isSubmitting} onPress={submit} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ lines: { minHeight: 120, paddingVertical: space.md } });

@@ -76,7 +76,14 @@ function endOwnership(state: State, meterId: string) {
 }
 
 export const meterRoutes: Handlers = {
-  'GET /meters': (call) => call.state.meters.filter(({ id }) => owns(call, id)),
+  'GET /meters': (call) => {
+    const owned = call.state.meters.filter(({ id }) => owns(call, id));
+    if (!call.query.limit) return owned;
+    // One page, as they were added. The browser tests cover searching, sorting and paging.
+    const offline = owned.filter(({ state }) => state === 'offline').length;
+    const counts = { all: owned.length, attention: offline, offline };
+    return { meters: owned.map((meter) => ({ ...meter, note: '' })), counts, nextOffset: null };
+  },
   'GET /meters/:id': (call) => ownMeter(call),
   'PATCH /meters/:id': (call) => Object.assign(ownMeter(call), parse(meterPatchSchema, call.body)),
   'DELETE /meters/:id': (call) => {

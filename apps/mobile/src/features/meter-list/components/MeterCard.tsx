@@ -1,5 +1,8 @@
+import { attentionText } from '@/features/health';
+import { formatMoment } from '@/lib/locale';
+import { NoteLine } from '@/shared/components/NoteLine';
 import { useNavigation } from '@react-navigation/native';
-import type { Meter } from '@smart-meter/core/api/meters';
+import type { ListedMeter } from '@smart-meter/core/api/fleet';
 import { StyleSheet, View } from 'react-native';
 import { GridWord } from '@/features/live/components/GridWord';
 import { LiveBadge } from '@/features/live/components/LiveBadge';
@@ -22,7 +25,12 @@ const LOOKS = {
   solar_6ch: { name: 'sunny', color: 'solarText', tint: 'solarTint' },
 } as const;
 
-export function MeterCard({ meter }: { meter: Meter }) {
+function silenceText(lastSeenAt: string | null) {
+  if (lastSeenAt === null) return i18n.t('meterList:neverSeen');
+  return i18n.t('meterList:offlineSince', { moment: formatMoment(lastSeenAt) });
+}
+
+export function MeterCard({ meter }: { meter: ListedMeter }) {
   const navigation = useNavigation();
   const { isTight, isStacked } = useRoom();
   const isLive = useIsLive(meter.id);
@@ -32,10 +40,15 @@ export function MeterCard({ meter }: { meter: Meter }) {
   const unfinished = meter.state === 'provisioning' && !isLive;
   const status = i18n.t(isLive ? 'live:live' : 'live:offline');
   const power = isLive && spoken && spokenGrid(spoken.gridW);
+  const finding = attentionText(meter);
+  const silence = meter.state === 'offline' && !isLive && silenceText(meter.lastSeenAt);
+  const role = meter.role !== 'owner' && i18n.t(`meterList:roles.${meter.role}`);
   return (
     <Touchable
       testID="meter-card"
-      aria-label={[meter.name, kind, status, power].filter(Boolean).join(', ')}
+      aria-label={[meter.name, kind, role, silence || status, power, finding, meter.note]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate(unfinished ? 'Setup' : 'Dashboard', { meterId: meter.id })}
       style={styles.target}
     >
@@ -63,6 +76,10 @@ export function MeterCard({ meter }: { meter: Meter }) {
             </View>
             <LiveBadge meterId={meter.id} />
           </View>
+          {finding && <NoteLine icon="warning" color="warningText" text={finding} />}
+          {silence && <NoteLine icon="cloud-offline-outline" text={silence} />}
+          {role && <NoteLine icon="people-outline" text={role} />}
+          {!!meter.note && <NoteLine icon="document-text-outline" text={meter.note} lines={2} />}
         </View>
         <Icon name="chevron-forward" size={16} color="muted" />
       </Card>

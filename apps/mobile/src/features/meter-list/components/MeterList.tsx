@@ -1,40 +1,75 @@
 import { FlashList } from '@shopify/flash-list';
-import type { Meter } from '@smart-meter/core/api/meters';
+import type { ListedMeter } from '@smart-meter/core/api/fleet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AsOf } from '@/shared/components/AsOf';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { ErrorState } from '@/shared/components/ErrorState';
 import { ListCell } from '@/shared/components/ListCell';
+import { LoadingCards } from '@/shared/components/LoadingCards';
 import { usePageContentStyle } from '@/shared/hooks/usePageContentStyle';
-import { useMeterFilter } from '../hooks/useMeterFilter';
+import { useListView } from '../hooks/useListView';
+import { useMeterPages } from '../hooks/useMeterPages';
 import { ListControls } from './ListControls';
 import { MeterCard } from './MeterCard';
 
 /** Fewer than these are taken in at a glance. */
 const CONTROLS_FROM = 3;
 
-const renderMeter = ({ item }: { item: Meter }) => <MeterCard meter={item} />;
-const idOf = ({ id }: Meter) => id;
+const renderMeter = ({ item }: { item: ListedMeter }) => <MeterCard meter={item} />;
+const idOf = ({ id }: ListedMeter) => id;
 const fromTheTop = { disabled: true };
 
 interface Props {
-  meters: readonly Meter[];
-  onRefresh: () => Promise<unknown>;
   /** Stands above the cards. */
   notice?: ReactElement;
 }
 
-export function MeterList({ meters, onRefresh, notice }: Props) {
+export function MeterList({ notice }: Props) {
   const { t } = useTranslation(['meterList', 'common']);
   const contentStyle = usePageContentStyle({ tab: true });
-  const { shown, controls } = useMeterFilter(meters);
+  const { view, controls } = useListView();
+  const { query, meters, counts, readMore } = useMeterPages(view);
   const [refreshing, setRefreshing] = useState(false);
-  const narrowed = controls.query !== '' || controls.filter !== 'all';
+  const narrowed = controls.typed !== '' || Object.keys(view).length > 0 || query.isPlaceholderData;
+  // The last view's cards stay while the next one loads, but its "nothing here" would mislead.
+  const isKnown = counts && !query.isPlaceholderData;
+
+  function renderEnd() {
+    if (query.isError && (!counts || query.hasNextPage)) {
+      return <ErrorState error={query.error} onRetry={query.refetch} />;
+    }
+    if (query.hasNextPage || (!isKnown && meters.length === 0)) return <LoadingCards count={1} />;
+    if (meters.length > 0) return null;
+    if (view.filter && counts?.all) {
+      const empty = view.filter === 'offline' ? 'noneOffline' : 'noneNeedAttention';
+      return (
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title={t(`${empty}.title`)}
+          message={t(`${empty}.message`)}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="search"
+        title={t('common:noMatch.title')}
+        message={t('common:noMatch.message')}
+      />
+    );
+  }
+
   return (
     <>
-      {(meters.length >= CONTROLS_FROM || narrowed) && <ListControls {...controls} />}
+      {(narrowed || (counts?.all ?? 0) >= CONTROLS_FROM) && (
+        <ListControls {...controls} counts={counts} />
+      )}
       <FlashList
+        // Another view starts at its top.
+        key={JSON.stringify(view)}
         testID="meter-list"
-        data={shown}
+        data={meters}
         renderItem={renderMeter}
         keyExtractor={idOf}
         CellRendererComponent={ListCell}
@@ -42,33 +77,20 @@ export function MeterList({ meters, onRefresh, notice }: Props) {
         maintainVisibleContentPosition={fromTheTop}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        onEndReached={readMore}
+        onEndReachedThreshold={2}
         refreshing={refreshing}
         onRefresh={() => {
           setRefreshing(true);
-          void onRefresh().finally(() => setRefreshing(false));
+          void query.refetch().finally(() => setRefreshing(false));
         }}
-        ListHeaderComponent={notice}
-        ListEmptyComponent={
-          controls.counts.all > 0 && controls.counts.offline === null ? (
-            <EmptyState
-              icon="cloud-offline-outline"
-              title={t('unheard.title')}
-              message={t('unheard.message')}
-            />
-          ) : controls.counts.all > 0 ? (
-            <EmptyState
-              icon="checkmark-circle-outline"
-              title={t('allLive.title')}
-              message={t('allLive.message')}
-            />
-          ) : (
-            <EmptyState
-              icon="search"
-              title={t('common:noMatch.title')}
-              message={t('common:noMatch.message')}
-            />
-          )
+        ListHeaderComponent={
+          <>
+            {notice}
+            {!query.isPlaceholderData && <AsOf query={query} />}
+          </>
         }
+        ListFooterComponent={renderEnd()}
       />
     </>
   );

@@ -1,0 +1,22 @@
+export const keysTexts = {
+  title: 'Read-only keys',
+  purpose: 'A key lets a program such as Home Assistant read your meters. It can change nothing.',
+  make: 'Make a key',
+  name: 'Name of the key',
+  nameHint: 'What will use it, such as Home Assistant.',
+  nameInvalid: 'Enter a name of at most {{max}} characters.',
+  submit: 'Make key',
+  made: 'Your new key',
+  once: 'Copy it now: it is not shown again. It reads all that you can see, prices included, until you revoke it or change your password.',
+  copy: 'Copy key',
+  copied: 'Copied',
+  done: 'Done',
+  lastUsed: 'Last used around {{moment}}',
+  neverUsed: 'Never used',
+  revoke: {
+    question: 'Revoke this key?',
+    message: 'Whatever uses “{{name}}” stops working at once.',
+    confirm: 'Revoke',
+    done: 'Key revoked',
+  },
+} as const;
