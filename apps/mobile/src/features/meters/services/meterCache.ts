@@ -15,7 +15,8 @@ export type ListView = Pick<MetersQuery, 'search' | 'filter' | 'sort'>;
 
 export const metersQuery = queryOptions({
   queryKey: queryKeys.meters,
-  queryFn: async ({ signal }) => keepOnly((await metersService.list(signal)).map(dropIfRoleChanged)),
+  queryFn: async ({ signal }) =>
+    keepOnly((await metersService.list(signal)).map(dropIfRoleChanged)),
 });
 
 export function meterPagesQuery(view: ListView = {}) {
