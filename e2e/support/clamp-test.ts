@@ -20,7 +20,7 @@ export function clampTestOn(page: Page, meter: SiteMeter, clock: RunningClock) {
   }
 
   async function switchOn(phase: Phase) {
-    await button(/^(Start the test|Test again)$/).click();
+    await button(/^(Start the test|Test again|Test the next phase)$/).click();
     await until('Switch the kettle on now');
     meter.switchKettleOn(phase);
   }

@@ -1,10 +1,7 @@
-import { may } from '@smart-meter/core/roles';
 import { useTranslation } from 'react-i18next';
 import { CommissioningFlow } from '@/features/commissioning/components/CommissioningFlow';
 import { useMeter } from '@/features/meters/hooks/useMeter';
 import type { PageProps } from '@/lib/navigation';
-import { EmptyState } from '@/shared/components/EmptyState';
-import { Page } from '@/shared/components/Page';
 import { PendingPage } from '@/shared/components/PendingPage';
 
 export function CommissioningPage({ route, navigation }: PageProps<'Commissioning'>) {
@@ -12,13 +9,6 @@ export function CommissioningPage({ route, navigation }: PageProps<'Commissionin
   const { meterId, step } = route.params;
   const meter = useMeter(meterId);
   if (!meter.data) return <PendingPage title={t('title')} queries={[meter]} />;
-  if (!may(meter.data.role, 'install')) {
-    return (
-      <Page title={t('title')}>
-        <EmptyState icon="lock-closed-outline" title={t('notYours')} />
-      </Page>
-    );
-  }
   // Goes back to the record's page if the check was started there, and else takes this one's place.
   const showRecord = () => navigation.popTo('CommissioningRecord', { meterId });
   return <CommissioningFlow meter={meter.data} startAt={step} onSaved={showRecord} />;

@@ -1,5 +1,5 @@
 import { i18n } from './i18n';
-import { dateTimeFormat } from './locale';
+import { dateTimeFormat, formatMoment, otherZone } from './locale';
 
 // Dates here are the meter's own, written 2026-10-25. They are counted and shown in UTC, where
 // every day has 24 hours, so the phone's zone never moves one.
@@ -63,3 +63,10 @@ export const zoneTimeText = (timeZone: string) =>
   timeZone === 'UTC'
     ? timeZone
     : i18n.t('zoneTime', { city: timeZone.replace(/.*\//, '').replaceAll('_', ' ') });
+
+/** An instant on a meter's clock, which is named where it is not the phone's. */
+export function meterMomentText(instant: string, { timezone }: { timezone: string }) {
+  const zone = otherZone(timezone);
+  const moment = formatMoment(instant, zone);
+  return zone ? `${moment} ${zoneTimeText(zone)}` : moment;
+}

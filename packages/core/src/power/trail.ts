@@ -1,7 +1,11 @@
 import { RECENT_SPAN_MS, RECENT_STEP_MS, RECENT_STEPS, type RecentPower } from '../api/recent';
 import { PHASES } from '../meter';
 import type { PhasePower } from './figures';
-import type { PowerSample } from './wiring';
+
+interface PowerSample {
+  atMs: number;
+  phases: readonly PhasePower[];
+}
 
 /** The mean of the frames in one step of the recent chart. `atMs` is where the step begins. */
 export interface TrailStep extends PowerSample {

@@ -2,9 +2,9 @@ import { OUTCOME_WORDS, RESULT_SENTENCES } from '@smart-meter/core/commissioning
 
 export const commissioningTexts = {
   title: 'Installation check',
+  shortTitle: 'Check',
   start: 'Check the installation',
   next: 'Continue',
-  notYours: 'Only the owner and the installer can run this check',
   needsLive:
     'No readings are arriving, so nothing can be tested. Check the meter’s power and Wi-Fi, and your phone’s connection.',
   outcomes: OUTCOME_WORDS,
@@ -51,6 +51,7 @@ export const commissioningTexts = {
       'Next, use a socket on phase {{phase}}. If you do not know which that is, try another room: the test tells which clamp saw it.',
     battery: 'Pause the battery first, or it will cover the kettle before the grid clamp sees it.',
     start: 'Start the test',
+    nextPhase: 'Test the next phase',
     again: 'Test again',
     skip: 'Skip the rest',
     proveCure:
@@ -58,13 +59,13 @@ export const commissioningTexts = {
   },
   round: {
     settling: {
-      title: 'Leave it off',
+      title: 'Leave the kettle off',
       message: 'Measuring what the site uses without it…',
       giveUp: 'This takes too long',
     },
     switch_on: {
       title: 'Switch the kettle on now',
-      message: 'The test goes on by itself when a clamp sees it.',
+      message: 'The test goes on once a clamp sees it.',
       giveUp: 'It is on, and nothing happens',
     },
     switch_off: {
@@ -130,7 +131,7 @@ export const commissioningTexts = {
     leave: 'Leave it as it is',
   },
   result: {
-    passed: 'The readings can be trusted.',
+    passed: 'Health goes on watching for what a kettle cannot show.',
     incomplete: 'Health goes on checking by itself, and you can run this again from Settings.',
     failed:
       'The readings are wrong until it is put right. Run this again from Settings afterwards.',
@@ -140,11 +141,13 @@ export const commissioningTexts = {
   },
   record: {
     title: 'Commissioning record',
+    shortTitle: 'Record',
     byline: '{{date}}, by {{by}}',
     nobody: 'an account that is deleted',
     readings: 'The meter at the time',
     phase: 'Phase {{phase}}',
-    grid: 'Grid {{kW}}\u00a0kW',
+    import: 'Import {{kW}}\u00a0kW',
+    export: 'Export {{kW}}\u00a0kW',
     solar: 'Solar {{kW}}\u00a0kW',
     firmware: 'Firmware {{version}}',
     checks: 'Health at the time',

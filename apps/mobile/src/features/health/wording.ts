@@ -3,9 +3,9 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { phaseNameOf, type Site } from '@smart-meter/core/api/site';
 import { voltageLimits } from '@smart-meter/core/health/limits';
 import type { Phase } from '@smart-meter/core/meter';
+import { meterMomentText } from '@/lib/dates';
 import { durationText, kWhText, moneyText, shareText, voltsText } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
-import { formatMoment } from '@/lib/locale';
 
 /** "R", "R and Y" or "R, Y and B", by the site's names. */
 export function phasesText(site: Site, phases: readonly Phase[]) {
@@ -29,8 +29,8 @@ export function findingTitle(meter: Meter, { kind, phases, clamp }: Subject) {
   return i18n.t('health:titleOnPhases', { title, phases: phasesText(meter, phases) });
 }
 
-export function spanText({ from, to }: Pick<Finding, 'from' | 'to'>) {
-  const moment = formatMoment(from);
+export function spanText(meter: Meter, { from, to }: Pick<Finding, 'from' | 'to'>) {
+  const moment = meterMomentText(from, meter);
   if (to === null) return i18n.t('health:since', { moment });
   const duration = durationText(Date.parse(to) - Date.parse(from));
   return i18n.t('health:lasted', { moment, duration });

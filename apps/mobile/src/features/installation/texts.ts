@@ -3,7 +3,6 @@ const FROM_NOW = 'It applies to new readings. Energy recorded until now stays as
 export const installationTexts = {
   yes: 'Yes',
   no: 'No',
-  notYours: 'Only the owner and the installer can change these',
   notReceived:
     'A change is saved, but the meter does not have it yet. It gets it when it is next online.',
   earlyFirmware:

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/shared/components/IconButton';
 import { Page } from '@/shared/components/Page';
 import { StepHeading } from '@/shared/components/StepHeading';
+import { useRoom } from '@/shared/hooks/useRoom';
 
 /** What the flow hands to each of its steps. */
 export interface StepProps {
@@ -29,10 +30,11 @@ export function CheckStepPage({
 }: Props) {
   const { t } = useTranslation(['commissioning', 'common']);
   const navigation = useNavigation();
+  const { isStacked } = useRoom();
   return (
     <Page
-      title={t('title')}
-      subtitle={meter.name}
+      title={t(isStacked ? 'shortTitle' : 'title')}
+      subtitle={isStacked ? undefined : meter.name}
       onBack={onBack}
       action={
         <IconButton icon="close" label={t('common:close')} onPress={() => navigation.goBack()} />

@@ -11,6 +11,7 @@ import { ChoiceRow } from '@/shared/components/ChoiceRow';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Page } from '@/shared/components/Page';
 import { SharePageButton } from '@/shared/components/SharePageButton';
+import { useRoom } from '@/shared/hooks/useRoom';
 import { recordDateText } from '../recordLooks';
 import { RecordView } from './RecordView';
 
@@ -25,7 +26,11 @@ export function RecordBrowser({
   const navigation = useNavigation();
   const [pickedId, setPickedId] = useState<string>();
   const record = records.find(({ id }) => id === pickedId) ?? records[0];
-  const header = { title: t('record.title'), subtitle: meter.name };
+  const { isStacked } = useRoom();
+  const header = {
+    title: t(isStacked ? 'record.shortTitle' : 'record.title'),
+    subtitle: meter.name,
+  };
   const mayCheck = may(meter.role, 'install');
   const check = () => navigation.navigate('Commissioning', { meterId: meter.id });
 

@@ -19,7 +19,7 @@ export function RecordView({ meter, record }: { meter: Meter; record: Commission
   const isRewired =
     `${wiring.invert} ${wiring.phaseOf} ${wiring.gridClamps}` !==
     `${meter.invert} ${meter.phaseOf} ${meter.gridClamps}`;
-  const kW = (watts: number) => numberText(watts / 1000, 2);
+  const kW = (watts: number) => numberText(Math.abs(watts) / 1000, 2);
   return (
     <>
       {(isOtherMeter || isRewired) && (
@@ -43,8 +43,8 @@ export function RecordView({ meter, record }: { meter: Meter; record: Commission
             key={phase}
             title={t('record.phase', { phase: phaseNameOf(site, phase) })}
             subtitle={[
-              t('record.grid', { kW: kW(gridW) }),
-              solarW !== undefined && t('record.solar', { kW: kW(solarW) }),
+              t(gridW < 0 ? 'record.export' : 'record.import', { kW: kW(gridW) }),
+              solarW !== undefined && t('record.solar', { kW: numberText(solarW / 1000, 2) }),
             ]
               .filter(Boolean)
               .join(' · ')}
@@ -58,7 +58,11 @@ export function RecordView({ meter, record }: { meter: Meter; record: Commission
           subtitle={t('record.firmware', { version: record.firmware })}
         />
       </Card>
-      <ChecksCard title={t('record.checks')} site={site} checks={record.checks} />
+      <ChecksCard
+        title={t('record.checks')}
+        site={{ ...site, timezone: meter.timezone }}
+        checks={record.checks}
+      />
     </>
   );
 }

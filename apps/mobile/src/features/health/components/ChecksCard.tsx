@@ -1,7 +1,7 @@
 import type { CheckResult } from '@smart-meter/core/api/health';
 import type { Site } from '@smart-meter/core/api/site';
 import { useTranslation } from 'react-i18next';
-import { formatMoment } from '@/lib/locale';
+import { meterMomentText } from '@/lib/dates';
 import { Card } from '@/shared/components/Card';
 import { StatusRow } from '@/shared/components/StatusRow';
 import { phasesText } from '../wording';
@@ -9,7 +9,7 @@ import { phasesText } from '../wording';
 const TONES = { passed: 'good', failed: 'danger', not_yet_possible: 'neutral' } as const;
 
 interface Props {
-  site: Site;
+  site: Site & { timezone: string };
   checks: readonly CheckResult[];
   title?: string;
 }
@@ -20,7 +20,7 @@ export function ChecksCard({ site, checks, title }: Props) {
     const isSome = phases.length > 0 && site.phasesInUse.length > 1;
     const where =
       isSome && t('checks.on', { count: phases.length, phases: phasesText(site, phases) });
-    if (passedAt) return formatMoment(passedAt);
+    if (passedAt) return meterMomentText(passedAt, site);
     if (!reason) return where || undefined;
     const why = t(`checks.reasons.${reason}`);
     return where && phases.length < site.phasesInUse.length ? `${where}. ${why}` : why;

@@ -23,7 +23,7 @@ export function FindingCard({ meter, finding }: { meter: Meter; finding: Finding
   const { dismissed, status } = finding;
   const mayDismiss = may(meter.role, 'install');
   const isFolded = dismissed && mayDismiss;
-  const since = spanText(finding);
+  const since = spanText(meter, finding);
   return (
     <Card testID="finding">
       <StatusHeading

@@ -27,8 +27,8 @@ export function PastFindings({ meter }: { meter: Meter }) {
   const open = findings.find(({ id }) => id === openId);
   const summaryOf = (finding: Finding) =>
     finding.status === 'corrected' || finding.status === 'mistaken'
-      ? t(`past.${finding.status}`, { span: spanText(finding) })
-      : spanText(finding);
+      ? t(`past.${finding.status}`, { span: spanText(meter, finding) })
+      : spanText(meter, finding);
   return (
     <Card title={t('past.title')} testID="past-findings">
       {findings.length === 0 && <AppText color="muted">{t('past.none')}</AppText>}

@@ -67,7 +67,7 @@ export function SupplyReportView({ meter, report }: { meter: Meter; report: Supp
               key={`${event.kind} ${event.from} ${event.phases}`}
               icon={FINDING_ICONS[event.kind]}
               title={findingTitle(meter, event)}
-              subtitle={spanText(event)}
+              subtitle={spanText(meter, event)}
             />
           ))}
           {shown < events.length && (

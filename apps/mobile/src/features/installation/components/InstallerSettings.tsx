@@ -1,10 +1,8 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { hasSolar } from '@smart-meter/core/meter';
-import { may } from '@smart-meter/core/roles';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/components/Banner';
 import { Card } from '@/shared/components/Card';
-import { EmptyState } from '@/shared/components/EmptyState';
 import { hasEarlyFirmware } from '../firmware';
 import { ClampsCard } from './ClampsCard';
 import { NettingCard } from './NettingCard';
@@ -13,8 +11,6 @@ import { SiteQuestions } from './SiteQuestions';
 
 export function InstallerSettings({ meter }: { meter: Meter }) {
   const { t } = useTranslation('installation');
-  if (!may(meter.role, 'install'))
-    return <EmptyState icon="lock-closed-outline" title={t('notYours')} />;
   const isSolar = hasSolar(meter.kind);
   const isThreePhase = meter.kind !== 'single_phase';
   return (

@@ -25,4 +25,4 @@ export function Setting({
   );
 }
 
-const styles = StyleSheet.create({ setting: { gap: space.sm } });
+const styles = StyleSheet.create({ setting: { gap: space.sm, marginBottom: space.xs } });

@@ -13,6 +13,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { NumberField } from '@/shared/components/NumberField';
 import { Segments } from '@/shared/components/Segments';
 import { Sheet } from '@/shared/components/Sheet';
+import { useRoom } from '@/shared/hooks/useRoom';
 
 const KINDS = {
   fuseAmps: 'amps',
@@ -33,14 +34,16 @@ const hemisphereOf = (value: number | null) => (value !== null && value < 0 ? 's
 export function SiteNumberRow({ meter, field }: Props) {
   const { t } = useTranslation('installation');
   const [editing, setEditing] = useState(false);
+  const { isStacked } = useRoom();
   const value = meter[field];
   const size = value !== null && echoOf(String(Math.abs(value)), KINDS[field], '');
   const shown = size && field === 'latitude' ? `${size} ${t(`site.${hemisphereOf(value)}`)}` : size;
+  const text = shown || t(field === 'latitude' ? 'site.byZone' : 'site.notSet');
   return (
     <>
       <ListRow
         title={t(`site.${field}.title`)}
-        value={shown || t(field === 'latitude' ? 'site.byZone' : 'site.notSet')}
+        {...(isStacked ? { subtitle: text } : { value: text })}
         onPress={() => setEditing(true)}
       />
       {editing && <NumberSheet meter={meter} field={field} onClose={() => setEditing(false)} />}

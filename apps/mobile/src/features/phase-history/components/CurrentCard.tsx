@@ -2,8 +2,8 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { may } from '@smart-meter/core/roles';
 import { useTranslation } from 'react-i18next';
 import { SiteNumberRow } from '@/features/installation';
+import { meterMomentText } from '@/lib/dates';
 import { ampsText, numberText, shareText } from '@/lib/figures';
-import { formatMoment } from '@/lib/locale';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { CurveChart } from '@/shared/components/charts/CurveChart';
@@ -45,7 +45,7 @@ export function CurrentCard({
         size="heading"
         label={
           total?.maxAAt
-            ? t('current.highestAt', { moment: formatMoment(total.maxAAt) })
+            ? t('current.highestAt', { moment: meterMomentText(total.maxAAt, meter) })
             : t('current.highest')
         }
         value={ampsText(maxA)}

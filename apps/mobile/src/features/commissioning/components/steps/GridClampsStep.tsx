@@ -5,6 +5,7 @@ import type { Phase } from '@smart-meter/core/meter';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsLive } from '@/features/live/hooks/useLive';
+import { numberText } from '@/lib/figures';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -18,11 +19,11 @@ import {
   withResults,
   type Progress,
 } from '../../progress';
+import { verdictWording } from '../../verdictWording';
 import { CheckStepPage, type StepProps } from '../CheckStepPage';
 import { ClampResults } from '../ClampResults';
 import { CureButton } from '../CureButton';
 import { RoundCard } from '../RoundCard';
-import { VerdictBanner } from '../VerdictBanner';
 
 export interface TestStepProps extends StepProps {
   progress: Progress;
@@ -60,7 +61,15 @@ export function GridClampsStep({ progress, onProgress, onNext, ...step }: TestSt
       <CheckStepPage
         {...step}
         place={{ ...step.place, onBack: stop }}
-        title={t('clamps.title', { count: results.length })}
+        title={t(`round.${round.stage}.title`)}
+        message={
+          round.stage === 'switch_off'
+            ? t('round.switch_off.message', {
+                phase: phaseNameOf(meter, round.on.phase),
+                kW: numberText(round.on.sizeVA / 1000, 1),
+              })
+            : t(`round.${round.stage}.message`)
+        }
         footer={
           <Button
             variant="secondary"
@@ -70,7 +79,7 @@ export function GridClampsStep({ progress, onProgress, onNext, ...step }: TestSt
           />
         }
       >
-        <RoundCard meter={meter} round={round} />
+        <RoundCard meter={meter} stage={round.stage} />
       </CheckStepPage>
     );
   }
@@ -79,13 +88,14 @@ export function GridClampsStep({ progress, onProgress, onNext, ...step }: TestSt
   const seen = verdict?.kind === 'seen' ? verdict : undefined;
   const cure = seen && cureFor(progress, meter, gridClamp(seen.phase), seen.fit);
   const [next] = unproven;
+  const outcome = seen && resultOf(progress, gridClamp(seen.phase)).outcome;
+  const said = verdict && verdictWording(meter, verdict, { outcome, isCurable: !!cure });
   const isFresh = !verdict && !wasCured;
-  const startLabel =
-    wasCured || (verdict && verdict.kind !== 'seen') ? 'clamps.again' : 'clamps.start';
+  const startLabel = isFresh ? 'start' : said?.tone === 'good' ? 'nextPhase' : 'again';
   return (
     <CheckStepPage
       {...step}
-      title={t('clamps.title', { count: results.length })}
+      title={said?.title ?? t('clamps.title', { count: results.length })}
       message={isFresh ? t('clamps.message') : undefined}
       footer={
         <>
@@ -101,7 +111,7 @@ export function GridClampsStep({ progress, onProgress, onNext, ...step }: TestSt
           />
           {next && !cure && (
             <Button
-              label={t(startLabel)}
+              label={t(`clamps.${startLabel}`)}
               disabled={!isLive}
               loading={isLive && meter.configPending}
               onPress={start}
@@ -118,14 +128,7 @@ export function GridClampsStep({ progress, onProgress, onNext, ...step }: TestSt
     >
       {!isLive && <Banner tone="warning" message={t('needsLive')} />}
       {wasCured && <Banner tone="info" message={t('clamps.proveCure')} />}
-      {verdict && (
-        <VerdictBanner
-          meter={meter}
-          verdict={verdict}
-          outcome={seen && resultOf(progress, gridClamp(seen.phase)).outcome}
-          isCurable={!!cure}
-        />
-      )}
+      {said && <Banner tone={said.tone} message={said.message} />}
       <Card>
         <ClampResults site={meter} results={results} />
       </Card>
