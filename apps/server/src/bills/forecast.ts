@@ -11,18 +11,18 @@ import { type Amount, formatAmount, larger, smaller } from '../money/amounts';
 import type { DaySchedule } from '../money/schedule';
 
 /** The range comes from this many days, and the likely total from the latest of them. */
-const RECENT_DAYS = Number(process.env.F_R ?? 28);
-const LIKELY_DAYS = Number(process.env.F_L ?? 14);
-/** Each trial repeats a run of so many recent days. Chosen so that the range holds eight in ten. */
-const RUN_DAYS = Number(process.env.F_W ?? 3);
+const RECENT_DAYS = 28;
+const LIKELY_DAYS = 14;
+/** The share of the trials that is left out at each end of the range. */
 const TAIL = 0.1;
 /** A meter that has been silent for longer gives no forecast. */
 const MAX_SILENT_DAYS = 31;
 const SATURDAY = 5;
 
 /**
- * Finishes the running cycle many times over, each time with other recent days, and bills each.
- * So tiers, banks, peaks and minimums shape the range as they will shape the bill.
+ * Finishes the running cycle once with each recent day, as if all the rest went as that day did, and
+ * bills each trial. So tiers, banks, peaks and minimums shape the range as they will shape the bill.
+ * Mixing days within a trial would give too narrow a range, since weather and habits last for weeks.
  */
 export async function forecastOf(
   history: MeterHistory,
@@ -58,10 +58,10 @@ export async function forecastOf(
 
   const totals: Amount[] = [];
   const pace = new Pace();
-  const run = Math.min(RUN_DAYS, Math.ceil(recent.days.length / 7));
   for (let trial = 0; trial < recent.days.length; trial++) {
-    const first = trial / recent.days.length;
-    totals.push(totalWith((like, nth) => at(like, Math.floor(first * like.length) + (nth % run))));
+    totals.push(
+      totalWith((like) => at(like, Math.floor((trial * like.length) / recent.days.length))),
+    );
     if (pace.isDue) await pace.rest();
   }
   totals.sort((one, other) => Number(one) - Number(other));

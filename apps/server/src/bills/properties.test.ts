@@ -22,17 +22,27 @@ const maybe = <Value>(value: fc.Arbitrary<Value>) => fc.option(value, { freq: 2,
 const few = <Value>(value: fc.Arbitrary<Value>) => fc.array(value, { maxLength: 2 });
 const days = fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 });
 const hour = fc.constantFrom('00:00', '06:00', '11:00', '15:00', '22:00');
-const season = maybe(fc.constantFrom({ from: '11-01', to: '04-01' }, { from: '03-25', to: '04-12' }));
+const season = maybe(
+  fc.constantFrom({ from: '11-01', to: '04-01' }, { from: '03-25', to: '04-12' }),
+);
 const tiers = fc
   .subarray(['3', '8.5', '100', '260'], { maxLength: 2 })
-  .chain((limits) => fc.tuple(...limits.map((aboveKWh) => fc.record({ aboveKWh: fc.constant(aboveKWh), importPrice: price }))));
+  .chain((limits) =>
+    fc.tuple(
+      ...limits.map((aboveKWh) =>
+        fc.record({ aboveKWh: fc.constant(aboveKWh), importPrice: price }),
+      ),
+    ),
+  );
 
 const common = {
   currency: fc.constant('EUR'),
   importPrice: price,
   exportPrice: price,
   standingChargePerDay: price,
-  cycle: maybe(fc.record({ months: fc.constantFrom(1, 2), from: fc.constantFrom('2025-01-31', '2025-02-17') })),
+  cycle: maybe(
+    fc.record({ months: fc.constantFrom(1, 2), from: fc.constantFrom('2025-01-31', '2025-02-17') }),
+  ),
   holidays: fc.subarray(['2026-03-17', '2026-04-03', '2026-04-06']),
   offset: fc.constantFrom('none', 'hour', 'cycle', 'gross'),
   surplus: fc.constantFrom('paid', 'banked', 'credited'),
@@ -48,32 +58,56 @@ const common = {
   ),
   fixedCharge: maybe(decimal(100, 2000, 2)),
   minimumCharge: maybe(decimal(100, 6000, 2)),
-  taxes: few(fc.record({ name: fc.constant('Tax'), percent: decimal(1, 2500, 2), on: fc.constantFrom('energy', 'all', 'net') })),
+  taxes: few(
+    fc.record({
+      name: fc.constant('Tax'),
+      percent: decimal(1, 2500, 2),
+      on: fc.constantFrom('energy', 'all', 'net'),
+    }),
+  ),
 };
 const windowsWith = (windowTiers: fc.Arbitrary<unknown>) =>
-  few(fc.record({ days, from: hour, to: hour, season, importPrice: price, exportPrice: maybe(price), tiers: windowTiers }));
+  few(
+    fc.record({
+      days,
+      from: hour,
+      to: hour,
+      season,
+      importPrice: price,
+      exportPrice: maybe(price),
+      tiers: windowTiers,
+    }),
+  );
 const none = fc.constant([]);
 const tariffs = fc
   .oneof(
-    { weight: 3, arbitrary: fc.record({
-      ...common,
-      tiers,
-      tierRule: fc.constantFrom('per_cycle', 'per_day', 'whole'),
-      windows: windowsWith(tiers),
-      exportTiers: fc.array(fc.record({ aboveKWh: fc.constant('4'), exportPrice: price }), { maxLength: 1 }),
-    }) },
-    { weight: 1, arbitrary: fc.record({
-      ...common,
-      windows: windowsWith(none),
-      exportTiers: none,
-      dynamic: fc.record({
-        series: fc.constant('market'),
-        importFactor: decimal(90, 130, 2),
-        importAdder: price,
-        exportFactor: decimal(50, 100, 2),
-        exportAdder: decimal(-200, 200, 4),
+    {
+      weight: 3,
+      arbitrary: fc.record({
+        ...common,
+        tiers,
+        tierRule: fc.constantFrom('per_cycle', 'per_day', 'whole'),
+        windows: windowsWith(tiers),
+        exportTiers: fc.array(fc.record({ aboveKWh: fc.constant('4'), exportPrice: price }), {
+          maxLength: 1,
+        }),
       }),
-    }) },
+    },
+    {
+      weight: 1,
+      arbitrary: fc.record({
+        ...common,
+        windows: windowsWith(none),
+        exportTiers: none,
+        dynamic: fc.record({
+          series: fc.constant('market'),
+          importFactor: decimal(90, 130, 2),
+          importAdder: price,
+          exportFactor: decimal(50, 100, 2),
+          exportAdder: decimal(-200, 200, 4),
+        }),
+      }),
+    },
   )
   .filter((tariff) => tariffInputSchema.safeParse(tariff).success);
 
@@ -94,20 +128,38 @@ const repriced = (tariff: object) =>
 
 /** The first ten days have no market prices. */
 const marketPriceAt = (ms: number) =>
-  ms < msOf(START) + 10 * DAY_MS ? undefined : ((Math.floor(ms / HOUR_MS) * 37) % 300 - 60) / 1000;
+  ms < msOf(START) + 10 * DAY_MS
+    ? undefined
+    : (((Math.floor(ms / HOUR_MS) * 37) % 300) - 60) / 1000;
 
 function siteOf({ timezone, solarWh, seed }: Case) {
   const random = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
-  const clock = new Intl.DateTimeFormat('sv', { timeZone: timezone, dateStyle: 'short', timeStyle: 'short' });
+  const clock = new Intl.DateTimeFormat('sv', {
+    timeZone: timezone,
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
   const quarters: Quarter[] = [];
   const log = logOf(START, msOf(START) + DAYS * DAY_MS, (start) => {
     const [date, time] = clock.format(start).split(' ');
     const solar = time >= '09:00' && time < '17:00' ? Math.round(random() * solarWh) : 0;
     const [load, both] = [Math.round(random() * 250), solar > 20 && random() < 0.2 ? 20 : 0];
-    const flows = { importWh: Math.max(0, load - solar) + both, exportWh: Math.max(0, solar - load) + both, solarWh: solar };
+    const flows = {
+      importWh: Math.max(0, load - solar) + both,
+      exportWh: Math.max(0, solar - load) + both,
+      solarWh: solar,
+    };
     const hour = start.getTime() - (+time.slice(3) / 15) * QUARTER_HOUR_MS;
     const [importKWh, exportKWh, solarKWh] = Object.values(flows).map((wh) => wh / 1000);
-    quarters.push({ date, time, hour, importKWh, exportKWh, solarKWh, marketPrice: marketPriceAt(hour) });
+    quarters.push({
+      date,
+      time,
+      hour,
+      importKWh,
+      exportKWh,
+      solarKWh,
+      marketPrice: marketPriceAt(hour),
+    });
     return flows;
   });
   return { quarters, log };
@@ -118,9 +170,15 @@ test('bills equal a naive reference, their lines and days sum to them, and an ou
     const { tariff, timezone, changeOn } = given;
     const { quarters, log } = siteOf(given);
     const site = await addSite({ timezone });
-    const hours = [...new Set(quarters.map(({ hour }) => hour))].filter((ms) => marketPriceAt(ms) !== undefined);
+    const hours = [...new Set(quarters.map(({ hour }) => hour))].filter(
+      (ms) => marketPriceAt(ms) !== undefined,
+    );
     if ('dynamic' in tariff) {
-      await site.uploadSeries(site.meter.id, new Date(hours[0]).toISOString(), hours.map((ms) => marketPriceAt(ms)!));
+      await site.uploadSeries(
+        site.meter.id,
+        new Date(hours[0]).toISOString(),
+        hours.map((ms) => marketPriceAt(ms)!),
+      );
       tariff.dynamic.series = site.meter.id as 'market';
     }
     await site.saveTariff({ ...tariff, effectiveFrom: 'start' });
@@ -133,8 +191,12 @@ test('bills equal a naive reference, their lines and days sum to them, and an ou
     const bills = await site.bills(...RANGE);
 
     const change = { changeOn, factor: FACTOR };
-    const [right, rightWithout] = [true, false].map((hasSolar) => naiveBills(tariff, change, quarters, hasSolar));
-    expect(bills.map(({ from, to }) => [from, to])).toEqual(right.map(({ from, to }) => [from, to]));
+    const [right, rightWithout] = [true, false].map((hasSolar) =>
+      naiveBills(tariff, change, quarters, hasSolar),
+    );
+    expect(bills.map(({ from, to }) => [from, to])).toEqual(
+      right.map(({ from, to }) => [from, to]),
+    );
     for (const [index, bill] of bills.entries()) {
       expect(+bill.total).toBeCloseTo(right[index].total, 7);
       expect(+bill.withoutSolar!).toBeCloseTo(rightWithout[index].total, 7);
@@ -146,17 +208,25 @@ test('bills equal a naive reference, their lines and days sum to them, and an ou
       const { buckets, totals } = await site.buckets('day', bill.from, bill.to);
       const traded = bill.lines.filter(({ kind }) => kind === 'energy' || kind === 'export');
       expect(sumOf(buckets.map(({ savings }) => savings))).toBe(bill.savings);
-      expect(new Big(totals.cost!).minus(totals.earnings!).toFixed()).toBe(sumOf(traded.map(({ amount }) => amount)));
+      expect(new Big(totals.cost!).minus(totals.earnings!).toFixed()).toBe(
+        sumOf(traded.map(({ amount }) => amount)),
+      );
     }
 
     const byDay = (await site.buckets('day', '2026-03-29', '2026-04-06')).totals;
     expect((await site.buckets('quarter_hour', '2026-03-29', '2026-04-06')).totals).toEqual(byDay);
     expect(await site.summary('2026-03-29', '2026-04-06')).toMatchObject(byDay);
     const lifetime = (await site.insights()).lifetime;
-    expect(lifetime.savings).toBe(sumOf((await site.bills('2026-01-01')).map(({ savings }) => savings)));
+    expect(lifetime.savings).toBe(
+      sumOf((await site.bills('2026-01-01')).map(({ savings }) => savings)),
+    );
 
     const unchanged = await site.write('post', 'what-if', { from: RANGE[0], to: RANGE[1] });
-    expect(unchanged).toMatchObject({ bills, saves: '0', actual: sumOf(bills.map(({ total }) => total)) });
+    expect(unchanged).toMatchObject({
+      bills,
+      saves: '0',
+      actual: sumOf(bills.map(({ total }) => total)),
+    });
     await site.user.delete(site.path);
     await site.user.delete(`/price-series/${site.meter.id}`);
   });

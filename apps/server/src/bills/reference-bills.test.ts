@@ -13,7 +13,9 @@ const SETTINGS: Record<string, object> = {
 function rowsOf(file: string) {
   const [header, ...lines] = readFileSync(measuredFile(file), 'utf8').trim().split(/\r?\n/);
   const names = header.split(',');
-  return lines.map((line) => Object.fromEntries(line.split(',').map((cell, at) => [names[at], cell])));
+  return lines.map((line) =>
+    Object.fromEntries(line.split(',').map((cell, at) => [names[at], cell])),
+  );
 }
 
 /** A business at a fifth of its size, as the quarter-hours of 2018, which starts on a Monday. */

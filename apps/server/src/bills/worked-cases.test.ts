@@ -85,11 +85,14 @@ describe('net metering', () => {
     ]);
   });
 
-  test.each(['07-01', '06-15'])('a year that starts on %s pays the bank out', async (yearStarts) => {
-    const [june, july] = await billsOf({ ...NET_METERED, yearStarts }, twoCycles);
-    expect([june.total, june.bankedKWh, july.total]).toEqual(['-500', '0', '1300']);
-    expect(linesOf(june)).toEqual(['bank_payout 200 kWh at 2.5 = -500']);
-  });
+  test.each(['07-01', '06-15'])(
+    'a year that starts on %s pays the bank out',
+    async (yearStarts) => {
+      const [june, july] = await billsOf({ ...NET_METERED, yearStarts }, twoCycles);
+      expect([june.total, june.bankedKWh, july.total]).toEqual(['-500', '0', '1300']);
+      expect(linesOf(june)).toEqual(['bank_payout 200 kWh at 2.5 = -500']);
+    },
+  );
 
   test('the bank offsets the cheapest period first', async () => {
     const peak = { days: [1, 2, 3, 4, 5, 6, 7], from: '18:00', to: '24:00', importPrice: '1' };
@@ -105,7 +108,12 @@ describe('net metering', () => {
 
   test('a change of the way of billing closes the cycle, and the bank carries across', async () => {
     const site = await addSite({ tariff: NET_METERED, log: twoCycles });
-    await site.saveTariff({ ...SLABS, offset: 'none', surplus: 'paid', effectiveFrom: '2026-06-16' });
+    await site.saveTariff({
+      ...SLABS,
+      offset: 'none',
+      surplus: 'paid',
+      effectiveFrom: '2026-06-16',
+    });
     expect(await site.bills('2026-06-01', '2026-07-01')).toMatchObject([
       { from: '2026-06-01', to: '2026-06-16', bankedKWh: '100', notes: ['short_cycle'] },
       { from: '2026-06-16', to: '2026-07-01', bankedKWh: '50', total: '-375' },
@@ -124,7 +132,11 @@ describe('export', () => {
   test('credit offsets only the energy charge, and the rest is carried', async () => {
     const [june, july] = await billsOf(CREDITED, log);
     expect([june.total, june.credit, july.total, july.credit]).toEqual(['12', '10', '32', '0']);
-    expect(linesOf(july)).toEqual(['energy 100 kWh at 0.3 = 30', 'credit_used = -10', 'fixed = 12']);
+    expect(linesOf(july)).toEqual([
+      'energy 100 kWh at 0.3 = 30',
+      'credit_used = -10',
+      'fixed = 12',
+    ]);
   });
 
   test('credit lapses at the year’s end', async () => {
@@ -145,7 +157,10 @@ describe('export', () => {
       ['2026-06-02', { export: 14, solar: 14 }],
       ['2026-06-03', { export: 6, solar: 6 }],
     );
-    const bill = await juneBill({ exportTiers: [{ aboveKWh: '10', exportPrice: '0.03' }] }, twoDays);
+    const bill = await juneBill(
+      { exportTiers: [{ aboveKWh: '10', exportPrice: '0.03' }] },
+      twoDays,
+    );
     expect(bill.total).toBe('-1.4');
     expect(linesOf(bill)).toEqual(['sold 16 kWh at 0.08 = -1.28', 'sold 4 kWh at 0.03 = -0.12']);
   });
@@ -156,7 +171,10 @@ describe('export', () => {
     });
     await site.uploadSeries('negative', '2026-06-01T10:00Z', [-0.05, -0.05]);
     await site.saveTariff({ dynamic: { series: 'negative', exportFactor: '1' } });
-    expect((await site.bills('2026-06-01', '2026-07-01'))[0]).toMatchObject({ total: '0.5', notes: [] });
+    expect((await site.bills('2026-06-01', '2026-07-01'))[0]).toMatchObject({
+      total: '0.5',
+      notes: [],
+    });
   });
 });
 
@@ -257,7 +275,9 @@ describe('cycles', () => {
     [{ months: 2, from: '2026-12-17' }, ['2026-01-31', '2026-02-17', '2026-04-17']],
   ])('%j', async (cycle, starts) => {
     const log = spreadLog('2026-01-31', ['2026-02-01', { import: 1 }]);
-    const bills = await (await addSite({ tariff: { cycle }, log })).bills('2026-01-01', '2026-05-01');
+    const bills = await (
+      await addSite({ tariff: { cycle }, log })
+    ).bills('2026-01-01', '2026-05-01');
     expect(bills.map(({ from }) => from)).toEqual(starts);
   });
 });

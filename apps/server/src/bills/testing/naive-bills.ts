@@ -21,7 +21,9 @@ const sum = (values: number[]) => values.reduce((one, other) => one + other, 0);
 const dateAfter = (date: string, days: number) =>
   new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
 const datesOf = (from: string, to: string) =>
-  Array.from({ length: (Date.parse(to) - Date.parse(from)) / 86_400_000 }, (_, day) => dateAfter(from, day));
+  Array.from({ length: (Date.parse(to) - Date.parse(from)) / 86_400_000 }, (_, day) =>
+    dateAfter(from, day),
+  );
 
 function groupsOf<Item>(items: Item[], keyOf: (item: Item) => unknown) {
   const groups = new Map<unknown, Item[]>();
@@ -32,8 +34,14 @@ function groupsOf<Item>(items: Item[], keyOf: (item: Item) => unknown) {
 const within = (value: string, from: string, to: string) =>
   from < to ? value >= from && value < to : value >= from || value < to;
 
-function covers(tariff: any, { days, from = '00:00', to = '00:00', season }: any, quarter: Quarter) {
-  const weekday = tariff.holidays.includes(quarter.date) ? 7 : new Date(quarter.date).getUTCDay() || 7;
+function covers(
+  tariff: any,
+  { days, from = '00:00', to = '00:00', season }: any,
+  quarter: Quarter,
+) {
+  const weekday = tariff.holidays.includes(quarter.date)
+    ? 7
+    : new Date(quarter.date).getUTCDay() || 7;
   const isInSeason = !season || within(quarter.date.slice(5), season.from, season.to);
   return isInSeason && (!days || days.includes(weekday)) && within(quarter.time, from, to);
 }
@@ -81,7 +89,9 @@ function totalOf(tariff: any, change: Change, cycle: Cycle, flows: Flows[], carr
     carry.bankKWh += period.sold;
     period.sold = 0;
   }
-  for (const period of periods.toSorted((one, other) => one.price * one.factor - other.price * other.factor)) {
+  for (const period of periods.toSorted(
+    (one, other) => one.price * one.factor - other.price * other.factor,
+  )) {
     const used = Math.min(carry.bankKWh, period.bought);
     period.bought -= used;
     carry.bankKWh -= used;
@@ -94,9 +104,12 @@ function totalOf(tariff: any, change: Change, cycle: Cycle, flows: Flows[], carr
       const steps = [{ aboveKWh: 0, importPrice: price }, ...tiers].filter(
         (tier, index) => index === 0 || boughtKWh > tier.aboveKWh * scale,
       );
-      if (tariff.tierRule === 'whole' || boughtKWh === 0) return bought * steps.at(-1).importPrice * factor;
+      if (tariff.tierRule === 'whole' || boughtKWh === 0)
+        return bought * steps.at(-1).importPrice * factor;
       const tops = [...steps.slice(1).map((tier) => tier.aboveKWh * scale), boughtKWh];
-      const all = sum(steps.map((tier, at) => (tops[at] - tier.aboveKWh * scale) * tier.importPrice));
+      const all = sum(
+        steps.map((tier, at) => (tops[at] - tier.aboveKWh * scale) * tier.importPrice),
+      );
       return (all * factor * bought) / boughtKWh;
     }),
   );
@@ -119,7 +132,10 @@ function totalOf(tariff: any, change: Change, cycle: Cycle, flows: Flows[], carr
     sum(tariff.demand.map((demand: any) => demandOf(tariff, demand, cycle, flows, factorOn))) +
     ofCycle(tariff.fixedCharge ?? 0) +
     tariff.standingChargePerDay * sum(dates.map(factorOn));
-  const net = Math.max(charges - earnings, tariff.minimumCharge ? ofCycle(tariff.minimumCharge) : -Infinity);
+  const net = Math.max(
+    charges - earnings,
+    tariff.minimumCharge ? ofCycle(tariff.minimumCharge) : -Infinity,
+  );
   let taxes = 0;
   for (const { percent, on } of tariff.taxes) {
     const base = on === 'net' || net > charges - earnings ? net : charges;
@@ -144,7 +160,12 @@ const joined = <Item extends { bought: number; sold: number }>(items: Item[]) =>
 const netted = ({ offset }: any, flows: Flows[]) =>
   offset === 'hour' ? groupsOf(flows, ({ hour }) => hour).map((hour) => net(joined(hour))) : flows;
 
-function periodsOf(tariff: any, flows: Flows[], factorOn: (date: string) => number, meanFactor: number) {
+function periodsOf(
+  tariff: any,
+  flows: Flows[],
+  factorOn: (date: string) => number,
+  meanFactor: number,
+) {
   const { dynamic, offset } = tariff;
   const priced = netted(tariff, flows).map((quarter) => {
     const { bought, sold, date, marketPrice } = quarter;
@@ -165,19 +186,34 @@ function periodsOf(tariff: any, flows: Flows[], factorOn: (date: string) => numb
   return offset === 'cycle' ? periods.map(net) : periods;
 }
 
-function demandOf(tariff: any, demand: any, cycle: Cycle, flows: Flows[], factorOn: (date: string) => number) {
+function demandOf(
+  tariff: any,
+  demand: any,
+  cycle: Cycle,
+  flows: Flows[],
+  factorOn: (date: string) => number,
+) {
   const { minutes, peaks, per, pricePerKW } = demand;
   const watched = flows.filter((quarter) => covers(tariff, demand, quarter));
-  const blocks = groupsOf(watched, ({ hour, time }) => `${hour} ${Math.floor(+time.slice(3) / minutes)}`).map(joined);
+  const blocks = groupsOf(
+    watched,
+    ({ hour, time }) => `${hour} ${Math.floor(+time.slice(3) / minutes)}`,
+  ).map(joined);
   const spans = groupsOf(cycle.dates, (date) => per === 'cycle' || date.slice(0, 7));
   return sum(
     spans.map((dates) => {
       const highest = dates
-        .map((day) => Math.max(0, ...blocks.filter(({ date }) => date === day).map(({ bought }) => bought)))
+        .map((day) =>
+          Math.max(0, ...blocks.filter(({ date }) => date === day).map(({ bought }) => bought)),
+        )
         .sort((one, other) => other - one)
         .slice(0, peaks);
       const [year, month] = dates[0].split('-').map(Number);
-      const perDays = { cycle: cycle.fullDays, month: new Date(Date.UTC(year, month, 0)).getUTCDate(), day: 1 };
+      const perDays = {
+        cycle: cycle.fullDays,
+        month: new Date(Date.UTC(year, month, 0)).getUTCDate(),
+        day: 1,
+      };
       const kW = (sum(highest) / highest.length) * (60 / minutes);
       return (kW * pricePerKW * sum(dates.map(factorOn))) / perDays[per as 'day'];
     }),
