@@ -1,3 +1,4 @@
+import type { Bill } from '@smart-meter/core/api/bills';
 import { DAY_MS } from '@smart-meter/core/clock';
 import { ManualClock } from '@smart-meter/core/testing/manual-clock';
 import { hasMeasuredData, measuredLog } from '@smart-meter/simulator/testing/measured-data';
@@ -102,31 +103,38 @@ async function replay(file: string, timezone: string) {
   const clock = new ManualClock(log[0].ts);
   const server = await startSharedTestServer({ clock, env: { API_CALLS_PER_MINUTE: '1000000' } });
   onTestFinished(() => server.close());
-  const user = await server.addUser();
-  const sites: Site[] = [];
-  for (const tariff of TARIFFS) sites.push(await Site.add(server, user, { timezone, tariff }));
+  const site = await Site.add(server, await server.addUser(), { timezone });
 
   let sentUntil = 0;
   async function liveUntil(ms: number) {
     await clock.jump(ms - clock.now());
-    for (const site of sites) await site.send(log.filter(({ ts }) => ts > sentUntil && ts <= ms));
+    await site.send(log.filter(({ ts }) => ts > sentUntil && ts <= ms));
     sentUntil = ms;
   }
+  async function billsUnder(tariff: object, from?: string) {
+    await site.saveTariff({ ...tariff, effectiveFrom: 'start' });
+    return site.bills(from);
+  }
 
-  const forecasts = [];
+  const running: Bill[][] = TARIFFS.map(() => []);
   const first = new Date(log[0].ts + DAY_MS);
   const startOf = (month: number) => Date.UTC(first.getUTCFullYear(), first.getUTCMonth() + month);
   for (let month = 1; startOf(month + 1) <= log.at(-1)!.ts + DAY_MS; month++) {
     await liveUntil(startOf(month) + 15 * DAY_MS);
-    for (const site of sites) forecasts.push({ site, running: (await site.bills()).at(-1)! });
+    for (const [index, tariff] of TARIFFS.entries()) {
+      running[index].push((await billsUnder(tariff)).at(-1)!);
+    }
   }
   await liveUntil(log.at(-1)!.ts + DAY_MS);
+
   const outcomes = [];
-  for (const { site, running } of forecasts) {
-    const [{ total, withoutSolar }] = await site.bills(running.from, running.to);
-    const { low, likely, high } = running.forecast!;
-    const error = Math.abs(+likely - +total) / +withoutSolar!;
-    outcomes.push({ file, error, holds: +low <= +total && +total <= +high });
+  for (const [index, tariff] of TARIFFS.entries()) {
+    const closed = await billsUnder(tariff, running[index][0].from);
+    for (const [month, { forecast }] of running[index].entries()) {
+      const { total, withoutSolar } = closed[month];
+      const error = Math.abs(+forecast!.likely - +total) / +withoutSolar!;
+      outcomes.push({ file, error, holds: +forecast!.low <= +total && +total <= +forecast!.high });
+    }
   }
   return outcomes;
 }

@@ -9,7 +9,7 @@ import { sumOf } from './testing/cycles';
 import { naiveBills, type Quarter } from './testing/naive-bills';
 
 const addSite = sitesAt('2027-01-06T12:00Z');
-const RUNS = Number(process.env.PROPERTY_RUNS ?? 12);
+const RUNS = 20;
 /** Both hemispheres change their clocks in these weeks. */
 const START = '2026-03-10T06:00Z';
 const DAYS = 45;
@@ -231,4 +231,4 @@ test('bills equal a naive reference, their lines and days sum to them, and an ou
     await site.user.delete(`/price-series/${site.meter.id}`);
   });
   await fc.assert(property, { seed: 13, numRuns: RUNS, endOnFailure: true });
-}, 600_000);
+}, 120_000);
