@@ -73,6 +73,11 @@ test('a meter that does not come online', async ({ page, site, openApp, shot }) 
   await wizard.card(serial).click();
   await page.getByText('Waiting for the internet').waitFor();
   await shot('setup-3-no-network');
+  await page.route('**/claims', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal', message: '' } }),
+  );
+  await page.getByText('The server has a problem').waitFor();
+  await shot('setup-3-server-down');
   await page.unroute('**/claims');
 
   await wizard.card('Workshop').click();
@@ -83,6 +88,11 @@ test('a meter that does not come online', async ({ page, site, openApp, shot }) 
   await page.clock.fastForward(55_000);
   await wizard.reach('Meter did not come online');
   await shot('setup-6-timed-out');
+  await wizard.button('Cancel').click();
+  await shot('setup-6-leaving');
+  await wizard.button('Leave setup').click();
+  await page.getByTestId('left-setup').waitFor();
+  await shot('setup-left');
 });
 
 test('Bluetooth that cannot be used', async ({ page, radio, openApp, shot }) => {

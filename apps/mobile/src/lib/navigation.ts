@@ -26,8 +26,8 @@ export type StackParams = {
   Health: { meterId: string };
   Solar: { meterId: string };
   Supply: { meterId: string };
-  /** `step` goes straight to the clamp test. */
-  Commissioning: { meterId: string; step?: 'clamps' };
+  /** `step` goes straight to the test of the grid clamps, or of the solar ones. */
+  Commissioning: { meterId: string; step?: 'clamps' | 'solar' };
   CommissioningRecord: { meterId: string };
   InstallerSettings: { meterId: string };
   /** With `meterId`, gives that meter a new Wi-Fi network, or resumes its unfinished setup. */

@@ -55,7 +55,7 @@ export const setupTexts = {
     },
     server_down: {
       title: 'The server has a problem',
-      message: 'Your phone and the meter are not the cause.',
+      message: 'Your phone and the meter are not the cause. Wait until it is back.',
     },
   },
   signal: {

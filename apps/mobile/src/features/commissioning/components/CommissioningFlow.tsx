@@ -21,7 +21,7 @@ interface Props {
 export function CommissioningFlow({ meter, startAt = 'site', onSaved }: Props) {
   const navigation = useNavigation();
   const steps = STEPS.filter((step) => step !== 'solar' || hasSolar(meter.kind));
-  const [index, setIndex] = useState(steps.indexOf(startAt));
+  const [index, setIndex] = useState(Math.max(0, steps.indexOf(startAt)));
   const [progress, setProgress] = useState(NO_PROGRESS);
   const [isSaved, setIsSaved] = useState(false);
 

@@ -28,7 +28,11 @@ export function Remedy({ meter, finding }: { meter: Meter; finding: Finding }) {
     return <NoteLine icon="lock-closed-outline" text={t('remedy.notYours')} />;
   }
   if (remedy === 'guided_test') {
-    const start = () => navigation.navigate('Commissioning', { ...params, step: 'clamps' });
+    const start = () =>
+      navigation.navigate('Commissioning', {
+        ...params,
+        step: clamp === 'solar' ? 'solar' : 'clamps',
+      });
     return <Button label={t('remedy.guidedTest')} onPress={start} />;
   }
   if (remedy === 'clamp_position' && !meter.features?.includes('gridClamps')) return null;

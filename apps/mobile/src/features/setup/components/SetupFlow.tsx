@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react
 import { WizardContext } from '../hooks/useWizard';
 import { SetupWizard } from '../machine/SetupWizard';
 import type { Finished } from '../machine/state';
+import { forgetLeftJoinOf } from '../services/leftJoin';
 import { phonePorts } from '../services/phonePorts';
 import { CurrentStep } from './CurrentStep';
 
@@ -23,6 +24,7 @@ export function SetupFlow({ only, online, onClosed }: Props) {
     if (online) wizard.act({ type: 'resumeOnline', meter: online });
   }, [wizard, online]);
   useEffect(() => {
+    if (state.step === 'online') forgetLeftJoinOf(state.meter.serial);
     if (state.step === 'closed') close(state.finished);
   }, [state]);
 

@@ -21,7 +21,8 @@ export function useLeftJoin() {
           return outcomeOf(join, present ?? null, systemClock.now());
         }
       : skipToken,
-    refetchInterval: ({ state }) => (state.data ?? 'trying') === 'trying' && POLL_MS,
+    enabled: ({ state }) => !!join && (state.data ?? 'trying') === 'trying',
+    refetchInterval: POLL_MS,
   });
   return join ? { meter: join.meter, outcome } : undefined;
 }

@@ -13,6 +13,12 @@ export type JoinOutcome = 'trying' | 'joined' | 'failed';
 export const rememberLeftJoin = (join: PendingJoin | null) =>
   void queryClient.setQueryData(queryKeys.leftJoin, join);
 
+/** A later run of the wizard has brought this meter online, and tells so itself. */
+export function forgetLeftJoinOf(serial: string) {
+  const join = queryClient.getQueryData<PendingJoin | null>(queryKeys.leftJoin);
+  if (join?.meter.serial === serial) rememberLeftJoin(null);
+}
+
 /** `present` is the meter as the server had it at `atMs`. A reservation that lapsed leaves none. */
 export function outcomeOf(join: PendingJoin, present: Meter | null, atMs: number): JoinOutcome {
   if (!present) return 'failed';
