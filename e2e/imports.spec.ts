@@ -11,6 +11,7 @@ test('a portal’s report is understood, added once despite a lost reply, and un
   account,
 }) => {
   const meter = await site.addMeter({ channels: 6, tariff: EUROS });
+  await account.patch(`/meters/${meter.id}`, { systemCost: '9000', savedBefore: '800' });
   const solarIn2025 = async () =>
     (await account.get(`/meters/${meter.id}/summary?from=2025-01-01&to=2026-01-01`)).body.solarWh;
   await openApp(`meters/${meter.id}/import`);
@@ -27,6 +28,14 @@ test('a portal’s report is understood, added once despite a lost reply, and un
   await expect(page.getByText('Added to your history')).toBeVisible();
   expect((await account.get(`/meters/${meter.id}/imports`)).body).toHaveLength(1);
   expect(await solarIn2025()).toBe(3_650_000);
+
+  const recovered = async () =>
+    Number((await account.get(`/meters/${meter.id}/insights`)).body.payback.recovered);
+  expect(await recovered()).toBeCloseTo(800, 0);
+  await answer(page, /Saved before/, /^No/);
+  // 1,825 kWh used at 0.30, and as much exported at 0.08.
+  await expect.poll(recovered).toBeCloseTo(800 + 693.5, 0);
+  await expect(page.getByRole('button', { name: 'Enter the prices of that time' })).toBeVisible();
 
   await press(page, 'Undo this import');
   await press(page, 'Take it out');

@@ -30,19 +30,30 @@ test('savings and shares follow the worked example', async ({ page, site, openAp
   await openApp(`meters/${meter.id}/insights`);
 
   await expect(page.getByTestId('lifetime-savings')).toHaveText('€1.68');
-  await expect(page.getByTestId('lifetime')).toContainText(/Solar used€1.20.*Export earned€0.48/);
+  await expect(page.getByTestId('lifetime')).toContainText(/Solar used €1.20.*Earnings €0.48/);
   await expect(page.getByTestId('period-savings')).toContainText(
     /without solar€3.00.*with solar€1.32/,
   );
+  await expect(page.getByTestId('conclusions')).toContainText(
+    'Solar covered 40% of your consumption',
+  );
+  await choose(page, 'Solar');
   await expect(page.getByTestId('self-consumption')).toHaveText('40%');
   await expect(page.getByTestId('solar-share')).toHaveText('40%');
+  await choose(page, 'Consumption');
   await expect(await touchChart(page, 'Mean power', 12, 24)).toContainText(
     /Solar5.00\skW.*Load2.00\skW/,
   );
 
-  await choose(page, 'Today');
+  await choose(page, 'Day');
+  await choose(page, 'Solar');
   await expect(page.getByTestId('savings')).toHaveText('€0.00');
   await expect(page.getByTestId('self-consumption')).toHaveText('—');
+  await press(page, 'Previous day');
+  await expect(page.getByTestId('conclusions')).toContainText(/Savings on Wed, 17 Jun 2026€1.68/);
+  await expect(page.getByRole('button', { name: 'Previous day' })).toBeDisabled();
+  await press(page, /^Where the energy went: how/);
+  await expect(page.getByRole('dialog')).toContainText('Solar used is solar less export');
 });
 
 test.describe('in German', () => {
@@ -63,6 +74,7 @@ test.describe('in German', () => {
     await press(page, /^Save$/);
     await expect(page.getByTestId('payback')).toContainText(/20\s%.*2\.501,68\s€.*12 more months/);
 
+    await choose(page, 'Solar');
     await press(page, /^CO₂ avoided/);
     await page.getByLabel('Grid CO₂ factor').fill('0,38');
     await press(page, /^Save$/);
@@ -79,9 +91,9 @@ test.describe('in German', () => {
 test('the export holds the chosen days and keeps its encoding', async ({ page, site, openApp }) => {
   const meter = await site.addMeter({ ...oneSunnyDay, name: '=Küche' });
   await openApp(`meters/${meter.id}/insights`);
+  await choose(page, 'Day');
+  await press(page, 'Previous day');
   await press(page, 'Export as CSV');
-  await page.getByLabel('Last day').fill('2026-06-17');
-  await choose(page, 'Hour');
   await expectAccessible(page);
   const downloading = page.waitForEvent('download');
   await press(page, 'Export file');
@@ -107,24 +119,26 @@ for (const colorScheme of ['light', 'dark'] as const) {
     const meter = await site.addMeter({ channels: 6, historyFrom, tariff: TIME_OF_USE });
     await account.patch(`/meters/${meter.id}`, { systemCost: '12500', co2GramsPerKWh: 380 });
     await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width: 320, height: 4400 });
+    await page.setViewportSize({ width: 320, height: 2200 });
     await openApp(`meters/${meter.id}/insights`);
     await choose(page, 'Dates');
-    await expect(page.getByText('Saved on these dates')).toBeVisible();
-    await page.getByRole('heading', { name: 'Worth knowing' }).waitFor();
+    await expect(page.getByText('Savings on these dates')).toBeVisible();
 
-    await expectAccessible(page);
-    const overflowing = await page
-      .locator('[role=main]:visible [dir=auto]')
-      .evaluateAll((texts) =>
-        texts
-          .filter(
-            (text) =>
-              text.scrollWidth > text.clientWidth + 1 || text.getBoundingClientRect().right > 320,
-          )
-          .map((text) => text.textContent),
-      );
-    expect(overflowing).toEqual([]);
+    for (const section of ['Savings', 'Solar', 'Consumption']) {
+      await choose(page, section);
+      await expectAccessible(page);
+      const overflowing = await page
+        .locator('[role=main]:visible [dir=auto]')
+        .evaluateAll((texts) =>
+          texts
+            .filter(
+              (text) =>
+                text.scrollWidth > text.clientWidth + 1 || text.getBoundingClientRect().right > 320,
+            )
+            .map((text) => text.textContent),
+        );
+      expect(overflowing).toEqual([]);
+    }
   });
 }
 
@@ -147,6 +161,7 @@ test('measured years give their known totals', async ({ page, site, openApp, acc
     });
     await openApp(`meters/${meter.id}/insights`);
     await choose(page, 'Dates');
+    await choose(page, 'Solar');
 
     for (const { from, to, solarWh, importWh, exportWh, savings } of periods) {
       await page.getByLabel('First day').fill(from);
@@ -156,9 +171,9 @@ test('measured years give their known totals', async ({ page, site, openApp, acc
       await expect.poll(() => shown('savings'), `${file} from ${from}`).toBe(savings);
       // The screen shows tenths of a kWh, and registers may differ by 1 Wh each.
       const flowsWh = {
-        solarToHome: solarWh - exportWh,
-        solarToGrid: exportWh,
-        gridToHome: importWh,
+        'flow-solarUsed': solarWh - exportWh,
+        'flow-export': exportWh,
+        'flow-import': importWh,
       };
       for (const [flow, energyWh] of Object.entries(flowsWh)) {
         expect(Math.abs((await shown(flow)) * 1000 - energyWh), flow).toBeLessThanOrEqual(52);

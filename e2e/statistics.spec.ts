@@ -67,8 +67,32 @@ test('the future is the meter’s, not the phone’s', async ({ page, site, open
   await expect(page.getByTestId('period')).toHaveText('Wed, 29 Oct 2025');
 
   await page.getByLabel('Date').fill('2025-01-05');
+  await expect(page.getByTestId('period')).toHaveText('Wed, 29 Oct 2025');
+});
+
+test('a tap opens a bar, a gap says so, and the steps end where the history starts', async ({
+  page,
+  site,
+  openApp,
+  account,
+  clock,
+}) => {
+  const historyFrom = clock.now() - 4 * DAY_MS;
+  const meter = await site.addMeter({ channels: 1, historyFrom, power: { gridW: 500 } });
+  await account.post(`/meters/${meter.id}/erasures`, { from: '2025-10-25', to: '2025-10-26' });
+  await openApp(`meters/${meter.id}/statistics`);
+  await choose(page, 'Month');
+  await expect(page.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+  await touchChart(page, 'Consumption', 26, 31);
+  await expect(page.getByTestId('period')).toHaveText('Mon, 27 Oct 2025');
+  // The day before had 25 hours.
+  await expect(page.getByTestId('comparison')).toContainText(/4% less than Sun, 26 Oct 2025/);
+
+  await page.getByLabel('Date').fill('2025-10-25');
   await expect(page.getByText('No readings for this period')).toBeVisible();
   await expect(page.getByTestId('total-energy')).toHaveText('—');
+  await press(page, 'Previous day');
+  await expect(page.getByRole('button', { name: 'Previous day' })).toBeDisabled();
 });
 
 test('bars outlive a restart without the server', async ({ page, site, openApp, clock }) => {

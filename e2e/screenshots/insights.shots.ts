@@ -17,16 +17,23 @@ test('insights of a solar meter', async ({ page, site, openApp, account, shot })
   await press(page, /^Yes/);
   await press(page, 'Save');
   await expect(page.getByText('Paid back so far')).toBeVisible();
+  await page.getByRole('radio', { name: 'Day' }).scrollIntoViewIfNeeded();
   await shot('insights');
-  await touchChart(page, 'Running total of savings', 12, 19);
+  await touchChart(page, 'Running total of savings', 12, 20);
   await shot('insights-tooltip');
   await press(page, 'Export as CSV');
   await shot('insights-export');
   await press(page, 'Close');
   await unroll(page);
   await shot('insights-whole');
+  for (const section of ['Solar', 'Consumption']) {
+    await choose(page, section);
+    await unroll(page);
+    await shot(`insights-${section.toLowerCase()}`);
+  }
+  await choose(page, 'Savings');
   await choose(page, 'Dates');
-  await choose(page, 'Solar, kWh');
+  await choose(page, 'kWh');
   await unroll(page, 320);
   await shot('insights-whole-320');
 });
@@ -60,7 +67,7 @@ test('insights with little to go on', async ({ page, site, openApp, account, clo
   await account.patch(`/meters/${meters['first-day'].id}`, { systemCost: '9800' });
   for (const [name, meter] of Object.entries(meters)) {
     await openApp(`meters/${meter.id}/insights`);
-    await page.getByText(/^(Worth knowing|No readings yet)$/).waitFor();
+    await page.getByText(/^(Dates|No readings yet)$/).waitFor();
     await unroll(page);
     await shot(`insights-${name}`);
   }

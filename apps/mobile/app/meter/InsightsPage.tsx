@@ -1,14 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AsOf } from '@/shared/components/AsOf';
 import { ExportButton } from '@/features/energy/components/ExportButton';
-import { PendingPage } from '@/shared/components/PendingPage';
 import { InsightsReport } from '@/features/insights/components/InsightsReport';
 import { useInsights } from '@/features/insights/hooks/useInsights';
+import { daysOf, type Period } from '@/features/insights/period';
 import { useMeter } from '@/features/meters/hooks/useMeter';
 import type { PageProps } from '@/lib/navigation';
 import { queryKeys } from '@/lib/queryKeys';
+import { AsOf } from '@/shared/components/AsOf';
 import { Page } from '@/shared/components/Page';
+import { PendingPage } from '@/shared/components/PendingPage';
 
 export function InsightsPage({ route }: PageProps<'Insights'>) {
   const { t } = useTranslation('insights');
@@ -16,6 +18,7 @@ export function InsightsPage({ route }: PageProps<'Insights'>) {
   const queryClient = useQueryClient();
   const meter = useMeter(meterId);
   const insights = useInsights(meterId);
+  const [period, setPeriod] = useState<Period>({ kind: 'month' });
   const header = { title: t('title'), subtitle: meter.data?.name };
   if (!meter.data || !insights.data) return <PendingPage {...header} queries={[meter, insights]} />;
 
@@ -29,14 +32,19 @@ export function InsightsPage({ route }: PageProps<'Insights'>) {
           <ExportButton
             meter={meter.data}
             today={today}
-            span={{ first: firstDate, last: today }}
-            granularity="day"
+            span={daysOf(period, insights.data)}
+            granularity={period.kind === 'day' ? 'hour' : 'day'}
           />
         )
       }
     >
       <AsOf query={insights} />
-      <InsightsReport meter={meter.data} insights={insights.data} />
+      <InsightsReport
+        meter={meter.data}
+        insights={insights.data}
+        period={period}
+        onPeriod={setPeriod}
+      />
     </Page>
   );
 }

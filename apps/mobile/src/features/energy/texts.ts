@@ -2,7 +2,10 @@ export const energyTexts = {
   setTariff: 'Set a tariff',
   standingCharge: 'Standing charge',
   standingChargeOnTop: 'Standing charge, on top',
-  consumedFromGrid: 'Consumed from the grid',
+  consumedFromGrid: 'Consumption from the grid',
+  solarUsed: 'Solar used',
+  withBattery:
+    'This site has a battery, so consumption includes what it stores and leaves out what it gives back.',
   noReadings: 'No readings for this period',
   gridPartOnly:
     'This meter does not measure the solar at this site, so consumption is only the part that came from the grid.',
@@ -22,6 +25,10 @@ export const energyTexts = {
   coverageNotes: {
     suspect: 'Suspect: the wiring was wrong for some of this time, and that part saves nothing.',
     imported: 'Some of this comes from an imported file.',
+    unknown:
+      'The imported file lacks some figures for this time, so totals are too low or unknown.',
+    moneyEstimated:
+      'Money is estimated: the prices of that time, or the hours of its energy, are not known.',
     beganEarlier:
       'Partial: the history starts on {{date}}, so some of this period has no readings.',
     partial: 'Partial: some of this period has no readings.',

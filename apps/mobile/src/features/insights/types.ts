@@ -1,3 +1,4 @@
+import type { PeriodSummary } from '@smart-meter/core/api/energy';
 import type { Insights } from '@smart-meter/core/api/insights';
 import type { Meter } from '@smart-meter/core/api/meters';
 
@@ -6,4 +7,6 @@ export interface InsightProps {
   insights: Insights;
 }
 
-export type Period = 'today' | 'month' | 'year' | 'all' | 'dates';
+export interface PeriodProps extends InsightProps {
+  summary: PeriodSummary;
+}

@@ -12,22 +12,27 @@ interface Props {
   /** Any day of the period. */
   date: string;
   today: string;
+  /** Where the history starts; nothing before it can be picked. */
+  firstDate?: string | null;
   onChange: (date: string) => void;
 }
 
-export function PeriodStepper({ unit, date, today, onChange }: Props) {
+export function PeriodStepper({ unit, date, today, firstDate, onChange }: Props) {
   const { t } = useTranslation();
   const next = shiftDate(date, unit, 1);
+  const min = firstDate === undefined ? undefined : startOf(unit, firstDate ?? today);
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="chevron-back"
         label={t(`period.previous.${unit}`)}
+        disabled={min !== undefined && startOf(unit, date) <= min}
         onPress={() => onChange(shiftDate(date, unit, -1))}
       />
       <DatePicker
         label={t('period.date')}
         value={date}
+        min={min}
         max={today}
         onChange={onChange}
         style={styles.picker}

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { may } from '@smart-meter/core/roles';
+import { useMeter } from '@/features/meters/hooks/useMeter';
 import { Button, type ButtonProps } from '@/shared/components/Button';
 
 export function SetTariffButton({
@@ -13,6 +15,8 @@ export function SetTariffButton({
 }) {
   const { t } = useTranslation('energy');
   const navigation = useNavigation();
+  const { data: meter } = useMeter(meterId);
+  if (!meter || !may(meter.role, 'manage')) return null;
   return (
     <Button
       compact

@@ -5,11 +5,12 @@ import { energyService } from '../services/energy.service';
 import { useRefreshInterval } from '@/shared/hooks/useRefreshInterval';
 
 /** A query without dates is the running period, and refreshes itself. */
-export function useBuckets(meterId: string, query: BucketsQuery, refreshMs?: number) {
-  const interval = useRefreshInterval(refreshMs);
+export function useBuckets(meterId: string, query: BucketsQuery, { enabled = true } = {}) {
+  const interval = useRefreshInterval();
   return useQuery({
     queryKey: queryKeys.ofMeter(meterId, 'buckets', query),
     queryFn: () => energyService.buckets(meterId, query),
+    enabled,
     refetchInterval: query.from === undefined && interval,
   });
 }

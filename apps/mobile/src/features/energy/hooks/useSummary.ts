@@ -6,16 +6,22 @@ import { energyService } from '../services/energy.service';
 import { useRefreshInterval } from '@/shared/hooks/useRefreshInterval';
 
 /** Without dates: today in the meter's zone, which also tells what that date is. */
-export function useSummary(meterId: string, range: SummaryQuery = {}, refreshMs?: number) {
+export function useSummary(
+  meterId: string,
+  range: SummaryQuery = {},
+  { refreshMs, enabled }: { refreshMs?: number; enabled?: boolean } = {},
+) {
   return useQuery({
     queryKey: queryKeys.ofMeter(meterId, 'summary', range),
     queryFn: () => energyService.summary(meterId, range),
+    enabled,
     refetchInterval: useRefreshInterval(refreshMs),
   });
 }
 
 /** Today's energy and money, moving with the readings. */
-export const useTodayTotals = (meterId: string) => useSummary(meterId, {}, 5 * SECOND_MS);
+export const useTodayTotals = (meterId: string) =>
+  useSummary(meterId, {}, { refreshMs: 5 * SECOND_MS });
 
 export const useTypicalDay = (meterId: string, enabled: boolean) =>
   useQuery({

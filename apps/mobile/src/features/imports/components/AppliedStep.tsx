@@ -8,6 +8,7 @@ import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
 import { Page } from '@/shared/components/Page';
 import { ContentsCard } from './ContentsCard';
+import { MoneyQuestions } from './MoneyQuestions';
 import { RemoveImportRow } from './RemoveImportRow';
 
 interface Props {
@@ -28,6 +29,7 @@ export function AppliedStep({ meter, file, onAnotherFile }: Props) {
     >
       <Banner tone="good" message={t('done.title')} />
       <ContentsCard file={file} />
+      {!!file.from && !!file.to && <MoneyQuestions meter={meter} from={file.from} to={file.to} />}
       <Card>
         <ListRow icon="document-outline" title={t('done.another')} onPress={onAnotherFile} />
         <RemoveImportRow

@@ -1,59 +1,58 @@
-import type { PeriodSummary } from '@smart-meter/core/api/energy';
 import { useTranslation } from 'react-i18next';
-import { CoverageNote } from '@/features/energy/components/CoverageNote';
-import { Divider } from '@/shared/components/Divider';
-import { Explanation } from '@/shared/components/Explanation';
+import type { PeriodSummary } from '@smart-meter/core/api/energy';
+import { knownWh } from '@/features/energy/known';
 import { kWhText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
+import { Divider } from '@/shared/components/Divider';
 import { BarLines } from './BarLines';
+import { HowButton } from './HowButton';
 import { ShareRing } from './ShareRing';
 
-interface Props {
-  summary: PeriodSummary;
-  /** False when the card above has already said it. */
-  notesCoverage: boolean;
-}
-
-export function EnergyFlowsCard({ summary, notesCoverage }: Props) {
+export function EnergyFlowsCard({ summary }: { summary: PeriodSummary }) {
   const { t } = useTranslation('insights');
   const flows = [
-    ['solarToHome', summary.solarToHomeWh ?? 0, 'solar'],
-    ['solarToGrid', summary.exportWh, 'export'],
-    ['gridToHome', summary.importWh, 'import'],
+    ['solarUsed', summary.unknown ? null : summary.solarToHomeWh, 'solar'],
+    ['export', knownWh(summary, 'exportWh'), 'export'],
+    ['import', knownWh(summary, 'importWh'), 'import'],
   ] as const;
+  const solar = kWhText(knownWh(summary, 'solarWh'));
+  const consumption = kWhText(knownWh(summary, 'consumedWh'));
+  const how = [
+    t('flows.how', { solar, consumption }),
+    t('flows.selfConsumptionHow'),
+    t('flows.solarShareHow'),
+  ];
   return (
-    <Card title={t('flows.title')} testID="flows">
+    <Card
+      title={t('flows.title')}
+      testID="flows"
+      action={<HowButton subject={t('flows.title')} paragraphs={how} />}
+    >
       <BarLines
-        lines={flows.map(([flow, amount, color]) => ({
-          label: t(`flows.${flow}`),
-          text: kWhText(amount),
-          testID: flow,
-          amount,
+        lines={flows.map(([flow, energyWh, color]) => ({
+          label: t(flow),
+          text: kWhText(energyWh),
+          testID: `flow-${flow}`,
+          amount: energyWh ?? 0,
           color,
         }))}
       />
-      <Explanation>
-        {t('flows.how', { solar: kWhText(summary.solarWh), consumed: kWhText(summary.consumedWh) })}
-      </Explanation>
       <Divider />
       <Columns>
         <ShareRing
           testID="self-consumption"
           label={t('flows.selfConsumption')}
           share={summary.selfConsumption}
-          explanation={t('flows.selfConsumptionHow')}
           color="solar"
         />
         <ShareRing
           testID="solar-share"
           label={t('flows.solarShare')}
           share={summary.solarShare}
-          explanation={t('flows.solarShareHow')}
           color="home"
         />
       </Columns>
-      {notesCoverage && <CoverageNote coverage={summary.coverage} />}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
 import { IconTile } from '@/shared/components/IconTile';
 import { Touchable } from '@/shared/components/Touchable';
+import { HowButton } from './HowButton';
 
 const TILES = {
   solar: { color: 'solarText', tint: 'solarTint' },
@@ -20,6 +21,8 @@ interface Props {
   label: string;
   value: string | null;
   explanation?: string;
+  /** How it is worked out. */
+  how?: string;
   /** Says what is missing while there is no value. */
   prompt: string;
   /** Opens the form for the figures that the value rests on. */
@@ -28,7 +31,7 @@ interface Props {
 }
 
 /** One figure beside an icon, or what it would take to have it. */
-export function Fact({ icon, tone, label, value, explanation, prompt, edit, testID }: Props) {
+export function Fact({ icon, tone, label, value, explanation, how, prompt, edit, testID }: Props) {
   const tile = <IconTile name={icon} {...TILES[tone]} />;
   if (value !== null) {
     return (
@@ -39,6 +42,7 @@ export function Fact({ icon, tone, label, value, explanation, prompt, edit, test
             <Figure label={label} value={value} />
           </View>
           {edit && <IconButton bare icon="create-outline" {...edit} />}
+          {!!how && <HowButton subject={label} paragraphs={[how]} />}
         </View>
         {!!explanation && <Explanation>{explanation}</Explanation>}
       </View>

@@ -9,9 +9,15 @@ import { InsightsReport } from './InsightsReport';
 async function open(insights: Insights, given: Partial<Meter> = {}) {
   const backend = await fakeBackend();
   const meter = backend.addMeter({ kind: 'solar_6ch', ...given });
-  renderInApp(<InsightsReport meter={meter} insights={insights} />);
-  // The lower cards follow one by one.
-  await screen.findByText(/^(Worth knowing|No readings yet)$/);
+  renderInApp(
+    <InsightsReport
+      meter={meter}
+      insights={insights}
+      period={{ kind: 'month' }}
+      onPeriod={jest.fn()}
+    />,
+  );
+  await screen.findByText(/^(Month|No readings yet)$/);
   return backend;
 }
 
@@ -35,22 +41,37 @@ test('a meter without readings shows no zeros', async () => {
 
 test('a meter without a tariff shows its energy, and no money', async () => {
   await open(insightsOf({ currency: null }, summaryOf(unpriced)));
-  expect(screen.getByTestId('lifetime-savings')).toHaveTextContent('—');
-  expect(screen.getByText('Set a tariff')).toBeOnTheScreen();
+  expect(screen.getByTestId('conclusions')).toHaveTextContent(/Solar this month10\skWh/);
+  expect(await screen.findByText('Set a tariff')).toBeOnTheScreen();
   expect(screen.getByTestId('self-consumption')).toHaveTextContent('40%');
   expect(screen.queryByText(/€|0\.00/)).toBeNull();
 });
 
 test('a meter without solar is not asked about panels', async () => {
-  await open(insightsOf({}, summaryOf({ exportWh: 0 })), { kind: 'three_phase' });
+  await open(insightsOf({ hasSolar: false }, summaryOf({ exportWh: 0 })), { kind: 'three_phase' });
   expect(screen.getByTestId('cost')).toHaveTextContent('€1.80');
   expect(screen.queryByText(/solar|payback|CO₂|export/i)).toBeNull();
 });
 
 test('unmeasured solar shows its earnings, and says why it has no savings', async () => {
-  await open(insightsOf(), { kind: 'single_phase', unmeteredSolar: true });
-  expect(screen.getByTestId('grid-cost')).toHaveTextContent(/Export earned€0.48/);
+  await open(insightsOf({ hasSolar: false }), { kind: 'single_phase', unmeteredSolar: true });
+  expect(screen.getByTestId('grid-cost')).toHaveTextContent(/Earnings€0.48/);
   expect(screen.getByText(/Savings cannot be worked out/)).toBeOnTheScreen();
+});
+
+test('imported days without solar show their cost, and neither savings nor shares', async () => {
+  const unknown = ['solarWh', 'consumedWh'] as const;
+  await open(
+    insightsOf({}, summaryOf({ unknown: [...unknown], solarShare: null, selfConsumption: null })),
+  );
+  expect(screen.getByTestId('conclusions')).toHaveTextContent(/^Cost this month€1.80.*file lacks/);
+  expect(screen.queryByTestId('period-savings')).toBeNull();
+});
+
+test('an installer sees energy, and is offered nothing about money', async () => {
+  await open(insightsOf({ currency: null }, summaryOf(unpriced)), { role: 'installer' });
+  expect(screen.getByTestId('lifetime-solar')).toBeOnTheScreen();
+  expect(screen.queryByText(/tariff|price|savings|€/i)).toBeNull();
 });
 
 test('a bill that export turns round reads as a credit', async () => {
@@ -78,6 +99,8 @@ test('equal spans read 0%, and last month’s whole total is still given', async
   await open(
     insightsOf({ monthComparison: { span: { ...span, coverage: 'measured' }, lastMonthTotal } }),
   );
+  expect(screen.getByText('You imported as much as in the same days of May.')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Consumption'));
   expect(screen.getByTestId('month-comparison')).toHaveTextContent(
     /0% change.*June 1–10100 kWh.*May 1–10100 kWh.*All of May: 310 kWh/,
   );
@@ -94,6 +117,9 @@ test('a refused system cost keeps the sheet and what was typed', async () => {
   fireEvent.changeText(screen.getByLabelText('System cost'), '3,50,000');
   fireEvent.press(screen.getByText('Save'));
   expect(await screen.findByText(/did not confirm this/)).toBeOnTheScreen();
-  expect(backend.calls.at(-1)?.body).toEqual({ systemCost: '350000', savedBefore: null });
+  expect(backend.calls.findLast(({ body }) => body)?.body).toEqual({
+    systemCost: '350000',
+    savedBefore: null,
+  });
   expect(screen.getByLabelText('System cost')).toHaveDisplayValue('3,50,000');
 });

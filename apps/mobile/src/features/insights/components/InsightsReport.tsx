@@ -1,22 +1,27 @@
-import { hasSolar } from '@smart-meter/core/meter';
 import { useTranslation } from 'react-i18next';
-import { Explanation } from '@/shared/components/Explanation';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
+import { radius } from '@/lib/theme';
 import { Banner } from '@/shared/components/Banner';
+import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { ErrorState } from '@/shared/components/ErrorState';
+import { Skeleton } from '@/shared/components/Skeleton';
+import { usePeriodSummary } from '../hooks/usePeriodSummary';
+import { type Period, whenText } from '../period';
 import type { InsightProps } from '../types';
-import { FactsCard } from './FactsCard';
-import { LifetimeCard } from './LifetimeCard';
-import { MonthComparisonCard } from './MonthComparisonCard';
-import { PaybackCard } from './PaybackCard';
-import { PeriodSection } from './PeriodSection';
-import { Section } from './Section';
-import { SolarByMonthCard } from './SolarByMonthCard';
-import { TypicalDayCard } from './TypicalDayCard';
+import { ConclusionsCard } from './ConclusionsCard';
+import { InsightSections } from './InsightSections';
+import { PeriodChoice } from './PeriodChoice';
 
-export function InsightsReport(props: InsightProps) {
-  const { t } = useTranslation('insights');
+interface Props extends InsightProps {
+  period: Period;
+  onPeriod: (period: Period) => void;
+}
+
+export function InsightsReport({ period, onPeriod, ...props }: Props) {
+  const { t } = useTranslation(['insights', 'energy']);
   const { meter, insights } = props;
+  const { summary, importChange, query } = usePeriodSummary(meter.id, period, insights);
   if (insights.lifetime.coverage === 'none') {
     return (
       <EmptyState icon="hourglass-outline" title={t('empty.title')} message={t('empty.message')}>
@@ -24,36 +29,38 @@ export function InsightsReport(props: InsightProps) {
       </EmptyState>
     );
   }
+
+  const withData = summary?.coverage === 'none' ? undefined : summary;
   return (
     <>
-      {hasSolar(meter.kind) ? (
-        <>
-          <LifetimeCard {...props} />
-          <PaybackCard {...props} />
-          <Section title={t('sections.period')}>
-            <PeriodSection {...props} />
-          </Section>
-        </>
-      ) : (
-        <>
-          {meter.unmeteredSolar && <Banner tone="info" message={t('unmeteredSolar')} />}
-          <PeriodSection {...props} />
-        </>
+      <PeriodChoice insights={insights} period={period} onChange={onPeriod} />
+      {withData && (
+        <ConclusionsCard
+          {...props}
+          summary={withData}
+          when={whenText(period, insights)}
+          importChange={importChange}
+        />
       )}
-      <Section title={t('sections.trends')}>
-        <TypicalDayCard {...props} />
-        <MonthComparisonCard {...props} />
-        {insights.solarByMonth && <SolarByMonthCard months={insights.solarByMonth} />}
-      </Section>
-      <Section title={t('sections.facts')}>
-        <FactsCard {...props} />
-      </Section>
-      {!!insights.currency && (
-        <>
-          <Explanation center>{t('rounding')}</Explanation>
-          <SetTariffButton meterId={meter.id} label={t('editTariff')} />
-        </>
+      {summary && !withData && (
+        <Card>
+          <EmptyState
+            icon="calendar-clear-outline"
+            title={t('energy:noReadings')}
+            message={t('period.pickAnother')}
+          />
+        </Card>
       )}
+      {!summary &&
+        (query.error ? (
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        ) : (
+          <Skeleton height={230} radius={radius.sheet} />
+        ))}
+      {meter.unmeteredSolar && !insights.hasSolar && (
+        <Banner tone="info" message={t('unmeteredSolar')} />
+      )}
+      <InsightSections {...props} summary={withData} />
     </>
   );
 }

@@ -1,12 +1,12 @@
 import type { Energy } from '@smart-meter/core/api/energy';
 import type { MonthComparison } from '@smart-meter/core/api/insights';
-import { hasSolar } from '@smart-meter/core/meter';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
 import { Divider } from '@/shared/components/Divider';
 import { Explanation } from '@/shared/components/Explanation';
+import { trendOf } from '@/features/energy/known';
 import { dateText, shiftDate } from '@/lib/dates';
 import { kWhText, shareText } from '@/lib/figures';
 import { space, type ColorName } from '@/lib/theme';
@@ -15,17 +15,17 @@ import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import type { InsightProps } from '../types';
 import { BarLines } from './BarLines';
+import { HowButton } from './HowButton';
 
 type Span = NonNullable<MonthComparison['span']>;
 type Direction = 'import' | 'export';
 
-export function MonthComparisonCard({ meter, insights }: InsightProps) {
+export function MonthComparisonCard({ insights }: InsightProps) {
   const { t } = useTranslation('insights');
   const { span, lastMonthTotal } = insights.monthComparison;
   const thisMonth = dateText(insights.today, 'monthName');
   const lastMonth = dateText(shiftDate(insights.today, 'month', -1), 'monthName');
-  const exports =
-    hasSolar(meter.kind) || lastMonthTotal.exportWh + insights.monthToDate.exportWh > 0;
+  const exports = insights.hasSolar || lastMonthTotal.exportWh + insights.monthToDate.exportWh > 0;
   const directions: Direction[] = exports ? ['import', 'export'] : ['import'];
 
   const bars = (compared: Span, direction: Direction) => {
@@ -49,8 +49,12 @@ export function MonthComparisonCard({ meter, insights }: InsightProps) {
   const how = span?.coverage === 'partial' ? 'comparison.howWithGaps' : 'comparison.how';
 
   return (
-    <Card title={t('comparison.title')} testID="month-comparison">
-      <Explanation>{t(span ? how : 'comparison.empty')}</Explanation>
+    <Card
+      title={t('comparison.title')}
+      testID="month-comparison"
+      action={span && <HowButton subject={t('comparison.title')} paragraphs={[t(how)]} />}
+    >
+      {!span && <Explanation>{t('comparison.empty')}</Explanation>}
       {lastMonthTotal.coverage !== 'none' &&
         directions.map((direction) => (
           <Fragment key={direction}>
@@ -73,7 +77,7 @@ export function MonthComparisonCard({ meter, insights }: InsightProps) {
 function ChangeBadge({ direction, change }: { direction: Direction; change: number | null }) {
   const { t } = useTranslation('insights');
   if (change === null) return null;
-  const trend = Math.abs(change) < 0.005 ? 'same' : change > 0 ? 'more' : 'less';
+  const trend = trendOf(change);
   const isWelcome = trend === (direction === 'import' ? 'less' : 'more');
   return (
     <Badge

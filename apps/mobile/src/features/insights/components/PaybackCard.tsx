@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Explanation } from '@/shared/components/Explanation';
 import { FigureLine } from '@/shared/components/FigureLine';
+import { may } from '@smart-meter/core/roles';
 import { dateText } from '@/lib/dates';
 import { moneyText, shareText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
@@ -14,7 +15,8 @@ import { PaybackSheet } from './PaybackSheet';
 export function PaybackCard({ meter, insights: { payback, currency } }: InsightProps) {
   const { t } = useTranslation('insights');
   const [editing, setEditing] = useState(false);
-  if (!currency) return null;
+  const isOwner = may(meter.role, 'manage');
+  if (!currency || (!payback && !isOwner)) return null;
   return (
     <Card testID="payback">
       <Fact
@@ -24,7 +26,7 @@ export function PaybackCard({ meter, insights: { payback, currency } }: InsightP
         // Rounded down, so that 100 % is only said of a system that has paid for itself.
         value={payback && shareText(Math.floor(payback.progress * 100 + 1e-9) / 100)}
         prompt={t('payback.prompt')}
-        edit={{ label: t('payback.edit'), onPress: () => setEditing(true) }}
+        edit={isOwner ? { label: t('payback.edit'), onPress: () => setEditing(true) } : undefined}
       />
       {payback && <PaybackProgress payback={payback} currency={currency} />}
       {editing && (

@@ -1,43 +1,37 @@
-import type { PeriodSummary } from '@smart-meter/core/api/energy';
 import { useTranslation } from 'react-i18next';
-import { CoverageNote } from '@/features/energy/components/CoverageNote';
-import { Explanation } from '@/shared/components/Explanation';
-import { Figure } from '@/shared/components/Figure';
 import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
+import { knownMoney } from '@/features/energy/known';
 import { balanceText, isCredit, moneyText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
-import type { Period } from '../types';
+import type { PeriodProps } from '../types';
 import { BarLines } from './BarLines';
+import { HowButton } from './HowButton';
 
-interface Props {
-  period: Period;
-  summary: PeriodSummary;
-  currency: string;
-  firstDate: string | null;
-}
-
-export function PeriodSavingsCard({ period, summary, currency, firstDate }: Props) {
+export function PeriodSavingsCard({ summary, insights: { currency } }: PeriodProps) {
   const { t } = useTranslation('insights');
+  const { netCost, costWithoutSolar } = summary;
+  if (!currency || netCost === null || knownMoney(summary, 'savings') === null) return null;
   const money = (amount: string | null) => moneyText(amount, currency);
-  const netCost = summary.netCost ?? '0';
+  const how = [
+    t('period.savingsHow', {
+      used: money(summary.solarUsedSavings),
+      earned: money(summary.earnings),
+    }),
+    t('period.costHow', { cost: money(summary.cost) }),
+    t('rounding'),
+  ];
   return (
-    <Card testID="period-savings">
-      <Figure
-        testID="savings"
-        label={t(`period.saved.${period}`)}
-        value={money(summary.savings)}
-        color="exportText"
-        explanation={t('period.savedHow', {
-          used: money(summary.solarUsedSavings),
-          earned: money(summary.earnings),
-        })}
-      />
+    <Card
+      testID="period-savings"
+      title={t('period.title')}
+      action={<HowButton subject={t('sections.savings')} paragraphs={how} />}
+    >
       <BarLines
         lines={[
           {
             label: t('period.withoutSolar'),
-            text: money(summary.costWithoutSolar),
-            amount: Number(summary.costWithoutSolar),
+            text: money(costWithoutSolar),
+            amount: Number(costWithoutSolar),
             color: 'outline',
           },
           {
@@ -50,9 +44,7 @@ export function PeriodSavingsCard({ period, summary, currency, firstDate }: Prop
           },
         ]}
       />
-      <Explanation>{t('period.costHow', { cost: money(summary.cost) })}</Explanation>
       <StandingChargeLine amount={summary.standingCharge} currency={currency} />
-      <CoverageNote {...summary} firstDate={firstDate} />
     </Card>
   );
 }

@@ -12,12 +12,11 @@ const LENGTH = 2 * Math.PI * RADIUS;
 interface Props {
   label: string;
   share: number | null;
-  explanation: string;
   color: ColorName;
   testID: string;
 }
 
-export function ShareRing({ label, share, explanation, color, testID }: Props) {
+export function ShareRing({ label, share, color, testID }: Props) {
   const colors = useColors();
   const size = SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const ring = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE, fill: 'none' };
@@ -43,9 +42,6 @@ export function ShareRing({ label, share, explanation, color, testID }: Props) {
       </View>
       <AppText variant="label" center>
         {label}
-      </AppText>
-      <AppText variant="caption" color="muted" center>
-        {explanation}
       </AppText>
     </View>
   );

@@ -1,37 +1,39 @@
 import type { SolarMonth } from '@smart-meter/core/api/insights';
 import { useTranslation } from 'react-i18next';
 import { EnergyBars, type EnergyBar } from '@/shared/components/charts/EnergyBars';
-import { Explanation } from '@/shared/components/Explanation';
 import { coverageLegend, coverageText } from '@/features/energy/coverage';
 import { dateText, shiftDate } from '@/lib/dates';
 import { kWhText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import { ChartLegend } from '@/shared/components/charts/ChartLegend';
 
-type DatedBar = EnergyBar & { date: string };
+/** A month whose solar is unknown has no bar, like one without readings. */
+function barOf(
+  month: SolarMonth['yearBefore'],
+  date: string,
+  color: EnergyBar['color'],
+): EnergyBar & { date: string } {
+  const coverage = month.unknown?.includes('solarWh') ? 'none' : month.coverage;
+  return { ...month, date, color, coverage, energyWh: month.solarWh };
+}
 
 export function SolarByMonthCard({ months }: { months: readonly SolarMonth[] }) {
   const { t } = useTranslation('insights');
   const hasYearBefore = months.some(({ yearBefore }) => yearBefore.coverage !== 'none');
-  const groups = months.map(({ date, solarWh, coverage, yearBefore }): DatedBar[] => {
-    const recent = { date, energyWh: solarWh, coverage, color: 'solar' } as const;
-    const before = {
-      date: shiftDate(date, 'month', -12),
-      energyWh: yearBefore.solarWh,
-      coverage: yearBefore.coverage,
-      color: 'outline',
-    } as const;
+  const groups = months.map((month) => {
+    const recent = barOf(month, month.date, 'solar');
+    const before = barOf(month.yearBefore, shiftDate(month.date, 'month', -12), 'outline');
     return hasYearBefore ? [before, recent] : [recent];
   });
 
   const describe = (slot: number) => ({
-    title: t('solarMade'),
-    rows: (groups[slot] ?? []).map(({ date, energyWh, coverage, color }) => ({
-      label: dateText(date, 'shortMonthAndYear'),
-      value: [coverage !== 'none' && kWhText(energyWh), coverageText({ coverage })]
+    title: t('byMonth.title'),
+    rows: (groups[slot] ?? []).map((bar) => ({
+      label: dateText(bar.date, 'shortMonthAndYear'),
+      value: [bar.coverage !== 'none' && kWhText(bar.energyWh), coverageText(bar)]
         .filter(Boolean)
         .join(' · '),
-      color,
+      color: bar.color,
     })),
   });
 
@@ -51,7 +53,6 @@ export function SolarByMonthCard({ months }: { months: readonly SolarMonth[] }) 
           ...coverageLegend(groups.flat(), 'solar'),
         ]}
       />
-      <Explanation>{t(hasYearBefore ? 'byMonth.how' : 'byMonth.firstYear')}</Explanation>
     </Card>
   );
 }

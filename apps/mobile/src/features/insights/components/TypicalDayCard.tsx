@@ -27,7 +27,13 @@ export function TypicalDayCard({ meter, insights: { typicalDay } }: InsightProps
 
   const { hours, days } = typicalDay;
   const solar = { power: 'solarW', color: 'solar', label: t('typicalDay.solar') } as const;
-  const loadLabel = t(meter.unmeteredSolar ? 'typicalDay.gridLoad' : 'typicalDay.load');
+  const loadLabel = t(
+    meter.unmeteredSolar
+      ? 'typicalDay.gridLoad'
+      : meter.battery
+        ? 'typicalDay.withBattery'
+        : 'typicalDay.load',
+  );
   const load = { power: 'loadW', color: 'home', label: loadLabel } as const;
   const series = hasSolar(meter.kind) ? [solar, load] : [load];
   const curves = series.map(({ power, color }) => ({

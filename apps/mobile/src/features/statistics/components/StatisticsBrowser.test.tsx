@@ -13,6 +13,7 @@ async function open(answer: Buckets, given: Partial<Meter> = {}) {
   const running = { hour: '2026-06-18', day: '2026-06-01', month: '2026-01-01' };
   backend.on('GET /meters/:id/buckets', ({ query }) => ({
     ...answer,
+    hasSolar: meter.kind === 'solar_6ch',
     from: query.from ?? running[query.granularity],
   }));
   const { navigation } = renderInApp(<StatisticsBrowser meter={meter} />);
@@ -41,8 +42,8 @@ test('a gap is not shown as a zero, nor an estimate as a measurement', async () 
     return screen.getByRole('adjustable').props['aria-valuetext'];
   });
   expect(spoken).toEqual([
-    '00:00, Consumed 0\u00a0kWh, Grid cost €1.80',
-    '01:00, Consumed 10\u00a0kWh, Grid cost €1.80, Estimated',
+    '00:00, Consumption 0\u00a0kWh, Cost €1.80',
+    '01:00, Consumption 10\u00a0kWh, Cost €1.80, Estimated',
     '02:00, No readings',
   ]);
 });
@@ -63,7 +64,7 @@ test('without a tariff the cost is a dash with a link, never 0.00', async () => 
   });
 
   expect(screen.getByTestId('total-money')).toHaveTextContent('—');
-  fireEvent.press(screen.getByText('Set a tariff'));
+  fireEvent.press(await screen.findByText('Set a tariff'));
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'Tariff',
     params: { meterId: meter.id },
@@ -72,11 +73,11 @@ test('without a tariff the cost is a dash with a link, never 0.00', async () => 
 
 test('consumption beside unmeasured solar is not passed off as the whole', async () => {
   await open(bucketsOf([{}]), { unmeteredSolar: true });
-  expect(screen.getByText('Consumed from the grid')).toBeOnTheScreen();
+  expect(screen.getByText('Consumption from the grid')).toBeOnTheScreen();
 });
 
 test('stepping back and forth ends on today, not on 1 January', async () => {
-  await open(bucketsOf([{}]));
+  await open(bucketsOf([{}], { firstDate: '2025-05-01' }));
   fireEvent.press(screen.getByText('Year'));
   fireEvent.press(screen.getByLabelText('Previous year'));
   fireEvent.press(screen.getByLabelText('Next year'));
@@ -87,6 +88,8 @@ test('stepping back and forth ends on today, not on 1 January', async () => {
 test('a period that could not be loaded does not show the last one’s bars', async () => {
   const { backend } = await open(bucketsOf([{}]));
   backend.reachable = false;
+  // The day before is at hand already, for the comparison.
+  fireEvent.press(screen.getByLabelText('Previous day'));
   fireEvent.press(screen.getByLabelText('Previous day'));
   expect(await screen.findByText('Retry')).toBeOnTheScreen();
   expect(screen.queryByTestId('total-energy')).toBeNull();
@@ -101,4 +104,22 @@ test('totals that cannot be refreshed say when they are from', async () => {
   expect(screen.queryByText(/^As of/)).toBeNull();
   act(() => useConnectionStore.setState({ hasNetwork: false }));
   expect(screen.getByText(/^As of/)).toBeOnTheScreen();
+});
+
+test('consumption is split into solar used and import', async () => {
+  await open(bucketsOf([{}]), { kind: 'solar_6ch' });
+  touch(10);
+  expect(screen.getByRole('adjustable').props['aria-valuetext']).toMatch(
+    /Consumption 10\skWh, Solar used 4\skWh, Import 6\skWh/,
+  );
+});
+
+test('a day’s imported total is not shown as hours, nor what a file lacked as 0', async () => {
+  const marks = { imported: true, coarse: true, unknown: ['solarWh'] } as const;
+  await open(bucketsOf([marks, marks] as never, marks as never), { kind: 'solar_6ch' });
+  expect(screen.getByText('Only this day’s total is known')).toBeOnTheScreen();
+  expect(screen.queryByTestId('bar-imported', hidden)).toBeNull();
+  fireEvent.press(screen.getByText('Solar'));
+  expect(screen.getByTestId('total-energy')).toHaveTextContent('—');
+  expect(screen.getByTestId('total-money')).toHaveTextContent('—');
 });

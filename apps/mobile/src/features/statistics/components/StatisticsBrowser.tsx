@@ -15,6 +15,7 @@ import { GRANULARITY_OF } from '@/shared/components/charts/bucketLabels';
 import { useStatisticsPeriod } from '../hooks/useStatisticsPeriod';
 import { viewsOf, type StatisticsView } from '../views';
 import { PeriodStepper } from '@/shared/components/PeriodStepper';
+import { ComparisonCard } from './ComparisonCard';
 import { StatisticsCard } from './StatisticsCard';
 
 const UNITS = ['day', 'month', 'year'] as const;
@@ -22,11 +23,14 @@ const UNITS = ['day', 'month', 'year'] as const;
 export function StatisticsBrowser({ meter }: { meter: Meter }) {
   const { t } = useTranslation(['statistics', 'common']);
   const [view, setView] = useState<StatisticsView>('consumption');
-  const { unit, setUnit, date, setDate, opening, buckets } = useStatisticsPeriod(meter.id);
+  const { unit, setUnit, date, setDate, open, opening, buckets, before } = useStatisticsPeriod(
+    meter.id,
+  );
+  const [isComparing, setIsComparing] = useState(false);
   const header = { title: t('title'), subtitle: meter.name };
   if (!opening.data || !date) return <PendingPage {...header} queries={[opening]} />;
 
-  const { today } = opening.data;
+  const { today, firstDate, hasSolar } = opening.data;
   return (
     <Page
       {...header}
@@ -43,7 +47,7 @@ export function StatisticsBrowser({ meter }: { meter: Meter }) {
       <View style={styles.controls}>
         <Segments
           label={t('view')}
-          options={viewsOf(meter.kind).map((value) => ({ value, label: t(`views.${value}`) }))}
+          options={viewsOf(hasSolar).map((value) => ({ value, label: t(`views.${value}`) }))}
           value={view}
           onChange={setView}
         />
@@ -54,9 +58,35 @@ export function StatisticsBrowser({ meter }: { meter: Meter }) {
           onChange={setUnit}
         />
       </View>
-      <PeriodStepper unit={unit} date={date} today={today} onChange={setDate} />
+      <PeriodStepper
+        unit={unit}
+        date={date}
+        today={today}
+        firstDate={firstDate}
+        onChange={setDate}
+      />
       <AsOf query={buckets} />
-      {buckets.data && <StatisticsCard meter={meter} data={buckets.data} view={view} unit={unit} />}
+      {buckets.data && (
+        <StatisticsCard
+          meter={meter}
+          data={buckets.data}
+          before={isComparing ? before : undefined}
+          view={view}
+          unit={unit}
+          hasSolar={hasSolar}
+          onOpen={open}
+        />
+      )}
+      {buckets.data && before && (
+        <ComparisonCard
+          data={buckets.data}
+          before={before}
+          view={view}
+          unit={unit}
+          isInChart={isComparing}
+          onInChart={setIsComparing}
+        />
+      )}
       {!buckets.data && buckets.isError && (
         <ErrorState error={buckets.error} onRetry={buckets.refetch} />
       )}

@@ -1,31 +1,13 @@
-import { hasSolar } from '@smart-meter/core/meter';
+import { may } from '@smart-meter/core/roles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from '@/shared/components/Divider';
 import { dateText } from '@/lib/dates';
 import { kWhText, moneyText, numberText } from '@/lib/figures';
-import { Card } from '@/shared/components/Card';
 import type { InsightProps } from '../types';
 import { Co2Sheet } from './Co2Sheet';
 import { Fact } from './Fact';
 
-export function FactsCard(props: InsightProps) {
-  return (
-    <Card>
-      <AlwaysOnFact {...props} />
-      {hasSolar(props.meter.kind) && (
-        <>
-          <Divider />
-          <BestDayFact {...props} />
-          <Divider />
-          <Co2Fact {...props} />
-        </>
-      )}
-    </Card>
-  );
-}
-
-function AlwaysOnFact({ insights: { alwaysOn, currency } }: InsightProps) {
+export function AlwaysOnFact({ meter, insights: { alwaysOn, currency } }: InsightProps) {
   const { t } = useTranslation('insights');
   const yearly =
     alwaysOn &&
@@ -40,13 +22,14 @@ function AlwaysOnFact({ insights: { alwaysOn, currency } }: InsightProps) {
       tone="home"
       label={t('alwaysOn.title')}
       value={alwaysOn && t('alwaysOn.watts', { value: numberText(alwaysOn.loadW) })}
-      explanation={`${yearly} ${t('alwaysOn.how', { count: alwaysOn?.days ?? 0 })}`}
-      prompt={t('alwaysOn.empty')}
+      explanation={yearly ?? undefined}
+      how={t('alwaysOn.how', { count: alwaysOn?.days ?? 0 })}
+      prompt={t(meter.battery ? 'alwaysOn.battery' : 'alwaysOn.empty')}
     />
   );
 }
 
-function BestDayFact({ insights: { bestDay } }: InsightProps) {
+export function BestDayFact({ insights: { bestDay } }: InsightProps) {
   const { t } = useTranslation('insights');
   const how = bestDay?.coverage === 'estimated' ? 'bestDay.howEstimated' : 'bestDay.how';
   return (
@@ -62,9 +45,10 @@ function BestDayFact({ insights: { bestDay } }: InsightProps) {
   );
 }
 
-function Co2Fact({ meter, insights: { co2AvoidedGrams, lifetime } }: InsightProps) {
+export function Co2Fact({ meter, insights: { co2AvoidedGrams, lifetime } }: InsightProps) {
   const { t } = useTranslation('insights');
   const [editing, setEditing] = useState(false);
+  const isOwner = may(meter.role, 'manage');
   const massText = (grams: number) =>
     grams < 1e6
       ? t('co2.kilograms', { value: numberText(grams / 1000, 1) })
@@ -77,12 +61,12 @@ function Co2Fact({ meter, insights: { co2AvoidedGrams, lifetime } }: InsightProp
         tone="export"
         label={t('co2.title')}
         value={co2AvoidedGrams === null ? null : massText(co2AvoidedGrams)}
-        explanation={t('co2.how', {
+        how={t('co2.how', {
           solar: kWhText(lifetime.solarWh),
           factor: numberText(meter.co2GramsPerKWh ?? 0),
         })}
-        prompt={t('co2.prompt')}
-        edit={{ label: t('co2.edit'), onPress: () => setEditing(true) }}
+        prompt={t(isOwner ? 'co2.prompt' : 'ownerEnters')}
+        edit={isOwner ? { label: t('co2.edit'), onPress: () => setEditing(true) } : undefined}
       />
       {editing && <Co2Sheet meter={meter} onClose={() => setEditing(false)} />}
     </>
