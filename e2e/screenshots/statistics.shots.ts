@@ -33,10 +33,11 @@ test('statistics', async ({ page, site, openApp, shot, context }) => {
   await shot('statistics-error');
 });
 
-test('statistics after a power cut', async ({ page, site, openApp, clock, shot }) => {
+test('statistics after a gap', async ({ page, site, openApp, clock, shot }) => {
   const meter = await site.addMeter({
     channels: 1,
     name: 'Flat',
+    oldFirmware: true,
     historyFrom: clock.now() - 2 * DAY_MS,
   });
   meter.powerOff();
