@@ -35,11 +35,11 @@ export const insightsTexts = {
     selfConsumption: 'You used {{share}} of your solar, and exported the rest.',
     noExport: 'You used all of your solar.',
     import: {
-      more: 'You imported {{share}} more than in {{against}}.',
-      less: 'You imported {{share}} less than in {{against}}.',
-      same: 'You imported as much as in {{against}}.',
+      more: 'You imported {{share}} more than {{against}}.',
+      less: 'You imported {{share}} less than {{against}}.',
+      same: 'You imported as much as {{against}}.',
     },
-    sameDays: 'the same days of {{month}}',
+    sameDays: 'in the same days of {{month}}',
     payback: 'At this pace, the system pays for itself by {{date}}.',
   },
   links: {

@@ -78,9 +78,7 @@ export function ConclusionsCard({ meter, insights, summary, when, importChange }
           color="importText"
           text={t(`conclusions.import.${trend}`, {
             share: shareText(Math.abs(importChange.change)),
-            against: importChange.isSameDays
-              ? t('conclusions.sameDays', { month: importChange.against })
-              : importChange.against,
+            against: importChange.against,
           })}
         />
       )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { radius } from '@/lib/theme';
 import { Banner } from '@/shared/components/Banner';
+import { BelowTheFold } from '@/shared/components/BelowTheFold';
 import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorState } from '@/shared/components/ErrorState';
@@ -60,7 +61,9 @@ export function InsightsReport({ period, onPeriod, ...props }: Props) {
       {meter.unmeteredSolar && !insights.hasSolar && (
         <Banner tone="info" message={t('unmeteredSolar')} />
       )}
-      <InsightSections {...props} summary={withData} />
+      <BelowTheFold>
+        <InsightSections {...props} summary={withData} />
+      </BelowTheFold>
     </>
   );
 }

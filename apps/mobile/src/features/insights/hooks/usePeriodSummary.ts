@@ -2,14 +2,13 @@ import type { Insights } from '@smart-meter/core/api/insights';
 import { useSummary } from '@/features/energy/hooks/useSummary';
 import { changeOf, isComparable } from '@/features/energy/known';
 import { dateText, shiftDate, toApiRange } from '@/lib/dates';
-import { daysOf, isRunning, type Period, summaryAtHand, unitOf } from '../period';
+import { i18n } from '@/lib/i18n';
+import { daysOf, isRunning, type Period, summaryAtHand, unitOf, whenText } from '../period';
 
 export interface ImportChange {
   change: number;
-  /** The period that it is held against. */
+  /** Such as "in May 2026". */
   against: string;
-  /** Of a running month, only the days that have passed. */
-  isSameDays: boolean;
 }
 
 /** A period's figures, and how its import compares with that of the period before. */
@@ -30,9 +29,9 @@ export function usePeriodSummary(meterId: string, period: Period, insights: Insi
       ? changeOf(summary.importWh, before.importWh)
       : null;
   const change = isSameDays ? (insights.monthComparison.span?.importChange ?? null) : closedChange;
-  const importChange: ImportChange | undefined =
-    unit && change !== null
-      ? { change, isSameDays, against: dateText(from, isSameDays ? 'monthName' : unit) }
-      : undefined;
+  const against = isSameDays
+    ? i18n.t('insights:conclusions.sameDays', { month: dateText(from, 'monthName') })
+    : whenText({ ...period, date: from }, insights);
+  const importChange: ImportChange | undefined = change === null ? undefined : { change, against };
   return { summary, importChange, query };
 }
