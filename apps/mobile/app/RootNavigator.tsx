@@ -10,6 +10,7 @@ import { SignInPage } from './(auth)/SignInPage';
 import { TabNavigator } from './(tabs)/TabNavigator';
 import { coveredScreens } from './coveredScreens';
 import { linking } from './linking';
+import { HistoryPage } from './meter/HistoryPage';
 import { ImportPage } from './meter/ImportPage';
 import { BillLinesPage } from './meter/BillLinesPage';
 import { BillPage } from './meter/BillPage';
@@ -69,6 +70,7 @@ export function RootNavigator() {
             <Stack.Screen name="Commissioning" component={CommissioningPage} />
             <Stack.Screen name="CommissioningRecord" component={CommissioningRecordPage} />
             <Stack.Screen name="InstallerSettings" component={InstallerSettingsPage} />
+            <Stack.Screen name="History" component={HistoryPage} />
             <Stack.Screen name="Import" component={ImportPage} />
             <Stack.Screen name="Sharing" component={SharingPage} />
             <Stack.Screen name="Setup" component={MeterSetupPage} />

@@ -29,6 +29,7 @@ export const linking: LinkingOptions<StackParams> = {
       Commissioning: 'meters/:meterId/commissioning',
       CommissioningRecord: 'meters/:meterId/record',
       InstallerSettings: 'meters/:meterId/installer',
+      History: 'meters/:meterId/history',
       Import: 'meters/:meterId/import',
       Sharing: 'meters/:meterId/sharing',
       MeterSettings: 'meters/:meterId/settings',

@@ -3,6 +3,7 @@ import { alertsTexts } from '@/features/alerts/texts';
 import { authTexts } from '@/features/auth/texts';
 import { billsTexts } from '@/features/bills/texts';
 import { commissioningTexts } from '@/features/commissioning/texts';
+import { correctionsTexts } from '@/features/corrections/texts';
 import { dashboardTexts } from '@/features/dashboard/texts';
 import { energyTexts } from '@/features/energy/texts';
 import { importsTexts } from '@/features/imports/texts';
@@ -31,6 +32,7 @@ const english = {
   auth: authTexts,
   bills: billsTexts,
   commissioning: commissioningTexts,
+  corrections: correctionsTexts,
   dashboard: dashboardTexts,
   energy: energyTexts,
   imports: importsTexts,

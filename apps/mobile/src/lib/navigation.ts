@@ -22,6 +22,7 @@ export type StackParams = {
   OtherPlan: { meterId: string };
   MeterSettings: { meterId: string };
   Sharing: { meterId: string };
+  History: { meterId: string };
   Import: { meterId: string };
   Health: { meterId: string };
   Solar: { meterId: string };

@@ -1,23 +1,17 @@
 import type { SetAside } from '../ledger/journal';
 import {
-  COARSE_GRID,
-  COARSE_SOLAR,
   HAS_DATA,
-  HAS_HOLE,
-  IS_IMPORTED,
   IS_SPREAD,
   IS_SUSPECT,
-  MAX_QUARTER_WH,
   QUANTITIES,
   QuarterSeries,
   type Span,
-  UNKNOWN,
   UNKNOWN_SOLAR,
 } from '../ledger/quarter-series';
 import { spanOf } from './edits';
 import type { Layer } from './layer-rows';
 import type { EditRow } from './tables';
-import { IMPORTED, KNOWN, NEVER, Track } from './track';
+import { KNOWN, NEVER, Track } from './track';
 
 /** All that lies over a stretch of measured quarter-hours. */
 export interface Overlay {
@@ -30,8 +24,6 @@ export interface Overlay {
   withoutSolarClamps: readonly Span[];
   siteHasSolar: boolean;
 }
-
-const COARSE = { importWh: COARSE_GRID, exportWh: COARSE_GRID, solarWh: COARSE_SOLAR };
 
 /**
  * The quarter-hours of `span` as every reader sees them. `measured` must reach as far around it as
@@ -78,30 +70,28 @@ export function applyOverlay(measured: QuarterSeries, overlay: Overlay, span: Sp
   );
 
   const series = new QuarterSeries(span.start, span.end);
-  const values = { importWh: 0, exportWh: 0, solarWh: 0 };
+  const { importWh, exportWh, solarWh } = tracks;
   for (let quarter = span.start; quarter < span.end; quarter++) {
     const index = quarter - measured.start;
+    const erasure = lastErasure[index] ?? 0;
     const ifMeasured =
       (measured.flags(quarter) & IS_SPREAD) | (estimated[index] ?? 0) | (suspect[index] ?? 0);
-    let flags = 0;
-    for (const quantity of QUANTITIES) {
-      const { known, source, imported, wh } = tracks[quantity];
-      const shows =
-        known[index] !== KNOWN.nothing && (source[index] ?? 0) >= (lastErasure[index] ?? 0);
-      values[quantity] = shows ? Math.min(wh[index] ?? 0, MAX_QUARTER_WH) : 0;
-      flags |= shows ? HAS_DATA : UNKNOWN[quantity];
-      if (!shows) continue;
-      if (!source[index]) flags |= ifMeasured;
-      if (known[index] === KNOWN.part) flags |= HAS_HOLE;
-      if (imported[index] !== IMPORTED.no) flags |= IS_IMPORTED;
-      if (imported[index] === IMPORTED.coarsely) flags |= COARSE[quantity];
-    }
+    const flags =
+      importWh.flagsAt(index, erasure, ifMeasured) |
+      exportWh.flagsAt(index, erasure, ifMeasured) |
+      solarWh.flagsAt(index, erasure, ifMeasured);
     if (!(flags & HAS_DATA)) continue;
+    const exportedWh = exportWh.whAt(index, flags);
     // A meter without solar clamps stands for no solar, unless its export shows that there was some.
-    const hadNoSolar = !overlay.siteHasSolar || (lacksClamps[index] && values.exportWh === 0);
-    if (hadNoSolar) flags &= ~UNKNOWN_SOLAR;
-    const deficitWh = lastErasure[index] ? 0 : measured.deficitWh(quarter);
-    series.add(quarter, values.importWh, values.exportWh, values.solarWh, flags, deficitWh);
+    const hadNoSolar = !overlay.siteHasSolar || (lacksClamps[index] && exportedWh === 0);
+    series.add(
+      quarter,
+      importWh.whAt(index, flags),
+      exportedWh,
+      solarWh.whAt(index, flags),
+      hadNoSolar ? flags & ~UNKNOWN_SOLAR : flags,
+      erasure ? 0 : measured.deficitWh(quarter),
+    );
   }
   return series;
 }

@@ -1,9 +1,13 @@
 import { QUARTERS_PER_HOUR } from '../calendar/dates';
 import {
+  COARSE_GRID,
+  COARSE_SOLAR,
   HAS_DATA,
   HAS_HOLE,
   IS_GUESSED,
+  IS_IMPORTED,
   IS_SPREAD,
+  MAX_QUARTER_WH,
   type Quantity,
   type QuarterSeries,
   type Span,
@@ -15,7 +19,7 @@ import type { Layer } from './layer-rows';
 /** What is known of a quantity in a quarter-hour. */
 export const KNOWN = { nothing: 0, guess: 1, part: 2, gapTotal: 3, all: 4 } as const;
 /** What a layer did to it. */
-export const IMPORTED = { no: 0, finely: 1, coarsely: 2 } as const;
+const IMPORTED = { no: 0, finely: 1, coarsely: 2 } as const;
 
 export const NEVER = 2 ** 31 - 1;
 
@@ -40,9 +44,11 @@ function sharesOf(totalWh: number, weights: number[]) {
 export class Track {
   readonly wh: Float64Array;
   readonly known: Uint8Array;
-  readonly imported: Uint8Array;
+  private readonly imported: Uint8Array;
   /** The revision of the layer that filled a quarter-hour; 0 where the meter's value stands. */
-  readonly source: Int32Array;
+  private readonly source: Int32Array;
+  private readonly unknownFlag: number;
+  private readonly coarseFlag: number;
 
   constructor(
     private readonly quantity: Quantity,
@@ -50,6 +56,8 @@ export class Track {
     /** For each quarter-hour, the revision of the first erasure, or `NEVER`. */
     private readonly firstErasure: Int32Array,
   ) {
+    this.unknownFlag = UNKNOWN[quantity];
+    this.coarseFlag = quantity === 'solarWh' ? COARSE_SOLAR : COARSE_GRID;
     const { length } = firstErasure;
     this.wh = new Float64Array(length);
     this.known = new Uint8Array(length);
@@ -57,8 +65,9 @@ export class Track {
     this.source = new Int32Array(length);
     for (let index = 0; index < length; index++) {
       const flags = measured.flags(measured.start + index);
+      if (!(flags & HAS_DATA)) continue;
       this.wh[index] = measured[quantity](measured.start + index);
-      if (!(flags & HAS_DATA) || flags & UNKNOWN[quantity]) continue;
+      if (flags & this.unknownFlag) continue;
       if (flags & HAS_HOLE) this.known[index] = KNOWN.part;
       else if (flags & IS_GUESSED) this.known[index] = KNOWN.guess;
       else this.known[index] = flags & IS_SPREAD ? KNOWN.gapTotal : KNOWN.all;
@@ -71,7 +80,7 @@ export class Track {
     const last = Math.min(end, this.measured.end);
     for (let quarter = Math.max(start, this.measured.start); quarter < last; quarter++) {
       const index = quarter - this.measured.start;
-      this.wh[index] = (this.wh[index] ?? 0) + upTo(quarter + 1) - upTo(quarter);
+      this.add(index, upTo(quarter + 1) - upTo(quarter));
       this.known[index] = KNOWN.all;
     }
   }
@@ -93,7 +102,8 @@ export class Track {
         }
         remainingWh -= this.wh[index] ?? 0;
       }
-      this.fill(open, Math.max(0, remainingWh), leastWh);
+      if (open.length > 1) this.fill(open, Math.max(0, remainingWh), leastWh);
+      else if (open[0] !== undefined) this.add(open[0], Math.max(0, remainingWh));
       for (const index of open) {
         this.known[index] = KNOWN.all;
         this.source[index] = revision;
@@ -102,14 +112,38 @@ export class Track {
     });
   }
 
+  /** Its flags in one quarter-hour. `ifMeasured` are those that hold where no layer filled it. */
+  flagsAt(index: number, lastErasure: number, ifMeasured: number) {
+    const [known, source = 0, imported] = [
+      this.known[index],
+      this.source[index],
+      this.imported[index],
+    ];
+    if (known === KNOWN.nothing || source < lastErasure) return this.unknownFlag;
+    return (
+      HAS_DATA |
+      (source ? 0 : ifMeasured) |
+      (known === KNOWN.part ? HAS_HOLE : 0) |
+      (imported === IMPORTED.no ? 0 : IS_IMPORTED) |
+      (imported === IMPORTED.coarsely ? this.coarseFlag : 0)
+    );
+  }
+
+  /** Given all flags of the quarter-hour. */
+  whAt(index: number, flags: number) {
+    return flags & this.unknownFlag ? 0 : Math.min(this.wh[index] ?? 0, MAX_QUARTER_WH);
+  }
+
   private fill(open: number[], totalWh: number, leastWh: (index: number) => number) {
-    const add = (index: number, wh = 0) => (this.wh[index] = (this.wh[index] ?? 0) + wh);
-    if (open.length < 2) return open.forEach((index) => add(index, totalWh));
     const lacks = open.map((index) => Math.max(0, leastWh(index) - (this.wh[index] ?? 0)));
     const firstWh = Math.min(totalWh, sumOf(lacks));
     const first = sharesOf(firstWh, lacks);
     const rest = sharesOf(totalWh - firstWh, new Array<number>(open.length).fill(1));
-    open.forEach((index, nth) => add(index, (first[nth] ?? 0) + (rest[nth] ?? 0)));
+    open.forEach((index, nth) => this.add(index, (first[nth] ?? 0) + (rest[nth] ?? 0)));
+  }
+
+  private add(index: number, energyWh: number) {
+    this.wh[index] = (this.wh[index] ?? 0) + energyWh;
   }
 
   /** A row that has no open time to fill tells how the energy of a gap was spread. */

@@ -1,5 +1,5 @@
 import { HOUR_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import { QUANTITIES, type Quantity } from './quarter-series';
+import type { Quantity } from './quarter-series';
 
 /** A log entry as the ledger needs it. A register that could not be read is null. */
 export interface Entry extends Record<Quantity, number | null> {
@@ -27,28 +27,26 @@ export const riseOf = (from: number | null, to: number | null) =>
 export class Step {
   readonly rise: Energy;
   readonly ms: number;
+  /** The registers went on counting: none fell, and none restarted. */
+  readonly isForward: boolean;
+  /** That of the register which rose most. */
+  readonly powerW: number;
 
   constructor(
     readonly from: Entry,
     readonly to: Entry,
   ) {
-    this.rise = energyBy((quantity) => riseOf(from[quantity], to[quantity]));
+    const importWh = riseOf(from.importWh, to.importWh);
+    const exportWh = riseOf(from.exportWh, to.exportWh);
+    const solarWh = riseOf(from.solarWh, to.solarWh);
+    this.rise = { importWh, exportWh, solarWh };
     this.ms = to.ts - from.ts;
-  }
-
-  /** The registers went on counting: none fell, and none restarted. */
-  get isForward() {
-    const { importWh, exportWh, solarWh } = this.rise;
-    return this.from.epoch === this.to.epoch && Math.min(importWh, exportWh, solarWh) >= 0;
-  }
-
-  /** That of the register which rose most. */
-  get powerW() {
-    return Math.max(...QUANTITIES.map((quantity) => this.powerWOf(quantity)));
+    this.isForward = from.epoch === to.epoch && Math.min(importWh, exportWh, solarWh) >= 0;
+    this.powerW = this.powerWOf(Math.max(importWh, exportWh, solarWh));
   }
 
   /** Over a quarter-hour at least, since a site's peak is that of its quarter-hours. */
-  powerWOf(quantity: Quantity) {
-    return (this.rise[quantity] * HOUR_MS) / Math.max(this.ms, QUARTER_HOUR_MS);
+  powerWOf(energyWh: number) {
+    return Math.round((energyWh * HOUR_MS) / Math.max(this.ms, QUARTER_HOUR_MS));
   }
 }

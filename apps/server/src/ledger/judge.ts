@@ -136,7 +136,9 @@ function moved(course: Course, next: Position, departures: Departure[]): Course 
   if (!isRegular && (!silence || step.ms > leapMs)) {
     silence = { from: positionOf(course), untilMs: next.anchor.ts };
   }
-  return { startedAt: course.startedAt, ...next, departures, standstill, silence };
+  const { anchor, carry, habits, lastRead } = next;
+  const { startedAt } = course;
+  return { startedAt, anchor, carry, habits, lastRead, departures, standstill, silence };
 }
 
 function count(from: Position, to: Entry, journal: Journal): Position {
@@ -153,7 +155,7 @@ function doubt(from: Position, step: Step, habits: Habits, journal: Journal): Po
   const canGuess = ms <= MAX_GUESSED_MS;
   const energy = energyBy((quantity) => {
     const isPossible = rise[quantity] <= (MAX_POWER_W * ms) / HOUR_MS;
-    if (isPossible && step.powerWOf(quantity) <= limitW) return rise[quantity];
+    if (isPossible && step.powerWOf(rise[quantity]) <= limitW) return rise[quantity];
     return canGuess
       ? Math.min(rise[quantity], Math.round((habits.lastW[quantity] * ms) / HOUR_MS))
       : 0;

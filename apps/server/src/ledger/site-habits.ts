@@ -42,7 +42,7 @@ export function learn(habits: Habits, step: Step): Habits {
     peakW: Math.max(powerW, habits.peakW * 0.5 ** (ms / PEAK_HALF_LIFE_MS)),
     meanW: habits.meanW + (powerW - habits.meanW) * Math.min(1, ms / Math.max(1, meanMs)),
     meanMs,
-    lastW: energyBy((quantity) => step.powerWOf(quantity)),
+    lastW: energyBy((quantity) => step.powerWOf(step.rise[quantity])),
   };
 }
 
@@ -58,5 +58,5 @@ export function withLaterSteps(habits: Habits, later: readonly Step[]): Habits {
     steps++;
     peakW = Math.max(peakW, powerW);
   }
-  return { ...habits, steps, peakW };
+  return isKnown(habits) && peakW === habits.peakW ? habits : { ...habits, steps, peakW };
 }

@@ -18,15 +18,7 @@ export const meterSettingsTexts = {
     firmware: 'Firmware',
     timeZone: 'Time zone',
   },
-  restart: {
-    title: 'Restart history',
-    subtitle: 'After fixing a clamp that was reversed',
-    question: 'Start the history again?',
-    message:
-      'All energy and savings recorded so far are erased, and counting starts now. The tariff and alerts stay. This cannot be undone.',
-    confirm: 'Erase history',
-    done: 'The history now starts at {{moment}}.',
-  },
+  history: { title: 'History', subtitle: 'Imports, erased periods and doubted energy' },
   remove: {
     title: 'Delete meter',
     question: 'Delete “{{name}}”?',

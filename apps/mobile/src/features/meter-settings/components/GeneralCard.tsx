@@ -25,8 +25,22 @@ export function GeneralCard({ meter }: { meter: Meter }) {
       onPress={() => navigation.navigate('Tariff', params)}
     />
   );
-  if (!may(meter.role, 'viewMoney')) return null;
-  if (!may(meter.role, 'manage')) return <Card>{tariff}</Card>;
+  const history = (
+    <ListRow
+      icon="time-outline"
+      title={t('history.title')}
+      subtitle={t('history.subtitle')}
+      onPress={() => navigation.navigate('History', params)}
+    />
+  );
+  if (!may(meter.role, 'manage')) {
+    return (
+      <Card>
+        {may(meter.role, 'viewMoney') && tariff}
+        {history}
+      </Card>
+    );
+  }
   return (
     <Card>
       <ListRow
@@ -36,6 +50,7 @@ export function GeneralCard({ meter }: { meter: Meter }) {
         onPress={() => setRenaming(true)}
       />
       {tariff}
+      {history}
       <TimeZoneField
         value={(setZone.isPending && setZone.variables.timezone) || meter.timezone}
         hint={t('timeZoneHint')}

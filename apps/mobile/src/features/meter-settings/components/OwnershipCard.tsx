@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { useDeleteMeter } from '@/features/meters/hooks/useDeleteMeter';
-import { useRestartHistory } from '@/features/meters/hooks/useRestartHistory';
 import { HandOverRow, LeaveRow, SharingRow } from '@/features/sharing';
-import { formatMoment } from '@/lib/locale';
-import { Banner } from '@/shared/components/Banner';
 import { Card } from '@/shared/components/Card';
 import { ConfirmRow } from '@/shared/components/ConfirmRow';
 
 export function OwnershipCard({ meter, onDeleted }: { meter: Meter; onDeleted: () => void }) {
   const { t } = useTranslation('meterSettings');
-  const restart = useRestartHistory(meter.id);
   const remove = useDeleteMeter(meter.id, onDeleted);
   if (meter.role !== 'owner') {
     return (
@@ -24,22 +20,6 @@ export function OwnershipCard({ meter, onDeleted }: { meter: Meter; onDeleted: (
     <Card>
       <SharingRow meter={meter} />
       <HandOverRow meter={meter} />
-      <ConfirmRow
-        danger
-        icon="refresh"
-        title={t('restart.title')}
-        subtitle={t('restart.subtitle')}
-        question={t('restart.question')}
-        message={t('restart.message')}
-        confirmLabel={t('restart.confirm')}
-        action={restart}
-      />
-      {restart.data && (
-        <Banner
-          tone="good"
-          message={t('restart.done', { moment: formatMoment(restart.data.createdAt) })}
-        />
-      )}
       <ConfirmRow
         danger
         icon="trash-outline"

@@ -12,8 +12,6 @@ export const metersService = {
   update: async (id: string, patch: MeterPatch) =>
     (await http.patch<Meter>(routes.meter(id), patch)).data,
   remove: async (id: string) => void (await http.delete(routes.meter(id))),
-  restartHistory: async (id: string) =>
-    (await http.post<Meter>(routes.restartHistory(id), {})).data,
   /** At a meter, only a transfer code for that meter will do. */
   redeem: async (request: Redeem) =>
     (await http.post<Meter>(request.serial ? routes.redeemTransfer : routes.redeemAnyCode, request))

@@ -70,7 +70,7 @@ export type StateOf<Name extends Step['step']> = Extract<WizardState, { step: Na
 /** What the user does. */
 export type Action =
   | { type: 'back' | 'cancel' | 'allow' | 'retry' | 'rescan' | 'keepWifi' }
-  | { type: 'finish'; checkNext?: boolean }
+  | { type: 'finish'; checkNext?: boolean; replacedId?: string }
   | { type: 'resumeOnline'; meter: Meter }
   | { type: 'pickMeter'; target: Target }
   | { type: 'pickNetwork'; choice: NetworkChoice };

@@ -111,7 +111,7 @@ function stepForward(state: WizardState, event: WizardEvent): WizardState | unde
       if (event.type !== 'finish') return;
       return {
         step: 'closed',
-        finished: { meterId: state.meter.id, checkNext: !!event.checkNext },
+        finished: { meterId: event.replacedId ?? state.meter.id, checkNext: !!event.checkNext },
       };
   }
 }

@@ -1,6 +1,7 @@
 import { METER_NAME_MAX_LENGTH } from '@smart-meter/core/api/meters';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ReplaceMeterCard } from '@/features/corrections';
 import { PhaseTable, PowerTiles } from '@/features/dashboard';
 import { HealthLine } from '@/features/health';
 import { LiveStatus } from '@/features/live/components/LiveStatus';
@@ -61,6 +62,10 @@ export function DetailsStep({ meter: arrived }: StateOf<'online'>) {
       ) : (
         <HealthLine meter={meter} />
       )}
+      <ReplaceMeterCard
+        added={meter}
+        onReplaced={({ id }) => act({ type: 'finish', replacedId: id })}
+      />
       <Card>
         <FormTextField
           control={control}

@@ -1,0 +1,1 @@
+export { ReplaceMeterCard } from './components/ReplaceMeterCard';
