@@ -37,7 +37,7 @@ test('a day is erased once despite a lost reply, and brought back', async ({
   await expect(page.getByText('16 Jun 2026', { exact: true })).toHaveCount(1);
   expect(await importedWh()).toBe(72_000);
 
-  await press(page, 'Undo');
+  await press(page, /^Undo$/);
   await expect(page.getByText('16 Jun 2026', { exact: true })).toHaveCount(0);
   expect(await importedWh()).toBe(96_000);
 
@@ -81,8 +81,7 @@ test('a new meter takes an old one’s place from the wizard', async ({
   const before = await yesterday();
   const { meter } = await site.addNewMeter({ channels: 6 });
   const wizard = wizardOn(page);
-  await openApp();
-  await wizard.button('Add meter').click();
+  await openApp('setup');
   await wizard.pickMeter(meter.serial);
   await wizard.card('Home').click();
   await wizard.enterPassword();
