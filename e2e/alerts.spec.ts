@@ -14,7 +14,7 @@ test('acceptance 8: offline alert', async ({ page, site, openApp, clock, account
 
   meter.powerOff();
   await clock.skip(3 * MINUTE_MS);
-  const once = ['Barn: The meter went offline. Check its power and Wi-Fi.'];
+  const once = ['Barn: Barn went offline. Check its power and Wi-Fi.'];
   await expect.poll(notifications.shown).toEqual(once);
   await expect(page.getByRole('tab', { name: 'Alerts, unread' })).toBeVisible();
 

@@ -1,4 +1,4 @@
-import type { Energy, Granularity } from '@smart-meter/core/api/energy';
+import { exportFileName, type Energy, type Granularity } from '@smart-meter/core/api/energy';
 import { Pace } from '../background/pace';
 import { formatAmount } from '../money/amounts';
 import {
@@ -121,8 +121,14 @@ function localTimeOf({ offsets }: ZoneCalendar, quarter: number) {
   return `${isoMinuteOf(quarter + offset)}${offset < 0 ? '-' : '+'}${isoTimeOf(Math.abs(offset))}`;
 }
 
-/** Made of the serial, since a user's text has no place in a header. */
-export function csvFileNameOf({ meter }: MeterHistory, granularity: Granularity, range: DayRange) {
-  const dates = range.from < range.to ? [range.from, range.to - 1].map(isoDateOf) : [];
-  return `${[meter.serial, granularity, ...dates].join('_')}.csv`;
+export function csvFileNameOf(
+  { meter }: MeterHistory,
+  granularity: Granularity,
+  { from, to }: DayRange,
+) {
+  return exportFileName(
+    meter.serial,
+    from < to ? [isoDateOf(from), isoDateOf(to - 1)] : [],
+    granularity,
+  );
 }

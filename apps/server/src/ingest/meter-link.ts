@@ -15,12 +15,12 @@ import * as z from 'zod';
 import { carryOver, type PowerAlerts, type PowerRule } from '../alerts/power-alerts';
 import type { ServerContext } from '../context';
 import type { LogWriter } from '../history/log-writer';
+import { describeRate, TokenBucket } from '../http/token-bucket';
 import type { Feed } from '../live/feed';
 import type { Feeds } from '../live/feeds';
 import type { FrameRelay } from '../live/frame-relay';
 import { confirmConfig } from '../meters/link-access';
 import type { EnrollmentRow } from '../meters/tables';
-import { Allowance, describeRate, type Rate } from '../sockets/allowance';
 import { parseMessage, Unreadable } from '../sockets/json-message';
 import { closeSocket } from '../sockets/upgrades';
 import { salvageReading } from './damaged-reading';
@@ -64,8 +64,8 @@ export class MeterLink {
   private awaitedPong: string | null = null;
   private rules: readonly PowerRule[] = [];
   private cancelWelcome: (() => void) | undefined;
-  private readonly messages = new Allowance(MESSAGE_RATE);
-  private readonly logs = new Allowance(LOG_RATE);
+  private readonly messages = new TokenBucket(MESSAGE_RATE);
+  private readonly logs = new TokenBucket(LOG_RATE);
   private readonly intake = new LogIntake(this);
   private readonly logReader = new LogMessageReader();
   private notedAt = 0;
@@ -80,7 +80,7 @@ export class MeterLink {
     this.channels = enrollment.channels;
     this.ingestKeyHash = enrollment.ingestKeyHash;
     this.openedAt = services.context.clock.now();
-    const countControlFrame = () => this.spend(this.messages, MESSAGE_RATE, 1);
+    const countControlFrame = () => this.spend(this.messages, 1);
     ws.on('message', (data: Buffer) => this.receive(data));
     ws.on('ping', countControlFrame);
     ws.on('pong', (data) =>
@@ -169,13 +169,13 @@ export class MeterLink {
     if (message.type === 'reading') {
       const parsed = COMPILED_READINGS[this.channels].safeParse(message);
       if (!parsed.success) this.takeDamagedReading(data, message, parsed.error);
-      else if (this.spend(this.messages, MESSAGE_RATE, data.length)) this.observe(parsed.data);
+      else if (this.spend(this.messages, data.length)) this.observe(parsed.data);
     } else if (message.type === 'log') {
       this.takeLog(data, message);
     } else if (message.type === 'hello') {
       const parsed = helloSchema.safeParse(message);
       if (!parsed.success) this.reject(data, 'invalid_hello', describeIssues(parsed.error.issues));
-      else if (this.spend(this.messages, MESSAGE_RATE, data.length) && this.feed) {
+      else if (this.spend(this.messages, data.length) && this.feed) {
         this.services.greetings.take(this.feed.meterId, parsed.data);
       }
     } else {
@@ -188,13 +188,13 @@ export class MeterLink {
     const { upTo, error } = log;
     const isTaken = upTo !== undefined;
     if (!isTaken && error) return this.reject(data, error.code, error.message);
-    if (!isTaken || !this.spend(this.logs, LOG_RATE, data.length)) return;
+    if (!isTaken || !this.spend(this.logs, data.length)) return;
     if (error) this.refuse(error.code, error.message);
     this.intake.take(log, upTo);
   }
 
   private takeDamagedReading(data: Buffer, message: Record<string, unknown>, error: z.ZodError) {
-    if (!this.spend(this.messages, MESSAGE_RATE, data.length)) return;
+    if (!this.spend(this.messages, data.length)) return;
     const salvaged = salvageReading(COMPILED_READINGS[this.channels], message, error.issues);
     const cause = describeIssues(error.issues);
     if (!salvaged?.isOnlyNulls) this.refuse('invalid_reading', cause);
@@ -225,13 +225,14 @@ export class MeterLink {
   }
 
   private reject(data: Buffer, code: MeterErrorCode, message: string) {
-    if (this.spend(this.messages, MESSAGE_RATE, data.length)) this.refuse(code, message);
+    if (this.spend(this.messages, data.length)) this.refuse(code, message);
   }
 
-  private spend(allowance: Allowance, rate: Rate, bytes: number) {
-    if (allowance.take(this.services.context.clock.now(), bytes)) return true;
+  /** A message of several KiB counts once for each. */
+  private spend(bucket: TokenBucket, bytes: number) {
+    if (bucket.take(this.services.context.clock.now(), bytes >> 10 || 1) === 0) return true;
     if (!this.isOpen) return false;
-    this.refuse('rate_limited', `too many messages; the limit is ${describeRate(rate)}`);
+    this.refuse('rate_limited', `too many messages; the limit is ${describeRate(bucket.rate)}`);
     this.close(METER_CLOSE.tooFrequent, 'too many messages');
     return false;
   }

@@ -160,3 +160,10 @@ export type Summary = z.infer<typeof summarySchema>;
 /** `GET /meters/:id/export` answers with CSV. The range defaults, and is cut, to the history. */
 export const exportQuerySchema = bucketsQuerySchema;
 export type ExportQuery = z.infer<typeof exportQuerySchema>;
+
+/** Made of the serial, since a user's text has no place in a header or a path. Both days are included. */
+export const exportFileName = (
+  serial: string,
+  days: [first: string, last: string] | [],
+  granularity: Granularity,
+) => `${[serial, ...days, granularity].join('_')}.csv`;

@@ -23,15 +23,7 @@ export const alertsTexts = {
     export_above: 'Export above {{threshold}}\u00a0W',
     solar_below_expected: 'Solar below {{threshold}}\u00a0W',
   },
-  events: {
-    meter_offline: 'The meter went offline. Check its power and Wi-Fi.',
-    meter_online: 'The meter is back online.',
-    import_above: 'Importing {{value}}\u00a0W, above your {{threshold}}\u00a0W.',
-    export_above: 'Exporting {{value}}\u00a0W, above your {{threshold}}\u00a0W.',
-    solar_below_expected:
-      'Solar averaged {{value}}\u00a0W around midday, below the expected {{threshold}}\u00a0W.',
-    new_finding: 'The meter needs attention.',
-  },
+  offlineAdvice: '{{sentence}}. Check its power and Wi-Fi.',
   rules: {
     add: 'Add rule',
     addFirst: 'Add your first rule',

@@ -1,3 +1,5 @@
+import { kwText } from '@/features/live/powerText';
+import { alertSentence } from '@smart-meter/core/alert-sentence';
 import type { AlertEvent, AlertKind, AlertRule } from '@smart-meter/core/api/alerts';
 import { formatDecimal } from '@smart-meter/core/money/format';
 import { i18n } from '@/lib/i18n';
@@ -29,8 +31,7 @@ export function describeRule({ kind, thresholdW }: AlertRule) {
   return i18n.t(`alerts:withThreshold.${kind}`, { threshold: formatWatts(thresholdW) });
 }
 
-export const describeEvent = ({ kind, valueW, thresholdW }: AlertEvent) =>
-  i18n.t(`alerts:events.${kind}`, {
-    value: formatWatts(valueW),
-    threshold: formatWatts(thresholdW),
-  });
+export function describeEvent(event: AlertEvent) {
+  const sentence = alertSentence(event, kwText);
+  return event.kind === 'meter_offline' ? i18n.t('alerts:offlineAdvice', { sentence }) : sentence;
+}

@@ -17,8 +17,9 @@ export function EventCard({ event, onPress }: { event: AlertEvent; onPress: () =
       <Card style={styles.card}>
         <RowIcon {...KIND_TILES[event.kind]} />
         <View style={styles.texts}>
-          <AppText variant="strong">{event.meterName}</AppText>
-          <AppText color={event.read ? 'muted' : 'ink'}>{describeEvent(event)}</AppText>
+          <AppText variant={event.read ? 'body' : 'strong'} color={event.read ? 'muted' : 'ink'}>
+            {describeEvent(event)}
+          </AppText>
           <AppText variant="caption" color="muted">
             {formatMoment(event.ts)}
           </AppText>

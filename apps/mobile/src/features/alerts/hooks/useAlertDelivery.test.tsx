@@ -72,7 +72,7 @@ test('an event that comes live, in the history and in the background is shown on
   await returnToForeground();
 
   expect(schedule.mock.calls).toMatchObject([
-    [{ content: { title: 'Barn', body: 'Importing 4,200\u00a0W, above your 3,000\u00a0W.' } }],
+    [{ content: { title: 'Barn', body: 'Barn is importing 4.20\u00a0kW, above 3.00\u00a0kW' } }],
   ]);
 });
 

@@ -1,4 +1,4 @@
-import type { Granularity } from '@smart-meter/core/api/energy';
+import { exportFileName, type Granularity } from '@smart-meter/core/api/energy';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { shareCsv } from '@/lib/sharedFiles';
 import { toApiRange, type DateSpan } from '@/lib/dates';
@@ -13,8 +13,7 @@ export function useCsvExport(meter: Meter) {
     mutationFn: async ({ span, granularity }: { span: DateSpan; granularity: Granularity }) => {
       const content = await energyService.csv(meter.id, { granularity, ...toApiRange(span) });
       if (content.indexOf(NEWLINE) === content.length - 1) return false;
-      // The serial, unlike the meter's name, is safe in a file name.
-      await shareCsv(`${meter.serial}_${span.first}_${span.last}_${granularity}.csv`, content);
+      await shareCsv(exportFileName(meter.serial, [span.first, span.last], granularity), content);
       return true;
     },
   });
