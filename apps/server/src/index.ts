@@ -15,7 +15,7 @@ export { createLogWriter } from './history/log-writer';
 export { applyImport, removeImport, startImport } from './imports/imports';
 export { enrollMeters } from './meters/enroll';
 export { readEnrollFile } from './meters/enroll-file';
-export { presentMeters } from './meters/meter-store';
+export { changeMeter, presentMeters } from './meters/meter-store';
 export { releaseMeter } from './meters/ownership';
 export { knownTimezoneSchema } from './meters/timezone';
 export { closeContext, openContext } from './open-context';

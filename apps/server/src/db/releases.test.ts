@@ -34,6 +34,9 @@ describe.each(releases)('a database written by release %s', (release) => {
       expect((await owner.get(path)).body, path).toMatchObject(answer);
     }
 
+    const { meters } = (await owner.get('/meters?limit=10&search=BARN')).body;
+    expect(meters).toMatchObject([{ id: known.meter.id }]);
+
     const refreshed = await server
       .client()
       .post('/auth/refresh', { refresh_token: known.refreshToken });

@@ -1,17 +1,21 @@
+import { foldForSearch } from '@smart-meter/core/search';
 import type { Db } from '../db/database';
 import { requireMeter } from '../meters/guard';
 import type { MeterHooks } from '../meters/hooks';
 
-const notesBy = (db: Db, userId: string) =>
-  db.selectFrom('meterNotes').select(['meterId', 'note']).where('userId', '=', userId);
-
 /** By meter id. */
-export const notesOf = async (db: Db, userId: string) =>
-  new Map((await notesBy(db, userId).execute()).map(({ meterId, note }) => [meterId, note]));
+export async function notesOf(db: Db, userId: string, meterIds: string[]) {
+  const written = db
+    .selectFrom('meterNotes')
+    .select(['meterId', 'note'])
+    .where('userId', '=', userId);
+  const rows = meterIds.length > 0 ? await written.where('meterId', 'in', meterIds).execute() : [];
+  return new Map(rows.map(({ meterId, note }) => [meterId, note]));
+}
 
 export async function readNote(db: Db, userId: string, meterId: string) {
   await requireMeter(db, userId, meterId, 'view');
-  return (await notesBy(db, userId).where('meterId', '=', meterId).executeTakeFirst())?.note ?? '';
+  return (await notesOf(db, userId, [meterId])).get(meterId) ?? '';
 }
 
 export const writeNote = (db: Db, userId: string, meterId: string, note: string) =>
@@ -21,7 +25,11 @@ export const writeNote = (db: Db, userId: string, meterId: string, note: string)
       .deleteFrom('meterNotes')
       .where((row) => row.and({ userId, meterId }))
       .execute();
-    if (note) await tx.insertInto('meterNotes').values({ userId, meterId, note }).execute();
+    if (note)
+      await tx
+        .insertInto('meterNotes')
+        .values({ userId, meterId, note, foldedNote: foldForSearch(note) })
+        .execute();
   });
 
 /** A giver's note outlasts a transfer unseen, because the giver may yet stay as installer. */

@@ -53,18 +53,15 @@ export async function rolesIn(db: Db, meters: OwnedMeter[]) {
   return roles;
 }
 
-/** The meters that a user owns or is a member of. `seen.role` can be selected beside their columns. */
-export const metersSeenBy = (db: Db, userId: string) =>
-  db
-    .selectFrom(
-      db
-        .selectFrom('meters')
-        .select((row) => ['id as meterId', row.cast<Role>(row.val('owner'), 'text').as('role')])
-        .where('ownerId', '=', userId)
-        .unionAll(
-          db.selectFrom('meterMembers').select(['meterId', 'role']).where('userId', '=', userId),
-        )
-        .as('seen'),
-    )
-    .innerJoin('meters', 'meters.id', 'seen.meterId')
-    .where('meters.deletedAt', 'is', null);
+/** The present meters that a user owns or is a member of, each with the user's `role`. */
+export function metersSeenBy(db: Db, userId: string) {
+  const present = db.selectFrom('meters').selectAll('meters').where('deletedAt', 'is', null);
+  const owned = present
+    .select((row) => row.cast<Role>(row.val('owner'), 'text').as('role'))
+    .where('ownerId', '=', userId);
+  const shared = present
+    .innerJoin('meterMembers', 'meterId', 'id')
+    .select('role')
+    .where('userId', '=', userId);
+  return db.selectFrom(owned.unionAll(shared).as('meters'));
+}

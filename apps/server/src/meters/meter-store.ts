@@ -7,6 +7,7 @@ import type { ServerContext } from '../context';
 import { batchesOf, type Db } from '../db/database';
 import { LIST_PIECE } from '../http/long-list';
 import { metersSeenBy } from './guard';
+import { nameColumnsOf } from './name-columns';
 import { healthOf, helloOf, siteOf } from './site';
 import type { MeterRow } from './tables';
 
@@ -38,7 +39,7 @@ export async function readSeenMeters(db: Db, seen: { id: string; role: Role }[])
 export const changeMeter = (db: Db, meterId: string, changes: Partial<MeterRow>) =>
   db
     .updateTable('meters')
-    .set(changes)
+    .set({ ...changes, ...(changes.name !== undefined && nameColumnsOf(changes.name)) })
     .where('id', '=', meterId)
     .returningAll()
     .executeTakeFirstOrThrow();

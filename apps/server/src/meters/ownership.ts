@@ -8,6 +8,7 @@ import { requireMeter } from './guard';
 import { runHooks } from './hooks';
 import { removeMembers } from './members';
 import { announceChange, changeMeter, presentMeters } from './meter-store';
+import { nameColumnsOf } from './name-columns';
 import type { EnrollmentRow, MeterRow } from './tables';
 
 const HISTORY_KEPT_MS = 30 * DAY_MS;
@@ -20,7 +21,7 @@ export function newMeterRow(
   return {
     id: randomUUID(),
     serial,
-    name: serial,
+    ...nameColumnsOf(serial),
     kind: KIND_BY_CHANNELS[channels],
     firmware: 'unknown',
     state: 'offline',

@@ -16,6 +16,9 @@ export interface MeterRow {
   serial: string;
   ownerId: string;
   name: string;
+  /** Both follow the name: see `name-columns.ts`. */
+  foldedName: string;
+  nameOrder: string;
   kind: MeterKind;
   firmware: string;
   state: MeterState;
@@ -58,7 +61,7 @@ export interface MeterTables {
   /** Never the owner. Written only while the meter's row is held. */
   meterMembers: { meterId: string; userId: string; role: MemberRole; createdAt: number };
   /** Private to the user who wrote it. */
-  meterNotes: { userId: string; meterId: string; note: string };
+  meterNotes: { userId: string; meterId: string; note: string; foldedNote: string };
   claimNonces: { nonce: string; userId: string; serial: string; expiresAt: number };
   /** The Bluetooth sessions that may confirm a reservation. */
   grantedSessions: { meterId: string; session: string };

@@ -1,5 +1,8 @@
+import { foldForSearch } from '@smart-meter/core/search';
 import { sql, type Kysely } from 'kysely';
 import { childOf, key, required } from '../columns';
+
+type Tables = { meters: Record<'id' | 'name' | 'foldedName' | 'nameOrder', string> };
 
 export async function up(db: Kysely<unknown>) {
   const { schema } = db;
@@ -18,6 +21,7 @@ export async function up(db: Kysely<unknown>) {
     .addColumn('userId', 'text', childOf('users.id'))
     .addColumn('meterId', 'text', childOf('meters.id'))
     .addColumn('note', 'text', required)
+    .addColumn('foldedNote', 'text', required)
     .addPrimaryKeyConstraint('meterNotesKey', ['userId', 'meterId'])
     .execute();
   await schema.createIndex('meterNotesByMeter').on('meterNotes').column('meterId').execute();
@@ -35,6 +39,8 @@ export async function up(db: Kysely<unknown>) {
 
   await schema.alterTable('meters').addColumn('pendingConfigStamp', 'text').execute();
 
+  await addNameColumns(db as Kysely<Tables>);
+
   // SQLite cannot add a required column that refers to another table.
   await schema
     .alterTable('alertRules')
@@ -48,4 +54,18 @@ export async function up(db: Kysely<unknown>) {
     .on('alertRules')
     .columns(['userId', 'createdAt', 'id'])
     .execute();
+}
+
+async function addNameColumns(db: Kysely<Tables>) {
+  for (const name of ['foldedName', 'nameOrder']) {
+    await db.schema
+      .alterTable('meters')
+      .addColumn(name, 'text', (column) => column.notNull().defaultTo(''))
+      .execute();
+  }
+  for (const { id, name } of await db.selectFrom('meters').select(['id', 'name']).execute()) {
+    const foldedName = foldForSearch(name);
+    const nameOrder = foldedName.replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+    await db.updateTable('meters').set({ foldedName, nameOrder }).where('id', '=', id).execute();
+  }
 }
