@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-const TURN_MS = 4;
+const TURN_MS = 2;
 
 /** Cuts long work into short turns, between which live frames pass: `if (pace.isDue) await pace.rest()`. */
 export class Pace {
