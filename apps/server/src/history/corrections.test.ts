@@ -59,6 +59,16 @@ describe('erasing a period', () => {
     expect((await owner.get(`${site.path}/insights`)).body.lifetime.importWh).toBe(750);
   });
 
+  test('cannot be undone by the next owner', async () => {
+    const site = await addSite({ log: autumn().slice(0, 200) });
+    const { id } = (await erase(site, '2026-10-01', '2026-10-02')).body;
+    const buyer = await site.server.addUser();
+    const { code } = (await site.user.post(`${site.path}/transfer`, {})).body;
+    await buyer.post('/transfer/redeem', { code });
+    expect((await buyer.get(`${site.path}/corrections`)).body.erasures).toEqual([]);
+    expect((await buyer.delete(`${site.path}/erasures/${id}`)).status).toBe(409);
+  });
+
   test.each([
     ['2026-10-02', '2026-10-02', 'to: must be after from'],
     ['2027-01-07', '2027-01-08', 'from: must not be in the future'],

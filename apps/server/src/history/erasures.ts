@@ -90,7 +90,7 @@ export async function undoErasure(tx: Db, meterId: string, id: string, now: numb
   const erasure = await erasuresOf(tx, meterId).where('id', '=', id).executeTakeFirst();
   if (!erasure) throw new ApiError('not_found', 'No such erased period');
   if (erasure.createdAt + UNDO_MS <= now) {
-    throw new ApiError('conflict', `This was erased more than ${UNDO_DAYS} days ago`);
+    throw new ApiError('conflict', 'This can no longer be undone');
   }
   await tx.deleteFrom('historyEdits').where('id', '=', id).execute();
   // A later import has shared its rows out over the erased time, and now takes that back.

@@ -23,6 +23,14 @@ export const energyHooks: MeterHooks = {
       .execute();
   },
 
+  /** What the giver erased is not the new owner's to bring back. */
+  transferred: (tx, { id }) =>
+    tx
+      .updateTable('historyEdits')
+      .set({ createdAt: 0 })
+      .where((row) => row.and({ meterId: id, kind: 'erasure' }))
+      .execute(),
+
   /** The meter may have served somebody else meanwhile, so that time stays without data. */
   restored: (tx, { id }, now) => resumeFrom(tx, id, now),
 

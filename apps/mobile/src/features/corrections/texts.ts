@@ -8,7 +8,7 @@ export const correctionsTexts = {
   setAside: {
     title: 'Energy set aside',
     none: 'Nothing is set aside. If the meter’s count ever jumps by far more than this site uses, the jump is left out of your figures and listed here.',
-    some: 'The meter’s count jumped by far more than this site uses, so the jump is left out of your figures. Count it if the energy was real.',
+    some: 'The meter’s count jumped by far more than this site uses, so the jump is left out of your figures. If it was real, the owner can tap it to count it.',
     states: {
       waiting: 'Checking',
       set_aside: 'Left out',
