@@ -51,6 +51,7 @@ export const commissioningTexts = {
       'Next, use a socket on phase {{phase}}. If you do not know which that is, try another room: the test tells which clamp saw it.',
     battery: 'Pause the battery first, or it will cover the kettle before the grid clamp sees it.',
     start: 'Start the test',
+    offFirst: 'Switch the kettle off before you test again.',
     nextPhase: 'Test the next phase',
     again: 'Test again',
     skip: 'Skip the rest',
@@ -70,7 +71,8 @@ export const commissioningTexts = {
     },
     switch_off: {
       title: 'Now switch it off',
-      message: 'Clamp {{phase}} saw {{kW}}\u00a0kW.',
+      message:
+        'Clamp {{phase}} saw {{kW}}\u00a0kW. If that was not the kettle going on, go back and start again.',
       giveUp: 'It is off, and nothing happens',
     },
   },

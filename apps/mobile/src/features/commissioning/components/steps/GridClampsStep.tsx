@@ -132,6 +132,7 @@ export function GridClampsStep({ progress, onProgress, onNext, ...step }: TestSt
       <Card>
         <ClampResults site={meter} results={results} />
       </Card>
+      {verdict && !seen && <NoteLine icon="power" text={t('clamps.offFirst')} />}
       {next && !cure && !wasCured && results.length > 1 && (
         <NoteLine
           icon="location-outline"
