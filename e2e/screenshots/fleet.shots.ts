@@ -37,7 +37,7 @@ test('fleet', async ({ page, context, server, account, site, openApp, shot }) =>
   await press('Close');
   await context.setOffline(true);
   await page.getByLabel('Search meters').fill('barn');
-  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
   await shot('fleet-search-offline');
   await context.setOffline(false);
 
