@@ -1,8 +1,8 @@
-import { useMeterPages } from '@/features/meter-list/hooks/useMeterPages';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MeterList } from '@/features/meter-list/components/MeterList';
+import { useMeterPages } from '@/features/meter-list/hooks/useMeterPages';
 import { RedeemCodeSheet } from '@/features/meters/components/RedeemCodeSheet';
 import { LeftSetupNotice } from '@/features/setup';
 import { HandoverNotices } from '@/features/sharing';
@@ -13,6 +13,7 @@ import { ErrorState } from '@/shared/components/ErrorState';
 import { IconButton } from '@/shared/components/IconButton';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { Page } from '@/shared/components/Page';
+import { useRoom } from '@/shared/hooks/useRoom';
 
 export function MeterListPage() {
   const { t } = useTranslation('meterList');
@@ -20,6 +21,7 @@ export function MeterListPage() {
   const { query, meters } = useMeterPages();
   const { data, error, refetch } = query;
   const [redeeming, setRedeeming] = useState(false);
+  const { isStacked } = useRoom();
   const add = () => navigation.navigate('Setup');
   const redeem = () => setRedeeming(true);
   return (
@@ -31,7 +33,11 @@ export function MeterListPage() {
         onRefresh={refetch}
         action={
           <>
-            <Button compact variant="plain" label={t('redeem')} onPress={redeem} />
+            {isStacked ? (
+              <IconButton icon="keypad-outline" label={t('redeem')} onPress={redeem} />
+            ) : (
+              <Button compact variant="plain" label={t('redeem')} onPress={redeem} />
+            )}
             <IconButton filled icon="add" label={t('add')} onPress={add} />
           </>
         }

@@ -1,7 +1,7 @@
 import { METER_FILTERS, METER_SORTS, type MeterPage } from '@smart-meter/core/api/fleet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
 import { ChoiceGroup } from '@/shared/components/ChoiceGroup';
 import { IconButton } from '@/shared/components/IconButton';
@@ -29,18 +29,27 @@ export function ListControls({ typed, setTyped, filter, setFilter, sort, setSort
           onPress={() => setSorting(true)}
         />
       </View>
-      <Segments
-        label={t('filter.label')}
-        options={METER_FILTERS.map((value) => {
-          const name = t(`filter.${value}`);
-          return {
-            value,
-            label: counts ? t('filter.counted', { name, total: counts[value] }) : name,
-          };
-        })}
-        value={filter}
-        onChange={setFilter}
-      />
+      {/* With large text they scroll sideways, since three rows would leave no room for the cards. */}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.wide}
+      >
+        <Segments
+          style={styles.segments}
+          label={t('filter.label')}
+          options={METER_FILTERS.map((value) => {
+            const name = t(`filter.${value}`);
+            return {
+              value,
+              label: counts ? t('filter.counted', { name, total: counts[value] }) : name,
+            };
+          })}
+          value={filter}
+          onChange={setFilter}
+        />
+      </ScrollView>
       <Sheet visible={sorting} title={t('sort.title')} onClose={() => setSorting(false)}>
         <ChoiceGroup
           label={t('sort.title')}
@@ -59,5 +68,7 @@ export function ListControls({ typed, setTyped, filter, setFilter, sort, setSort
 const styles = StyleSheet.create({
   controls: { gap: space.sm, paddingHorizontal: space.xl, paddingBottom: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wide: { flexGrow: 1 },
+  segments: { flexGrow: 1, flexWrap: 'nowrap' },
   search: { flex: 1 },
 });
