@@ -31,7 +31,8 @@ export class LogIntake {
     const { context, counts } = link.services;
     for (const [reason, count] of Object.entries(all)) counts.droppedEntries.inc({ reason }, count);
     // A repeated entry is in the history already.
-    const { repeated: _, ...dropped } = all;
+    const dropped = { ...all };
+    delete dropped.repeated;
     if (Object.keys(dropped).length === 0) return link.send({ type: 'ack', upTo });
     const level = dropped.no_owner || dropped.before_history ? 'info' : 'warn';
     context.log[level]({ serial: link.serial, upTo, dropped }, 'log entries left out');

@@ -34,9 +34,8 @@ export const settledMsOf = ({ pending, anchor }: Ledger) => pending?.fromMs ?? a
 
 function readerOf(ledger: Ledger | undefined, bounds: Bounds) {
   if (!ledger) return new LogReader(bounds);
-  const { tail, pending: _pending, tailSetsAside: _tailSetsAside, ...course } = ledger;
-  const journal = new Journal(course.anchor.ts, course.carry);
-  return new LogReader(bounds, { course, journal }, tail);
+  const journal = new Journal(ledger.anchor.ts, ledger.carry);
+  return new LogReader(bounds, { course: ledger, journal }, ledger.tail);
 }
 
 /** Takes raw entries into a ledger. There is no `change` if none of them could be placed. */
@@ -47,7 +46,7 @@ export function advance(before: Ledger | undefined, entries: readonly Entry[], b
   const standing = reader.hasChanged ? reader.asItStands() : undefined;
   if (!settled || !standing) return { dropped };
 
-  const ledger: Ledger = { ...settled.course, tail };
+  const ledger: Ledger = { ...settled.course, tail, pending: undefined, tailSetsAside: undefined };
   const { anchor, startedAt } = standing.course;
   const fromMs = standing.journal.rewoundToMs;
   let { journal } = standing;

@@ -1,10 +1,10 @@
 import { DAY_MS } from '@smart-meter/core/clock';
 import type { ServerContext } from '../context';
-import type { Db } from '../db/database';
+import { type Db, lockRows } from '../db/database';
 import { ApiError } from '../http/api-error';
 import { requireMeter } from './guard';
 import { runHooks } from './hooks';
-import { announceChange, changeMeter, reconfigureMeter } from './meter-store';
+import { announceChange, changeMeter, presentMeters, reconfigureMeter } from './meter-store';
 import { storedSiteOf } from './site';
 import type { MeterRow } from './tables';
 
@@ -40,7 +40,10 @@ export async function replaceMeter(
 /** In the order of their ids, as a log commit holds them. */
 async function holdBoth(tx: Db, userId: string, siteId: string, newMeterId: string) {
   const hold = (id: string) => requireMeter(tx, userId, id, 'manage');
-  if (newMeterId < siteId) await hold(newMeterId);
+  await lockRows(
+    tx,
+    presentMeters(tx).where('id', 'in', [siteId, newMeterId]).orderBy('id'),
+  ).execute();
   return [await hold(siteId), await hold(newMeterId)] as const;
 }
 

@@ -19,6 +19,11 @@ interface Stored {
   energySetAside: Record<string, string | number>;
 }
 
+interface OldLedger {
+  anchor: Record<'ts' | 'epoch' | 'importWh' | 'exportWh' | 'solarWh', number>;
+  carry: number[];
+}
+
 /** One meter's stored days, end to end. */
 class Quarters {
   readonly bytes: Buffer;
@@ -147,11 +152,32 @@ function takeOut(
   return { fromMs: start * QUARTER_MS, toMs: end * QUARTER_MS, importWh, exportWh, solarWh };
 }
 
+/** The latest leap in time, if it is longer than all that follows: a wrong clock may have made it. */
+function lastLeap(quarters: Quarters, until: number, { anchor, carry }: OldLedger) {
+  let leap: [start: number, end: number] | undefined;
+  for (let start = quarters.firstDay * DAY_QUARTERS, end; start < until; start = end) {
+    end = Math.min(until, quarters.endOfStep(start));
+    if (end - start > Math.max(DAY_QUARTERS, until - end)) leap = [start, end];
+  }
+  if (!leap) return undefined;
+  const [start, end] = leap;
+  const [importWh, exportWh, solarWh] = [anchor.importWh, anchor.exportWh, anchor.solarWh].map(
+    (registerWh, register) => {
+      let earlierWh = registerWh - (carry[register] ?? 0);
+      for (let quarter = start; quarter < until; quarter++)
+        earlierWh -= quarters.wh(quarter, register);
+      return earlierWh;
+    },
+  );
+  const before = { ts: start * QUARTER_MS, epoch: anchor.epoch, importWh, exportWh, solarWh };
+  return { before, untilMs: end * QUARTER_MS };
+}
+
 export async function repairStoredHistory(anyDb: Kysely<unknown>) {
   const db = anyDb as Kysely<Stored>;
   for (const { meterId, ledger } of await db.selectFrom('energyLedgers').selectAll().execute()) {
     if (!ledger) continue;
-    const old = JSON.parse(ledger) as { anchor: { ts: number } };
+    const old = JSON.parse(ledger) as OldLedger;
     const ofMeter = ['meterId', '=', meterId] as const;
     const days = await db
       .selectFrom('energyDays')
@@ -161,9 +187,12 @@ export async function repairStoredHistory(anyDb: Kysely<unknown>) {
       .execute();
     const until = Math.floor(old.anchor.ts / QUARTER_MS);
     const quarters = new Quarters(days[0]?.day ?? Math.floor(until / DAY_QUARTERS), days);
+    const leap = lastLeap(quarters, until, old);
     const { setAside, habits } = repair(quarters, until);
+    const from = { anchor: leap?.before, carry: [0, 0, 0, 0], habits };
+    const silence = leap && { from, untilMs: leap.untilMs };
 
-    const upgraded = JSON.stringify({ ...old, habits, departures: [] });
+    const upgraded = JSON.stringify({ ...old, habits, departures: [], silence });
     await db
       .updateTable('energyLedgers')
       .set({ ledger: upgraded })

@@ -69,3 +69,17 @@ test('the ledger knows the site from its stored history', async () => {
   ]);
   expect([await importedWh(site), await setAsideWh(site)]).toEqual([193 * 250, [65_536]]);
 });
+
+test('a history that a wrong clock had stopped goes on', async () => {
+  const year = Array.from({ length: 365 * 96 }, (_, n): Quarter => [
+    Number(n % 140 === 0),
+    HAS_DATA | IS_SPREAD,
+  ]);
+  const { site, anchor } = await repaired([...times(192, 250), ...year, ...times(8, 250)]);
+  const storedWh = await site.summary('2026-06-01', '2026-06-03').then(({ importWh }) => importWh);
+  const sinceWh = 251 + 8 * 250;
+  await site.send([
+    { ...anchor, ts: msOf('2026-06-04T00:00Z'), importWh: anchor.importWh - sinceWh + 24_000 },
+  ]);
+  expect([storedWh, await importedWh(site)]).toEqual([48_000, 72_000]);
+});
