@@ -13,8 +13,9 @@ import { ApiError, parseInput } from './api-error';
 import { refuseConnection, sendError } from './errors';
 import { acceptFiles, FILE_TIME_MS, limitBodyTime } from './file-bodies';
 import { registerHealthCheck } from './health-check';
-import { MAX_BODY_BYTES, MAX_BODY_DEPTH } from './limits';
+import { MAX_BODY_BYTES } from './limits';
 import { observeRequests } from './metrics';
+import { isTooDeep, MAX_DEPTH } from './nesting';
 import { publishOpenApi } from './openapi';
 import { addSecurityHeaders } from './security-headers';
 
@@ -102,17 +103,10 @@ function acceptJson(app: Api) {
     (request, text, done) => {
       // Clients that always send this type also send it on calls that have no body.
       if (text === '') return done(null, undefined);
-      return parseJson(request, text, (error, body) => {
-        if (!error && isDeeperThan(MAX_BODY_DEPTH, body)) {
-          const message = `A request body may nest at most ${MAX_BODY_DEPTH} levels deep`;
-          done(new ApiError('invalid_input', message));
-        } else done(error, body);
-      });
+      if (!isTooDeep(Buffer.from(text))) return parseJson(request, text, done);
+      done(
+        new ApiError('invalid_input', `A request body may nest at most ${MAX_DEPTH} levels deep`),
+      );
     },
   );
-}
-
-function isDeeperThan(levels: number, value: unknown): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return levels === 0 || Object.values(value).some((inner) => isDeeperThan(levels - 1, inner));
 }

@@ -4,7 +4,6 @@ import { createAddressOf } from './client-address';
 import { RateLimit } from './rate-limit';
 
 export const MAX_BODY_BYTES = 64 * 1024;
-export const MAX_BODY_DEPTH = 8;
 
 export type Limits = ReturnType<typeof createLimits>;
 
