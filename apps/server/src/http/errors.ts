@@ -4,7 +4,6 @@ import type { ErrorCode } from '@smart-meter/core/api/errors';
 import { FileError } from '@smart-meter/tables/file-error';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
-import { MAX_BODY_BYTES } from './limits';
 
 /** A full or busy disk, a lost connection, a restarting PostgreSQL, or a deadlock: worth a retry. */
 const PASSING_FAULT = /^(SQLITE_(BUSY|FULL|IOERR)|ECONN|EPIPE|ETIMEDOUT|(08|40|53|57)\w{3}$)/;
@@ -16,7 +15,10 @@ export function toApiError(error: FastifyError | ApiError, request: FastifyReque
   if (error instanceof FileError) return new ApiError('invalid_input', error.message);
   const status = error.statusCode ?? 500;
   if (status === 413) {
-    return new ApiError('too_large', `A request body may be at most ${MAX_BODY_BYTES} bytes`);
+    return new ApiError(
+      'too_large',
+      `A request body may be at most ${request.routeOptions.bodyLimit} bytes`,
+    );
   }
   if (status === 415) return new ApiError('unsupported_type', 'Send the body as application/json');
   if (status === 404) return new ApiError('not_found', 'No such route');
