@@ -1,17 +1,14 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+export { setImmediate as nextTurn } from 'node:timers/promises';
 
-const TURN_MS = 2;
+const TURN_MS = 3;
 
-/** Cuts long work into short turns, between which live frames pass: `if (pace.isDue) await pace.rest()`. */
-export class Pace {
-  private startedAt = performance.now();
+/** Shared by all long work, so that its parts, and several requests at once, make no longer turn. */
+let turnStartedAt: number | undefined;
 
-  get isDue() {
-    return performance.now() - this.startedAt > TURN_MS;
-  }
-
-  async rest() {
-    await nextTurn();
-    this.startedAt = performance.now();
-  }
+/** Long work asks between its steps, and lets live frames pass: `if (isTurnOver()) await nextTurn()`. */
+export function isTurnOver() {
+  if (turnStartedAt !== undefined) return performance.now() - turnStartedAt > TURN_MS;
+  turnStartedAt = performance.now();
+  setImmediate(() => (turnStartedAt = undefined));
+  return false;
 }

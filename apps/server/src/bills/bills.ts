@@ -1,5 +1,5 @@
 import { type Bill, type BillsQuery, MAX_BILLS } from '@smart-meter/core/api/bills';
-import { Pace } from '../background/pace';
+import { isTurnOver, nextTurn } from '../background/pace';
 import { type DayRange, dayOf, overlapOf } from '../calendar/dates';
 import type { MeterHistory } from '../energy/meter-history';
 import { rangeOf } from '../energy/ranges';
@@ -38,12 +38,11 @@ export async function billsOf(history: MeterHistory, range: DayRange) {
   }
 
   const bills: Bill[] = [];
-  const pace = new Pace();
   for (const billed of cycles) {
     const bill = describeBill(history, billing, billed);
     if (bill.running) bill.forecast = await forecastOf(history, billed);
     bills.push(bill);
-    if (pace.isDue) await pace.rest();
+    if (isTurnOver()) await nextTurn();
   }
   return bills;
 }

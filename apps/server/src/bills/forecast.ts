@@ -1,6 +1,6 @@
 import type { Forecast } from '@smart-meter/core/api/bills';
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import { Pace } from '../background/pace';
+import { isTurnOver, nextTurn } from '../background/pace';
 import type { BilledCycle } from '../energy/billing';
 import { DayCounter } from '../energy/day-counter';
 import type { MeterHistory } from '../energy/meter-history';
@@ -40,7 +40,7 @@ export async function forecastOf(
 
   const firstOpen = Math.max(cycle.from, lastLogged);
   const soFar = billed.billUntil(firstOpen).copy();
-  const totalWith = (pick: Pick) => {
+  const totalWith = (pick: Picker) => {
     const bill = soFar.copy();
     const picked = [0, 0];
     for (let day = firstOpen; day < cycle.to; day++) {
@@ -57,12 +57,11 @@ export async function forecastOf(
   };
 
   const totals: Amount[] = [];
-  const pace = new Pace();
   for (let trial = 0; trial < recent.days.length; trial++) {
     totals.push(
       totalWith((like) => at(like, Math.floor((trial * like.length) / recent.days.length))),
     );
-    if (pace.isDue) await pace.rest();
+    if (isTurnOver()) await nextTurn();
   }
   totals.sort((one, other) => Number(one) - Number(other));
   const likely = totalWith((like, nth) => {
@@ -78,7 +77,7 @@ export async function forecastOf(
 }
 
 /** Which of the recent days `like` it stands in for the `nth` day of its kind that is to come. */
-type Pick = (like: number[], nth: number) => number;
+type Picker = (like: number[], nth: number) => number;
 const at = (days: number[], index: number) => days[index % days.length] ?? 0;
 
 /** The whole days before one day, newest first, counted as if they were days to come. */

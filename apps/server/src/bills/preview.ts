@@ -1,4 +1,5 @@
 import type { TariffChange, TariffPreview } from '@smart-meter/core/api/tariffs';
+import { isTurnOver, nextTurn } from '../background/pace';
 import { type DayRange, daysOfMonths, isoDateOf, monthOf } from '../calendar/dates';
 import type { Db } from '../db/database';
 import type { Billing } from '../energy/billing';
@@ -63,12 +64,17 @@ async function changesOf(history: MeterHistory, proposed: MeterHistory) {
   const periods = repricedPeriods(history.prices, proposed.prices, history.lifetime);
   const all = { from: periods[0]?.from ?? 0, to: periods.at(-1)?.to ?? 0 };
   const [before, after] = [await history.billing(all), await proposed.billing(all)];
-  return periods.map((days) => ({
-    from: isoDateOf(days.from),
-    to: isoDateOf(days.to),
-    before: history.currency === null ? null : moneyOf(history, before, days),
-    after: moneyOf(proposed, after, days),
-  }));
+  const changes: TariffPreview['changes'] = [];
+  for (const days of periods) {
+    changes.push({
+      from: isoDateOf(days.from),
+      to: isoDateOf(days.to),
+      before: history.currency === null ? null : moneyOf(history, before, days),
+      after: moneyOf(proposed, after, days),
+    });
+    if (isTurnOver()) await nextTurn();
+  }
+  return changes;
 }
 
 function repricedPeriods(before: PriceHistory, after: PriceHistory, lifetime: DayRange) {

@@ -1,4 +1,4 @@
-import { Pace } from '../background/pace';
+import { isTurnOver, nextTurn } from '../background/pace';
 import { type DayRange, monthsIn, overlapOf } from '../calendar/dates';
 import type { Alteration } from '../energy/day-counter';
 import { DayTotals } from '../energy/day-totals';
@@ -13,13 +13,12 @@ export async function replay(
 ) {
   const { calendar, prices } = history;
   const replays = alterations.map((alter) => ({ alter, months: [] as MonthRollup[] }));
-  const pace = new Pace();
   for (const month of monthsIn(range)) {
     const days = calendar.month(month);
     const quarters = await history.pricedQuarters(overlapOf(range, days));
     for (const { alter, months } of replays) {
       months.push(MonthRollup.of(days, quarters, calendar, prices, alter));
-      if (pace.isDue) await pace.rest();
+      if (isTurnOver()) await nextTurn();
     }
   }
   return replays.map(({ months }) => new DayTotals(months));

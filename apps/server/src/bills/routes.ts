@@ -11,7 +11,7 @@ import { dayPricesQuerySchema, dayPricesSchema } from '@smart-meter/core/api/pri
 import { tariffInputSchema, tariffPreviewSchema } from '@smart-meter/core/api/tariffs';
 import { whatIfInputSchema, whatIfSchema } from '@smart-meter/core/api/what-if';
 import * as z from 'zod';
-import { Pace } from '../background/pace';
+import { isTurnOver, nextTurn } from '../background/pace';
 import { dayOf } from '../calendar/dates';
 import type { ServerContext } from '../context';
 import { type LiveReadings, MeterHistory } from '../energy/meter-history';
@@ -108,10 +108,9 @@ export function registerBillRoutes(api: Api, context: ServerContext, live: LiveR
     async (request) => {
       const history = await openHistory(request);
       const papers: PaperBill[] = [];
-      const pace = new Pace();
       for (const row of await papersIn(db, history.meter.id, askedRange(history, request.query))) {
         papers.push(await describePaper(history, row));
-        if (pace.isDue) await pace.rest();
+        if (isTurnOver()) await nextTurn();
       }
       return papers;
     },

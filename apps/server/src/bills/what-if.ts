@@ -11,7 +11,6 @@ import type { Alteration } from '../energy/day-counter';
 import type { MeterHistory } from '../energy/meter-history';
 import { ApiError } from '../http/api-error';
 import {
-  type Amount,
   formatAmount,
   formatKilo,
   larger,
@@ -137,7 +136,7 @@ function correctionOf(real: Billing) {
     }
     const computed = twin.read(cycle.to).withSolar;
     const entered = real.correct(twin.cycle, computed);
-    const credit: Amount = plus(carry.credit, minus(entered.credit, computed.credit));
+    const credit = plus(carry.credit, minus(entered.credit, computed.credit));
     return {
       bankWh: Math.max(0, carry.bankWh + entered.bankWh - computed.bankWh),
       credit: larger(0, credit),

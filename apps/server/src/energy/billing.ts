@@ -1,4 +1,4 @@
-import { Pace } from '../background/pace';
+import { isTurnOver, nextTurn } from '../background/pace';
 import type { DayRange } from '../calendar/dates';
 import { BillChange } from '../money/bill-change';
 import { carryAfter } from '../money/carry';
@@ -75,7 +75,6 @@ export class Billing {
     const { prices, bounds, days } = options;
     const { correct = (cycle, carry) => carryAfter(prices, cycle, carry) } = options;
     const cycles: BilledCycle[] = [];
-    const pace = new Pace();
     let carried = options.opening;
     for (let day = days.from; day < days.to;) {
       const cycle = cycleOn(prices, day, bounds);
@@ -85,7 +84,7 @@ export class Billing {
       if (day >= days.to) break;
       const { withSolar, withoutSolar } = billed.read(day);
       carried = { withSolar: correct(cycle, withSolar), withoutSolar };
-      if (pace.isDue) await pace.rest();
+      if (isTurnOver()) await nextTurn();
     }
     return new Billing(totals, cycles, days.to, correct);
   }

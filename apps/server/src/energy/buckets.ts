@@ -5,7 +5,7 @@ import {
   MAX_BUCKETS,
   type Totals,
 } from '@smart-meter/core/api/energy';
-import { Pace } from '../background/pace';
+import { isTurnOver, nextTurn } from '../background/pace';
 import { type DayRange, isoDateOf, isoMinuteOf } from '../calendar/dates';
 import { type Period, periodsOf } from '../calendar/periods';
 import { ApiError } from '../http/api-error';
@@ -33,13 +33,12 @@ export async function bucketsOf(
   const next = await loadPeriods(history, billing, granularity, range);
   const total = { tally: new Tally(), money: new BillChange() };
   const buckets: Bucket[] = [];
-  const pace = new Pace();
   for (const period of periods) {
     const figures = next(period);
     total.tally.add(figures.tally);
     total.money.add(figures.money);
     buckets.push(bucketOf(history, period, figures, granularity));
-    if (pace.isDue) await pace.rest();
+    if (isTurnOver()) await nextTurn();
   }
   return {
     buckets,

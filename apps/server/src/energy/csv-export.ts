@@ -1,5 +1,5 @@
 import { exportFileName, type Energy, type Granularity } from '@smart-meter/core/api/energy';
-import { Pace } from '../background/pace';
+import { isTurnOver, nextTurn } from '../background/pace';
 import { formatAmount } from '../money/amounts';
 import {
   type DayRange,
@@ -95,7 +95,6 @@ export async function* csvOf(history: MeterHistory, granularity: Granularity, ra
   if (hasMarks) columns.push(marksColumn(history));
   const headers = ['Meter', 'Start', 'End', 'Coverage', ...columns.map(({ header }) => header)];
   let csv = `${BYTE_ORDER_MARK}${headers.join()}\r\n`;
-  const pace = new Pace();
 
   for (const month of monthsIn(range)) {
     const days = overlapOf(daysOfMonths(month), range);
@@ -106,10 +105,10 @@ export async function* csvOf(history: MeterHistory, granularity: Granularity, ra
       const times = `${localTimeOf(calendar, start)},${localTimeOf(calendar, end)}`;
       const cells = columns.map(({ cell }) => cell(figures, period)).join();
       csv += `${name},${times},${figures.tally.coverage(end - start)},${cells}\r\n`;
-      if (csv.length < PIECE_LENGTH && !pace.isDue) continue;
+      if (csv.length < PIECE_LENGTH && !isTurnOver()) continue;
       yield csv;
       csv = '';
-      await pace.rest();
+      await nextTurn();
     }
   }
   yield csv;

@@ -118,6 +118,24 @@ describe('imported years', () => {
     expect(await notes()).toContain('estimated_times');
   });
 
+  test('by the hour set a peak, and by the day none', async () => {
+    const site = await siteSinceNewYear({ demand: [{ pricePerKW: '10', minutes: 60 }] });
+    const peakLine = async () =>
+      (await site.bills('2026-06-01', '2026-07-01'))[0].lines.find(({ kind }) => kind === 'demand');
+    await importInto(site, GRID);
+    expect(await peakLine()).toBeUndefined();
+    await importInto(site, 'Start,Import (kWh)\n2026-06-20T10:00Z,3\n2026-06-20T11:00Z,1');
+    expect(await peakLine()).toMatchObject({ kW: '3', peakDate: '2026-06-20' });
+  });
+
+  test('are exported, with their marks, in a file that can be imported again', async () => {
+    const [site, other] = [await siteSinceNewYear({}), await addSite({ since: NOW })];
+    await importInto(site, WHOLE);
+    await importInto(other, (await site.get('export', { granularity: 'day' })).body);
+    const { importWh, exportWh, solarWh } = (await site.insights()).lifetime;
+    expect((await other.insights()).lifetime).toMatchObject({ importWh, exportWh, solarWh });
+  });
+
   test('count towards payback once', async () => {
     const site = await siteSinceNewYear({});
     await importInto(site, WHOLE);

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { Pace } from '../background/pace';
+import { isTurnOver, nextTurn } from '../background/pace';
 import type { ZoneCalendar } from '../calendar/zone-calendar';
 import type { ServerContext } from '../context';
 import { bytesOf, floatsOf } from '../db/floats';
@@ -42,7 +42,6 @@ export async function settledRollups(
   months: number[],
 ) {
   const { meterId, calendar, isTrial } = source;
-  const pace = new Pace();
   const rollups = new Map<number, MonthRollup>();
   const missing = new Map<number, string>();
   for (const month of months) {
@@ -50,7 +49,7 @@ export async function settledRollups(
     const known = recent.get(meterId + basis) ?? (isTrial && recent.get(`?${meterId}${basis}`));
     if (known) rollups.set(month, known);
     else missing.set(month, basis);
-    if (pace.isDue) await pace.rest();
+    if (isTurnOver()) await nextTurn();
   }
   if (missing.size === 0) return rollups;
 
@@ -71,7 +70,7 @@ export async function settledRollups(
 
   const fresh: EnergyTables['energyMonths'][] = [];
   for (const [month, basis] of missing) {
-    if (pace.isDue) await pace.rest();
+    if (isTurnOver()) await nextTurn();
     const rollup = await sumMonth(source, month);
     rollups.set(month, rollup);
     if (isTrial) recent.set(`?${meterId}${basis}`, rollup);

@@ -1,4 +1,5 @@
 import { type Insights, RECENT_DAYS, type SolarMonth } from '@smart-meter/core/api/insights';
+import { isTurnOver, nextTurn } from '../background/pace';
 import {
   type DayRange,
   daysOfMonths,
@@ -25,6 +26,8 @@ export async function readInsights(history: MeterHistory): Promise<Insights> {
     history.quarters(recent),
   ]);
 
+  if (isTurnOver()) await nextTurn();
+
   const summarySince = (from: number) => summarise(history, billing, { from, to: lifetime.to });
   const whole = billing.tally(lifetime);
   const hasSolarHistory = hasSolar && whole.quartersWithData > 0;
@@ -44,7 +47,7 @@ export async function readInsights(history: MeterHistory): Promise<Insights> {
     typicalDay: typicalDayOf(history, series),
     monthComparison: compareMonths(history, billing, series),
     solarByMonth: hasSolarHistory ? solarByMonthOf(history, billing) : null,
-    bestDay: bestDayOf(history, billing),
+    bestDay: await bestDayOf(history, billing),
     alwaysOn: await alwaysOnOf(history, billing, series),
     payback: hasSolar ? paybackOf(history, billing) : null,
     co2AvoidedGrams:
@@ -75,12 +78,13 @@ function solarByMonthOf(history: MeterHistory, billing: Billing): SolarMonth[] {
 }
 
 /** The earliest of the days with the most solar energy, if any had some. */
-function bestDayOf(history: MeterHistory, billing: Billing) {
+async function bestDayOf(history: MeterHistory, billing: Billing) {
   let day: number | undefined;
   let mostWh = 0;
   for (let from = history.lifetime.from; from < history.lifetime.to; from++) {
     const { solarWh, suspectSolarWh } = billing.tally({ from, to: from + 1 });
     if (solarWh - suspectSolarWh > mostWh) [day, mostWh] = [from, solarWh - suspectSolarWh];
+    if (isTurnOver()) await nextTurn();
   }
   if (day === undefined) return null;
   return { date: isoDateOf(day), ...solarTotalOf(history, billing, { from: day, to: day + 1 }) };

@@ -41,12 +41,14 @@ export async function readSeriesFile(
     series.add(startMs, endMs, value * scale * Number(ONE));
   });
   if (series.count === 0) throw new FileError('no row has a price');
-  const [lowest, highest] = [series.lowest, series.highest].map((rate) =>
-    formatRate(Math.round(rate)),
-  );
+  const priceOf = (rate: number) => formatRate(Math.round(rate));
   return {
     prices: series as NewPrices,
-    read: { prices: series.count, lowest: lowest ?? '', highest: highest ?? '' },
+    read: {
+      prices: series.count,
+      lowest: priceOf(series.lowest),
+      highest: priceOf(series.highest),
+    },
   };
 }
 

@@ -18,7 +18,7 @@ export interface NewPrices {
 }
 
 export const emptyBlock = () => new Float64Array(BLOCK_QUARTERS).fill(NaN);
-const fullNameOf = (ownerId: string | null, name: string) => `${ownerId ?? ''}/${name}`;
+export const fullNameOf = (ownerId: string | null, name: string) => `${ownerId ?? ''}/${name}`;
 
 const selectSeries = (db: Db, ownerId: string | null, name: string) =>
   db.selectFrom('priceSeries').selectAll().where('fullName', '=', fullNameOf(ownerId, name));
@@ -26,18 +26,9 @@ const selectSeries = (db: Db, ownerId: string | null, name: string) =>
 export const findSeries = (db: Db, ownerId: string | null, name: string) =>
   selectSeries(db, ownerId, name).executeTakeFirst();
 
-/** The owner's own, else the one that the tariff came with from an earlier owner, else the operator's. */
-export async function seriesNamed(db: Db, ownerId: string, name: string, keptId?: string | null) {
-  const kept = db
-    .selectFrom('priceSeries')
-    .selectAll()
-    .where('id', '=', keptId ?? '');
-  return (
-    (await findSeries(db, ownerId, name)) ??
-    (await kept.executeTakeFirst()) ??
-    (await findSeries(db, null, name))
-  );
-}
+/** A user's own series hides one of the operator's with the same name. */
+export const seriesNamed = async (db: Db, ownerId: string, name: string) =>
+  (await findSeries(db, ownerId, name)) ?? (await findSeries(db, null, name));
 
 /** The operator's, and one user's. */
 export async function listSeries(db: Db, ownerId: string | null) {
@@ -87,11 +78,12 @@ export const addPrices = (db: Db, identity: Identity, prices: NewPrices, now: nu
 
 async function holdSeries(tx: Db, identity: Identity, { start, end }: NewPrices, now: number) {
   const { ownerId, name, currency } = identity;
+  const id = randomUUID();
   await tx
     .insertInto('priceSeries')
     .values({
       ...identity,
-      id: randomUUID(),
+      id,
       fullName: fullNameOf(ownerId, name),
       startQuarter: start,
       endQuarter: end,
@@ -112,7 +104,7 @@ async function holdSeries(tx: Db, identity: Identity, { start, end }: NewPrices,
     .select('id')
     .where('ownerId', '=', ownerId)
     .execute();
-  if (own.length > MAX_OWN_SERIES) {
+  if (series.id === id && own.length > MAX_OWN_SERIES) {
     throw new ApiError('conflict', `An account has at most ${MAX_OWN_SERIES} price series`);
   }
   return series;
@@ -141,7 +133,7 @@ async function mergeBlock(tx: Db, seriesId: string, block: number, given: Float6
   return true;
 }
 
-/** Refused while it prices a meter: any meter for the operator's, and one of their own for a user's. */
+/** Refused while it prices a meter. */
 export const removeSeries = (db: Db, ownerId: string | null, name: string) =>
   db.transaction().execute(async (tx) => {
     const series = await lockRows(tx, selectSeries(tx, ownerId, name)).executeTakeFirst();
@@ -152,7 +144,6 @@ export const removeSeries = (db: Db, ownerId: string | null, name: string) =>
       .select('meters.serial')
       .where('seriesId', '=', series.id)
       .where('meters.deletedAt', 'is', null)
-      .$if(ownerId !== null, (query) => query.where('meters.ownerId', '=', ownerId))
       .executeTakeFirst();
     if (user) throw new ApiError('conflict', `A tariff of meter ${user.serial} uses ${name}`);
     await tx.deleteFrom('priceSeries').where('id', '=', series.id).execute();

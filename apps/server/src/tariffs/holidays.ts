@@ -1,6 +1,6 @@
 import type { HolidayPlaces, Holidays, HolidaysQuery } from '@smart-meter/core/api/prices';
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
-import { Pace } from '../background/pace';
+import { isTurnOver, nextTurn } from '../background/pace';
 import { dayOf, isoDateOf } from '../calendar/dates';
 import { ApiError } from '../http/api-error';
 
@@ -42,7 +42,6 @@ export async function holidaysOf({
   calendar.init(country, region, undefined, { languages: LANGUAGE, types: ['public'] });
 
   const names = new Map<string, string>();
-  const pace = new Pace();
   for (let year = fromYear; year <= toYear; year++) {
     for (const { date, start, end, name } of calendar.getHolidays(year, LANGUAGE)) {
       // The hour makes up for a day on which the clocks go forward.
@@ -50,7 +49,7 @@ export async function holidaysOf({
       for (let day = 0; day < days; day++)
         names.set(isoDateOf(dayOf(date.slice(0, 10)) + day), name);
     }
-    if (pace.isDue) await pace.rest();
+    if (isTurnOver()) await nextTurn();
   }
   return [...names.keys()].sort().map((date) => ({ date, name: names.get(date) ?? '' }));
 }

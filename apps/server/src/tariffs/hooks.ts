@@ -1,5 +1,6 @@
 import { calendarOf } from '../calendar/zone-calendar';
 import type { MeterHooks } from '../meters/hooks';
+import { copyOwnSeries } from '../prices/series-transfer';
 import {
   readPriceHistory,
   restamp,
@@ -10,7 +11,9 @@ import { withEnd } from './tariff-change';
 
 export const tariffHooks: MeterHooks = {
   /** What the giver paid is theirs. The bank and the credit are part of how the site is billed. */
-  async transferred(tx, { id }) {
+  async transferred(tx, meter) {
+    const { id } = meter;
+    await copyOwnSeries(tx, meter);
     await setNeedsConfirmation(tx, id, 1);
     const papers = tx.deleteFrom('paperBills').where('meterId', '=', id);
     await papers.where('bankedKWh', 'is', null).where('credit', 'is', null).execute();

@@ -105,3 +105,19 @@ test('the operator’s series serves every account, and an owner’s only that o
   const inPounds = { currency: 'GBP', effectiveFrom: 'start', dynamic: { series: 'shared' } };
   expect((await save(inPounds)).body.message).toMatch(/^dynamic.series: .* in EUR, not GBP/);
 });
+
+test('a meter’s next owner gets a copy of its series, which the last can no longer change', async () => {
+  const site = await addSite({ log: twoMonths });
+  await site.uploadSeries('handed', '2026-06-01', [0.2, 0.2]);
+  await site.saveTariff({ dynamic: { series: 'handed', importAdder: '0.01' } });
+  const bought = new Site(site.server, await site.server.addUser(), site.meter);
+  await bought.uploadSeries('handed', '2026-06-01', [0.7, 0.7]);
+  const { code } = await site.write('post', 'transfer', {});
+  await bought.user.post('/transfer/redeem', { code });
+
+  await site.uploadSeries('handed', '2026-06-01', [0.9, 0.9]);
+  expect((await site.user.delete('/price-series/handed')).status).toBe(204);
+  const { dynamic } = (await bought.get('tariff')).body;
+  await bought.saveTariff({ dynamic, effectiveFrom: 'start' });
+  expect(await hourlyCosts(bought)).toEqual(['0.21', '0.21', '0.3']);
+});

@@ -37,7 +37,6 @@ export async function entryOf(
   }));
   if (issues.length > 0) throw new ApiError('invalid_input', describeIssues(issues));
 
-  const keptSeriesId = rules.dynamic?.series === before?.dynamic?.series ? inForce?.seriesId : null;
   return {
     meterId: meter.id,
     effectiveFrom: 'start',
@@ -52,8 +51,8 @@ export async function entryOf(
     windows: JSON.stringify(windows),
     rules: JSON.stringify(withoutDefaults(rules)),
     seriesId: change.dynamic
-      ? await seriesIdOf(db, meter.ownerId, change.dynamic.series, currency, keptSeriesId)
-      : (keptSeriesId ?? null),
+      ? await seriesIdOf(db, meter.ownerId, change.dynamic.series, currency)
+      : ((rules.dynamic && inForce?.seriesId) ?? null),
     needsConfirmation: 0,
     updatedAt: now,
   };
@@ -88,14 +87,8 @@ const withoutDefaults = (rules: TariffRules) =>
     ),
   );
 
-async function seriesIdOf(
-  db: Db,
-  ownerId: string,
-  name: string,
-  currency: string,
-  keptId?: string | null,
-) {
-  const series = await seriesNamed(db, ownerId, name, keptId);
+async function seriesIdOf(db: Db, ownerId: string, name: string, currency: string) {
+  const series = await seriesNamed(db, ownerId, name);
   if (!series)
     throw new ApiError('invalid_input', `dynamic.series: no price series is named ${name}`);
   if (series.currency === currency) return series.id;
