@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { isTurnOver, nextTurn } from '../background/pace';
 import type { ZoneCalendar } from '../calendar/zone-calendar';
 import type { ServerContext } from '../context';
-import { bytesOf, floatsOf } from '../db/floats';
+import { packNumbers, unpackNumbers } from '../db/packed-numbers';
 import type { StoredHistory } from '../history/stored-history';
 import type { EnergyTables } from '../history/tables';
 import type { PriceHistory } from '../money/price-history';
@@ -10,7 +10,7 @@ import type { Markets } from '../prices/series-rates';
 import { MonthRollup } from './month-rollup';
 
 /** Names the layout of a roll-up's rows, so that a new one makes them all again. */
-const FORMAT = 2;
+const FORMAT = 3;
 const MONTHS_PER_SAVE = 6;
 
 /** Those read lately, by meter and basis. Like a stored one, none of them can be stale. */
@@ -62,7 +62,7 @@ export async function settledRollups(
     .execute();
   for (const { month, basis, days } of stored) {
     if (basis !== missing.get(month)) continue;
-    const rollup = new MonthRollup(calendar.month(month), floatsOf(days));
+    const rollup = new MonthRollup(calendar.month(month), unpackNumbers(days));
     recent.set(meterId + basis, rollup);
     rollups.set(month, rollup);
     missing.delete(month);
@@ -74,7 +74,7 @@ export async function settledRollups(
     const rollup = await sumMonth(source, month);
     rollups.set(month, rollup);
     if (isTrial) recent.set(`?${meterId}${basis}`, rollup);
-    else fresh.push({ meterId, month, basis, days: bytesOf(rollup.rows) });
+    else fresh.push({ meterId, month, basis, days: packNumbers(rollup.rows) });
     if (fresh.length === MONTHS_PER_SAVE) await save(context, fresh.splice(0));
   }
   if (fresh.length > 0) await save(context, fresh);

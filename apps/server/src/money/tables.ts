@@ -53,6 +53,6 @@ export interface TariffTables {
   tariffs: TariffRow;
   paperBills: PaperBillRow;
   priceSeries: PriceSeriesRow;
-  /** What one Wh costs in each quarter-hour of 32 UTC days, as 64-bit floats; NaN where unknown. */
+  /** What one Wh costs in each quarter-hour of 32 UTC days, packed; NaN where unknown. */
   priceBlocks: { seriesId: string; block: number; rates: Buffer };
 }

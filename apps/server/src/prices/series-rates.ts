@@ -1,5 +1,5 @@
 import { QUARTERS_PER_DAY } from '../calendar/dates';
-import { floatsOf } from '../db/floats';
+import { unpackNumbers } from '../db/packed-numbers';
 import type { Db } from '../db/database';
 import type { Span } from '../ledger/quarter-series';
 import { NO_SERIES, type SeriesRates } from '../money/day-meter';
@@ -54,7 +54,7 @@ export class Markets {
     const blocks = new Map<string | null, Float64Array[]>();
     for (const { seriesId, block, rates } of rows) {
       const known = blocks.get(seriesId) ?? [];
-      known[block - first] = floatsOf(rates);
+      known[block - first] = unpackNumbers(rates);
       blocks.set(seriesId, known);
     }
     return ({ seriesId }) => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_OWN_SERIES, type PriceSeries } from '@smart-meter/core/api/prices';
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { type Db, lockRows } from '../db/database';
-import { bytesOf, floatsOf } from '../db/floats';
+import { packNumbers, unpackNumbers } from '../db/packed-numbers';
 import { ApiError } from '../http/api-error';
 import type { PriceSeriesRow } from '../money/tables';
 import { BLOCK_QUARTERS, type BlockRevisions } from './series-rates';
@@ -116,8 +116,8 @@ async function mergeBlock(tx: Db, seriesId: string, block: number, given: Float6
     .select('rates')
     .where((row) => row.and({ seriesId, block }))
     .executeTakeFirst();
-  const old = stored && floatsOf(stored.rates);
-  const rates = bytesOf(
+  const old = stored && unpackNumbers(stored.rates);
+  const rates = packNumbers(
     old ? given.map((rate, at) => (Number.isNaN(rate) ? (old[at] ?? NaN) : rate)) : given,
   );
   if (stored?.rates.equals(rates)) return false;

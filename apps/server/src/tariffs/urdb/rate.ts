@@ -21,7 +21,16 @@ export type UrdbTier = z.infer<typeof tierSchema>;
 
 /** A list of tiers for each period. */
 const structure = z.array(z.array(tierSchema).min(1).max(50)).max(300).nullish();
-const period = z.int().min(0);
+const period = z.union(
+  [
+    z.int().min(0),
+    z
+      .string()
+      .regex(/^\d{1,3}$/)
+      .transform(Number),
+  ],
+  'expected the number of a period',
+);
 /** The period of each hour of each month. */
 const schedule = z
   .array(z.array(period).length(24, 'expected 24 hours'))
