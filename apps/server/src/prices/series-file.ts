@@ -29,9 +29,6 @@ export async function readSeriesFile(
   const column = priceColumnOf(table);
   const scale = scaleOf(table, `${column.header} ${column.unit}`, currency);
   const reading = { clock: clockFor(table, zone) };
-  if (!reading.clock && table.time.offsetsMs.some(Number.isNaN)) {
-    throw new FileError('its times have no offset from UTC, so give their timezone');
-  }
   const readings = await readingsOf(table, reading, column.values(table.decimalMark));
 
   const series = new SeriesBuilder();

@@ -48,10 +48,7 @@ describe('a file of prices', () => {
   test.each([
     [`start,BE,NL\n${at(0)},0.1,0.2\n${at(1)},0.1,0.2`, /"BE", "NL" could be the price/],
     [`start,Price GBP/MWh\n${at(0)},10\n${at(1)},20`, /in GBP, not EUR/],
-    [
-      'start,price\n2026-06-01 00:00,0.1\n2026-06-01 01:00,0.2',
-      /no offset from UTC, so give their timezone/,
-    ],
+    ['start,price\n2026-06-01 00:00,0.1\n2026-06-01 01:00,0.2', /line 2: .*no offset/],
     [`start,price\n${at(0)},0.1\n${at(1)},cheap`, /line 3: "cheap" is not a number/],
     [`start,price\n${at(0)},0.1\n${at(0)},0.2\n${at(1)},0.2`, /lines 2 and 3/],
   ])('%# is refused with the cause, and nothing is kept', async (file, message) => {

@@ -27,7 +27,11 @@ const datesOf = (from: string, to: string) =>
 
 function groupsOf<Item>(items: Item[], keyOf: (item: Item) => unknown) {
   const groups = new Map<unknown, Item[]>();
-  for (const item of items) groups.get(keyOf(item))?.push(item) ?? groups.set(keyOf(item), [item]);
+  for (const item of items) {
+    const group = groups.get(keyOf(item)) ?? [];
+    group.push(item);
+    groups.set(keyOf(item), group);
+  }
   return [...groups.values()];
 }
 
