@@ -17,7 +17,7 @@ import type { SiteHealth } from './site-health';
 
 const FAILED_BY: Record<Check, (finding: FindingRecord) => boolean> = {
   voltage: ofKinds('no_voltage', 'voltage_low', 'voltage_high'),
-  grid_clamps: ({ kind, clamp }) => kind === 'clamp_reversed' && clamp === 'grid',
+  grid_clamps: ({ kind, clamp }) => (kind === 'clamp_reversed' || kind === 'clamp_unplugged') && clamp === 'grid',
   clamp_phases: ({ kind, clamp }) => kind === 'clamp_wrong_phase' && clamp === 'grid',
   clamp_position: ofKinds('clamps_on_load_side'),
   solar_clamps: ({ clamp }) => clamp === 'solar',
@@ -117,7 +117,7 @@ function reasonOf(check: Check, waiting: (Phase | undefined)[], health: SiteHeal
     case 'solar_producing':
       return 'needs_whole_day';
     case 'solar_yield':
-      return 'needs_history';
+      return site.latitude === null ? 'needs_latitude' : 'needs_history';
   }
 }
 
@@ -147,6 +147,7 @@ const REMEDIES: Record<FindingKind, Finding['remedy']> = {
   clamp_wrong_phase: 'guided_test',
   clamp_reversed: 'flip',
   clamps_on_load_side: 'clamp_position',
+  clamp_unplugged: 'advice',
   solar_unmeasured: 'advice',
   export_exceeds_solar: 'guided_test',
   solar_low: 'advice',

@@ -55,9 +55,14 @@ export class Instant {
   /** Judged only while the phase has no solar of its own. In sunshine, the clouds decide. */
   gridClamp(phase: number): Verdict | undefined {
     const { site } = this;
-    if (this.isDead(phase) || site.unmeteredSolar || this.hasGeneration(phase)) return undefined;
+    if (this.isDead(phase)) return undefined;
     const watts = this.gridW(phase);
-    if (watts === 0 && this.reading.amps?.[phase] === 0) return 'unclear';
+    if (watts === 0 && this.reading.amps?.[phase] === 0) {
+      // A phase can be idle, but no load matches its solar to the last watt and var.
+      const isSolarLost = this.solarW(phase) > TELLING_VA && !site.battery && !this.isHeld;
+      return isSolarLost ? 'clamp_unplugged' : 'unclear';
+    }
+    if (site.unmeteredSolar || this.hasGeneration(phase)) return undefined;
     if (this.isOnWrongPhase(phase)) return 'clamp_wrong_phase';
     if (watts > NOISE_W) {
       if (site.battery && !this.allImport) return undefined;

@@ -29,7 +29,7 @@ const belongsTo = (finding: FindingRecord, subject: Subject) =>
   finding.kind === subject.verdict && finding.clamp === clampOf(subject);
 
 const phasesIn = (subjects: readonly Subject[], more: readonly Phase[] = []) =>
-  PHASES.filter((phase) => more.includes(phase) || subjects.some((each) => each.phase === phase));
+  PHASES.filter((phase) => more.includes(phase) || subjects.some((each) => (each.phase ?? each.figures?.phase) === phase));
 
 export const isVoltageKind = (kind: FindingKind) =>
   kind === 'no_voltage' || kind === 'voltage_low' || kind === 'voltage_high';

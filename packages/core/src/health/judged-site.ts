@@ -12,6 +12,8 @@ export type JudgedSite = Pick<
   | 'unmeteredSolar'
   | 'nominalVolts'
 > & {
+  /** The site's own, or else its time zone's. */
+  latitude: number | null;
   /** True until the owner has set the voltage, or a reading has chosen its class. */
   choosesVoltsClass: boolean;
 };

@@ -9,6 +9,8 @@ export const FINDING_KINDS = [
   'clamp_wrong_phase',
   'clamp_reversed',
   'clamps_on_load_side',
+  /** A grid clamp reads nothing at all. */
+  'clamp_unplugged',
   /** The owner says that the panels produce while their clamps read nothing. */
   'solar_unmeasured',
   'export_exceeds_solar',
@@ -23,6 +25,7 @@ const SUSPECT_KINDS: readonly FindingKind[] = [
   'clamp_wrong_phase',
   'clamp_reversed',
   'clamps_on_load_side',
+  'clamp_unplugged',
   'solar_unmeasured',
   'export_exceeds_solar',
 ];
@@ -68,6 +71,8 @@ export const WAITING_REASONS = [
   'needs_whole_day',
   /** About five weeks. */
   'needs_history',
+  /** The time zone is no place, so the sun's path is unknown until `latitude` is set. */
+  'needs_latitude',
   'needs_answer',
   /** A battery or unmetered solar can explain any reading; only the guided test can tell. */
   'needs_guided_test',

@@ -11,11 +11,11 @@ import { nominalVoltsOf, voltsClassOf, type VoltsClass } from './nominal-volts';
 import { isPass, type Figures, type Observation, type Topic, type Verdict } from './observations';
 import { judgeMeanVolts, judgeReadingVolts, SHORTEST_MEAN_MS } from './voltage-rules';
 
+const SLOW_VERDICTS: readonly Verdict[] = ['voltage_low', 'voltage_high', 'clamp_wrong_phase', 'clamp_unplugged', 'unclear'];
+
 /** A verdict counts once every reading of this span has given it. */
 const holdMsOf = (verdict: Verdict) =>
-  verdict === 'voltage_low' || verdict === 'voltage_high' || verdict === 'clamp_wrong_phase' || verdict === 'unclear'
-    ? MINUTE_MS
-    : 30 * SECOND_MS;
+  verdict === 'passed' || !SLOW_VERDICTS.includes(verdict) ? 30 * SECOND_MS : MINUTE_MS;
 
 /** Where each topic's runs begin. A topic of the phases has three. */
 const RUNS = { level: 0, mean: 3, grid: 6, solar: 9, surplus: 12, position: 15, battery: 16 };

@@ -1,9 +1,11 @@
+import type { ClampOutcome, ClampResult } from '../api/commissioning';
 import { DAY_MS } from '../clock';
 import { hasSolar, type Phase } from '../meter';
 import { FindingBook, type Ending, type FindingRecord } from './finding-book';
 import type { JudgedSite } from './judged-site';
 import { makesEnergySuspect } from './kinds';
-import { isFault, isPass, type Observation, type Topic } from './observations';
+import { isFault, isPass, type Observation, type Topic, type Verdict } from './observations';
+import type { SolarLoss } from './solar-loss';
 import { wiringOf, type Subject } from './subjects';
 
 /** All that is kept of a meter's health, apart from its findings. Plain JSON. */
@@ -11,10 +13,23 @@ export interface HealthState {
   subjects: Subject[];
   /** What the site was last said to have that explains an export. */
   explanations: string;
+  /** The last local day that was judged. */
+  judgedDay?: number;
+  loss?: SolarLoss;
+  /** The owner called a loss mistaken, so the days before this one are no norm. */
+  normFromDay?: number;
 }
 
 const CLAMP_TOPICS: readonly Topic[] = ['grid', 'solar', 'position'];
 const EXPLAINABLE_TOPICS: readonly Topic[] = ['grid', 'surplus', 'position', 'balance'];
+
+const VERDICT_BY_OUTCOME: Partial<Record<ClampOutcome, Verdict>> = {
+  passed: 'passed',
+  corrected: 'passed',
+  reversed: 'clamp_reversed',
+  wrong_phase: 'clamp_wrong_phase',
+  unplugged: 'clamp_unplugged',
+};
 
 export const newHealthState = (): HealthState => ({ subjects: [], explanations: '' });
 
@@ -96,8 +111,24 @@ export class SiteHealth {
     this.settle(now);
   }
 
+  /** The guided test has shown these clamps right or wrong, by a load that it knows. */
+  takeClampTest(results: readonly ClampResult[], now: number) {
+    const observations = results.flatMap(({ clamp, phase, outcome }) => {
+      const verdict = VERDICT_BY_OUTCOME[outcome];
+      if (!verdict) return [];
+      const isUnmeasured = clamp === 'solar' && outcome === 'unplugged';
+      return { topic: clamp, phase, verdict: isUnmeasured ? 'solar_unmeasured' : verdict, since: now, at: now };
+    });
+    this.observe(observations, now);
+  }
+
   callMistaken(finding: FindingRecord, now: number) {
-    if (finding.to === null) {
+    const { state } = this;
+    if (finding.to === null && finding.kind === 'solar_low') {
+      state.normFromDay = state.loss?.firstDay;
+      state.loss = undefined;
+      Object.assign(this.subject('yield'), { verdict: undefined, figures: undefined });
+    } else if (finding.to === null) {
       for (const subject of this.book.subjectsOf(finding, this.state.subjects)) {
         Object.assign(subject, { isExcused: true, curedAt: undefined, soundAt: now });
       }
@@ -114,6 +145,8 @@ export class SiteHealth {
     let { figures } = observation;
 
     if (verdict === subject.verdict) {
+      // Days without generation leave nothing to tell the loss by.
+      if (topic === 'producing') figures = subject.figures;
       // The owner has answered, or the clouds have shown it: there is no need to ask again.
       if (figures?.asksPanels && !subject.figures?.asksPanels) figures = subject.figures;
     } else {
@@ -128,6 +161,9 @@ export class SiteHealth {
     }
     Object.assign(subject, { verdict, at, figures, curedAt: undefined });
     if (isPass(verdict)) subject.soundAt = Math.max(subject.soundAt, at);
+    if (topic === 'solar' && isPass(verdict)) {
+      this.take({ topic: 'producing', verdict, since: observation.since, at });
+    }
   }
 
   private isOverruled(subject: Subject, { topic, phase, verdict, since, at, figures }: Observation) {
