@@ -10,7 +10,7 @@ const SERVER_ROWS = [
   ['ingest', 'retention'],
   ['live', 'fleet', 'commissioning'],
   ['health'],
-  ['alerts', 'imports', 'insights', 'bills'],
+  ['alerts', 'phases', 'imports', 'insights', 'bills'],
   ['tariffs'],
   ['energy'],
   ['history', 'prices', 'sharing'],

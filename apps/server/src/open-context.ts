@@ -9,12 +9,23 @@ import { openDatabase, type OpenOptions } from './db/database';
 import { noteHooks } from './fleet/notes';
 import { energyHooks } from './history/hooks';
 import { importHooks } from './imports/hooks';
+import { healthHooks } from './health/hooks';
+import { phaseHooks } from './phases/phase-log';
 import type { Settings } from './settings';
 import { sharingHooks } from './sharing/hooks';
 import { tariffHooks } from './tariffs/hooks';
 
 /** How the domains above `meters` take part in a meter's changes, in this order. */
-const meterHooks = [sharingHooks, noteHooks, alertHooks, energyHooks, importHooks, tariffHooks];
+const meterHooks = [
+  sharingHooks,
+  noteHooks,
+  alertHooks,
+  energyHooks,
+  importHooks,
+  tariffHooks,
+  phaseHooks,
+  healthHooks,
+];
 
 export interface ContextOptions extends OpenOptions {
   settings: Settings;

@@ -10,6 +10,8 @@ import { judgeSolarRules } from './alerts/solar-alerts';
 import { repeat } from './background/repeat';
 import type { ServerContext } from './context';
 import { watchOtherWriters } from './background/other-writers';
+import { announceLeftOver } from './health/announce';
+import { Watches } from './health/watches';
 import type { LogWriter } from './history/log-writer';
 import type { Limits } from './http/limits';
 import { Greetings } from './ingest/greetings';
@@ -40,9 +42,19 @@ export function startRealtime(context: ServerContext, parts: Parts) {
   const relay = new FrameRelay<PhoneLink>(context, nodeId);
   const presence = new Presence(context, feeds);
   const greetings = new Greetings(context);
+  const watches = new Watches(context);
   const powerAlerts = new PowerAlerts(context);
   const offlineWatch = new OfflineWatch(context, feeds);
-  const linkServices = { context, feeds, relay, presence, greetings, powerAlerts, logWriter };
+  const linkServices = {
+    context,
+    feeds,
+    relay,
+    presence,
+    greetings,
+    watches,
+    powerAlerts,
+    logWriter,
+  };
   const meters = new MeterLinks(linkServices, limits, nodeId);
   const phones = new PhoneLinks({ context, feeds, relay, accessTokens, limits });
 
@@ -61,13 +73,14 @@ export function startRealtime(context: ServerContext, parts: Parts) {
       await recheckSockets();
     }),
     repeat(context, MINUTE_MS, judgeSolarRules),
+    repeat(context, MINUTE_MS, announceLeftOver),
     repeat(context, DAY_MS, purgeOldEvents),
   ];
 
   return async () => {
     await Promise.all([closeSockets(), ...stopJobs.map((stop) => stop())]);
     await Promise.all([meters.close(), phones.close(), presence.saveAll(), powerAlerts.idle()]);
-    await greetings.idle();
+    await Promise.all([greetings.idle(), watches.idle()]);
     relay.close();
     feeds.close();
   };

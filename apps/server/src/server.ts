@@ -16,6 +16,9 @@ import { rollUpClosedMonths } from './energy/closed-months';
 import { registerBillRoutes } from './bills/routes';
 import { registerCommissioningRoutes } from './commissioning/routes';
 import { registerEnergyRoutes } from './energy/routes';
+import { checkLogs } from './health/log-checks';
+import { registerHealthRoutes } from './health/routes';
+import { registerSupplyRoutes } from './health/supply-routes';
 import type { Api } from './http/api';
 import { createApp, type ReplyCheck } from './http/app';
 import { requireBearer } from './accounts/bearer';
@@ -31,6 +34,7 @@ import { registerRecentRoute } from './live/recent-route';
 import { startMailSender } from './mail/sender';
 import { registerMeterRoutes } from './meters/routes';
 import { closeContext, type ContextOptions, openContext } from './open-context';
+import { phaseLog } from './phases/phase-log';
 import { startRealtime } from './realtime';
 import { registerAccountDeletion } from './retention/account-deletion';
 import { startRetention } from './retention/retention';
@@ -77,6 +81,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const limits = createLimits(context);
     const feeds = new Feeds(context.bus);
     const logWriter = createLogWriter(context, [
+      phaseLog,
+      checkLogs(context),
       rollUpClosedMonths(context),
       reportSetAside(context),
     ]);
@@ -110,6 +116,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       registerCorrectionRoutes(api, context);
       registerImportRoutes(api, context);
       registerCommissioningRoutes(api, context);
+      registerHealthRoutes(api, context, feeds);
+      registerSupplyRoutes(api, context);
       registerInsightRoutes(api, context, feeds);
     });
     if (webAppDir) await serveWebApp(app, webAppDir);

@@ -10,6 +10,7 @@ const FINDING_WORDS: Record<FindingKind, string> = {
   clamp_wrong_phase: 'a clamp is on the wrong phase',
   clamp_reversed: 'a clamp is reversed',
   clamps_on_load_side: 'the grid clamps measure the load',
+  clamp_unplugged: 'a clamp reads nothing',
   solar_unmeasured: 'the solar clamps read nothing',
   export_exceeds_solar: 'it exports more than its solar makes',
   solar_low: 'the solar makes less than it did',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ALL_METERS_RULE_ID } from '@smart-meter/core/api/alerts';
 import { MINUTE_MS } from '@smart-meter/core/clock';
 import type { ServerContext } from '../context';
 import { type Db, lockRows } from '../db/database';
@@ -38,11 +39,11 @@ export class Episodes {
       id: randomUUID(),
       userId: rule.userId,
       meterId: meter.id,
-      ruleId: rule.id,
+      ruleId: rule.isImplied ? ALL_METERS_RULE_ID : rule.id,
       ts: this.now,
       kind: rule.kind,
       meterName: meter.name,
-      findingKind: null,
+      findingKind: rule.kind === 'new_finding' ? rule.findingKind : null,
       ...measure,
       read: 0,
     };

@@ -3,7 +3,7 @@ import type { Db } from '../db/database';
 import type { MeterHooks } from '../meters/hooks';
 
 async function forgetAlerts(tx: Db, meterId: string, userIds?: string[]) {
-  for (const table of ['alertRules', 'alertEvents'] as const) {
+  for (const table of ['alertRules', 'alertEvents', 'silencedMeters'] as const) {
     const all = tx.deleteFrom(table).where('meterId', '=', meterId);
     await (userIds ? all.where('userId', 'in', userIds) : all).execute();
   }

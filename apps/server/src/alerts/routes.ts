@@ -15,6 +15,7 @@ import { listBody } from '../http/long-list';
 import { registerDevice, unregisterDevice } from './device-tokens';
 import { listEvents, markRead } from './event-store';
 import { addRule, changeRule, listRules, readRule, removeRule } from './rule-store';
+import { registerAlertSettingsRoutes } from './settings-routes';
 
 const params = idParamsSchema;
 const oneRule = { 200: alertRuleSchema };
@@ -22,6 +23,7 @@ const noContent = { 204: z.undefined() };
 
 export function registerAlertRoutes(api: Api, context: ServerContext) {
   const { db } = context;
+  registerAlertSettingsRoutes(api, context);
 
   api.get(
     '/alert-rules',

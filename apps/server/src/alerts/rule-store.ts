@@ -24,7 +24,7 @@ const toAlertRule = ({ id, meterId, kind, thresholdW, enabled }: AlertRuleRow): 
 });
 
 const rulesOf = (db: Db, userId: string) =>
-  db.selectFrom('alertRules').selectAll().where('userId', '=', userId);
+  db.selectFrom('alertRules').selectAll().where('userId', '=', userId).where('isImplied', '=', 0);
 
 async function ownedRule(db: Db, userId: string, ruleId: string) {
   const rule = await rulesOf(db, userId).where('id', '=', ruleId).executeTakeFirst();
@@ -82,6 +82,8 @@ export async function addRule(
       createdAt: clock.now(),
       episode: 'none',
       silentUntil: 0,
+      isImplied: 0,
+      findingKind: null,
       judgeAt: firstJudgement(input, clock.now()),
     };
     await tx.insertInto('alertRules').values(row).execute();

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { LOW, NORM_DAYS, percentile } from '@smart-meter/core/health/solar-loss';
 import type { ServerContext } from '../context';
 import { batchesOf, type Db } from '../db/database';
 import { calendarOf } from '../calendar/zone-calendar';
@@ -11,7 +12,7 @@ import { withAlerts } from './episodes';
 
 const FROM_HOUR = 10;
 const TO_HOUR = 14;
-const COMPARED_DAYS = 14;
+const NEXT_TO_NOTHING = 0.005;
 const MIN_COMPARED_DAYS = 7;
 
 interface DueRule extends Pick<MeterRow, 'kind' | 'createdAt' | 'timezone'> {
@@ -24,7 +25,7 @@ interface DueRule extends Pick<MeterRow, 'kind' | 'createdAt' | 'timezone'> {
 interface Verdict {
   nextAt: number;
   /** Absent when the day cannot be judged. */
-  measure?: { thresholdW: number; valueW: number };
+  measure?: { thresholdW: number; valueW: number; isLow: boolean };
 }
 
 /** Mean solar power from 10:00 to 14:00 on each local day, or null for a day with a gap there. */
@@ -43,11 +44,28 @@ async function middayMeansW(db: Db, rule: DueRule, first: number, last: number) 
   });
 }
 
-function halfTheMedian(means: (number | null)[]) {
-  const sorted = means.filter((mean) => mean !== null).sort((one, other) => one - other);
-  if (sorted.length < MIN_COMPARED_DAYS) return null;
-  const middle = (sorted.length - 1) / 2;
-  return ((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 4;
+/**
+ * Without a threshold, a dull day is no news: only a finding about the panels is, or a midday
+ * with next to nothing. The level named is the one that good days used to pass.
+ */
+async function judgeAgainstNorm(db: Db, rule: DueRule, today: number, valueW: number) {
+  const loss = await db
+    .selectFrom('findings')
+    .select('fromMs')
+    .where('meterId', '=', rule.meterId)
+    .where('kind', 'in', ['solar_low', 'solar_stopped'])
+    .where('toMs', 'is', null)
+    .orderBy('fromMs')
+    .executeTakeFirst();
+  const until = loss ? calendarOf(rule.timezone).dayAt(loss.fromMs) : today;
+  const means = await middayMeansW(db, rule, until - NORM_DAYS, until - 1);
+  const measured = means.filter((mean) => mean !== null);
+  if (measured.length < MIN_COMPARED_DAYS) return undefined;
+  const normW = percentile(measured, 0.93);
+  const thresholdW = Math.round(LOW * normW);
+  if (!loss) return { thresholdW, valueW, isLow: valueW < NEXT_TO_NOTHING * normW };
+  // One bright midday does not end an episode while the finding lasts.
+  return valueW < thresholdW ? { thresholdW, valueW, isLow: true } : undefined;
 }
 
 async function judge(db: Db, rule: DueRule, now: number): Promise<Verdict> {
@@ -60,11 +78,12 @@ async function judge(db: Db, rule: DueRule, now: number): Promise<Verdict> {
   const [valueW = null] = await middayMeansW(db, rule, today, today);
   // Back-fill may still close the gap before the day is over.
   if (valueW === null) return { nextAt: now + QUARTER_HOUR_MS };
-  const thresholdW =
-    rule.thresholdW ??
-    halfTheMedian(await middayMeansW(db, rule, today - COMPARED_DAYS, today - 1));
-  const nextAt = dueOn(today + 1);
-  return thresholdW === null ? { nextAt } : { nextAt, measure: { thresholdW, valueW } };
+  const { thresholdW } = rule;
+  const measure =
+    thresholdW === null
+      ? await judgeAgainstNorm(db, rule, today, valueW)
+      : { thresholdW, valueW, isLow: valueW < thresholdW };
+  return { nextAt: dueOn(today + 1), measure };
 }
 
 /** Low days in a row are one episode, which the next good day ends. */
@@ -94,7 +113,8 @@ export async function judgeSolarRules(context: ServerContext) {
         const { measure, nextAt } = verdict;
         await episodes.change(row, { judgeAt: nextAt });
         if (!measure) continue;
-        if (measure.valueW < measure.thresholdW) await episodes.announce(row, measure);
+        const { isLow, ...figures } = measure;
+        if (isLow) await episodes.announce(row, figures);
         else await episodes.end(row);
       }
     });

@@ -16,6 +16,10 @@ export interface AlertRuleRow {
   silentUntil: number;
   /** When a `solar_below_expected` rule is next looked at; null on the other kinds. */
   judgeAt: number | null;
+  /** Hidden from the user: it stands for their setting for all meters. */
+  isImplied: 0 | 1;
+  /** What a `new_finding` rule last had to tell. */
+  findingKind: FindingKind | null;
 }
 
 export interface AlertEventRow {
@@ -36,5 +40,8 @@ export interface AlertTables {
   /** Written only while the meter's row is held: see `withAlerts`. */
   alertRules: AlertRuleRow;
   alertEvents: AlertEventRow;
+  /** Who hears of findings and outages on all their meters, and which they have left out. */
+  allMeterAlerts: { userId: string };
+  silencedMeters: { userId: string; meterId: string };
   deviceTokens: DeviceToken & { userId: string; updatedAt: number };
 }

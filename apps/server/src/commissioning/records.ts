@@ -11,6 +11,8 @@ import { siteSchema } from '@smart-meter/core/api/site';
 import { hasSolar } from '@smart-meter/core/meter';
 import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
+import { tellOf } from '../health/announce';
+import { recordClampTest } from '../health/hooks';
 import { ApiError } from '../http/api-error';
 import { requireMeter } from '../meters/guard';
 import { toMeter } from '../meters/meter-store';
@@ -63,7 +65,7 @@ export async function saveRecord(
   meterId: string,
   input: CommissioningInput,
 ) {
-  return context.db.transaction().execute(async (tx) => {
+  const { record, news } = await context.db.transaction().execute(async (tx) => {
     const row = await requireMeter(tx, userId, meterId, 'install');
     if (row.state === 'provisioning') {
       throw new ApiError('meter_reserved', 'Finish the setup of this meter first');
@@ -71,6 +73,7 @@ export async function saveRecord(
     const meter = toMeter(row, row.role);
     const { serial, kind, firmware, rssi, invert, phaseOf, gridClamps } = meter;
     const clamps = resultsOfAllClamps(meter, input.clamps);
+    const { checks, news } = await recordClampTest(tx, row, clamps, context.clock.now());
     const content: Content = {
       result: resultOfClamps(clamps),
       ...{ serial, kind, firmware, rssi },
@@ -78,7 +81,7 @@ export async function saveRecord(
       wiring: { invert, phaseOf, gridClamps },
       clamps,
       readings: input.readings.filter(({ phase }) => meter.phasesInUse.includes(phase)),
-      checks: [],
+      checks,
     };
 
     const earlier = await listRecords(tx, meterId);
@@ -92,8 +95,10 @@ export async function saveRecord(
     for (const { id: oldId } of earlier.slice(MAX_COMMISSIONING_RECORDS - 1)) {
       await tx.deleteFrom('commissioningRecords').where('id', '=', oldId).execute();
     }
-    return findRecord(tx, meterId, id);
+    return { record: await findRecord(tx, meterId, id), news };
   });
+  await tellOf(context, news);
+  return record;
 }
 
 export async function findRecord(db: Db, meterId: string, recordId: string) {

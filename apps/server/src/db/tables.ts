@@ -4,6 +4,8 @@ import type { CommissioningTables } from '../commissioning/tables';
 import type { EnergyTables } from '../history/tables';
 import type { ImportTables } from '../imports/tables';
 import type { MailTables } from '../mail/tables';
+import type { HealthTables } from '../health/tables';
+import type { PhaseTables } from '../phases/tables';
 import type { MeterTables } from '../meters/tables';
 import type { TariffTables } from '../money/tables';
 import type { SharingTables } from '../sharing/tables';
@@ -12,6 +14,8 @@ import type { SharingTables } from '../sharing/tables';
 export type Tables = { migrations: { name: string } } & AccountTables &
   MailTables &
   MeterTables &
+  HealthTables &
+  PhaseTables &
   SharingTables &
   CommissioningTables &
   EnergyTables &

@@ -2,16 +2,15 @@ import {
   type Bucket,
   type Buckets,
   type Granularity,
-  MAX_BUCKETS,
   type Totals,
 } from '@smart-meter/core/api/energy';
 import { isTurnOver, nextTurn } from '../background/pace';
 import { type DayRange, isoDateOf, isoMinuteOf } from '../calendar/dates';
-import { type Period, periodsOf } from '../calendar/periods';
-import { ApiError } from '../http/api-error';
+import type { Period } from '../calendar/periods';
 import { BillChange } from '../money/bill-change';
 import { marksOf } from './marks';
 import type { MeterHistory } from './meter-history';
+import { listPeriods } from './ranges';
 import { type Figures, isWithinDay, loadPeriods } from './periods';
 import { describePeriod } from './summary';
 import { Tally } from './tally';
@@ -21,12 +20,7 @@ export async function bucketsOf(
   granularity: Granularity,
   range: DayRange,
 ): Promise<Buckets> {
-  const periods: Period[] = [];
-  for (const period of periodsOf(history.calendar, granularity, range)) {
-    if (periods.push(period) <= MAX_BUCKETS) continue;
-    const message = `The range has over ${MAX_BUCKETS} buckets; shorten it, or use a coarser granularity`;
-    throw new ApiError('invalid_input', message);
-  }
+  const periods = listPeriods(history.calendar, granularity, range);
 
   // The parts of the last day come from its quarter-hours alone.
   const billing = await history.billing(range, range.to - (isWithinDay(granularity) ? 1 : 0));

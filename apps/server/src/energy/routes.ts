@@ -3,7 +3,6 @@ import {
   bucketsQuerySchema,
   bucketsSchema,
   exportQuerySchema,
-  type Granularity,
   summaryQuerySchema,
   summarySchema,
 } from '@smart-meter/core/api/energy';
@@ -13,17 +12,10 @@ import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { requireMeter } from '../meters/guard';
 import { bucketsOf } from './buckets';
-import {
-  dayOf,
-  type DayRange,
-  daysOfMonths,
-  januaryOf,
-  monthOf,
-  overlapOf,
-} from '../calendar/dates';
+import { overlapOf } from '../calendar/dates';
 import { csvFileNameOf, csvOf } from './csv-export';
 import { type LiveReadings, MeterHistory } from './meter-history';
-import { rangeOf } from './ranges';
+import { bucketRangeOf, rangeOf } from './ranges';
 import { summarise } from './summary';
 
 export function registerEnergyRoutes(api: Api, context: ServerContext, live: LiveReadings) {
@@ -42,9 +34,8 @@ export function registerEnergyRoutes(api: Api, context: ServerContext, live: Liv
     },
     async (request) => {
       const history = await openHistory(request.userId, request.params.id);
-      const { granularity, from } = request.query;
-      const usual = usualRangeAround(from ? dayOf(from) : history.today, granularity);
-      return bucketsOf(history, granularity, rangeOf(request.query, usual));
+      const { query } = request;
+      return bucketsOf(history, query.granularity, bucketRangeOf(query, history.today));
     },
   );
 
@@ -88,10 +79,4 @@ export function registerEnergyRoutes(api: Api, context: ServerContext, live: Liv
         .send(Readable.from(csvOf(history, granularity, range), { objectMode: false }));
     },
   );
-}
-
-/** The day, month or year that a chart of this granularity shows. */
-function usualRangeAround(day: number, granularity: Granularity): DayRange {
-  if (granularity === 'month') return daysOfMonths(januaryOf(monthOf(day)), 12);
-  return granularity === 'day' ? daysOfMonths(monthOf(day)) : { from: day, to: day + 1 };
 }

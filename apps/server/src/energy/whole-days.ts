@@ -3,13 +3,25 @@ import { NO_GENERATION_WH, type WholeDay } from '@smart-meter/core/health/day-ru
 import { describeSolarDay, hasSunToJudgeBy } from '@smart-meter/core/health/solar-day';
 import { QUARTERS_PER_HOUR, type DayRange } from '../calendar/dates';
 import type { ZoneCalendar } from '../calendar/zone-calendar';
-import { IS_SPREAD, IS_SUSPECT, isFull, UNKNOWN_EXPORT, UNKNOWN_SOLAR, type QuarterSeries } from '../ledger/quarter-series';
+import {
+  IS_SPREAD,
+  IS_SUSPECT,
+  isFull,
+  UNKNOWN_EXPORT,
+  UNKNOWN_SOLAR,
+  type QuarterSeries,
+} from '../ledger/quarter-series';
 
 /** A lost entry or a short outage does not spoil a day. */
 const MAX_DOUBTFUL_QUARTERS = 8;
 
 /** The days of a range that can be judged. `latitude` is needed to say how the panels did. */
-export function wholeDaysOf(series: QuarterSeries, calendar: ZoneCalendar, range: DayRange, latitude: number | null) {
+export function wholeDaysOf(
+  series: QuarterSeries,
+  calendar: ZoneCalendar,
+  range: DayRange,
+  latitude: number | null,
+) {
   const days: WholeDay[] = [];
   if (series.start >= series.end) return days;
   const from = Math.max(range.from, calendar.dayAt(series.start * QUARTER_HOUR_MS));

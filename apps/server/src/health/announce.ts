@@ -28,7 +28,10 @@ export async function announceLeftOver(context: ServerContext) {
     .where('announced', '=', NOT_YET)
     .where('meters.deletedAt', 'is', null)
     .execute();
-  await announce(context, rows.map(({ meterId }) => meterId));
+  await announce(
+    context,
+    rows.map(({ meterId }) => meterId),
+  );
 }
 
 async function announce(context: ServerContext, meterIds: string[]) {
@@ -43,7 +46,8 @@ async function announce(context: ServerContext, meterIds: string[]) {
         .execute();
       // A back-fill brings findings that are long over.
       const news = findings.filter(({ toMs }) => toMs === null || toMs > episodes.now - DAY_MS);
-      for (const { meterId, kind } of worstFirst(news)) await announceFinding(episodes, meterId, kind);
+      for (const { meterId, kind } of worstFirst(news))
+        await announceFinding(episodes, meterId, kind);
     });
   }
 }

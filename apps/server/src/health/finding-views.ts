@@ -1,5 +1,12 @@
 import type { Finding, Health } from '@smart-meter/core/api/health';
-import { checksFor, questionOf, questionsFor, remedyOf, summaryOf, worstFirst } from '@smart-meter/core/health/checks';
+import {
+  checksFor,
+  questionOf,
+  questionsFor,
+  remedyOf,
+  summaryOf,
+  worstFirst,
+} from '@smart-meter/core/health/checks';
 import type { FindingRecord } from '@smart-meter/core/health/finding-book';
 import type { SiteHealth } from '@smart-meter/core/health/site-health';
 import type { ServerContext } from '../context';
@@ -20,10 +27,17 @@ async function costOf(history: MeterHistory, { from, figures: { lostWhPerDay } }
   const range = { from: to - PRICED_DAYS, to };
   const billing = await history.billing(range);
   const { solarWh } = billing.tally(range);
-  return solarWh > 0 ? history.money(shareOf(billing.money(range).savings, lostWhPerDay, solarWh)) : null;
+  return solarWh > 0
+    ? history.money(shareOf(billing.money(range).savings, lostWhPerDay, solarWh))
+    : null;
 }
 
-export async function describeFindings(context: ServerContext, live: LiveReadings, meter: SeenMeter, records: readonly FindingRecord[]) {
+export async function describeFindings(
+  context: ServerContext,
+  live: LiveReadings,
+  meter: SeenMeter,
+  records: readonly FindingRecord[],
+) {
   const site = judgedSiteOf(meter);
   const hasCosts = records.some(({ figures }) => figures.lostWhPerDay);
   const history = hasCosts ? await MeterHistory.open(context, meter, live) : undefined;
@@ -56,7 +70,12 @@ export async function describeFindings(context: ServerContext, live: LiveReading
   return findings;
 }
 
-export const describeHealth = async (context: ServerContext, live: LiveReadings, meter: SeenMeter, health: SiteHealth): Promise<Health> => ({
+export const describeHealth = async (
+  context: ServerContext,
+  live: LiveReadings,
+  meter: SeenMeter,
+  health: SiteHealth,
+): Promise<Health> => ({
   ...summaryOf(health),
   checks: checksFor(health),
   questions: questionsFor(health),

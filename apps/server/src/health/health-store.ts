@@ -66,7 +66,11 @@ export class OpenHealth extends SiteHealth {
 export async function openHealths(db: Db, meters: readonly MeterRow[], now: number) {
   if (meters.length === 0) return [];
   const ids = meters.map(({ id }) => id);
-  const states = await db.selectFrom('healthStates').selectAll().where('meterId', 'in', ids).execute();
+  const states = await db
+    .selectFrom('healthStates')
+    .selectAll()
+    .where('meterId', 'in', ids)
+    .execute();
   const findings = await db
     .selectFrom('findings')
     .selectAll()
@@ -111,7 +115,10 @@ export async function saveHealths(tx: Db, healths: readonly OpenHealth[]): Promi
     const attention = [...new Set(worstFirst(health.book.open).map(({ kind }) => kind))];
     const summary = JSON.stringify({ attention, health: summaryOf(health) } satisfies StoredHealth);
     if (summary === JSON.stringify(healthOf(meter))) continue;
-    const alike = summaries.get(summary) ?? { attentionRank: attention[0] ? severityOf(attention[0]) : 0, ids: [] };
+    const alike = summaries.get(summary) ?? {
+      attentionRank: attention[0] ? severityOf(attention[0]) : 0,
+      ids: [],
+    };
     summaries.set(summary, alike);
     alike.ids.push(meter.id);
     changed.add(meter.id);
@@ -144,7 +151,10 @@ async function saveFinding(tx: Db, meterId: string, record: FindingRecord) {
 }
 
 /** Stores each meter's voltage class, the first time that one is known, and changes its row to match. */
-export async function chooseVoltsClasses(tx: Db, sensed: readonly [MeterRow, VoltsClass | undefined][]) {
+export async function chooseVoltsClasses(
+  tx: Db,
+  sensed: readonly [MeterRow, VoltsClass | undefined][],
+) {
   const idsBySite = new Map<string, string[]>();
   for (const [meter, voltsClass] of sensed) {
     if (!voltsClass || !judgedSiteOf(meter).choosesVoltsClass) continue;

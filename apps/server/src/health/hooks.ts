@@ -7,23 +7,42 @@ import type { MeterRow } from '../meters/tables';
 import { openHealth, saveHealths, type OpenHealth } from './health-store';
 
 /** Changes a held meter's health, and brings `meter` up to date for the caller's reply. */
-export async function reviseHealth(tx: Db, meter: MeterRow, now: number, change?: (health: OpenHealth) => unknown) {
+export async function reviseHealth(
+  tx: Db,
+  meter: MeterRow,
+  now: number,
+  change?: (health: OpenHealth) => unknown,
+) {
   const health = await openHealth(tx, meter, now);
   await change?.(health);
   const news = await saveHealths(tx, [health]);
-  const summary = tx.selectFrom('meters').select(['health', 'attentionRank']).where('id', '=', meter.id);
+  const summary = tx
+    .selectFrom('meters')
+    .select(['health', 'attentionRank'])
+    .where('id', '=', meter.id);
   Object.assign(meter, await summary.executeTakeFirst());
   return { health, news };
 }
 
 /** Takes in a guided test, and gives the checks as they stand after it. */
-export async function recordClampTest(tx: Db, meter: MeterRow, clamps: readonly ClampResult[], now: number) {
-  const { health, news } = await reviseHealth(tx, meter, now, (each) => each.takeClampTest(clamps, now));
+export async function recordClampTest(
+  tx: Db,
+  meter: MeterRow,
+  clamps: readonly ClampResult[],
+  now: number,
+) {
+  const { health, news } = await reviseHealth(tx, meter, now, (each) =>
+    each.takeClampTest(clamps, now),
+  );
   return { checks: checksFor(health), news };
 }
 
 async function forgetHealth(tx: Db, meter: MeterRow, now: number) {
-  const findings = await tx.deleteFrom('findings').where('meterId', '=', meter.id).returning('id').execute();
+  const findings = await tx
+    .deleteFrom('findings')
+    .where('meterId', '=', meter.id)
+    .returning('id')
+    .execute();
   for (const { id } of findings) await unmarkSuspect(tx, meter.id, id);
   await tx.deleteFrom('healthStates').where('meterId', '=', meter.id).execute();
   await reviseHealth(tx, meter, now);

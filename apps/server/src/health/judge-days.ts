@@ -1,5 +1,10 @@
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import { judgeDays, NO_GENERATION_WH, soundSolarDays, type WholeDay } from '@smart-meter/core/health/day-rules';
+import {
+  judgeDays,
+  NO_GENERATION_WH,
+  soundSolarDays,
+  type WholeDay,
+} from '@smart-meter/core/health/day-rules';
 import { LOOK_BACK, needsLastYear } from '@smart-meter/core/health/solar-loss';
 import { calendarOf } from '../calendar/zone-calendar';
 import type { ServerContext } from '../context';
@@ -36,20 +41,31 @@ export async function judgeLoggedDays(context: ServerContext, meter: MeterRow) {
   const recent = await read(first < today ? LOOK_BACK.usual : 0);
   const sound = soundSolarDays(recent.days);
   const looksFurther =
-    first < today && (state.loss || sound.some(({ day }) => day >= first && needsLastYear(sound, day)));
+    first < today &&
+    (state.loss || sound.some(({ day }) => day >= first && needsLastYear(sound, day)));
   const { days } = looksFurther ? await read(LOOK_BACK.long) : recent;
-  await addPhases(context, meter, days.filter(({ day }) => day >= first - PHASE_LOOK_BACK));
+  await addPhases(
+    context,
+    meter,
+    days.filter(({ day }) => day >= first - PHASE_LOOK_BACK),
+  );
   const resumedAt = firstGeneration(recent.series, calendar.startOf(today));
 
   const news = await db.transaction().execute(async (tx) => {
-    const held = await lockRows(tx, presentMeters(tx).where('id', '=', meter.id)).executeTakeFirst();
+    const held = await lockRows(
+      tx,
+      presentMeters(tx).where('id', '=', meter.id),
+    ).executeTakeFirst();
     if (held?.createdAt !== meter.createdAt || held.serial !== meter.serial) return undefined;
     const now = clock.now();
     const health = await openHealth(tx, held, now);
     health.state.judgedDay = Math.max(health.state.judgedDay ?? -Infinity, first - 1);
     judgeDays(health, days, now);
     if (resumedAt !== undefined) {
-      health.observe([{ topic: 'producing', verdict: 'passed', since: resumedAt, at: loggedUntilMs }], now);
+      health.observe(
+        [{ topic: 'producing', verdict: 'passed', since: resumedAt, at: loggedUntilMs }],
+        now,
+      );
     }
     return saveHealths(tx, [health]);
   });
@@ -61,7 +77,10 @@ const PHASE_LOOK_BACK = 14;
 
 async function addPhases({ db }: ServerContext, meter: MeterRow, days: WholeDay[]) {
   const solarDays = days.filter(({ solar }) => solar);
-  const spans = solarDays.map(({ startMs, endMs }) => ({ start: startMs / QUARTER_HOUR_MS, end: endMs / QUARTER_HOUR_MS }));
+  const spans = solarDays.map(({ startMs, endMs }) => ({
+    start: startMs / QUARTER_HOUR_MS,
+    end: endMs / QUARTER_HOUR_MS,
+  }));
   const sums = await solarWhByPhase(db, meter.id, spans);
   solarDays.forEach(({ solar, solarWh }, index) => {
     const phaseWh = sums[index] ?? [];

@@ -4,7 +4,10 @@ import { siteOf, storedSiteOf } from '../meters/site';
 import type { MeterRow } from '../meters/tables';
 import { latitudeOfZone } from '../meters/zone-places';
 
-export type SiteColumns = Pick<MeterRow, 'kind' | 'timezone' | 'invert' | 'site' | 'unmeteredSolar'>;
+export type SiteColumns = Pick<
+  MeterRow,
+  'kind' | 'timezone' | 'invert' | 'site' | 'unmeteredSolar'
+>;
 
 export interface KeyedSite extends JudgedSite {
   /** Equal for two sites under which readings mean the same. */

@@ -47,7 +47,9 @@ export function checkLogs(context: ServerContext): LogListener {
       const news = untold.get(change);
       const jobs = [
         ...(news ? [tellOf(context, news)] : []),
-        ...(hasDaysToJudge(change) ? [new Promise<void>((done) => queue.add({ change, done }))] : []),
+        ...(hasDaysToJudge(change)
+          ? [new Promise<void>((done) => queue.add({ change, done }))]
+          : []),
       ];
       return jobs.length > 0 ? Promise.all(jobs) : undefined;
     },
@@ -57,8 +59,11 @@ export function checkLogs(context: ServerContext): LogListener {
 function hasDaysToJudge({ meter, start, end }: LogChange) {
   if (!hasSolar(meter.kind)) return false;
   const calendar = calendarOf(meter.timezone);
-  const endsDay = calendar.dayAt((end - 1) * QUARTER_HOUR_MS) > calendar.dayAt(start * QUARTER_HOUR_MS);
-  return endsDay || (meter.attentionRank > 0 && healthOf(meter).attention.includes('solar_stopped'));
+  const endsDay =
+    calendar.dayAt((end - 1) * QUARTER_HOUR_MS) > calendar.dayAt(start * QUARTER_HOUR_MS);
+  return (
+    endsDay || (meter.attentionRank > 0 && healthOf(meter).attention.includes('solar_stopped'))
+  );
 }
 
 /** A sound supply, which nearly every message shows, costs no statement. */
@@ -68,7 +73,8 @@ async function judgeSupply(tx: Db, change: LogChange, now: number) {
   const entries = datedEntries(change, now);
   const stored = judgedSiteOf(meter);
   const voltsClass = stored.choosesVoltsClass
-    ? voltsClassOf(entries.find(({ phases }) => phases?.[0]?.meanV)?.phases?.[0]?.meanV ?? 0) ?? undefined
+    ? (voltsClassOf(entries.find(({ phases }) => phases?.[0]?.meanV)?.phases?.[0]?.meanV ?? 0) ??
+      undefined)
     : undefined;
   const site = { ...stored, nominalVolts: nominalVoltsOf(stored.nominalVolts, voltsClass) };
   const means = entries.map((entry, index) => judgeEntryVolts(entry, entries[index - 1]?.ts, site));

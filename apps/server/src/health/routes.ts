@@ -42,7 +42,11 @@ export function registerHealthRoutes(api: Api, context: ServerContext, live: Liv
     async (request) => {
       const meter = await requireMeter(db, request.userId, request.params.id, 'view');
       const newestFirst = findingsOf(db, meter.id).orderBy('fromMs', 'desc').orderBy('id');
-      const ended = newestFirst.clearSelect().select('id').where('toMs', 'is not', null).limit(request.query.limit);
+      const ended = newestFirst
+        .clearSelect()
+        .select('id')
+        .where('toMs', 'is not', null)
+        .limit(request.query.limit);
       const rows = await newestFirst
         .where((row) => row.or([row('toMs', 'is', null), row('id', 'in', ended)]))
         .execute();
@@ -80,7 +84,13 @@ export function registerHealthRoutes(api: Api, context: ServerContext, live: Liv
 
   api.get(
     '/meters/:id/health',
-    { schema: { summary: 'Each check of a site, its open findings and questions', params, response: { 200: healthSchema } } },
+    {
+      schema: {
+        summary: 'Each check of a site, its open findings and questions',
+        params,
+        response: { 200: healthSchema },
+      },
+    },
     async (request) => {
       const meter = await requireMeter(db, request.userId, request.params.id, 'view');
       return describeHealth(context, live, meter, await openHealth(db, meter, clock.now()));
@@ -89,13 +99,23 @@ export function registerHealthRoutes(api: Api, context: ServerContext, live: Liv
 
   api.post(
     '/meters/:id/health/answers',
-    { schema: { summary: 'Answer a question about a site', params, body: answerSchema, response: { 200: healthSchema } } },
+    {
+      schema: {
+        summary: 'Answer a question about a site',
+        params,
+        body: answerSchema,
+        response: { 200: healthSchema },
+      },
+    },
     async ({ userId, params: { id }, body: { question, answer } }) => {
       const { meter, health, news } = await db.transaction().execute(async (tx) => {
         const meter = await requireMeter(tx, userId, id, 'install');
         const now = clock.now();
         if (question === 'panels_producing') {
-          return { meter, ...(await reviseHealth(tx, meter, now, (each) => each.answerPanels(answer, now))) };
+          return {
+            meter,
+            ...(await reviseHealth(tx, meter, now, (each) => each.answerPanels(answer, now))),
+          };
         }
         const patch = question === 'battery' ? { battery: answer } : { unmeteredSolar: answer };
         Object.assign(meter, await changeMeter(tx, id, columnsOfPatch(meter, patch)));
@@ -109,11 +129,18 @@ export function registerHealthRoutes(api: Api, context: ServerContext, live: Liv
 
   api.get(
     '/meters/:id/solar',
-    { schema: { summary: 'Yield, today against a clear day, and the verdict on lasting loss', params, response: { 200: solarPerformanceSchema } } },
+    {
+      schema: {
+        summary: 'Yield, today against a clear day, and the verdict on lasting loss',
+        params,
+        response: { 200: solarPerformanceSchema },
+      },
+    },
     async (request) => {
       const meter = await requireMeter(db, request.userId, request.params.id, 'view');
       const history = await MeterHistory.open(context, meter, live);
-      if (!history.hasSolar) throw new ApiError('invalid_input', 'This meter does not measure solar');
+      if (!history.hasSolar)
+        throw new ApiError('invalid_input', 'This meter does not measure solar');
       return solarPerformanceOf(history, await openHealth(db, meter, clock.now()));
     },
   );

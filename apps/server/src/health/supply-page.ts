@@ -6,7 +6,11 @@ import type { Report } from '../http/report-page';
 import { siteOf } from '../meters/site';
 import type { MeterRow } from '../meters/tables';
 
-const EXCURSION_NAMES = { no_voltage: 'No voltage', voltage_low: 'Too low', voltage_high: 'Too high' };
+const EXCURSION_NAMES = {
+  no_voltage: 'No voltage',
+  voltage_low: 'Too low',
+  voltage_high: 'Too high',
+};
 
 const volts = (value: number | null) => (value === null ? '—' : `${value.toFixed(1)} V`);
 
@@ -16,27 +20,46 @@ function duration(minutes: number) {
   return whole < 60 ? `${whole} min` : `${Math.floor(whole / 60)} h ${whole % 60} min`;
 }
 
-const lengthOf = (from: string, to: string) => duration((Date.parse(to) - Date.parse(from)) / MINUTE_MS);
+const lengthOf = (from: string, to: string) =>
+  duration((Date.parse(to) - Date.parse(from)) / MINUTE_MS);
 
-function conclusionOf({ powerCuts, powerCutMinutes, excursions, phases }: SupplyReport): Report['conclusion'] {
-  const outsideMinutes = Math.max(...phases.map(({ lowMinutes, highMinutes }) => lowMinutes + highMinutes));
+function conclusionOf({
+  powerCuts,
+  powerCutMinutes,
+  excursions,
+  phases,
+}: SupplyReport): Report['conclusion'] {
+  const outsideMinutes = Math.max(
+    ...phases.map(({ lowMinutes, highMinutes }) => lowMinutes + highMinutes),
+  );
   const problems = [
-    powerCuts.length > 0 && `The supply failed ${powerCuts.length === 1 ? 'once' : `${powerCuts.length} times`}, for ${duration(powerCutMinutes)} in all.`,
+    powerCuts.length > 0 &&
+      `The supply failed ${powerCuts.length === 1 ? 'once' : `${powerCuts.length} times`}, for ${duration(powerCutMinutes)} in all.`,
     outsideMinutes > 0
       ? `The voltage was outside its limits for ${duration(outsideMinutes)} on the worst phase.`
       : excursions.length > 0 && 'The voltage left its limits.',
   ].filter(Boolean);
   if (problems.length > 0) return { text: problems.join(' '), tone: 'warning' };
   return phases.some(({ measuredMinutes }) => measuredMinutes > 0)
-    ? { text: 'While it was measured, the supply had no cut and stayed within its limits.', tone: 'good' }
-    : { text: 'The meter logged no voltage in this period, so nothing can be said of the supply.', tone: 'warning' };
+    ? {
+        text: 'While it was measured, the supply had no cut and stayed within its limits.',
+        tone: 'good',
+      }
+    : {
+        text: 'The meter logged no voltage in this period, so nothing can be said of the supply.',
+        tone: 'warning',
+      };
 }
 
 /** The supply report for a reader at the utility. It holds no energy and no money. */
 export function supplyPageOf(meter: MeterRow, report: SupplyReport): Report {
   const { timezone: timeZone, phases } = report;
   const site = siteOf(meter);
-  const clock = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone });
+  const clock = new Intl.DateTimeFormat('en-GB', {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone,
+  });
   const time = (instant: string | null) => (instant ? clock.format(Date.parse(instant)) : '—');
   const row = (name: string, value: (phase: SupplyReport['phases'][number]) => string) => [
     name,
@@ -74,7 +97,10 @@ export function supplyPageOf(meter: MeterRow, report: SupplyReport): Report {
         title: 'Power cuts',
         head: ['From', 'To', 'Length'],
         rows: report.powerCuts.map(({ from, to }) => [time(from), time(to), lengthOf(from, to)]),
-        note: report.powerCuts.length > 0 ? 'The meter’s own breaker being off looks the same as a cut.' : 'None was logged.',
+        note:
+          report.powerCuts.length > 0
+            ? 'The meter’s own breaker being off looks the same as a cut.'
+            : 'None was logged.',
       },
       {
         title: 'Voltage faults',

@@ -15,7 +15,11 @@ import { toRecord } from './health-store';
 
 const minutesOf = (seconds: number) => Math.round(seconds / 60);
 
-export async function supplyReportOf(db: Db, meter: MeterRow, range: DayRange): Promise<SupplyReport> {
+export async function supplyReportOf(
+  db: Db,
+  meter: MeterRow,
+  range: DayRange,
+): Promise<SupplyReport> {
   const calendar = calendarOf(meter.timezone);
   const span = { start: calendar.startOf(range.from), end: calendar.startOf(range.to) };
   const [fromMs, toMs] = [span.start * QUARTER_HOUR_MS, span.end * QUARTER_HOUR_MS];
@@ -28,7 +32,8 @@ export async function supplyReportOf(db: Db, meter: MeterRow, range: DayRange): 
     phase?.tally.add(seen);
     if (!phase || seen.meanDv === undefined) return;
     const verdict = judgeMeanVolts(seen.meanDv / 10, nominalVolts);
-    if (verdict !== 'passed') phase[verdict === 'voltage_high' ? 'high' : 'low'] += seen.seconds ?? 0;
+    if (verdict !== 'passed')
+      phase[verdict === 'voltage_high' ? 'high' : 'low'] += seen.seconds ?? 0;
   });
 
   const rows = await db
@@ -41,8 +46,13 @@ export async function supplyReportOf(db: Db, meter: MeterRow, range: DayRange): 
     .orderBy('fromMs', 'desc')
     .execute();
   const findings = rows.map(toRecord).filter(({ status }) => status !== 'mistaken');
-  const cuts = findings.flatMap(({ kind, from, to }) => (kind === 'power_cut' ? { from, to: to ?? from } : []));
-  const cutMs = cuts.reduce((sum, { from, to }) => sum + Math.min(to, toMs) - Math.max(from, fromMs), 0);
+  const cuts = findings.flatMap(({ kind, from, to }) =>
+    kind === 'power_cut' ? { from, to: to ?? from } : [],
+  );
+  const cutMs = cuts.reduce(
+    (sum, { from, to }) => sum + Math.min(to, toMs) - Math.max(from, fromMs),
+    0,
+  );
 
   return {
     ...describeSupply(meter, range),
@@ -50,7 +60,13 @@ export async function supplyReportOf(db: Db, meter: MeterRow, range: DayRange): 
     powerCutMinutes: Math.round((cutMs / MINUTE_MS) * 10) / 10,
     excursions: findings.flatMap(({ kind, phases, from, to, figures }) =>
       kind === 'no_voltage' || kind === 'voltage_low' || kind === 'voltage_high'
-        ? { kind, phases, from: instantOf(from), to: to === null ? null : instantOf(to), volts: figures.volts ?? null }
+        ? {
+            kind,
+            phases,
+            from: instantOf(from),
+            to: to === null ? null : instantOf(to),
+            volts: figures.volts ?? null,
+          }
         : [],
     ),
     phases: phases

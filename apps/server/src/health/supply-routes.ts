@@ -1,6 +1,14 @@
-import { bucketsQuerySchema, summaryQuerySchema, type SummaryQuery } from '@smart-meter/core/api/energy';
+import {
+  bucketsQuerySchema,
+  summaryQuerySchema,
+  type SummaryQuery,
+} from '@smart-meter/core/api/energy';
 import { idParamsSchema as params } from '@smart-meter/core/api/fields';
-import { MAX_SUPPLY_DAYS, phaseHistorySchema, supplyReportSchema } from '@smart-meter/core/api/phases';
+import {
+  MAX_SUPPLY_DAYS,
+  phaseHistorySchema,
+  supplyReportSchema,
+} from '@smart-meter/core/api/phases';
 import { dayOf } from '../calendar/dates';
 import { calendarOf } from '../calendar/zone-calendar';
 import type { ServerContext } from '../context';
@@ -33,7 +41,14 @@ export function registerSupplyRoutes(api: Api, { db, clock }: ServerContext) {
 
   api.get(
     '/meters/:id/phases',
-    { schema: { summary: 'Energy, voltage and peak current of each phase, by period', params, querystring: bucketsQuerySchema, response: { 200: phaseHistorySchema } } },
+    {
+      schema: {
+        summary: 'Energy, voltage and peak current of each phase, by period',
+        params,
+        querystring: bucketsQuerySchema,
+        response: { 200: phaseHistorySchema },
+      },
+    },
     async ({ userId, params: { id }, query }) => {
       const { meter, today } = await open(userId, id);
       return phaseHistoryOf(db, meter, query.granularity, bucketRangeOf(query, today));
@@ -42,13 +57,27 @@ export function registerSupplyRoutes(api: Api, { db, clock }: ServerContext) {
 
   api.get(
     '/meters/:id/supply',
-    { schema: { summary: 'Power cuts, time out of range and extremes of voltage', params, querystring: summaryQuerySchema, response: { 200: supplyReportSchema } } },
+    {
+      schema: {
+        summary: 'Power cuts, time out of range and extremes of voltage',
+        params,
+        querystring: summaryQuerySchema,
+        response: { 200: supplyReportSchema },
+      },
+    },
     async ({ userId, params: { id }, query }) => (await readSupply(userId, id, query)).report,
   );
 
   api.get(
     '/meters/:id/supply/page',
-    { schema: { summary: 'The supply report as a page for the utility', params, querystring: summaryQuerySchema, response: reportResponse } },
+    {
+      schema: {
+        summary: 'The supply report as a page for the utility',
+        params,
+        querystring: summaryQuerySchema,
+        response: reportResponse,
+      },
+    },
     async ({ userId, params: { id }, query }, reply) => {
       const { meter, report } = await readSupply(userId, id, query);
       return sendReport(reply, supplyPageOf(meter, report));

@@ -63,13 +63,20 @@ export class Watches {
     const { db, clock } = this.context;
     const said = watches.map((watch) => ({ watch, observations: watch.takeNews() }));
     const news = await db.transaction().execute(async (tx) => {
-      const query = presentMeters(tx).where('id', 'in', watches.map(({ meter }) => meter.meterId));
+      const query = presentMeters(tx).where(
+        'id',
+        'in',
+        watches.map(({ meter }) => meter.meterId),
+      );
       const meters = await lockRows(tx, query.orderBy('id')).execute();
       const current = meters.map((meter) => {
         const watched = { ...meter, meterId: meter.id, site: judgedSiteOf(meter) };
         return said.filter(({ watch }) => watch.meter.meterId === meter.id && watch.isFor(watched));
       });
-      await chooseVoltsClasses(tx, meters.map((meter, index) => [meter, current[index]?.[0]?.watch.voltsClass]));
+      await chooseVoltsClasses(
+        tx,
+        meters.map((meter, index) => [meter, current[index]?.[0]?.watch.voltsClass]),
+      );
       const now = clock.now();
       const healths = await openHealths(tx, meters, now);
       healths.forEach((health, index) => {

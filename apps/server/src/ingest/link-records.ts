@@ -1,6 +1,8 @@
 import { defaultMeterConfig, type MeterConfig } from '@smart-meter/core/meter';
 import { loadPowerRules, type PowerRule } from '../alerts/power-alerts';
 import type { Db } from '../db/database';
+import { judgedSiteOf } from '../health/judged-site';
+import type { WatchedMeter } from '../health/watches';
 import { logAfterOf } from '../history/log-cursor';
 import { configOf } from '../meters/meter-store';
 import { listedWiringOf } from '../meters/site';
@@ -16,6 +18,7 @@ export interface LinkRecord {
   pendingConfigStamp: string | null;
   logAfter: number;
   rules: readonly PowerRule[];
+  watched: WatchedMeter | undefined;
 }
 
 export async function loadLinkRecords(db: Db, serials: string[]) {
@@ -29,7 +32,13 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
     .select(['meters.id', 'meters.ownerId', 'meters.createdAt'])
     .select(['meters.invert', 'meters.netting', 'meters.pendingConfigStamp'])
     .select(['meterLogs.lastSeq', 'meterLogs.ownedSeq', 'meterLogs.unownedUntil'])
-    .select(['meters.site', 'meters.hello'])
+    .select([
+      'meters.site',
+      'meters.hello',
+      'meters.kind',
+      'meters.timezone',
+      'meters.unmeteredSolar',
+    ])
     .where('enrollments.serial', 'in', serials)
     .execute();
   const meterIds = rows.flatMap(({ id }) => id ?? []);
@@ -37,7 +46,7 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
 
   const records = new Map<string, LinkRecord>();
   for (const row of rows) {
-    const { serial, channels, ingestKeyHash, id, invert, netting, createdAt } = row;
+    const { serial, channels, ingestKeyHash, id, invert, netting, createdAt, kind, timezone } = row;
     const log = {
       lastSeq: row.lastSeq ?? 0,
       ownedSeq: row.ownedSeq ?? 0,
@@ -53,6 +62,15 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
       },
       pendingConfigStamp: row.pendingConfigStamp,
       logAfter: logAfterOf(log, createdAt === null ? undefined : { createdAt }),
+      watched:
+        id && kind && timezone && invert && createdAt !== null
+          ? {
+              meterId: id,
+              serial,
+              createdAt,
+              site: judgedSiteOf({ ...row, kind, timezone, invert }),
+            }
+          : undefined,
       rules: rules.get(id ?? '') ?? [],
     });
   }

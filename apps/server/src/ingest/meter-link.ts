@@ -14,6 +14,7 @@ import type { WebSocket } from 'ws';
 import * as z from 'zod';
 import { carryOver, type PowerAlerts, type PowerRule } from '../alerts/power-alerts';
 import type { ServerContext } from '../context';
+import type { Watch, Watches } from '../health/watches';
 import type { LogWriter } from '../history/log-writer';
 import { describeRate, TokenBucket } from '../http/token-bucket';
 import type { Feed } from '../live/feed';
@@ -44,6 +45,7 @@ export interface LinkServices {
   relay: FrameRelay;
   presence: Presence;
   greetings: Greetings;
+  watches: Watches;
   powerAlerts: PowerAlerts;
   logWriter: LogWriter;
   counts: IngestCounts;
@@ -63,6 +65,7 @@ export class MeterLink {
   private sentConfig = '';
   private awaitedPong: string | null = null;
   private rules: readonly PowerRule[] = [];
+  private watch: Watch | undefined;
   private cancelWelcome: (() => void) | undefined;
   private readonly messages = new TokenBucket(MESSAGE_RATE);
   private readonly logs = new TokenBucket(LOG_RATE);
@@ -95,7 +98,7 @@ export class MeterLink {
   }
 
   /** Brings the link in line with the database. */
-  apply({ meterId, historyKey, config, pendingConfigStamp, logAfter, rules }: LinkRecord) {
+  apply({ meterId, historyKey, config, pendingConfigStamp, logAfter, rules, watched }: LinkRecord) {
     if (meterId !== this.feed?.meterId) {
       if (this.feed) this.services.feeds.forget(this.feed);
       this.feed =
@@ -108,6 +111,7 @@ export class MeterLink {
     }
     if (this.feed) this.feed.link = this;
     this.rules = carryOver(this.rules, rules);
+    this.watch = this.services.watches.follow(this.watch, watched);
 
     const configText = JSON.stringify(config);
     if (this.welcomeIsDue) {
@@ -222,6 +226,7 @@ export class MeterLink {
     services.relay.pass(feed.meterId, at, reading);
     if (afterGap) services.presence.saveSoon(feed);
     services.powerAlerts.observe(this.rules, at, reading.grid, afterGap);
+    if (this.watch) services.watches.observe(this.watch, at, reading);
   }
 
   private reject(data: Buffer, code: MeterErrorCode, message: string) {

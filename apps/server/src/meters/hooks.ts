@@ -13,6 +13,8 @@ export interface MeterHooks {
   /** `createdAt` has moved to now. */
   historyRestarted?: Hook;
   zoneChanged?: Hook;
+  /** After any `PATCH`. A hook that changes the row's columns changes them in `meter` too. */
+  patched?: Hook;
   /** Before a site takes over the hardware of a meter that was just added, whose row then goes. */
   replacing?(tx: Db, site: MeterRow, added: MeterRow, nowMs: number): Promise<unknown>;
   /** The site has another serial, and maybe another kind. Nothing is known of its clamps. */

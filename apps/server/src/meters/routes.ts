@@ -50,6 +50,7 @@ export function registerMeterRoutes(api: Api, context: ServerContext, limits: Li
         if (row.timezone !== meter.timezone) {
           await runHooks(context, 'zoneChanged', tx, row, clock.now());
         }
+        await runHooks(context, 'patched', tx, row, clock.now());
         return { ...row, role: meter.role };
       });
       announceChange(context, changed);

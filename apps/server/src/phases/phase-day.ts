@@ -4,7 +4,16 @@ import { QUARTERS_PER_DAY } from '../calendar/dates';
 import type { Db } from '../db/database';
 
 /** Volts and amps are in tenths. `seconds` is how long the mean voltage was taken over. */
-const FIELDS = { importWh: 0, exportWh: 1, solarWh: 2, minDv: 3, meanDv: 4, maxDv: 5, maxDa: 6, seconds: 7 };
+const FIELDS = {
+  importWh: 0,
+  exportWh: 1,
+  solarWh: 2,
+  minDv: 3,
+  meanDv: 4,
+  maxDv: 5,
+  maxDa: 6,
+  seconds: 7,
+};
 export type PhaseField = keyof typeof FIELDS;
 
 const COLUMNS = Object.keys(FIELDS).length * PHASES.length;
@@ -29,7 +38,10 @@ export class PhaseDay {
   get(quarter: number, phase: number, field: PhaseField) {
     const { planes } = this;
     const at = positionOf(quarter, phase, field);
-    const value = (planes[at] ?? 0) | ((planes[VALUES + at] ?? 0) << 8) | ((planes[2 * VALUES + at] ?? 0) << 16);
+    const value =
+      (planes[at] ?? 0) |
+      ((planes[VALUES + at] ?? 0) << 8) |
+      ((planes[2 * VALUES + at] ?? 0) << 16);
     return value === 0 ? undefined : value - 1;
   }
 

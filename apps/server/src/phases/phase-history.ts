@@ -20,13 +20,22 @@ export function describeSupply(meter: MeterRow, { from, to }: DayRange) {
 
 const sum = (values: readonly number[]) => values.reduce((total, each) => total + each, 0);
 
-export async function phaseHistoryOf(db: Db, meter: MeterRow, granularity: Granularity, range: DayRange): Promise<PhaseHistory> {
+export async function phaseHistoryOf(
+  db: Db,
+  meter: MeterRow,
+  granularity: Granularity,
+  range: DayRange,
+): Promise<PhaseHistory> {
   const calendar = calendarOf(meter.timezone);
   const { phasesInUse, fuseAmps } = siteOf(meter);
   const indexes = phasesInUse.map((phase) => PHASES.indexOf(phase));
   const newTallies = () => PHASES.map((phase) => new PhaseTally(phase));
   const inUse = ({ phase }: PhaseTally) => phasesInUse.includes(phase);
-  const buckets = listPeriods(calendar, granularity, range).map((period) => ({ period, suspect: false, tallies: newTallies() }));
+  const buckets = listPeriods(calendar, granularity, range).map((period) => ({
+    period,
+    suspect: false,
+    tallies: newTallies(),
+  }));
   const totals = newTallies();
   const loadByHour = PHASES.map(() => Array<number>(24).fill(0));
 
@@ -41,7 +50,9 @@ export async function phaseHistoryOf(db: Db, meter: MeterRow, granularity: Granu
     totals[phase]?.add(seen);
     bucket.suspect ||= seen.isSuspect;
     if (seen.isSuspect) return;
-    const hour = Math.floor(((quarter + calendar.offsets.at(quarter)) % QUARTERS_PER_DAY) / QUARTERS_PER_HOUR);
+    const hour = Math.floor(
+      ((quarter + calendar.offsets.at(quarter)) % QUARTERS_PER_DAY) / QUARTERS_PER_HOUR,
+    );
     const loadWh = (seen.importWh ?? 0) + (seen.solarWh ?? 0) - (seen.exportWh ?? 0);
     hours[hour] = (hours[hour] ?? 0) + Math.max(0, loadWh);
   });

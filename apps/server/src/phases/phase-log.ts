@@ -21,7 +21,12 @@ export const datedEntries = ({ meter, entries }: LogChange, now: number) =>
   entries.filter(({ ts }) => ts >= meter.createdAt && ts <= now + MAX_LEAD_MS);
 
 /** Books the time between two entries onto the quarter-hours that it touches. */
-function book(dayOf: (quarter: number) => PhaseDay, anchor: Anchor | undefined, entry: ReceivedEntry, { meter }: LogChange) {
+function book(
+  dayOf: (quarter: number) => PhaseDay,
+  anchor: Anchor | undefined,
+  entry: ReceivedEntry,
+  { meter }: LogChange,
+) {
   const cutAt = entry.offAt ?? Infinity;
   const to = anchor && cutAt >= anchor.ts ? Math.min(cutAt, entry.ts) : entry.ts;
   const isJoined = anchor !== undefined && to - anchor.ts <= LONGEST_GAP.energy;
@@ -38,16 +43,32 @@ function book(dayOf: (quarter: number) => PhaseDay, anchor: Anchor | undefined, 
         const stepWh = (figures[register] ?? NaN) - (before?.[register] ?? NaN);
         if (!(stepWh >= 0)) continue;
         const upTo = (ms: number) => Math.round((stepWh * (ms - from)) / (to - from));
-        day.set(quarter, phase, register, (day.get(quarter, phase, register) ?? 0) + upTo(end) - upTo(start));
+        day.set(
+          quarter,
+          phase,
+          register,
+          (day.get(quarter, phase, register) ?? 0) + upTo(end) - upTo(start),
+        );
       }
       if (hasExtremes) mergeExtremes(day, quarter, phase, figures, (end - start) / SECOND_MS);
-      else if (end === to) mergeExtremes(day, quarter, phase, figures, (to - quarter * QUARTER_HOUR_MS) / SECOND_MS);
+      else if (end === to)
+        mergeExtremes(day, quarter, phase, figures, (to - quarter * QUARTER_HOUR_MS) / SECOND_MS);
     }
   });
 }
 
-function mergeExtremes(day: PhaseDay, quarter: number, phase: number, figures: PhaseEntry, seconds: number) {
-  const merge = (field: PhaseField, value: number | undefined, pick: (one: number, other: number) => number) => {
+function mergeExtremes(
+  day: PhaseDay,
+  quarter: number,
+  phase: number,
+  figures: PhaseEntry,
+  seconds: number,
+) {
+  const merge = (
+    field: PhaseField,
+    value: number | undefined,
+    pick: (one: number, other: number) => number,
+  ) => {
     if (value === undefined) return;
     day.set(quarter, phase, field, pick(value * 10, day.get(quarter, phase, field) ?? value * 10));
   };
@@ -55,7 +76,11 @@ function mergeExtremes(day: PhaseDay, quarter: number, phase: number, figures: P
   merge('minDv', figures.minV, Math.min);
   merge('maxDv', figures.maxV, Math.max);
   merge('maxDa', figures.maxA, Math.max);
-  merge('meanDv', figures.meanV, (added, known) => (added * seconds + known * earlier) / (seconds + earlier));
+  merge(
+    'meanDv',
+    figures.meanV,
+    (added, known) => (added * seconds + known * earlier) / (seconds + earlier),
+  );
   if (figures.meanV !== undefined) day.set(quarter, phase, 'seconds', earlier + seconds);
 }
 
@@ -69,7 +94,11 @@ async function storePhases(tx: Db, allChanges: readonly LogChange[], now: number
       join.onRef('days.meterId', '=', 'anchors.meterId').onRef('days.day', '>=', 'anchors.openDay'),
     )
     .select(['anchors.meterId', 'entry', 'day', 'quarters'])
-    .where('anchors.meterId', 'in', changes.map(({ meter }) => meter.id))
+    .where(
+      'anchors.meterId',
+      'in',
+      changes.map(({ meter }) => meter.id),
+    )
     .execute();
 
   const anchors: PhaseTables['phaseAnchors'][] = [];
@@ -80,7 +109,8 @@ async function storePhases(tx: Db, allChanges: readonly LogChange[], now: number
     const days = new Map<number, PhaseDay>();
     const dayOf = (quarter: number) => {
       const day = utcDayOf(quarter);
-      const open = days.get(day) ?? new PhaseDay(stored.find((row) => row.day === day)?.quarters ?? undefined);
+      const open =
+        days.get(day) ?? new PhaseDay(stored.find((row) => row.day === day)?.quarters ?? undefined);
       days.set(day, open);
       return open;
     };
@@ -91,7 +121,11 @@ async function storePhases(tx: Db, allChanges: readonly LogChange[], now: number
       anchor = { ts: entry.ts, epoch: entry.epoch, phases: entry.phases };
     }
     if (!anchor) continue;
-    anchors.push({ meterId, entry: JSON.stringify(anchor), openDay: utcDayOf(quarterAt(anchor.ts - 1)) });
+    anchors.push({
+      meterId,
+      entry: JSON.stringify(anchor),
+      openDay: utcDayOf(quarterAt(anchor.ts - 1)),
+    });
     for (const [day, { bytes }] of days) dayRows.push({ meterId, day, quarters: bytes });
   }
 
@@ -100,7 +134,10 @@ async function storePhases(tx: Db, allChanges: readonly LogChange[], now: number
       .insertInto('phaseAnchors')
       .values(batch)
       .onConflict((conflict) =>
-        conflict.column('meterId').doUpdateSet((row) => ({ entry: row.ref('excluded.entry'), openDay: row.ref('excluded.openDay') })),
+        conflict.column('meterId').doUpdateSet((row) => ({
+          entry: row.ref('excluded.entry'),
+          openDay: row.ref('excluded.openDay'),
+        })),
       )
       .execute();
   }
@@ -109,7 +146,9 @@ async function storePhases(tx: Db, allChanges: readonly LogChange[], now: number
       .insertInto('phaseDays')
       .values(batch)
       .onConflict((conflict) =>
-        conflict.columns(['meterId', 'day']).doUpdateSet((row) => ({ quarters: row.ref('excluded.quarters') })),
+        conflict
+          .columns(['meterId', 'day'])
+          .doUpdateSet((row) => ({ quarters: row.ref('excluded.quarters') })),
       )
       .execute();
   }

@@ -28,7 +28,14 @@ const DAYS_PER_TURN = 31;
 const isBelievable = (phaseWh: number, totalWh: number) => phaseWh <= 20 * totalWh + 5000;
 
 /** Visits a span in order of time. What was erased is left out, and so is energy that the ledger doubts. */
-export async function visitPhases(db: Db, meterId: string, history: StoredHistory, span: Span, phases: readonly number[], visit: (seen: PhaseQuarter) => void) {
+export async function visitPhases(
+  db: Db,
+  meterId: string,
+  history: StoredHistory,
+  span: Span,
+  phases: readonly number[],
+  visit: (seen: PhaseQuarter) => void,
+) {
   const measured = history.withoutImports();
   const last = Math.min(span.end, measured.end);
   for (let start = Math.max(span.start, measured.start), end; start < last; start = end) {
@@ -41,7 +48,8 @@ export async function visitPhases(db: Db, meterId: string, history: StoredHistor
       const flags = series.flags(quarter);
       if (!day || !(flags & HAS_DATA)) continue;
       const totalWh = series.importWh(quarter) + series.exportWh(quarter) + series.solarWh(quarter);
-      const believed = (wh: number | undefined) => (isBelievable(wh ?? 0, totalWh) ? wh : undefined);
+      const believed = (wh: number | undefined) =>
+        isBelievable(wh ?? 0, totalWh) ? wh : undefined;
       for (const phase of phases) {
         visit({
           quarter,
@@ -80,11 +88,14 @@ class Extreme {
   }
 
   get at() {
-    return this.quarter === undefined ? null : new Date(this.quarter * QUARTER_HOUR_MS).toISOString();
+    return this.quarter === undefined
+      ? null
+      : new Date(this.quarter * QUARTER_HOUR_MS).toISOString();
   }
 }
 
-const plus = (sum: number | null, wh: number | undefined) => (wh === undefined ? sum : (sum ?? 0) + wh);
+const plus = (sum: number | null, wh: number | undefined) =>
+  wh === undefined ? sum : (sum ?? 0) + wh;
 
 export class PhaseTally {
   readonly minV = new Extreme(-1);

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { mailLink } from '../accounts/mail-links';
 import { findUserByEmail } from '../accounts/users';
 import { isPostgres, type Db } from '../db/database';
+import { furnishHealth } from '../health/testing/furnish';
 import { createLogWriter } from '../history/log-writer';
 import { furnishHistory } from '../history/testing/furnish';
 import { recordHandover } from '../sharing/handovers';
@@ -58,6 +59,8 @@ export async function furnishAccount(server: TestServer, email?: string) {
   await user.put(`/meters/${meter.id}/paper-bills`, PAPER_BILL);
   await user.upload('/price-series/market?currency=EUR', PRICE_FILE, 'text/csv', 'PUT');
 
+  const findingId = await furnishHealth(server, user, meter.id);
+
   const newRule = { meterId: meter.id, kind: 'import_above', thresholdW: 5000, enabled: true };
   const rule = (await user.post('/alert-rules', newRule)).body;
   const eventId = randomUUID();
@@ -103,6 +106,7 @@ export async function furnishAccount(server: TestServer, email?: string) {
     reserved,
     rule,
     eventId,
+    findingId,
     deviceToken,
     key,
     code,

@@ -38,6 +38,9 @@ const LONG_AGO = { from: '2001-01-01', to: '2001-01-02' };
 const body = (value: unknown) => () => ({ body: value });
 const theRule = ({ rule }: Scene) => ({ params: { id: rule.id } });
 const theImport = ({ waitingFile }: Scene) => ({ params: { importId: waitingFile.id } });
+const ofFinding =
+  (change: object): Prepare =>
+  ({ findingId }) => ({ params: { findingId }, body: change });
 const theHandover = async ({ user }: Scene) => (await user.get('/handovers')).body[0].id;
 
 /** A code for a meter of somebody else's altogether. */
@@ -166,6 +169,19 @@ export const ROUTE_ACCESS: Record<string, [Audience, Prepare?]> = {
 
   'GET /meters/{id}/now': [MEMBERS],
   'GET /meters/{id}/recent': [MEMBERS],
+  'GET /alert-settings': ['account'],
+  'PUT /alert-settings': ['account', body({ allMeters: true })],
+  'PUT /meters/{id}/silence': [MEMBERS],
+  'DELETE /meters/{id}/silence': [MEMBERS],
+  'GET /meters/{id}/findings': [MEMBERS],
+  'PATCH /meters/{id}/findings/{findingId}': [FITTERS, ofFinding({ dismissed: true })],
+  'PATCH /meters/{id}/findings/{findingId}, mistaken': [OWNER, ofFinding({ mistaken: true })],
+  'GET /meters/{id}/health': [MEMBERS],
+  'POST /meters/{id}/health/answers': [FITTERS, body({ question: 'battery', answer: false })],
+  'GET /meters/{id}/solar': [MEMBERS],
+  'GET /meters/{id}/phases': [MEMBERS, () => ({ query: 'granularity=day' })],
+  'GET /meters/{id}/supply': [MEMBERS],
+  'GET /meters/{id}/supply/page': [MEMBERS],
   'GET /meters/{id}/buckets': [MEMBERS, () => ({ query: 'granularity=day' })],
   'GET /meters/{id}/summary': [MEMBERS],
   'GET /meters/{id}/export': [MEMBERS, () => ({ query: 'granularity=day' })],

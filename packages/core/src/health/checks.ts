@@ -17,7 +17,8 @@ import type { SiteHealth } from './site-health';
 
 const FAILED_BY: Record<Check, (finding: FindingRecord) => boolean> = {
   voltage: ofKinds('no_voltage', 'voltage_low', 'voltage_high'),
-  grid_clamps: ({ kind, clamp }) => (kind === 'clamp_reversed' || kind === 'clamp_unplugged') && clamp === 'grid',
+  grid_clamps: ({ kind, clamp }) =>
+    (kind === 'clamp_reversed' || kind === 'clamp_unplugged') && clamp === 'grid',
   clamp_phases: ({ kind, clamp }) => kind === 'clamp_wrong_phase' && clamp === 'grid',
   clamp_position: ofKinds('clamps_on_load_side'),
   solar_clamps: ({ clamp }) => clamp === 'solar',
@@ -47,7 +48,9 @@ export const worstFirst = <Item extends { kind: FindingKind }>(findings: readonl
 function resultOf(check: Check, health: SiteHealth): CheckResult {
   const { site, book } = health;
   const blank = { check, reason: null, phases: [], passedAt: null };
-  const failures = book.open.filter((finding) => finding.status === 'open' && FAILED_BY[check](finding));
+  const failures = book.open.filter(
+    (finding) => finding.status === 'open' && FAILED_BY[check](finding),
+  );
   if (failures.length > 0) {
     const phases = PHASES.filter((phase) => failures.some((each) => each.phases.includes(phase)));
     return { ...blank, status: 'failed', phases };
@@ -57,7 +60,8 @@ function resultOf(check: Check, health: SiteHealth): CheckResult {
   const isOfPhases = topic === 'level' || topic === 'grid' || topic === 'solar';
   const passedAtOn = (phase?: Phase) => {
     const subject = health.find(topic, phase);
-    const holds = check === 'clamp_phases' ? subject?.verdict === 'passed' : isPass(subject?.verdict);
+    const holds =
+      check === 'clamp_phases' ? subject?.verdict === 'passed' : isPass(subject?.verdict);
     return holds ? subject?.at : undefined;
   };
   let phases: (Phase | undefined)[] = isOfPhases ? site.phasesInUse : [undefined];
@@ -68,7 +72,12 @@ function resultOf(check: Check, health: SiteHealth): CheckResult {
   const waiting = phases.filter((phase) => !passedAtOn(phase));
   const reason = doubtOf(check, health) ?? (waiting.length > 0 && reasonOf(check, waiting, health));
   if (reason) {
-    return { ...blank, status: 'not_yet_possible', reason, phases: waiting.flatMap((each) => each ?? []) };
+    return {
+      ...blank,
+      status: 'not_yet_possible',
+      reason,
+      phases: waiting.flatMap((each) => each ?? []),
+    };
   }
   const passedAt = Math.min(...phases.map((phase) => passedAtOn(phase) ?? 0));
   return { ...blank, status: 'passed', passedAt: new Date(passedAt).toISOString() };
@@ -88,7 +97,9 @@ function doubtOf(check: Check, { book, site }: SiteHealth): WaitingReason | unde
 function reasonOf(check: Check, waiting: (Phase | undefined)[], health: SiteHealth): WaitingReason {
   const { site, state, book } = health;
   const subjects = waiting.map((phase) => health.find(TOPIC_OF[check], phase));
-  const hasReadings = state.subjects.some(({ topic, at }) => at > 0 && ['surplus', 'grid', 'solar'].includes(topic));
+  const hasReadings = state.subjects.some(
+    ({ topic, at }) => at > 0 && ['surplus', 'grid', 'solar'].includes(topic),
+  );
   switch (check) {
     case 'voltage':
       return subjects.some(Boolean) || !hasReadings ? 'needs_readings' : 'not_reported';
@@ -96,18 +107,26 @@ function reasonOf(check: Check, waiting: (Phase | undefined)[], health: SiteHeal
     case 'clamp_phases': {
       const isBlocked = book.open.some(
         ({ kind, clamp, status, phases }) =>
-          status === 'open' && (clamp === 'grid' || kind === 'no_voltage') && phases.some((phase) => waiting.includes(phase)),
+          status === 'open' &&
+          (clamp === 'grid' || kind === 'no_voltage') &&
+          phases.some((phase) => waiting.includes(phase)),
       );
       if (isBlocked) return 'needs_cure';
       if (subjects.some((subject) => subject?.isExcused)) return 'needs_guided_test';
       if (hasSolar(site.kind) && !site.unmeteredSolar) {
         const facesRight = subjects.every((subject) => subject?.verdict === 'faces_right');
         if (!hasReadings) return 'needs_readings';
-        return facesRight ? 'needs_clouds' : subjects.some((each) => each?.verdict === 'unclear') ? 'needs_load' : 'needs_clouds_or_dark';
+        return facesRight
+          ? 'needs_clouds'
+          : subjects.some((each) => each?.verdict === 'unclear')
+            ? 'needs_load'
+            : 'needs_clouds_or_dark';
       }
       if (subjects.every((subject) => subject?.verdict === 'faces_right')) return 'not_reported';
       if (site.unmeteredSolar || site.battery) return 'needs_guided_test';
-      return hasReadings && !subjects.some((subject) => subject?.isUnsent) ? 'needs_load' : 'needs_readings';
+      return hasReadings && !subjects.some((subject) => subject?.isUnsent)
+        ? 'needs_load'
+        : 'needs_readings';
     }
     case 'clamp_position':
       return 'needs_clouds';
@@ -132,7 +151,10 @@ export function checksFor(health: SiteHealth) {
     .filter(({ check, status }) => status === 'failed' || !isMoot(check));
 }
 
-export function questionOf({ kind, figures, to }: FindingRecord, site: JudgedSite): Question | null {
+export function questionOf(
+  { kind, figures, to }: FindingRecord,
+  site: JudgedSite,
+): Question | null {
   if (to !== null) return null;
   if (figures.asksPanels) return 'panels_producing';
   const isAboutExport = kind === 'export_exceeds_solar' || kind === 'unexplained_export';
@@ -169,7 +191,8 @@ export function summaryOf(health: SiteHealth): HealthSummary {
   const checks = checksFor(health);
   const passedChecks = checks.filter(({ status }) => status === 'passed').length;
   const [worst] = worstFirst(health.book.open);
-  const checked = passedChecks === checks.length ? 'healthy' : passedChecks > 0 ? 'partly_checked' : 'unchecked';
+  const checked =
+    passedChecks === checks.length ? 'healthy' : passedChecks > 0 ? 'partly_checked' : 'unchecked';
   return {
     state: worst ? 'fault' : questionsFor(health).length > 0 ? 'question' : checked,
     passedChecks,

@@ -39,7 +39,13 @@ export interface CloudListener {
 export class CloudRule {
   private readonly values = NO_VALUES.slice();
 
-  take(at: number, reading: ChannelValues, site: JudgedSite, phases: readonly number[], listener: CloudListener) {
+  take(
+    at: number,
+    reading: ChannelValues,
+    site: JudgedSite,
+    phases: readonly number[],
+    listener: CloudListener,
+  ) {
     const { values } = this;
     let largestW = 0;
     let isSound = true;
@@ -57,16 +63,24 @@ export class CloudRule {
     }
   }
 
-  private judgeStep(reading: ChannelValues, site: JudgedSite, phases: readonly number[], listener: CloudListener) {
+  private judgeStep(
+    reading: ChannelValues,
+    site: JudgedSite,
+    phases: readonly number[],
+    listener: CloudListener,
+  ) {
     const sumOf = (watts: (phase: number) => number | undefined) =>
       phases.reduce((sum, phase) => sum + (watts(phase) ?? 0), 0);
     const solarStepW = sumOf((phase) => this.solarStep(reading, phase));
     const beforeW = sumOf((phase) => this.values[GRID + phase]);
     const afterW = sumOf((phase) => reading.grid[phase]);
     const direction = Math.sign(solarStepW);
-    const stepping = phases.filter((phase) => Math.abs(this.solarStep(reading, phase)) > STEP_W / 2);
+    const stepping = phases.filter(
+      (phase) => Math.abs(this.solarStep(reading, phase)) > STEP_W / 2,
+    );
     const ratioOf = (phase: number) =>
-      ((reading.grid[phase] ?? 0) - (this.values[GRID + phase] ?? 0)) / this.solarStep(reading, phase);
+      ((reading.grid[phase] ?? 0) - (this.values[GRID + phase] ?? 0)) /
+      this.solarStep(reading, phase);
 
     // A battery, a diverter or an export limit holds the sum, while single phases do anything.
     const isFlat = Math.abs(afterW - beforeW) < Math.abs(solarStepW) / 4;
@@ -80,7 +94,13 @@ export class CloudRule {
     let answers = false;
     for (const phase of stepping) {
       const isAgainst = Math.abs(ratioOf(phase) + 1) <= 0.25;
-      const vote = isRegulated ? 0 : isAgainst ? AGAINST : isWith(phase) && mayBeReversed ? WITH : 0;
+      const vote = isRegulated
+        ? 0
+        : isAgainst
+          ? AGAINST
+          : isWith(phase) && mayBeReversed
+            ? WITH
+            : 0;
       answers ||= vote !== 0;
       if (this.tally(phase, vote, direction)) {
         listener.concluded('grid', phase, vote === AGAINST ? 'passed' : 'clamp_reversed');

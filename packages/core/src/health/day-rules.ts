@@ -72,7 +72,11 @@ function judgeBalance(health: SiteHealth, days: readonly WholeDay[], today: Whol
   return { topic: 'balance', verdict: 'passed', since: last[0]?.startMs ?? today.startMs };
 }
 
-function judgeProduction(days: readonly WholeDay[], today: WholeDay, latitude: number | null): Said {
+function judgeProduction(
+  days: readonly WholeDay[],
+  today: WholeDay,
+  latitude: number | null,
+): Said {
   if (generated(today)) return { topic: 'producing', verdict: 'passed', since: today.startMs };
   const isStopped = (day: WholeDay) =>
     !generated(day) &&

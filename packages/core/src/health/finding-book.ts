@@ -10,7 +10,10 @@ export interface Ending {
   isCorrected: boolean;
 }
 
-export interface FindingRecord extends Pick<Finding, 'id' | 'kind' | 'clamp' | 'status' | 'dismissed'> {
+export interface FindingRecord extends Pick<
+  Finding,
+  'id' | 'kind' | 'clamp' | 'status' | 'dismissed'
+> {
   from: number;
   to: number | null;
   detectedAt: number;
@@ -29,7 +32,11 @@ const belongsTo = (finding: FindingRecord, subject: Subject) =>
   finding.kind === subject.verdict && finding.clamp === clampOf(subject);
 
 const phasesIn = (subjects: readonly Subject[], more: readonly Phase[] = []) =>
-  PHASES.filter((phase) => more.includes(phase) || subjects.some((each) => (each.phase ?? each.figures?.phase) === phase));
+  PHASES.filter(
+    (phase) =>
+      more.includes(phase) ||
+      subjects.some((each) => (each.phase ?? each.figures?.phase) === phase),
+  );
 
 export const isVoltageKind = (kind: FindingKind) =>
   kind === 'no_voltage' || kind === 'voltage_low' || kind === 'voltage_high';
@@ -63,8 +70,11 @@ export class FindingBook {
       // The log tells of a quarter-hour after the readings have, and of the same excursion.
       const earlier = this.records.find(
         (each) =>
-          isVoltageKind(verdict) && each.kind === verdict && each.status === 'ended' &&
-          since <= (each.to ?? 0) && subject.at >= each.from,
+          isVoltageKind(verdict) &&
+          each.kind === verdict &&
+          each.status === 'ended' &&
+          since <= (each.to ?? 0) &&
+          subject.at >= each.from,
       );
       if (earlier) earlier.to = null;
       else this.add(verdict, since, now).clamp = clampOf(subject);

@@ -11,7 +11,13 @@ import { nominalVoltsOf, voltsClassOf, type VoltsClass } from './nominal-volts';
 import { isPass, type Figures, type Observation, type Topic, type Verdict } from './observations';
 import { judgeMeanVolts, judgeReadingVolts, SHORTEST_MEAN_MS } from './voltage-rules';
 
-const SLOW_VERDICTS: readonly Verdict[] = ['voltage_low', 'voltage_high', 'clamp_wrong_phase', 'clamp_unplugged', 'unclear'];
+const SLOW_VERDICTS: readonly Verdict[] = [
+  'voltage_low',
+  'voltage_high',
+  'clamp_wrong_phase',
+  'clamp_unplugged',
+  'unclear',
+];
 
 /** A verdict counts once every reading of this span has given it. */
 const holdMsOf = (verdict: Verdict) =>
@@ -66,7 +72,10 @@ export class ReadingWatch implements CloudListener {
       times.fill(0, VOLTS_SUM, MEAN_SINCE)[MEAN_SINCE] = at;
     }
     times[LAST_AT] = at;
-    if (at >= (times[REPEAT_AT] ?? 0)) this.repeatAll();
+    if (at >= (times[REPEAT_AT] ?? 0)) {
+      this.verdicts.fill(undefined, RUN_COUNT);
+      times[REPEAT_AT] = at + HOUR_MS;
+    }
 
     instant.take(reading, site, phases);
     let looksLikeBattery = false;
@@ -93,9 +102,8 @@ export class ReadingWatch implements CloudListener {
   }
 
   /** Says every verdict that still holds again, as after news that could not be stored. */
-  repeatAll() {
-    this.verdicts.fill(undefined, RUN_COUNT);
-    this.times[REPEAT_AT] = this.lastAt + HOUR_MS;
+  repeatSoon() {
+    this.times[REPEAT_AT] = this.lastAt + LIVE_WINDOW_MS;
   }
 
   concluded(topic: 'grid' | 'position' | 'battery', phase: number, verdict: Verdict) {

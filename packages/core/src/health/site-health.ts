@@ -13,6 +13,8 @@ export interface HealthState {
   subjects: Subject[];
   /** What the site was last said to have that explains an export. */
   explanations: string;
+  /** When the meter was last replaced. */
+  wiredAt?: number;
   /** The last local day that was judged. */
   judgedDay?: number;
   loss?: SolarLoss;
@@ -63,23 +65,42 @@ export class SiteHealth {
     for (const subject of [...state.subjects]) {
       const { topic, phase, verdict } = subject;
       if (wiringOf(subject, site) !== (subject.wiring ?? '')) this.rewire(subject, now);
-      const isExplained = isNewlyExplained && isFault(verdict) && EXPLAINABLE_TOPICS.includes(topic);
+      const isExplained =
+        isNewlyExplained && isFault(verdict) && EXPLAINABLE_TOPICS.includes(topic);
       if (isExplained || (phase && !site.phasesInUse.includes(phase))) this.clear(subject, now);
       const isNoSolar = site.unmeteredSolar === false && !hasSolar(site.kind);
       if (isNoSolar && subject.verdict === 'unexplained_export') {
-        this.take({ topic: 'grid', phase, verdict: 'clamp_reversed', since: subject.since, at: now });
+        this.take({
+          topic: 'grid',
+          phase,
+          verdict: 'clamp_reversed',
+          since: subject.since,
+          at: now,
+        });
         this.clear(subject, now);
       }
     }
     this.settle(now);
   }
 
-  /** New settings, or a new meter: a pass no longer holds, and a fault waits for proof. */
-  rewire(subject: Subject, now: number) {
+  /** Nothing is known of the clamps any more. The roof and its past are the same. */
+  startAfresh(now: number) {
+    const { state, site } = this;
+    const keeps = ({ topic }: Subject) =>
+      hasSolar(site.kind) && (topic === 'yield' || topic === 'producing');
+    for (const subject of state.subjects.filter((each) => !keeps(each))) this.clear(subject, now);
+    state.subjects = state.subjects.filter(keeps);
+    state.wiredAt = now;
+    this.followSite(now);
+  }
+
+  /** New settings: a pass no longer holds, and a fault waits for proof. */
+  private rewire(subject: Subject, now: number) {
     subject.wiring = wiringOf(subject, this.site);
     subject.soundAt = now;
     subject.isUnsent = true;
-    const awaitsProof = isFault(subject.verdict) && !subject.isExcused && subject.topic !== 'surplus';
+    const awaitsProof =
+      isFault(subject.verdict) && !subject.isExcused && subject.topic !== 'surplus';
     if (awaitsProof) subject.curedAt = now;
     else this.clear(subject, now);
   }
@@ -117,7 +138,13 @@ export class SiteHealth {
       const verdict = VERDICT_BY_OUTCOME[outcome];
       if (!verdict) return [];
       const isUnmeasured = clamp === 'solar' && outcome === 'unplugged';
-      return { topic: clamp, phase, verdict: isUnmeasured ? 'solar_unmeasured' : verdict, since: now, at: now };
+      return {
+        topic: clamp,
+        phase,
+        verdict: isUnmeasured ? 'solar_unmeasured' : verdict,
+        since: now,
+        at: now,
+      };
     });
     this.observe(observations, now);
   }
@@ -166,14 +193,18 @@ export class SiteHealth {
     }
   }
 
-  private isOverruled(subject: Subject, { topic, phase, verdict, since, at, figures }: Observation) {
+  private isOverruled(
+    subject: Subject,
+    { topic, phase, verdict, since, at, figures }: Observation,
+  ) {
     if (at < this.startedAt) return true;
     // The readings have already shown how this quarter-hour's fault ended.
     if (topic === 'mean') return !subject.verdict && since < subject.at && subject.at <= at;
     if (figures?.asksPanels) return this.find('solar', phase)?.verdict === 'solar_unmeasured';
     if (verdict === 'unclear') return topic === 'grid' && isFault(subject.verdict);
     // Only a power factor, or the clouds, can show that a clamp is on its own phase.
-    if (verdict === 'faces_right') return subject.verdict === 'clamp_wrong_phase' || subject.verdict === 'passed';
+    if (verdict === 'faces_right')
+      return subject.verdict === 'clamp_wrong_phase' || subject.verdict === 'passed';
     // Unmetered solar shows only by day, and must not end each evening.
     const isSurplusOver = topic === 'surplus' && isPass(verdict) && isFault(subject.verdict);
     return isSurplusOver && at - subject.at < DAY_MS;
@@ -206,14 +237,16 @@ export class SiteHealth {
     const isMiswired = ({ topic, verdict }: Subject) =>
       CLAMP_TOPICS.includes(topic) && isFault(verdict) && makesEnergySuspect(verdict);
     // A wiring fault is the explanation that the export lacked.
-    const causes = faults.some(isMiswired) ? faults.filter(({ topic }) => topic !== 'surplus') : faults;
+    const causes = faults.some(isMiswired)
+      ? faults.filter(({ topic }) => topic !== 'surplus')
+      : faults;
     this.book.follow(causes, now);
   }
 
   private subject(topic: Topic, phase?: Phase) {
     let subject = this.find(topic, phase);
     if (!subject) {
-      subject = { topic, phase, since: 0, at: 0, soundAt: this.startedAt };
+      subject = { topic, phase, since: 0, at: 0, soundAt: this.state.wiredAt ?? this.startedAt };
       if (topic === 'surplus') subject.wiring = wiringOf(subject, this.site);
       this.state.subjects.push(subject);
     }

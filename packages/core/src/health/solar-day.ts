@@ -25,7 +25,11 @@ export const hasSunToJudgeBy = (day: number, latitude: number) =>
   new ClearSky(day, latitude).at(0) >= WEAKEST_NOON;
 
 /** `watts` has the mean solar power of each of the day's quarter-hours. */
-export function describeSolarDay(day: number, watts: readonly number[], latitude: number): SolarDay {
+export function describeSolarDay(
+  day: number,
+  watts: readonly number[],
+  latitude: number,
+): SolarDay {
   const sky = new ClearSky(day, latitude);
   const ranked = Float64Array.from(watts).sort().reverse();
   const peakW = ranked[0] ?? 0;

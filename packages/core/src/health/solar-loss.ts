@@ -1,10 +1,10 @@
 import type { SolarDay } from './solar-day';
 
 /** The best day of a spell must be under this share of the site's norm. */
-const LOW = 0.75;
+export const LOW = 0.75;
 /** Weather alone keeps the best day that low for less than three weeks. */
 const LONGEST_DULL_SPELL = 21;
-const NORM_DAYS = 30;
+export const NORM_DAYS = 30;
 const FEWEST_NORM_DAYS = 14;
 const YEAR = 365;
 /** How far around the same dates last year is compared. */
@@ -15,7 +15,10 @@ const ENOUGH = { clearDays: 2, againstLastYear: 14, againstPhases: 3 };
 export const DAYS_FOR_A_VERDICT = LONGEST_DULL_SPELL + FEWEST_NORM_DAYS;
 const LONGEST_SPELL = LONGEST_DULL_SPELL + 7;
 /** How far back the rules look: as a rule, and when `needsLastYear` or a loss is open. */
-export const LOOK_BACK = { usual: LONGEST_SPELL + NORM_DAYS, long: YEAR + LONGEST_SPELL + SEASON_DAYS };
+export const LOOK_BACK = {
+  usual: LONGEST_SPELL + NORM_DAYS,
+  long: YEAR + LONGEST_SPELL + SEASON_DAYS,
+};
 
 type Score = 'peak' | 'shoulder';
 
@@ -29,8 +32,11 @@ export interface SolarLoss {
   lostShare: number;
 }
 
-export const between = <Day extends { day: number }>(days: readonly Day[], from: number, to: number) =>
-  days.filter(({ day }) => day >= from && day < to);
+export const between = <Day extends { day: number }>(
+  days: readonly Day[],
+  from: number,
+  to: number,
+) => days.filter(({ day }) => day >= from && day < to);
 
 export function percentile(values: readonly number[], share: number) {
   const sorted = [...values].sort((one, other) => one - other);
@@ -69,7 +75,11 @@ export function findLoss(days: readonly SolarDay[], today: number): SolarLoss | 
       if (best >= LOW * bestOf(before, by)) continue;
       const norm = normOf(before, by);
       if (best >= LOW * norm) continue;
-      if (isLong || isSeenClearly(spell, before) || isWorseThanLastYear(days, today, length, best)) {
+      if (
+        isLong ||
+        isSeenClearly(spell, before) ||
+        isWorseThanLastYear(days, today, length, best)
+      ) {
         return { firstDay, by, norm, lostShare: 1 - best / norm };
       }
     }
@@ -84,12 +94,20 @@ function isSeenClearly(spell: readonly SolarDay[], before: readonly SolarDay[]) 
   const floor = 0.4 * normOf(before, 'peak');
   const clearDays = spell.filter(({ isClear, peak }) => isClear && peak > floor);
   // Bright cloud edges lift a peak above a clear day's, so like is compared with like.
-  const clearBefore = scoresOf(before.filter(({ isClear, peak }) => isClear && peak > best), 'peak');
+  const clearBefore = scoresOf(
+    before.filter(({ isClear, peak }) => isClear && peak > best),
+    'peak',
+  );
   const isBelowClearDays = clearBefore.length === 0 || best < LOW * percentile(clearBefore, 0.5);
   return clearDays.length >= ENOUGH.clearDays && isBelowClearDays;
 }
 
-function isWorseThanLastYear(days: readonly SolarDay[], today: number, length: number, best: number) {
+function isWorseThanLastYear(
+  days: readonly SolarDay[],
+  today: number,
+  length: number,
+  best: number,
+) {
   if (length < ENOUGH.againstLastYear) return false;
   const season = between(days, today - YEAR - length - SEASON_DAYS, today - YEAR + SEASON_DAYS);
   if (season.length < length + 1.5 * SEASON_DAYS) return false;

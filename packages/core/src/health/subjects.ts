@@ -27,7 +27,8 @@ export interface Subject {
 export function wiringOf({ topic, phase }: Pick<Subject, 'topic' | 'phase'>, site: JudgedSite) {
   const ofClamp = (clamp: 'grid' | 'solar', phase: Phase) => {
     const channel = channelOf(site.phaseOf, clamp, phase);
-    const isMoved = channel !== channelOf(defaultPhaseOf(6), clamp, phase) || site.phaseOf[channel] !== phase;
+    const isMoved =
+      channel !== channelOf(defaultPhaseOf(6), clamp, phase) || site.phaseOf[channel] !== phase;
     return `${isMoved ? `${clamp}${channel}${site.phaseOf[channel] ?? ''}` : ''}${site.invert[channel] ? `-${clamp}` : ''}`;
   };
   const position = site.gridClamps === 'load' ? 'load' : '';

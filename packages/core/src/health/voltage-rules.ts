@@ -1,5 +1,5 @@
 import { MINUTE_MS, QUARTER_HOUR_MS } from '../clock';
-import type { LogEntry } from '../link/meter-link';
+import type { ReceivedEntry } from '../link/meter-link';
 import { PHASES } from '../meter';
 import type { JudgedSite } from './judged-site';
 import { DEAD_BELOW_VOLTS, MEAN_VOLTS_TOLERANCE, READING_VOLTS_TOLERANCE } from './limits';
@@ -24,7 +24,11 @@ export const judgeMeanVolts = (volts: number, nominalVolts: number) =>
   judgeVolts(volts, nominalVolts, MEAN_VOLTS_TOLERANCE);
 
 /** What an entry's mean voltages say. `previousTs` is that of the entry before, if it is known. */
-export function judgeEntryVolts(entry: LogEntry, previousTs: number | undefined, site: JudgedSite) {
+export function judgeEntryVolts(
+  entry: ReceivedEntry,
+  previousTs: number | undefined,
+  site: JudgedSite,
+) {
   const observations: Observation[] = [];
   const quarterStart = entry.ts - (entry.ts % QUARTER_HOUR_MS || QUARTER_HOUR_MS);
   const since = Math.max(previousTs ?? quarterStart, quarterStart);

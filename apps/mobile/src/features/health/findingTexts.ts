@@ -49,6 +49,12 @@ export const findingTexts = {
     advice:
       'Tell the meter where they sit, or have them moved to the wires that come from the utility’s meter.',
   },
+  clamp_unplugged: {
+    title: 'Clamp reads nothing',
+    what: 'A grid clamp measures no current although power flows on its phase.',
+    effect: 'That phase is missing from import and export.',
+    advice: 'Have the installer check that the clamp is plugged in, and closed around its wire.',
+  },
   solar_unmeasured: {
     title: 'Solar is not measured',
     what: 'The panels are working, but their clamps read nothing.',

@@ -41,6 +41,7 @@ export const healthTexts = {
       needs_clouds: 'Checked when clouds pass on a sunny day.',
       needs_sunshine: 'Checked in the next sunshine.',
       needs_whole_day: 'Checked after a whole day.',
+      needs_latitude: 'Needs the site’s latitude, or its own time zone. Both are in Settings.',
       needs_history: 'Needs about five weeks of history.',
       needs_answer: 'Waits for your answer.',
       needs_guided_test: 'At this site, only the clamp test can tell.',

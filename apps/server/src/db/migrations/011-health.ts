@@ -11,6 +11,36 @@ export async function up({ schema }: Kysely<unknown>) {
     .execute();
 
   await schema.alterTable('alertEvents').addColumn('findingKind', 'text').execute();
+  await schema.alterTable('alertRules').addColumn('findingKind', 'text').execute();
+  await schema
+    .alterTable('alertRules')
+    .addColumn('isImplied', 'integer', (column) => column.notNull().defaultTo(0))
+    .execute();
+  await schema
+    .createTable('allMeterAlerts')
+    .addColumn('userId', 'text', (column) => childOf('users.id')(column).primaryKey())
+    .execute();
+  await schema
+    .createTable('silencedMeters')
+    .addColumn('userId', 'text', childOf('users.id'))
+    .addColumn('meterId', 'text', childOf('meters.id'))
+    .addPrimaryKeyConstraint('silencedMetersKey', ['userId', 'meterId'])
+    .execute();
+  await schema.createIndex('silencesByMeter').on('silencedMeters').column('meterId').execute();
+
+  await schema
+    .createTable('phaseAnchors')
+    .addColumn('meterId', 'text', (column) => childOf('meters.id')(column).primaryKey())
+    .addColumn('entry', 'text', required)
+    .addColumn('openDay', 'integer', required)
+    .execute();
+  await schema
+    .createTable('phaseDays')
+    .addColumn('meterId', 'text', childOf('meters.id'))
+    .addColumn('day', 'integer', required)
+    .addColumn('quarters', 'bytea', required)
+    .addPrimaryKeyConstraint('phaseDaysKey', ['meterId', 'day'])
+    .execute();
 
   await schema
     .createTable('healthStates')

@@ -9,6 +9,7 @@ export const FINDING_ICONS: Record<FindingKind, IconName> = {
   clamp_wrong_phase: 'shuffle',
   clamp_reversed: 'swap-horizontal',
   clamps_on_load_side: 'git-branch',
+  clamp_unplugged: 'unlink',
   solar_unmeasured: 'sunny',
   export_exceeds_solar: 'scale',
   solar_low: 'partly-sunny',
