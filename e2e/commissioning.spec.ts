@@ -21,6 +21,8 @@ test('from the box to a proven install, with one clamp reversed and two swapped'
   await wizard.pickMeter(meter.serial);
   await wizard.card('Home').click();
   await wizard.enterPassword();
+  await page.getByRole('switch', { name: 'Alert me when something is wrong' }).click();
+  await expect.poll(async () => (await account.get('/alert-settings')).body.allMeters).toBe(true);
   await wizard.button('Check the installation').click();
 
   await wizard.reach('About the site');

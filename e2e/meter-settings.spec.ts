@@ -18,7 +18,9 @@ test('acceptance 11: delete meter', async ({ page, site, openApp, account, clock
   await expect(page.getByText('Shop')).toBeVisible();
   await expect(page.getByText('Barn')).toHaveCount(0);
   await page.getByRole('tab', { name: 'Alerts' }).click();
-  await expect(page.getByRole('switch')).toHaveAccessibleName('Meter goes offline, Shop');
+  await expect(page.getByRole('switch', { name: 'offline' })).toHaveAccessibleName(
+    'Meter goes offline, Shop',
+  );
 
   // The meter that is kept shows that alerts do arrive.
   site.powerOff();

@@ -1,5 +1,6 @@
 import { NoteCard } from '@/features/meter-list/components/NoteCard';
 import { useTranslation } from 'react-i18next';
+import { SilenceCard } from '@/features/alerts/components/SilenceCard';
 import { AboutCard } from '@/features/meter-settings/components/AboutCard';
 import { GeneralCard } from '@/features/meter-settings/components/GeneralCard';
 import { InstallationCard } from '@/features/meter-settings/components/InstallationCard';
@@ -21,6 +22,7 @@ export function MeterSettingsPage({ route, navigation }: PageProps<'MeterSetting
       <LeftSetupNotice meterId={meter.id} />
       <GeneralCard meter={meter} />
       <InstallationCard meter={meter} />
+      <SilenceCard meterId={meter.id} />
       <NoteCard meterId={meter.id} />
       <AboutCard meter={meter} />
       <OwnershipCard meter={meter} onDeleted={leave} />

@@ -8,6 +8,7 @@ export const queryKeys = {
   meterPages: (view: object = {}) => ['meters', 'pages', view] as const,
   leftJoin: ['leftJoin'],
   handovers: ['handovers'],
+  alertSettings: ['alertSettings'],
   alertRules: ['alertRules'],
   alertEvents: ['alertEvents'],
   notificationPermission: ['notificationPermission'],

@@ -66,6 +66,8 @@ export const routes = {
   handovers: '/handovers',
   handover: (id: string) => `/handovers/${id}`,
   handoverAnswer: (id: string) => `/handovers/${id}/answer`,
+  alertSettings: '/alert-settings',
+  silence: (id: string) => `${meter(id)}/silence`,
   alertRules: '/alert-rules',
   alertRule: (id: string) => `/alert-rules/${id}`,
   alertEvents: '/alert-events',

@@ -7,6 +7,14 @@ export const alertsTexts = {
     historyUnread: 'History ({{unread}} new)',
   },
   late: 'While your phone has this app suspended, alerts can arrive late. The history always has them.',
+  allMeters: {
+    title: 'Alert me when something is wrong',
+    detail: 'Findings and outages on all your meters, without a rule for each',
+  },
+  silence: {
+    title: 'Silence this meter',
+    detail: 'Leaves it out of the alerts on all your meters. Its own rules still fire.',
+  },
   kinds: {
     meter_offline: { name: 'Meter goes offline', detail: 'After 2 minutes of silence' },
     meter_online: { name: 'Meter is back online', detail: 'After it has been offline' },

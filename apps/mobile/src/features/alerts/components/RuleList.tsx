@@ -7,9 +7,11 @@ import { space } from '@/lib/theme';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { FailureBanner } from '@/shared/components/FailureBanner';
 import { useAlertRules } from '../hooks/useAlertRules';
+import { useAlertSettings } from '../hooks/useAlertSettings';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { useToggleRule } from '../hooks/useRuleActions';
 import { AlertCardList } from './AlertCardList';
+import { AllMetersCard } from './AllMetersCard';
 import { PermissionNotice } from './PermissionNotice';
 import { RuleCard } from './RuleCard';
 
@@ -24,6 +26,7 @@ export function RuleList({
   const navigation = useNavigation();
   const rules = useAlertRules();
   const meters = useMeters().data;
+  const allMeters = useAlertSettings()?.allMeters;
   const toggle = useToggleRule();
   const { permission } = useNotificationPermission();
   const names = new Map(meters?.map(({ id, name }) => [id, name]));
@@ -31,7 +34,7 @@ export function RuleList({
   const unheard =
     permission !== undefined &&
     permission !== 'granted' &&
-    rules.data?.some(({ enabled }) => enabled);
+    (allMeters || rules.data?.some(({ enabled }) => enabled));
 
   return (
     <>
@@ -42,7 +45,14 @@ export function RuleList({
       )}
       <AlertCardList
         query={rules}
-        header={unheard && <PermissionNotice />}
+        header={
+          !!meters?.length && (
+            <View style={styles.header}>
+              {unheard && <PermissionNotice />}
+              <AllMetersCard />
+            </View>
+          )
+        }
         renderCard={(rule) => (
           <RuleCard
             rule={pending?.id === rule.id ? { ...rule, ...pending } : rule}
@@ -77,7 +87,8 @@ export function RuleList({
   );
 }
 
-// Outside the list, so that it is seen wherever the list is scrolled to.
 const styles = StyleSheet.create({
+  header: { gap: space.md },
+  // Outside the list, so that it is seen wherever the list is scrolled to.
   failure: { paddingHorizontal: space.xl, paddingBottom: space.sm },
 });

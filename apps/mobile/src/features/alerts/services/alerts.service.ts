@@ -2,6 +2,7 @@ import type {
   AlertEvent,
   AlertRule,
   AlertRuleChange,
+  AlertSettings,
   NewAlertRule,
 } from '@smart-meter/core/api/alerts';
 import { http } from '@/lib/http';
@@ -15,6 +16,14 @@ export const rulesService = {
   change: async (id: string, change: AlertRuleChange) =>
     (await http.patch<AlertRule>(routes.alertRule(id), change)).data,
   remove: async (id: string) => void (await http.delete(routes.alertRule(id))),
+};
+
+export const settingsService = {
+  read: async () => (await http.get<AlertSettings>(routes.alertSettings)).data,
+  setAllMeters: async (allMeters: boolean) =>
+    (await http.put<AlertSettings>(routes.alertSettings, { allMeters })).data,
+  setSilenced: async (meterId: string, isSilenced: boolean) =>
+    (await http[isSilenced ? 'put' : 'delete']<AlertSettings>(routes.silence(meterId))).data,
 };
 
 export const eventsService = {

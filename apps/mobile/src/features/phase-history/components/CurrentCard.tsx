@@ -54,7 +54,7 @@ export function CurrentCard({
         label={t('current.title')}
         height={140}
         curves={[{ color: `phase${phase}`, fill: 'soft', values: peaks }]}
-        limits={fuseAmps === null ? [] : [{ value: fuseAmps, color: 'warningText' }]}
+        limits={fuseAmps === null ? [] : [{ value: fuseAmps, color: 'dangerText' }]}
         formatValue={(amps) => numberText(amps)}
         ticks={ticks}
         describe={(slot) => ({

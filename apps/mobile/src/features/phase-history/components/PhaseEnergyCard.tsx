@@ -4,17 +4,15 @@ import { kWhText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import { ChartLegend } from '@/shared/components/charts/ChartLegend';
 import { EnergyBars } from '@/shared/components/charts/EnergyBars';
+import type { Qualified } from '@/shared/components/charts/looks';
 import { Columns } from '@/shared/components/Columns';
 import { Figure } from '@/shared/components/Figure';
 import type { PhaseView } from '../phaseView';
 
 const QUANTITIES = ['import', 'export', 'solar'] as const;
 
-export function PhaseEnergyCard({
-  view: { history, total, ticks, titleOf, column },
-}: {
-  view: PhaseView;
-}) {
+export function PhaseEnergyCard({ view, asOfMs }: { view: PhaseView; asOfMs: number }) {
+  const { history, total, ticks, titleOf, column } = view;
   const { t } = useTranslation('phaseHistory');
   const series = QUANTITIES.flatMap((color) => {
     const totalWh = total?.[`${color}Wh`] ?? null;
@@ -23,10 +21,11 @@ export function PhaseEnergyCard({
       ? { color, label: t(`energy.${color}`), totalWh, values: column(`${color}Wh`) }
       : [];
   });
-  const marks = history.buckets.map(({ suspect }, slot) => ({
-    coverage: series[0]?.values[slot] === null ? ('none' as const) : ('measured' as const),
-    suspect: suspect || undefined,
-  }));
+  const marks = history.buckets.map(({ suspect, end }, slot): Qualified => {
+    if (series[0]?.values[slot] === null) return { coverage: 'none' };
+    const isRunning = Date.parse(end) > asOfMs;
+    return { coverage: isRunning ? 'partial' : 'measured', suspect: suspect || undefined };
+  });
   // Solar is in the tooltip only: three bars a day would be too thin to read.
   const drawn = series.filter(({ color }) => color !== 'solar');
   return (

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasEarlyFirmware } from '@/features/installation';
 import { GRANULARITY_OF } from '@/shared/components/charts/bucketLabels';
-import { startOf, type DateUnit } from '@/lib/dates';
+import { shiftDate, startOf, type DateUnit } from '@/lib/dates';
 import { AsOf } from '@/shared/components/AsOf';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorState } from '@/shared/components/ErrorState';
@@ -40,11 +40,19 @@ export function PhaseHistoryBrowser({
   const view = query.data && phaseViewOf(query.data, phase, unit);
   const { importWh = null, meanV = null, maxA = null } = view?.total ?? {};
   const isEmpty = view && importWh === null && meanV === null;
+  // The day before in UTC, which is early enough in every zone.
+  const firstDate = shiftDate(meter.createdAt.slice(0, 10), 'day', -1);
   const isEarly = hasEarlyFirmware(meter);
   return (
     <>
       {today && (
-        <PeriodStepper unit={unit} date={picked ?? today} today={today} onChange={setPicked} />
+        <PeriodStepper
+          unit={unit}
+          date={picked ?? today}
+          today={today}
+          firstDate={firstDate}
+          onChange={setPicked}
+        />
       )}
       <AsOf query={query} />
       {!view &&
@@ -61,7 +69,7 @@ export function PhaseHistoryBrowser({
         />
       )}
       {view && meter.phasesInUse.length > 1 && <LoadShareCard meter={meter} view={view} />}
-      {view && importWh !== null && <PhaseEnergyCard view={view} />}
+      {view && importWh !== null && <PhaseEnergyCard view={view} asOfMs={query.dataUpdatedAt} />}
       {view && meanV !== null && <VoltageCard view={view} />}
       {view && maxA !== null && <CurrentCard meter={meter} view={view} maxA={maxA} />}
     </>

@@ -56,7 +56,7 @@ export function VoltageCard({ view }: { view: PhaseView }) {
             band: { lows: column('minV'), highs: column('maxV') },
           },
         ]}
-        limits={[lowV, highV].map((value) => ({ value, color: 'warningText' }))}
+        limits={[lowV, highV].map((value) => ({ value, color: 'dangerText' }))}
         formatValue={(volts) => numberText(volts)}
         ticks={ticks}
         describe={(slot) => ({

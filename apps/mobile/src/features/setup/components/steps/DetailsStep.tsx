@@ -1,6 +1,7 @@
 import { METER_NAME_MAX_LENGTH } from '@smart-meter/core/api/meters';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AllMetersCard } from '@/features/alerts';
 import { ReplaceMeterCard } from '@/features/corrections';
 import { PhaseTable, PowerTiles } from '@/features/dashboard';
 import { HealthLine } from '@/features/health';
@@ -87,6 +88,7 @@ export function DetailsStep({ meter: arrived }: StateOf<'online'>) {
           )}
         />
       </Card>
+      <AllMetersCard />
       <Card title={t('details.tariff')}>
         <AppText color="muted">
           {t(cameWithPrices ? 'details.tariffKept' : 'details.tariffHint')}

@@ -1,0 +1,1 @@
+export { AllMetersCard } from './components/AllMetersCard';
