@@ -1,9 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '@smart-meter/core/clock';
-import { fixedPower } from '@smart-meter/simulator/sources/scripted';
+import { clouds, fixedPower } from '@smart-meter/simulator/sources/scripted';
 import { expect, test } from 'vitest';
 import { connectMeter, connectPhone } from '../sockets/testing/links';
 import { eventually } from '../sockets/testing/test-socket';
-import { clouds, iso, JUNE, startSickSite } from './testing/sick-site';
+import { iso, JUNE, startSickSite } from './testing/sick-site';
 
 const night = fixedPower({ gridW: [2000, 2000, 2000] });
 const sunshine = fixedPower({ gridW: -2000, solarW: 3000 });

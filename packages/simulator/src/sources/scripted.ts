@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@smart-meter/core/clock';
 import { lastIndexUpTo } from '../sorted';
 import type { PowerSource, SitePower } from './power-source';
 
@@ -17,6 +18,18 @@ export function scriptedPower(steps: readonly (SitePower & { from: number })[]):
         power: timeline[index]?.power ?? { gridW: 0 },
         endsAt: timeline[index + 1]?.startMs ?? Infinity,
       };
+    },
+  };
+}
+
+/** Solar that swings between 1,500 and 500 W a phase, over a steady load. */
+export function clouds(loadW = 300, everyMs = 40 * SECOND_MS): PowerSource {
+  return {
+    spanAt(ts) {
+      const step = Math.floor(ts / everyMs);
+      const solarW = step % 2 ? 1500 : 500;
+      const power: SitePower = { solarW: 3 * solarW, gridW: 3 * (loadW - solarW) };
+      return { power, endsAt: (step + 1) * everyMs };
     },
   };
 }

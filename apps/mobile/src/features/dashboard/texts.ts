@@ -59,6 +59,11 @@ export const dashboardTexts = {
     openHint: 'Opens its chart, volts and amps',
     even: 'The load is spread evenly over the phases.',
     uneven: 'Uneven load: {{heaviest}} carries the most, and {{lightest}} the least.',
+    loneSolar: {
+      net: 'All solar is on {{phase}}. Its export offsets the other phases’ import, so only the sum counts.',
+      per_phase:
+        'All solar is on {{phase}}. Each phase counts alone, so the others buy while {{phase}} sells.',
+    },
     unknownLoad:
       'A load below zero shows as —. A clamp is reversed, or there is solar that this meter does not measure.',
     unmeteredLoad:

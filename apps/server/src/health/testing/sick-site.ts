@@ -4,7 +4,6 @@ import { MAX_LOG_ENTRIES } from '@smart-meter/core/link/meter-link';
 import type { Channels } from '@smart-meter/core/meter';
 import { ManualClock } from '@smart-meter/core/testing/manual-clock';
 import { Metrology, type MetrologyOptions } from '@smart-meter/simulator/meter/metrology';
-import type { PowerSource, SitePower } from '@smart-meter/simulator/sources/power-source';
 import { expect } from 'vitest';
 import { batchesOf } from '../../db/database';
 import { connectMeter } from '../../sockets/testing/links';
@@ -14,18 +13,6 @@ import { hasCluster, startTestServer } from '../../testing/test-server';
 /** 02:00 in Berlin. */
 export const JUNE = Date.parse('2027-06-15T00:00:00Z');
 export const iso = (ms: number) => new Date(ms).toISOString();
-
-/** Solar that swings between 1,500 and 500 W a phase, over a steady load. */
-export function clouds(loadW = 300, everyMs = 40 * SECOND_MS): PowerSource {
-  return {
-    spanAt(ts) {
-      const step = Math.floor(ts / everyMs);
-      const solarW = step % 2 ? 1500 : 500;
-      const power: SitePower = { solarW: 3 * solarW, gridW: 3 * (loadW - solarW) };
-      return { power, endsAt: (step + 1) * everyMs };
-    },
-  };
-}
 
 interface Options extends Omit<MetrologyOptions, 'identity' | 'historyFrom'> {
   channels?: Channels;

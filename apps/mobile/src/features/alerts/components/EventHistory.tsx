@@ -15,9 +15,9 @@ export function EventHistory() {
   const events = useAlertEvents();
   const markRead = useMarkEventsRead();
   const unreadIds = events.data?.filter(({ read }) => !read).map(({ id }) => id) ?? [];
-  const open = ({ id, meterId, read }: AlertEvent) => {
+  const open = ({ id, kind, meterId, read }: AlertEvent) => {
     if (!read) markRead.mutate([id]);
-    navigation.navigate('Dashboard', { meterId });
+    navigation.navigate(kind === 'new_finding' ? 'Health' : 'Dashboard', { meterId });
   };
 
   return (

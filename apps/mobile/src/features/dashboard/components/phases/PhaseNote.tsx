@@ -1,12 +1,20 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { phaseNameOf } from '@smart-meter/core/api/site';
 import { PHASES } from '@smart-meter/core/meter';
+import { NOISE_W, type MeterFigures } from '@smart-meter/core/power/figures';
 import { imbalanceOf } from '@smart-meter/core/power/imbalance';
 import { useTranslation } from 'react-i18next';
 import { useFigure, useSpokenFigures } from '@/features/live/hooks/useFigure';
 import { NoteLine } from '@/shared/components/NoteLine';
 
-/** Why a load is missing from the table, or else how evenly it is spread. */
+/** The only phase with solar, while it exports and another imports. */
+function loneSolarPhase({ phases }: MeterFigures) {
+  const [sunny, second] = phases.filter(({ solarW }) => solarW > NOISE_W);
+  const isCrossing = sunny && sunny.gridW < 0 && phases.some(({ gridW }) => gridW > 0);
+  return isCrossing && !second ? sunny.phase : undefined;
+}
+
+/** Why a load is missing from the table or its phases flow both ways, or else how evenly it is spread. */
 export function PhaseNote({ meter }: { meter: Meter }) {
   const { t } = useTranslation('dashboard');
   const loadUnknown = useFigure(meter.id, ({ phases }) => phases.some((row) => row.loadW === null));
@@ -17,6 +25,13 @@ export function PhaseNote({ meter }: { meter: Meter }) {
   if (loadUnknown) {
     const cause = meter.unmeteredSolar ? 'unmeteredLoad' : 'unknownLoad';
     return <NoteLine icon="help-circle-outline" text={t(`phases.${cause}`)} />;
+  }
+  const solarPhase = figures && loneSolarPhase(figures);
+  if (solarPhase) {
+    const phase = phaseNameOf(meter, solarPhase);
+    return (
+      <NoteLine icon="sunny-outline" text={t(`phases.loneSolar.${meter.netting}`, { phase })} />
+    );
   }
   const imbalance = figures && meter.phasesInUse.length === PHASES.length && imbalanceOf(figures);
   if (!imbalance) return null;
