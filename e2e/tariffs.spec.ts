@@ -1,137 +1,151 @@
-import type { Page } from '@playwright/test';
 import type { Tariff } from '@smart-meter/core/api/tariffs';
 import type { TestUser } from '@smart-meter/server/testing/test-server';
-import { scriptedPower } from '@smart-meter/simulator/sources/scripted';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { choose, EUROS, pickCurrency, press, TIME_OF_USE } from './support/money';
+import { EUROS, pickCurrency, press, TIME_OF_USE } from './support/money';
+import { burstsAt, tariffFormOn, twoEvenings } from './support/tariff-form';
 
 test.use({ startAt: '2026-06-18T10:05:00Z' });
-
-/** 100 kWh on Tuesday 2 June and 100 kWh on Friday 12 June, both from 17:00 to 19:00 in Berlin. */
-const twoEvenings = {
-  channels: 3,
-  historyFrom: Date.parse('2026-05-30T00:00:00Z'),
-  source: scriptedPower(
-    ['02', '12'].flatMap((day) => [
-      { from: Date.parse(`2026-06-${day}T15:00:00Z`), gridW: 50_000 },
-      { from: Date.parse(`2026-06-${day}T17:00:00Z`), gridW: 0 },
-    ]),
-  ),
-} as const;
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name }).last();
-
-async function save(page: Page, wouldCost: string, button = 'Save prices') {
-  await expect(page.getByTestId('preview-total')).toHaveText(wouldCost);
-  await press(page, button);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 const historyOf = async (user: TestUser, meterId: string): Promise<Tariff[]> =>
   (await user.get(`/meters/${meterId}/tariffs`)).body;
 
-test('a first tariff typed in cents is asked about, and prices the past', async ({
-  page,
-  site,
-  openApp,
-}) => {
-  const meter = await site.addMeter(twoEvenings);
-  await openApp(`meters/${meter.id}/insights`);
-  await expect(page.getByTestId('cost')).toHaveText('—');
-  await press(page, 'Set a tariff');
+/** The money of each day of June that has any, by its number. */
+async function juneOf(user: TestUser, meterId: string, figure: 'cost' | 'earnings' = 'cost') {
+  const { buckets } = (await user.get(`/meters/${meterId}/buckets?granularity=day`)).body;
+  const days = buckets.map((day: any) => [Number(day.label), Number(day[figure])]);
+  return Object.fromEntries(days.filter(([, amount]: number[]) => amount));
+}
 
-  await field(page, 'Import price').fill('28,49');
-  await press(page, 'Review and save');
-  await expect(page.getByText('Did you mean €0.2849 per kWh?')).toBeVisible();
-  await expectAccessible(page);
-  await press(page, 'Yes, €0.2849');
-  await press(page, 'Review and save');
-  await save(page, '€56.98');
-
-  await expect(page.getByTestId('cost')).toHaveText('€56.98');
-});
-
-test('a new price leaves the past alone, and can be corrected and removed', async ({
+test('a first price in cents is asked about, and a later one can be back-dated, moved and removed', async ({
   page,
   site,
   openApp,
   account,
 }) => {
-  const meter = await site.addMeter({
-    ...twoEvenings,
-    tariff: { ...EUROS, effectiveFrom: 'start' },
-  });
-  await openApp(`meters/${meter.id}/tariff`);
-  await field(page, 'Import price').fill('0,40');
-  await press(page, 'Review and save');
-  await expect(page.getByTestId('preview-total')).toHaveText('€60.00');
-  await page.getByRole('radio', { name: 'All history' }).click();
-  await expect(page.getByTestId('preview-total')).toHaveText('€80.00');
-  await page.getByRole('radio', { name: 'From a date' }).click();
-  await page.getByLabel('Applies from').fill('2026-06-10');
+  const meter = await site.addMeter(twoEvenings);
+  const form = tariffFormOn(page);
+  const entries = page.getByTestId('resulting-entry');
+  const open = () => openApp(`meters/${meter.id}/tariff`);
+  async function priceFrom(date: string, price: string) {
+    await open();
+    await form.prices(price);
+    await form.review();
+    await form.answer('From a date');
+    await page.getByLabel('Applies from').fill(date);
+  }
+
+  await open();
+  await form.prices('85');
+  await form.review();
+  await expect(page.getByText('Did you mean €0.85 per kWh?')).toBeVisible();
+  await press(page, 'Yes, €0.85');
+  await form.review();
+  await expect(page.getByTestId('preview-total')).toHaveText('€170.00');
+  await form.save();
+
+  await priceFrom('2026-06-10', '1.20');
+  await expect(entries).toHaveText([/^Until 9 Jun 2026.*€0\.85/, /^From 10 Jun 2026.*€1\.20/]);
+  await expect(page.getByTestId('repriced-periods')).toContainText('€85.00 → €120.00');
   await expectAccessible(page);
-  await save(page, '€70.00');
+  await form.save();
+  expect(await juneOf(account, meter.id)).toEqual({ 2: 85, 12: 120 });
 
-  await openApp(`meters/${meter.id}/tariff`);
-  await press(page, /^From 10 Jun 2026/);
+  // Moved onto another entry's date, it takes that entry's place.
+  await priceFrom('2026-06-15', '1.50');
+  await form.save();
+  await open();
+  await press(page, /^From 15 Jun 2026/);
   await page.getByText('Correct prices').waitFor();
-  await field(page, 'Import price').fill('0.45');
-  await press(page, 'Review and save');
-  await save(page, '€75.00');
-  await expect(page.getByTestId('price-history')).toContainText('€0.45');
-  await expect(field(page, 'Import price')).toHaveValue('0.45');
+  await form.review();
+  await page.getByLabel('Applies from').fill('2026-06-10');
+  await expect(
+    page.getByText('This replaces the prices that you dated 10 Jun 2026.'),
+  ).toBeVisible();
+  await form.save();
+  expect(await juneOf(account, meter.id)).toEqual({ 2: 85, 12: 150 });
 
+  // Moved to before the day on which the first price was typed, it still leaves that one the past.
   await press(page, /^From 10 Jun 2026/);
+  await form.review();
+  await page.getByLabel('Applies from').fill('2026-06-05');
+  await expect(entries).toHaveText([/^Until 4 Jun 2026.*€0\.85/, /^From 5 Jun 2026.*€1\.50/]);
+  await form.save();
+
+  await press(page, /^From 5 Jun 2026/);
   await press(page, 'Remove these prices');
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
   await expect(page.getByRole('button', { name: /^All history/ })).toBeVisible();
-  expect(await historyOf(account, meter.id)).toMatchObject([{ importPrice: '0.30' }]);
+  expect(await juneOf(account, meter.id)).toEqual({ 2: 85, 12: 85 });
 });
 
-test('a window and a standing charge reach the bill', async ({ page, site, openApp }) => {
-  const meter = await site.addMeter({ ...twoEvenings, tariff: EUROS });
+test('a daytime window follows a new export price', async ({ page, site, openApp, account }) => {
+  const meter = await site.addMeter(
+    burstsAt({ solarW: 50_000, gridW: -50_000 }, '2026-06-02T15:00Z'),
+  );
+  const form = tariffFormOn(page);
   await openApp(`meters/${meter.id}/tariff`);
-  await press(page, /^More/);
+  await form.prices('0.30', '0.08');
+  await form.ask('windows');
   await press(page, 'Add a time window');
-  await page.getByRole('checkbox', { name: 'Friday' }).click();
-  await press(page, /^From: /);
-  await page.getByLabel('Search').fill('18:00');
-  await press(page, '18:00');
-  await page.getByRole('dialog').getByLabel('Import price').fill('0.50');
-  await expectAccessible(page);
-  await press(page, 'Use this window');
-  await field(page, 'Standing charge').fill('0.5');
-  await expectAccessible(page);
-  await press(page, 'Review and save');
-  await page.getByRole('radio', { name: 'All history' }).click();
-  // 50 kWh at 0.50, 150 kWh at 0.30, and 18 days at 0.50.
-  await save(page, '€79.00');
+  await press(page, 'Use these times');
+  await form.field('Import price', form.part('Window 1')).fill('0.42');
+  await form.review();
+  await form.save();
+  expect(await juneOf(account, meter.id, 'earnings')).toEqual({ 2: 8 });
 
-  await openApp(`meters/${meter.id}/statistics`);
-  await choose(page, 'Month');
-  await expect(page.getByTestId('total-money')).toHaveText('€70.00');
-  await expect(page.getByTestId('standing-charge')).toHaveText('€9.00');
+  await openApp(`meters/${meter.id}/tariff`);
+  await form.field('Export price').fill('0.12');
+  await form.review();
+  await form.answer('All history');
+  await form.save();
+  expect(await juneOf(account, meter.id, 'earnings')).toEqual({ 2: 12 });
 });
 
-test('a new currency replaces the history only once confirmed', async ({
+test('a weekday night reaches into Saturday, and a new currency asks for its amounts again', async ({
   page,
   site,
   openApp,
   account,
 }) => {
-  const meter = await site.addMeter({ ...twoEvenings, tariff: EUROS });
-  await account.put(`/meters/${meter.id}/tariff`, { ...EUROS, effectiveFrom: '2026-09-01' });
+  // From 02:00 on Saturday 6 June and on Monday 8 June.
+  const meter = await site.addMeter(
+    burstsAt({ gridW: 50_000 }, '2026-06-06T00:00Z', '2026-06-08T00:00Z'),
+  );
+  const form = tariffFormOn(page);
+  const windowPrice = form.field('Import price', form.part('Window 1'));
   await openApp(`meters/${meter.id}/tariff`);
-  await pickCurrency(page, 'japan', 'JPY');
-  await field(page, 'Import price').fill('31.4');
-  await press(page, 'Review and save');
+  await form.prices('0.30');
+  await form.ask('windows');
+  await press(page, 'Add a time window');
+  await form.pick('From', '10pm', '22:00');
+  await form.pick('Until', '23:59', '24:00');
+  await form.pick('Until', '06:00');
+  await expectAccessible(page);
+  await press(page, 'Use these times');
+  await expect(page.getByText('Mon–Fri nights · 22:00–06:00')).toBeVisible();
+  await windowPrice.fill('0.12');
+  await form.ask('fixed');
+  await form.field('Standing charge').fill('0.45');
+  await expectAccessible(page);
+  await form.review();
+  await form.save();
+  expect(await juneOf(account, meter.id)).toEqual({ 6: 12, 8: 30 });
 
+  await openApp(`meters/${meter.id}/tariff`);
+  await pickCurrency(page, 'india', 'INR');
+  await form.prices('9');
+  await form.review();
+  await expect(page.getByText('This was €0.12. Enter it in INR.')).toBeVisible();
+  await expect(page.getByText('This was €0.45. Enter it in INR.')).toBeVisible();
+  await windowPrice.fill('5');
+  await form.field('Standing charge').fill('10');
+  await form.review();
   await expect(page.getByText(/replace your whole price history in EUR/)).toBeVisible();
-  expect(await historyOf(account, meter.id)).toHaveLength(2);
-  await save(page, 'JP¥6,280', 'Replace price history');
+  await form.save('Replace price history');
   expect(await historyOf(account, meter.id)).toMatchObject([
-    { currency: 'JPY', importPrice: '31.4' },
+    { currency: 'INR', standingChargePerDay: '10' },
   ]);
+  expect(await juneOf(account, meter.id)).toEqual({ 6: 500, 8: 900 });
 });
 
 test('a new owner is asked about the prices until they confirm', async ({
@@ -152,4 +166,29 @@ test('a new owner is asked about the prices until they confirm', async ({
   await expect
     .poll(() => historyOf(account, meter.id))
     .toMatchObject([{ ...TIME_OF_USE, needsConfirmation: false }]);
+});
+
+test('a viewer reads prices and bills but changes nothing, and an installer sees none', async ({
+  page,
+  site,
+  openApp,
+  server,
+}) => {
+  const meter = await site.addMeter({ ...twoEvenings, tariff: EUROS });
+  const [viewer, installer] = [await server.addUser(), await server.addUser()];
+  await server.addMember(meter, viewer, 'viewer');
+  await server.addMember(meter, installer, 'installer');
+
+  await openApp(`meters/${meter.id}/bill`, viewer);
+  await expect(page.getByTestId('total-so-far')).toHaveText('€60.00');
+  await expect(page.getByText('Enter a paper bill')).toHaveCount(0);
+  await press(page, /^Tariff/);
+  await expect(page.getByTestId('price-history')).toContainText('€0.30');
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+
+  await page.evaluate('localStorage.clear()');
+  for (const path of ['bill', 'tariff', 'what-if']) {
+    await openApp(`meters/${meter.id}/${path}`, installer);
+    await expect(page.getByText('Only the owner and viewers see prices and bills')).toBeVisible();
+  }
 });

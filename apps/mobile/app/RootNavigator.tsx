@@ -24,10 +24,12 @@ import { CommissioningRecordPage } from './meter/CommissioningRecordPage';
 import { InstallerSettingsPage } from './meter/InstallerSettingsPage';
 import { MeterSettingsPage } from './meter/MeterSettingsPage';
 import { MeterSetupPage } from './meter/MeterSetupPage';
+import { OtherPlanPage } from './meter/OtherPlanPage';
 import { PhasePage } from './meter/PhasePage';
 import { SharingPage } from './meter/SharingPage';
 import { StatisticsPage } from './meter/StatisticsPage';
 import { TariffPage } from './meter/TariffPage';
+import { WhatIfPage } from './meter/WhatIfPage';
 import { screenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -63,6 +65,8 @@ export function RootNavigator() {
             <Stack.Screen name="Tariff" component={TariffPage} />
             <Stack.Screen name="Bill" component={BillPage} />
             <Stack.Screen name="BillLines" component={BillLinesPage} />
+            <Stack.Screen name="WhatIf" component={WhatIfPage} />
+            <Stack.Screen name="OtherPlan" component={OtherPlanPage} />
             <Stack.Screen name="MeterSettings" component={MeterSettingsPage} />
             <Stack.Screen name="Health" component={HealthPage} />
             <Stack.Screen name="Solar" component={SolarPage} />

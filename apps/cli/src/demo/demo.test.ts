@@ -35,9 +35,18 @@ test('the demo’s history has no gap after a stop, or after a crash that lost i
   expect(first.meters.map(({ kind }) => kind).sort()).toEqual([
     'single_phase',
     'solar_6ch',
+    'solar_6ch',
     'three_phase',
   ]);
   expect(first.waiting.map(({ channels }) => channels)).toEqual([1, 3, 6]);
+  const billed = await Promise.all(
+    first.meters.map(({ id }) => first.api.get(`/meters/${id}/bills`)),
+  );
+  const lines = billed.flatMap(({ body }) => body.flatMap((bill: any) => bill.lines));
+  expect(lines).toContainEqual(expect.objectContaining({ basis: 'bank_payout' }));
+  expect(lines).toContainEqual(
+    expect.objectContaining({ window: expect.objectContaining({ from: '17:00' }) }),
+  );
   await first.close();
   expect(statSync(saveFile).mode & 0o077).toBe(0);
   const staleSave = readFileSync(saveFile);
@@ -68,7 +77,7 @@ test('deleting the demo account does not break the next start', async () => {
 
   const second = await runDemo(folder, clock);
   onTestFinished(() => second.close());
-  expect(second.meters).toHaveLength(3);
+  expect(second.meters).toHaveLength(4);
   expect(second.password).not.toBe(first.password);
 });
 

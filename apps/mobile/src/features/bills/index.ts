@@ -1,5 +1,4 @@
 export { BillLines } from './components/BillLines';
 export { BillRow } from './components/BillRow';
-export { cycleText } from './cycles';
+export { cycleText, spanOfCycle, type Cycle } from './cycles';
 export { useBills } from './hooks/useBills';
-export { billedKWhText } from './lines';

@@ -7,7 +7,10 @@ export const currentTariff = (history: readonly Tariff[] | undefined) =>
   history?.find(({ status }) => status === 'current');
 
 /** The oldest entry also covers everything before its own date, so it shows no start. */
-export function periodText({ effectiveFrom, effectiveTo }: Tariff, isOldest: boolean) {
+export function periodText(
+  { effectiveFrom, effectiveTo }: Pick<Tariff, 'effectiveFrom' | 'effectiveTo'>,
+  isOldest: boolean,
+) {
   const last = effectiveTo && dateText(shiftDate(effectiveTo, 'day', -1));
   if (isOldest) {
     return last ? i18n.t('tariffs:history.until', { last }) : i18n.t('tariffs:history.always');
@@ -26,16 +29,3 @@ export const pricePairText = (
     importPrice: priceText(prices.importPrice, currency),
     exportPrice: priceText(prices.exportPrice, currency),
   });
-
-/** Such as "2 time windows · €0.45 a day"; empty for a simple tariff. */
-export function extrasText(windowCount: number, standingChargePerDay: string, currency: string) {
-  return [
-    windowCount > 0 && i18n.t('tariffs:more.windows', { count: windowCount }),
-    Number(standingChargePerDay) > 0 &&
-      i18n.t('number.echo.dailyCharge', {
-        value: priceText(standingChargePerDay, currency),
-      }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}

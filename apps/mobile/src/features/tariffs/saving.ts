@@ -1,5 +1,5 @@
 import type { Tariff, TariffInput } from '@smart-meter/core/api/tariffs';
-import type { TariffPrices } from './schemas/tariff.schema';
+import { toApiRange, type DateSpan } from '@/lib/dates';
 
 export type SaveKind = 'first' | 'change' | 'correction' | 'new_currency';
 
@@ -15,21 +15,26 @@ export function saveKindOf(
 }
 
 export interface Start {
-  when: 'today' | 'date' | 'start';
+  when: 'today' | 'date' | 'period' | 'start';
   /** Used when `when` is `date`, and by a correction. */
   date: string;
+  period: DateSpan;
 }
 
 export function inputOf(
-  prices: TariffPrices,
+  terms: TariffInput,
   kind: SaveKind,
   start: Start,
   correcting?: Tariff,
 ): TariffInput {
-  if (kind === 'new_currency') return { ...prices, effectiveFrom: 'start' };
+  if (kind === 'new_currency') return { ...terms, effectiveFrom: 'start' };
   if (correcting)
-    return { ...prices, replaces: correcting.effectiveFrom, effectiveFrom: start.date };
+    return { ...terms, replaces: correcting.effectiveFrom, effectiveFrom: start.date };
   // A first tariff is not sent as `start`, which would wipe one saved elsewhere in the meantime.
-  if (kind === 'first' || start.when === 'today') return prices;
-  return { ...prices, effectiveFrom: start.when === 'date' ? start.date : 'start' };
+  if (kind === 'first' || start.when === 'today') return terms;
+  if (start.when === 'period') {
+    const { from, to } = toApiRange(start.period);
+    return { ...terms, effectiveFrom: from, until: to };
+  }
+  return { ...terms, effectiveFrom: start.when === 'date' ? start.date : 'start' };
 }

@@ -10,11 +10,18 @@ import { PriceHistoryRow } from './PriceHistoryRow';
 
 const PAGE_SIZE = 12;
 
+interface Props {
+  history: readonly Tariff[];
+  readOnly?: boolean;
+}
+
 /** Newest first. */
-export function PriceHistoryCard({ history }: { history: readonly Tariff[] }) {
+export function PriceHistoryCard({ history, readOnly }: Props) {
   const { t } = useTranslation('tariffs');
   const navigation = useNavigation<PageProps<'Tariff'>['navigation']>();
   const [shown, setShown] = useState(PAGE_SIZE);
+  const correct = ({ meterId, effectiveFrom }: Tariff) =>
+    navigation.push('Tariff', { meterId, correct: effectiveFrom });
   return (
     <Card title={t('history.title')} testID="price-history">
       {history
@@ -25,9 +32,7 @@ export function PriceHistoryCard({ history }: { history: readonly Tariff[] }) {
             key={entry.effectiveFrom}
             entry={entry}
             isOldest={entry === history[0]}
-            onPress={() =>
-              navigation.push('Tariff', { meterId: entry.meterId, correct: entry.effectiveFrom })
-            }
+            onPress={readOnly ? undefined : () => correct(entry)}
           />
         ))}
       {shown < history.length && (
@@ -38,7 +43,7 @@ export function PriceHistoryCard({ history }: { history: readonly Tariff[] }) {
           onPress={() => setShown(shown * 2)}
         />
       )}
-      <Explanation>{t('history.hint')}</Explanation>
+      <Explanation>{t(readOnly ? 'history.readOnly' : 'history.hint')}</Explanation>
     </Card>
   );
 }

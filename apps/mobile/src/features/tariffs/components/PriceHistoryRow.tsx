@@ -7,20 +7,25 @@ import { AppText } from '@/shared/components/AppText';
 import { Badge } from '@/shared/components/Badge';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
-import { extrasText, periodText, pricePairText } from '../history';
+import { answerText } from '../form/answers';
+import { draftOf } from '../form/draft';
+import { QUESTIONS } from '../form/questions';
+import { periodText, pricePairText } from '../history';
 
 interface Props {
   entry: Tariff;
   isOldest: boolean;
-  onPress: () => void;
+  /** Missing for someone who may not change it. */
+  onPress?: () => void;
 }
 
 export function PriceHistoryRow({ entry, isOldest, onPress }: Props) {
   const { t } = useTranslation('tariffs');
   const { status, currency } = entry;
-  const extras = extrasText(entry.windows.length, entry.standingChargePerDay, currency);
+  const extras = answerText(draftOf(entry), ...QUESTIONS);
+  const Row = onPress ? Touchable : View;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Row {...(onPress && { onPress: () => onPress() })} style={styles.row}>
       <View style={styles.texts}>
         <View style={styles.title}>
           <AppText variant="strong">{periodText(entry, isOldest)}</AppText>
@@ -31,8 +36,8 @@ export function PriceHistoryRow({ entry, isOldest, onPress }: Props) {
         <Explanation>{pricePairText(entry, currency)}</Explanation>
         {!!extras && <Explanation>{extras}</Explanation>}
       </View>
-      <Icon name="chevron-forward" size={18} color="muted" />
-    </Touchable>
+      {onPress && <Icon name="chevron-forward" size={18} color="muted" />}
+    </Row>
   );
 }
 

@@ -15,7 +15,7 @@ interface Props {
 export function RemoveTariffButton({ entry, history, onRemoved }: Props) {
   const { t } = useTranslation('tariffs');
   const [asking, setAsking] = useState(false);
-  const removal = useTariffMutation(entry.meterId, tariffService.remove);
+  const removal = useTariffMutation(entry.meterId, tariffService.remove, t('history.removed'));
   const place = history.length === 1 ? 'Only' : entry === history[0] ? 'Oldest' : 'Later';
   const finish = () => {
     setAsking(false);

@@ -1,43 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Meter } from '@smart-meter/core/api/meters';
-import type { Tariff } from '@smart-meter/core/api/tariffs';
+import type { Tariff, TariffInput } from '@smart-meter/core/api/tariffs';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { cycleText, type Cycle } from '@/features/bills';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
-import { Card } from '@/shared/components/Card';
 import { DiscardGuard } from '@/shared/components/DiscardGuard';
 import { FailureBanner } from '@/shared/components/FailureBanner';
 import { Page } from '@/shared/components/Page';
 import { currentTariff, periodText } from '../history';
 import { useTariffForm } from '../hooks/useTariffForm';
 import { useTariffMutation } from '../hooks/useTariffMutation';
-import type { TariffPrices } from '../schemas/tariff.schema';
 import { tariffService } from '../services/tariff.service';
-import { MoreCard } from './MoreCard';
 import { PriceHistoryCard } from './PriceHistoryCard';
 import { RemoveTariffButton } from './RemoveTariffButton';
-import { SaveTariffSheet } from './SaveTariffSheet';
-import { SimpleTariffFields } from './SimpleTariffFields';
+import { SaveTariffSheet } from './saving/SaveTariffSheet';
+import { RefusedAnswers, TariffFields } from './TariffFields';
 
-interface Props {
+export interface EditorProps {
   meter: Meter;
   history: readonly Tariff[];
   /** The entry to correct. Without one, the form starts from today's prices and saves a change. */
   correcting?: Tariff;
   newOwner?: boolean;
+  /** Asks for the prices of these past days, as after an import. */
+  period?: Cycle;
 }
 
-export function TariffEditor({ meter, history, correcting, newOwner }: Props) {
+export function TariffEditor({ meter, history, correcting, newOwner, period }: EditorProps) {
   const { t } = useTranslation('tariffs');
   const navigation = useNavigation();
   const tariff = correcting ?? currentTariff(history);
-  const { control, handleSubmit, isDirty } = useTariffForm(meter, tariff);
-  const [reviewing, setReviewing] = useState<TariffPrices | null>(null);
+  const storedCurrency = history[0]?.currency;
+  const form = useTariffForm(meter, tariff ?? { currency: storedCurrency });
+  const { isDirty } = form;
+  const [reviewing, setReviewing] = useState<TariffInput | null>(null);
   const [finished, setFinished] = useState(false);
-  const save = useTariffMutation(meter.id, tariffService.save);
-  const confirm = useTariffMutation(meter.id, tariffService.confirm);
+  const confirm = useTariffMutation(meter.id, tariffService.confirm, t('handover.confirmed'));
 
   // From an effect, so that the guard has let go by then.
   useEffect(() => {
@@ -45,10 +46,9 @@ export function TariffEditor({ meter, history, correcting, newOwner }: Props) {
   }, [finished, navigation]);
 
   const finish = () => setFinished(true);
-  const review = handleSubmit((prices) => {
+  const review = form.handleSubmit((terms) => {
     Keyboard.dismiss();
-    save.reset();
-    setReviewing(prices);
+    setReviewing(terms);
   });
   const unconfirmed = !correcting && !!tariff && (newOwner || tariff.needsConfirmation);
   const footer =
@@ -62,7 +62,10 @@ export function TariffEditor({ meter, history, correcting, newOwner }: Props) {
         />
       </>
     ) : (
-      <Button label={t('review')} onPress={review} />
+      <>
+        {!reviewing && <RefusedAnswers form={form} />}
+        <Button label={t('review')} onPress={review} />
+      </>
     );
 
   return (
@@ -74,21 +77,26 @@ export function TariffEditor({ meter, history, correcting, newOwner }: Props) {
       {unconfirmed && (
         <Banner tone="info" title={t('handover.title')} message={t('handover.message')} />
       )}
-      <Card title={t('prices')}>
-        <SimpleTariffFields control={control} currencyLocked={!!correcting} />
-      </Card>
-      <MoreCard control={control} />
+      {period && <Banner tone="info" message={t('pastPeriod', { period: cycleText(period) })} />}
+      {!period && !tariff && history.length > 0 && <Banner tone="info" message={t('pastOnly')} />}
+      {form.isOutdated && !reviewing && <Banner tone="warning" message={t('outdated')} />}
+      <TariffFields
+        meter={meter}
+        form={form}
+        storedCurrency={storedCurrency}
+        currencyLocked={!!correcting}
+      />
       {correcting && <RemoveTariffButton entry={correcting} history={history} onRemoved={finish} />}
       {!correcting && history.length > 0 && <PriceHistoryCard history={history} />}
       {reviewing && !finished && (
         <SaveTariffSheet
           meterId={meter.id}
-          prices={reviewing}
+          terms={reviewing}
           history={history}
           correcting={correcting}
-          saving={save.isPending}
-          error={save.error}
-          onSave={(input) => save.mutate(input, { onSuccess: finish })}
+          askedPeriod={period}
+          onSaved={finish}
+          onError={(error) => form.showRefusals(error) && setReviewing(null)}
           onClose={() => setReviewing(null)}
         />
       )}

@@ -1,19 +1,29 @@
 import type { Meter } from '@smart-meter/core/api/meters';
-import { useWatch } from 'react-hook-form';
+import type { TariffInput } from '@smart-meter/core/api/tariffs';
 import { currentTariff } from '../history';
 import { tariffService } from '../services/tariff.service';
-import type { TariffPrices } from '../schemas/tariff.schema';
 import { usePriceHistory } from './usePriceHistory';
 import { useTariffForm } from './useTariffForm';
 import { useTariffMutation } from './useTariffMutation';
 
 /** The tariff step of a meter that is being added. It may have come with prices already. */
 export function useSimpleTariff(meter: Meter) {
-  const current = currentTariff(usePriceHistory(meter.id).data);
-  const { control, handleSubmit, isDirty } = useTariffForm(meter, current);
-  const currency = useWatch({ control, name: 'currency' });
-  const write = useTariffMutation(meter.id, (id, prices: TariffPrices) =>
-    isDirty ? tariffService.save(id, prices) : tariffService.confirm(id),
+  const history = usePriceHistory(meter.id).data;
+  const current = currentTariff(history);
+  // A meter that was added again has the prices of its past, and another currency would erase them.
+  const storedCurrency = history?.[0]?.currency;
+  const { control, handleSubmit, isDirty, setCurrency } = useTariffForm(meter, {
+    currency: storedCurrency,
+    importPrice: current?.importPrice,
+    exportPrice: current?.exportPrice,
+  });
+  // Whatever else the tariff has stays in force.
+  const write = useTariffMutation(
+    meter.id,
+    (id, { currency, importPrice, exportPrice }: TariffInput) =>
+      isDirty
+        ? tariffService.save(id, { currency, importPrice, exportPrice })
+        : tariffService.confirm(id),
   );
 
   /** Marks the wrong fields, and saves nothing. */
@@ -35,7 +45,8 @@ export function useSimpleTariff(meter: Meter) {
     });
 
   return {
-    fields: { control, currencyLocked: currency === current?.currency },
+    fields: { control, setCurrency, currencyLocked: storedCurrency !== undefined },
+    cameWithPrices: current !== undefined,
     isDirty,
     isSaving: write.isPending,
     error: write.error,

@@ -1,22 +1,59 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Meter } from '@smart-meter/core/api/meters';
-import type { Tariff } from '@smart-meter/core/api/tariffs';
+import type { TariffInput } from '@smart-meter/core/api/tariffs';
 import { useEffect, useEffectEvent } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, type FieldPath } from 'react-hook-form';
 import { useMe } from '@/features/account';
-import { draftOf, tariffFormSchema } from '../schemas/tariff.schema';
+import { withCurrency } from '../form/currencyChange';
+import { canExport, draftOf, type StoredTerms, type TariffDraft } from '../form/draft';
+import { refusalsOf } from '../form/refusals';
+import { tariffFormSchema } from '../form/tariff.schema';
 
-/** The form follows `tariff` as it loads or changes, until the user edits it. */
-export function useTariffForm(meter: Meter, tariff: Tariff | undefined) {
+/** The form follows `known` as it loads or changes, until the user edits it. */
+export function useTariffForm(meter: Meter, known: Partial<StoredTerms> | undefined) {
   const userCurrency = useMe().data?.currency ?? 'EUR';
-  const draft = draftOf(meter, tariff, userCurrency);
-  const form = useForm({ resolver: zodResolver(tariffFormSchema), defaultValues: draft });
-  const { isDirty } = useFormState({ control: form.control });
+  const draft = draftOf({
+    ...known,
+    currency: known?.currency ?? userCurrency,
+    exportPrice: known?.exportPrice ?? (canExport(meter) ? undefined : '0'),
+  });
+  const form = useForm<TariffDraft, unknown, TariffInput>({
+    resolver: zodResolver(tariffFormSchema),
+    defaultValues: draft,
+  });
+  const { control, handleSubmit, getValues, reset, setError, subscribe, trigger } = form;
+  const { isDirty, isSubmitted, defaultValues } = useFormState({ control });
 
-  const follow = useEffectEvent(() => isDirty || form.reset(draft));
+  const follow = useEffectEvent(() => isDirty || reset(draft));
   const stored = JSON.stringify(draft);
   useEffect(() => void follow(), [stored]);
-  return { control: form.control, handleSubmit: form.handleSubmit, isDirty };
+
+  // Many refusals are about two fields, so a change anywhere may end one.
+  useEffect(() => {
+    if (!isSubmitted) return;
+    return subscribe({ formState: { values: true }, callback: () => void trigger() });
+  }, [isSubmitted, subscribe, trigger]);
+
+  const change = (next: (present: TariffDraft) => TariffDraft) =>
+    reset(next(getValues()), { keepDefaultValues: true });
+
+  return {
+    control,
+    handleSubmit,
+    isDirty,
+    /** The tariff was changed elsewhere after the user began to edit it. */
+    isOutdated: isDirty && JSON.stringify(defaultValues) !== stored,
+    change,
+    setCurrency: (currency: string) => change((present) => withCurrency(present, currency)),
+    /** Puts the server's refusals at their fields. False if the error is not of that kind. */
+    showRefusals(error: unknown) {
+      const refusals = refusalsOf(error, getValues());
+      for (const { field, message } of refusals) {
+        setError(field as FieldPath<TariffDraft>, { type: 'server', message });
+      }
+      return refusals.length > 0;
+    },
+  };
 }
 
 export type TariffForm = ReturnType<typeof useTariffForm>;

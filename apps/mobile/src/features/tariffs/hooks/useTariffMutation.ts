@@ -6,10 +6,12 @@ import { useWrite } from '@/shared/hooks/useWrite';
 export function useTariffMutation<Input = void>(
   meterId: string,
   write: (meterId: string, input: Input) => Promise<unknown>,
+  saved?: string,
 ) {
   const queryClient = useQueryClient();
   return useWrite({
     mutationFn: (input: Input) => write(meterId, input),
+    saved,
     onSuccess: () => {
       void queryClient.invalidateQueries({ queryKey: queryKeys.meter(meterId) });
       // A new currency clears the meter's system cost.

@@ -1,6 +1,8 @@
-import type { Tariff, TariffInput, TariffPreview } from '@smart-meter/core/api/tariffs';
+import type { HolidayPlaces, Holidays, HolidaysQuery } from '@smart-meter/core/api/prices';
+import type { Tariff, TariffInput, TariffPreview, UrdbImport } from '@smart-meter/core/api/tariffs';
 import { http } from '@/lib/http';
 import { routes } from '@/lib/routes';
+import { uploadFile, type ChosenFile } from '@/lib/uploads';
 
 export const tariffService = {
   history: async (meterId: string) => (await http.get<Tariff[]>(routes.tariffs(meterId))).data,
@@ -14,4 +16,12 @@ export const tariffService = {
 
   remove: (meterId: string, effectiveFrom: string) =>
     http.delete(routes.datedTariff(meterId, effectiveFrom)),
+
+  readRateFile: (file: ChosenFile) =>
+    uploadFile<UrdbImport>(routes.fromUrdb, file, { contentType: 'application/json' }),
+
+  holidayPlaces: async () => (await http.get<HolidayPlaces>(routes.holidayPlaces)).data,
+
+  holidays: async (params: HolidaysQuery) =>
+    (await http.get<Holidays>(routes.holidays, { params })).data,
 };

@@ -30,7 +30,7 @@ export function DetailsStep({ meter: arrived }: StateOf<'online'>) {
   const { control, tariff, ...form } = useMeterDetails(meter, (checkNext) =>
     act({ type: 'finish', checkNext }),
   );
-  const cameWithPrices = tariff.fields.currencyLocked;
+  const { cameWithPrices } = tariff;
 
   return (
     <StepPage
