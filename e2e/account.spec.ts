@@ -1,4 +1,5 @@
 import { expect, expectAccessible, signIn, test } from './support/fixtures';
+import { loseNextReply } from './support/lost-reply';
 
 test('the profile and password are changed, and signing out clears the phone', async ({
   page,
@@ -28,6 +29,9 @@ test('the profile and password are changed, and signing out clears the phone', a
   await page.getByRole('button', { name: 'Save password' }).click();
   await expect(page.getByText('This is not your current password.')).toBeVisible();
   await page.getByLabel('Current password').fill(account.password);
+  await loseNextReply(page, 'POST', '**/me/password');
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await expect(page.getByText('The server did not confirm this')).toBeVisible();
   await page.getByRole('button', { name: 'Save password' }).click();
   await expect(page.getByText('Password changed.')).toBeVisible();
 
@@ -45,12 +49,19 @@ test('the profile and password are changed, and signing out clears the phone', a
   await expect(page.getByText('Barn')).toBeVisible();
 });
 
-test('deleting the account asks first, then ends it', async ({ page, openApp, account }) => {
+test('deleting the account asks first, and says so though the reply is lost', async ({
+  page,
+  openApp,
+  account,
+}) => {
   await openApp('account');
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expectAccessible(page);
   expect((await account.get('/me')).status).toBe(200);
+  await loseNextReply(page, 'DELETE', '**/me');
   await page.getByRole('button', { name: 'Delete everything' }).click();
+  await expect(page.getByText('Your account and all of its data were deleted.')).toBeVisible();
+  await expect(page.getByText(/session has ended|did not confirm/)).toHaveCount(0);
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   expect((await account.get('/me')).status).toBe(401);
 });

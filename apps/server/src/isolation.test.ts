@@ -1,12 +1,12 @@
 import { PHONE_CLOSE } from '@smart-meter/core/link/phone-link';
 import type { Role } from '@smart-meter/core/roles';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { MailServer } from './mail/testing/mail-server';
 import { connectMeter, connectPhone, dialPhone, sendReading } from './sockets/testing/links';
 import { eventually } from './sockets/testing/test-socket';
 import { allRoutes, withAnyIds, type Route } from './testing/all-routes';
 import { provenClaim } from './testing/claiming';
 import { dumpTables, furnishAccount, TARIFF } from './testing/furnished';
+import { MailServer } from './testing/mail-server';
 import { ROUTE_ACCESS, type Audience, type Call, type Scene } from './testing/route-access';
 import { startSharedTestServer, type TestServer } from './testing/test-server';
 

@@ -2,7 +2,7 @@ import { onTestFinished } from 'vitest';
 import { eventually } from '../../sockets/testing/test-socket';
 import { readAnswer } from '../../testing/api-client';
 import { startTestServer } from '../../testing/test-server';
-import { MailServer } from './mail-server';
+import { MailServer } from '../../testing/mail-server';
 
 /** A server and the mail server that it sends to. `options` is the query of its SMTP_URL. */
 export async function startMailingServer(options = '', env = {}) {
