@@ -70,6 +70,19 @@ test('off, on and off again ends off, although the first reply was lost', async 
   }
 });
 
+test('a switch that another phone turned back is really set again after a lost reply', async () => {
+  const { backend, rules } = await saveRule();
+  const switchOff = () =>
+    fireEvent(screen.getByRole('switch', { name: rule }), 'valueChange', false);
+  backend.repliesToLose = 1;
+  switchOff();
+  await pass(100);
+  rules()[0].enabled = true;
+  switchOff();
+  await pass(100);
+  expect(rules()).toMatchObject([{ enabled: false }]);
+});
+
 test('a rule deleted on another phone leaves the list at once', async () => {
   const { backend, frames } = await saveRule();
   backend.state.rules = [];

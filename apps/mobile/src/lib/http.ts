@@ -3,7 +3,7 @@ import { useConnectionStore } from '@/stores/connectionStore';
 import { hasCode, hasStatus, RequestFailure, UnconfirmedWrite } from './failure';
 import { renewAccessToken, validAccessToken } from './tokens';
 import { transport } from './transport';
-import { idempotencyKeyFor, markAnswered } from './unansweredWrites';
+import { attemptWrite } from './unansweredWrites';
 
 type Request = AxiosRequestConfig & { url: string };
 
@@ -19,18 +19,29 @@ const leavesDoubt = (error: unknown) =>
   !hasCode(error, 'cancelled') &&
   ((error.status ?? 500) >= 500 || hasCode(error, 'in_progress'));
 
+/**
+ * These are safe to do twice. A repeated answer would not be: it would say "done" although another
+ * phone may have undone the write since.
+ */
+const isRepeatable = ({ method }: Request) => method === 'patch' || method === 'delete';
+
 async function write<Body>(config: Request) {
   const { method, url, params, data } = config;
-  const key = idempotencyKeyFor(url, [method, params, identityOf(data)]);
+  const attempt = isRepeatable(config)
+    ? undefined
+    : attemptWrite(url, [method, params, identityOf(data)]);
   try {
-    const headers = { 'Idempotency-Key': key, ...config.headers };
+    const headers = { 'Idempotency-Key': attempt?.key, ...config.headers };
     const response = await transport.request<Body>({ ...config, headers });
-    markAnswered(url);
+    attempt?.markAnswered();
     return response;
   } catch (error) {
-    if (leavesDoubt(error)) throw new UnconfirmedWrite(error as RequestFailure);
+    if (leavesDoubt(error)) {
+      attempt?.markUnanswered();
+      throw new UnconfirmedWrite(error as RequestFailure);
+    }
     // These two are given before the server looks at the key.
-    if (!hasStatus(error, 401) && !hasStatus(error, 429)) markAnswered(url);
+    if (!hasStatus(error, 401) && !hasStatus(error, 429)) attempt?.markAnswered();
     throw error;
   }
 }

@@ -9,15 +9,16 @@ import { getRandomBytes } from 'expo-crypto';
 const unanswered = new Map<string, { digest: string; key: string }>();
 
 /** `request` is all that tells this write from another. It may hold a password, so it is not kept. */
-export function idempotencyKeyFor(url: string, request: unknown) {
+export function attemptWrite(url: string, request: unknown) {
   const digest = bytesToHex(sha256(utf8ToBytes(JSON.stringify(request))));
   const earlier = unanswered.get(url);
   const key = earlier?.digest === digest ? earlier.key : bytesToHex(getRandomBytes(16));
-  unanswered.set(url, { digest, key });
-  return key;
+  return {
+    key,
+    markUnanswered: () => void unanswered.set(url, { digest, key }),
+    markAnswered: () => void unanswered.delete(url),
+  };
 }
-
-export const markAnswered = (url: string) => void unanswered.delete(url);
 
 /** Once the user has moved on, the same request is a new wish and no longer a retry. */
 export const forgetUnansweredWrites = () => unanswered.clear();

@@ -36,7 +36,7 @@ export async function fakeBackend({ signedIn = true } = {}) {
       : (replies.get(key) ?? backend.request(request));
     if (key && status < 500 && status !== 401 && status !== 429) replies.set(key, { status, body });
     if (backend.held) await backend.held;
-    if (key && backend.repliesToLose > 0) {
+    if (request.method !== 'GET' && backend.repliesToLose > 0) {
       backend.repliesToLose -= 1;
       throw noAnswer;
     }

@@ -71,16 +71,18 @@ export function useWrite<Reply, Input = void, Values extends FieldValues = Field
       if (saved) showToast(saved);
       await options.onSuccess?.(...outcome);
     },
-    async onError(error, ...rest) {
+    async onError(error, input, ...rest) {
       // If it was done after all, the screens should show that.
       if (error instanceof UnconfirmedWrite || hasCode(error, 'outcome_unknown')) {
         void queryClient.invalidateQueries();
       }
-      if (!isShown.current) showToast(describeFailure(error), { failed: true });
+      // A screen shows the error of its latest call only.
+      const isOvertaken = running.current?.input !== input;
+      if (!isShown.current || isOvertaken) showToast(describeFailure(error), { failed: true });
       for (const [field, message] of fieldErrorsOf(error, { form, refusals })) {
         form?.setError(field, { type: 'server', message }, { shouldFocus: true });
       }
-      await options.onError?.(error, ...rest);
+      await options.onError?.(error, input, ...rest);
     },
   });
 

@@ -5,6 +5,7 @@ import {
   MAX_FILE_NAME_LENGTH,
 } from '@smart-meter/core/api/imports';
 import { MINUTE_MS } from '@smart-meter/core/clock';
+import { unlessGone } from '@/lib/failure';
 import { http } from '@/lib/http';
 import { routes } from '@/lib/routes';
 import { type ChosenFile, uploadFile, type UploadOptions } from '@/lib/uploads';
@@ -26,5 +27,6 @@ export const importsService = {
     (await http.post<ImportPreview>(`${routes.anImport(meterId, id)}/preview`, answers, slow)).data,
   apply: async (meterId: string, id: string, answers: ImportAnswers) =>
     (await http.post<HistoryImport>(`${routes.anImport(meterId, id)}/apply`, answers, slow)).data,
-  remove: (meterId: string, id: string) => http.delete(routes.anImport(meterId, id), slow),
+  remove: (meterId: string, id: string) =>
+    http.delete(routes.anImport(meterId, id), slow).catch(unlessGone),
 };

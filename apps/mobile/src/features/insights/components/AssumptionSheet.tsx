@@ -26,9 +26,13 @@ export function AssumptionSheet<Draft extends FieldValues, Patch extends MeterPa
 ) {
   const { meterId, title, form, clearing, onClose, children } = props;
   const { t } = useTranslation(['insights', 'common']);
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, dirtyFields } = useFormState({ control: form.control });
   const update = useUpdateMeter(meterId);
   const save = (patch: MeterPatch) => update.mutate(patch, { onSuccess: onClose });
+  // A field that was not edited is not sent, so that another phone's change of it stays.
+  const isUntouched = (field: string) => field in form.getValues() && !(field in dirtyFields);
+  const saveEdits = (patch: Patch) =>
+    save(Object.fromEntries(Object.entries(patch).filter(([field]) => !isUntouched(field))));
   return (
     <Sheet visible title={title} dirty={isDirty} onClose={onClose}>
       {children}
@@ -37,7 +41,7 @@ export function AssumptionSheet<Draft extends FieldValues, Patch extends MeterPa
         <Button
           label={t('common:save')}
           loading={update.isPending}
-          onPress={form.handleSubmit(save)}
+          onPress={form.handleSubmit(saveEdits)}
         />
         {clearing && (
           <Button
