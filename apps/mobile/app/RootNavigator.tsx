@@ -57,30 +57,30 @@ export function RootNavigator() {
       >
         {signedIn ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Dashboard" component={DashboardPage} />
-            <Stack.Screen name="Phase" component={PhasePage} />
-            <Stack.Screen name="Statistics" component={StatisticsPage} />
-            <Stack.Screen name="Insights" component={InsightsPage} />
-            <Stack.Screen name="Tariff" component={TariffPage} />
-            <Stack.Screen name="Bill" component={BillPage} />
-            <Stack.Screen name="BillLines" component={BillLinesPage} />
-            <Stack.Screen name="WhatIf" component={WhatIfPage} />
-            <Stack.Screen name="OtherPlan" component={OtherPlanPage} />
-            <Stack.Screen name="MeterSettings" component={MeterSettingsPage} />
-            <Stack.Screen name="Health" component={HealthPage} />
-            <Stack.Screen name="Solar" component={SolarPage} />
-            <Stack.Screen name="Supply" component={SupplyPage} />
-            <Stack.Screen name="Commissioning" component={CommissioningPage} />
-            <Stack.Screen name="CommissioningRecord" component={CommissioningRecordPage} />
-            <Stack.Screen name="InstallerSettings" component={InstallerSettingsPage} />
-            <Stack.Screen name="History" component={HistoryPage} />
-            <Stack.Screen name="Import" component={ImportPage} />
-            <Stack.Screen name="Sharing" component={SharingPage} />
-            <Stack.Screen name="Setup" component={MeterSetupPage} />
+            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+            <Stack.Screen name="Dashboard" getComponent={() => DashboardPage} />
+            <Stack.Screen name="Phase" getComponent={() => PhasePage} />
+            <Stack.Screen name="Statistics" getComponent={() => StatisticsPage} />
+            <Stack.Screen name="Insights" getComponent={() => InsightsPage} />
+            <Stack.Screen name="Tariff" getComponent={() => TariffPage} />
+            <Stack.Screen name="Bill" getComponent={() => BillPage} />
+            <Stack.Screen name="BillLines" getComponent={() => BillLinesPage} />
+            <Stack.Screen name="WhatIf" getComponent={() => WhatIfPage} />
+            <Stack.Screen name="OtherPlan" getComponent={() => OtherPlanPage} />
+            <Stack.Screen name="MeterSettings" getComponent={() => MeterSettingsPage} />
+            <Stack.Screen name="Health" getComponent={() => HealthPage} />
+            <Stack.Screen name="Solar" getComponent={() => SolarPage} />
+            <Stack.Screen name="Supply" getComponent={() => SupplyPage} />
+            <Stack.Screen name="Commissioning" getComponent={() => CommissioningPage} />
+            <Stack.Screen name="CommissioningRecord" getComponent={() => CommissioningRecordPage} />
+            <Stack.Screen name="InstallerSettings" getComponent={() => InstallerSettingsPage} />
+            <Stack.Screen name="History" getComponent={() => HistoryPage} />
+            <Stack.Screen name="Import" getComponent={() => ImportPage} />
+            <Stack.Screen name="Sharing" getComponent={() => SharingPage} />
+            <Stack.Screen name="Setup" getComponent={() => MeterSetupPage} />
           </>
         ) : (
-          <Stack.Screen name="SignIn" component={SignInPage} />
+          <Stack.Screen name="SignIn" getComponent={() => SignInPage} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -17,13 +17,13 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
-      <Tab.Screen name="Meters" component={MeterListPage} />
+      <Tab.Screen name="Meters" getComponent={() => MeterListPage} />
       <Tab.Screen
         name="Alerts"
-        component={AlertCentrePage}
+        getComponent={() => AlertCentrePage}
         options={{ tabBarBadge: unread || undefined }}
       />
-      <Tab.Screen name="Account" component={AccountPage} />
+      <Tab.Screen name="Account" getComponent={() => AccountPage} />
     </Tab.Navigator>
   );
 }

@@ -103,5 +103,6 @@ export const dashboardTexts = {
     savings: 'Savings',
     cost: 'Cost',
     earnings: 'Earnings',
+    batteryExport: 'The battery exported energy from another day, which lowers today’s savings.',
   },
 } as const;

@@ -1,6 +1,7 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { makesEnergySuspect } from '@smart-meter/core/health/kinds';
 import { hasSolar } from '@smart-meter/core/meter';
+import { isImpossibleLoad } from '@smart-meter/core/power/figures';
 import { useTypicalDay } from '@/features/energy/hooks/useSummary';
 import { useLive } from '@/features/live/hooks/useLive';
 import { useDayPrices } from '@/features/prices';
@@ -11,9 +12,11 @@ import { bestHours, dearHours, solarIsWorthUsing, spareSolar } from '../advice';
 export function useAdvice(meter: Meter) {
   const frame = useLive(meter.id, ({ isLive, spokenFrame }) => (isLive ? spokenFrame : null));
   const prices = useDayPrices(meter);
-  const solarIsSound = !meter.attention.some(
-    (kind) => makesEnergySuspect(kind) || kind === 'solar_stopped',
-  );
+  // A load below zero means wrong wiring, before the server has had time to say so.
+  const isPossible = meter.battery || !frame?.phases.some(({ loadW }) => isImpossibleLoad(loadW));
+  const solarIsSound =
+    isPossible &&
+    !meter.attention.some((kind) => makesEnergySuspect(kind) || kind === 'solar_stopped');
   const onSolar = hasSolar(meter.kind) && solarIsSound && solarIsWorthUsing(prices);
   const urgent =
     frame &&

@@ -10,6 +10,7 @@ import { space } from '@/lib/theme';
 import { AsOf } from '@/shared/components/AsOf';
 import { Card } from '@/shared/components/Card';
 import { ErrorState } from '@/shared/components/ErrorState';
+import { Explanation } from '@/shared/components/Explanation';
 import { Skeleton } from '@/shared/components/Skeleton';
 import { TodayFigures } from './TodayFigures';
 
@@ -33,6 +34,9 @@ export function TodayCard({ meter }: { meter: Meter }) {
         <>
           <TodayFigures meter={meter} today={today} names={names} />
           <CoverageNote {...today} />
+          {meter.battery && Number(today.savings) < 0 && (
+            <Explanation>{t('today.batteryExport')}</Explanation>
+          )}
           {today.currency === null && may(meter.role, 'manage') && (
             <SetTariffButton meterId={meter.id} />
           )}

@@ -67,5 +67,5 @@ export function TodayFigures({ meter, today, names, halves }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   cell: { flexGrow: 1, maxWidth: '100%' },
-  half: { minWidth: '45%' },
+  half: { flexBasis: '45%' },
 });
