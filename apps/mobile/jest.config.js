@@ -11,11 +11,9 @@ const untranspiled = [
   'standard-navigation',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const phone = {
   // A chart's timer that outlives its test would crash the worker.
   fakeTimers: { enableGlobally: true },
-  testTimeout: 60_000,
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -23,5 +21,14 @@ module.exports = {
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...phone, preset: 'jest-expo/ios' },
+    // Only the tests in which the platform matters run twice.
+    { ...phone, preset: 'jest-expo/android', testMatch: ['**/*.phones.test.ts?(x)'] },
   ],
 };

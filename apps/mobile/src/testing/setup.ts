@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot import */
+import './nativeModules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import '@/texts';
 import { queryClient } from '@/lib/queryClient';
@@ -31,6 +32,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 // The real one draws nothing until its font has loaded, after the test has looked.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
@@ -45,14 +47,6 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]),
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/Berlin' }]),
 }));
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    getItemAsync: async (name) => items.get(name) ?? null,
-    setItemAsync: async (name, value) => void items.set(name, value),
-    deleteItemAsync: async (name) => void items.delete(name),
-  };
-});
 
 beforeEach(async () => {
   queryClient.clear();

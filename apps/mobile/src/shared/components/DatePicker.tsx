@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
@@ -32,24 +32,21 @@ export function DatePicker({ label, value, min, max, onChange, style, children }
     minimumDate: min ? atLocalTime(min, '00:00') : undefined,
     maximumDate: max ? atLocalTime(max, '23:59') : undefined,
   };
+  function open() {
+    if (Platform.OS !== 'android') return setDraft(value);
+    // As a component, the dialog would jump back to `value` whenever the page behind it renders.
+    DateTimePickerAndroid.open({
+      ...calendar,
+      onValueChange: (_, moment) => onChange(localDateOf(moment)),
+    });
+  }
 
   return (
     <>
-      <Touchable
-        aria-label={`${label}: ${dateText(value)}`}
-        onPress={() => setDraft(value)}
-        style={style}
-      >
+      <Touchable aria-label={`${label}: ${dateText(value)}`} onPress={open} style={style}>
         {children}
       </Touchable>
-      {draft !== null && Platform.OS === 'android' && (
-        <DateTimePicker
-          {...calendar}
-          onValueChange={(_, moment) => choose(localDateOf(moment))}
-          onDismiss={close}
-        />
-      )}
-      {draft !== null && Platform.OS === 'ios' && (
+      {draft !== null && (
         <Sheet visible title={label} onClose={close}>
           <DateTimePicker
             {...calendar}

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { i18n } from '@/lib/i18n';
 import type { Notifier } from './notifier.types';
 
@@ -15,7 +15,8 @@ Notifications.setNotificationHandler({
 });
 
 /** Android shows neither its permission prompt nor a notification without a channel. */
-const ensureChannel = () =>
+const ensureChannel = async () =>
+  Platform.OS === 'android' &&
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('alerts:title'),
     importance: Notifications.AndroidImportance.HIGH,

@@ -1,7 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { useAuthStore } from '@/stores/authStore';
 import { fakeBackend } from '@/testing/fakeBackend';
+import { leaveApp, native } from '@/testing/nativeModules';
+import { pressSystemBack, tapOn } from '@/testing/phone';
 import { SmartMeterApp } from './SmartMeterApp';
 
 // The browser tests run the `.web` twins. Here the whole app starts with the phone's own modules.
@@ -10,13 +12,6 @@ jest.mock('@/features/live/services/liveSocket', () => ({
   openLiveSocket: () => ({ send() {}, close() {} }),
 }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => {} }));
-jest.mock('expo-notifications', () => ({
-  setNotificationHandler: () => {},
-  getPermissionsAsync: async () => ({ granted: true }),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: () => {},
-  addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
-}));
 
 /** As after a cold start: only the stored refresh token says who is signed in. */
 async function install() {
@@ -53,11 +48,41 @@ test('every screen opens without a module or a prop that only a browser accepts'
 
 test('a notification that starts the app opens its meter, with the list behind it', async () => {
   const { id: meterId } = await install();
-  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce({
-    notification: { request: { identifier: 'event', content: { data: { meterId } } } },
-  } as never);
+  native.ExpoNotificationsEmitter.getLastNotificationResponse.mockReturnValueOnce(
+    tapOn('event', { meterId }),
+  );
   render(<SmartMeterApp />);
   await heading('Barn');
   await press('Back');
   expect(await heading('Meters')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('Back asks before it loses typed text, and leaves the app only from the first tab', async () => {
+    await install();
+    render(<SmartMeterApp />);
+    for (const way of [/^Barn/, 'Meter settings', /^Tariff/]) await press(way);
+    fireEvent.changeText(await screen.findByLabelText('Import price'), '0.31');
+    await pressSystemBack();
+    await screen.findByRole('button', { name: 'Discard' });
+    await pressSystemBack();
+    expect(screen.getByLabelText('Import price')).toHaveDisplayValue('0.31');
+    await pressSystemBack();
+    await press('Discard');
+    for (const page of ['Meter settings', 'Barn']) {
+      await heading(page);
+      await pressSystemBack();
+    }
+
+    await press('Add a meter');
+    await heading('Set up over Bluetooth');
+    await pressSystemBack();
+    fireEvent.press(await screen.findByRole('tab', { name: 'Account' }));
+    await heading('Account');
+    await pressSystemBack();
+    await heading('Meters');
+    expect(leaveApp).not.toHaveBeenCalled();
+    await pressSystemBack();
+    expect(leaveApp).toHaveBeenCalledTimes(1);
+  });
+}

@@ -1,14 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { shareCsv } from '@/lib/sharedFiles';
 import { endSession } from '@/lib/tokens';
 import { fakeBackend } from '@/testing/fakeBackend';
+import { native } from '@/testing/nativeModules';
+import { pickDate } from '@/testing/phone';
 import { renderInApp } from '@/testing/render';
 import { energyService } from '../services/energy.service';
 import { ExportButton } from './ExportButton';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+const { shareAsync } = native.ExpoSharing;
 
 async function openSheet() {
   const backend = await fakeBackend();
@@ -26,9 +27,7 @@ test('the shared file holds the picked days, under a name that the meter’s can
   const csv = jest.spyOn(energyService, 'csv').mockResolvedValueOnce(content);
   const { meter } = await openSheet();
 
-  fireEvent.press(screen.getByLabelText(/^First day/));
-  fireEvent(screen.getByTestId('calendar'), 'valueChange', {}, new Date(2026, 5, 12, 23, 30));
-  fireEvent.press(screen.getByText('Done'));
+  await pickDate(/^First day/, new Date(2026, 5, 12, 23, 30));
   fireEvent.press(screen.getByText('Export file'));
 
   const { uri } = new File(Paths.cache, 'exports', 'SM-7_2026-06-12_2026-06-12_day.csv');
@@ -55,7 +54,7 @@ test('a failed download is shown, and nothing is shared', async () => {
 
 test('an exported file does not outlive the sign-out', async () => {
   await shareCsv('history.csv', Uint8Array.of(77));
-  const file = new File(jest.mocked(shareAsync).mock.calls[0][0]);
+  const file = new File(shareAsync.mock.calls[0][0]);
   expect(file.exists).toBe(true);
 
   await endSession();

@@ -1,10 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { useAuthStore } from '@/stores/authStore';
 import { fakeBackend } from '@/testing/fakeBackend';
+import { native } from '@/testing/nativeModules';
+import { tapOn } from '@/testing/phone';
 import { renderPage } from '@/testing/render';
+import { notifier } from '../services/notifier';
 import { createLocalPushGateway } from '../testing/localPushGateway';
 import { useAlertDelivery } from './useAlertDelivery';
 import { useUnreadAlertCount } from './useAlertEvents';
@@ -15,19 +18,9 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: async () => {},
   unregisterTaskAsync: async () => {},
 }));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  setNotificationHandler: () => {},
-  setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => ({ granted: true }),
-  scheduleNotificationAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: () => {},
-  addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
-}));
 
-const schedule = jest.mocked(Notifications.scheduleNotificationAsync);
-const shownIds = () => schedule.mock.calls.map(([{ identifier }]) => identifier);
+const schedule = native.ExpoNotificationScheduler.scheduleNotificationAsync;
+const shownIds = () => schedule.mock.calls.map(([identifier]) => identifier);
 const runBackgroundTask = jest.mocked(TaskManager.defineTask).mock
   .calls[0]![1] as () => Promise<number>;
 const settle = (action = () => {}) =>
@@ -55,7 +48,7 @@ async function openApp() {
 
 let backend, meter;
 beforeEach(async () => {
-  schedule.mockClear();
+  jest.clearAllMocks();
   backend = await fakeBackend();
   meter = backend.addMeter({ name: 'Barn' });
 });
@@ -72,7 +65,11 @@ test('an event that comes live, in the history and in the background is shown on
   await returnToForeground();
 
   expect(schedule.mock.calls).toMatchObject([
-    [{ content: { title: 'Barn', body: 'Barn is importing 4.20\u00a0kW, above 3.00\u00a0kW' } }],
+    [
+      event.id,
+      { title: 'Barn', body: 'Barn is importing 4.20\u00a0kW, above 3.00\u00a0kW' },
+      Platform.OS === 'android' ? { type: 'channel', channelId: 'alerts' } : null,
+    ],
   ]);
 });
 
@@ -96,13 +93,30 @@ test('the background task works in an app that was started without its screens',
   expect(shownIds()).toEqual([event.id]);
 });
 
-test('the tap that starts the app is not lost: it opens the meter and reads the event', async () => {
-  const { id } = backend.addEvent(meter);
-  const request = { identifier: id, content: { data: { meterId: meter.id } } };
-  jest
-    .mocked(Notifications.getLastNotificationResponse)
-    .mockReturnValueOnce({ notification: { request } } as any);
-  const { navigation } = await openApp();
+test('Android has its channel before the prompt, which it would not show otherwise', async () => {
+  const { setNotificationChannelAsync } = native.ExpoNotificationChannelManager;
+  let channels;
+  native.ExpoNotificationPermissionsModule.requestPermissionsAsync.mockImplementationOnce(() => {
+    channels = setNotificationChannelAsync.mock.calls.map(([id]) => id);
+  });
+  await notifier.askPermission();
+  expect(channels).toEqual(Platform.OS === 'android' ? ['alerts'] : []);
+});
+
+test('the system is told to show a notification while the app is open', async () => {
+  await settle(() =>
+    DeviceEventEmitter.emit('onHandleNotification', { id: 'a', ...tapOn('a', {}) }),
+  );
+  expect(native.ExpoNotificationsHandlerModule.handleNotificationAsync.mock.calls).toMatchObject([
+    ['a', { shouldShowBanner: true }],
+  ]);
+});
+
+test('a tap opens the meter and reads the event', async () => {
+  const { gateway, navigation } = await openApp();
+  await settle(() => gateway.inject(backend.addEvent(meter)));
+  const [id, { data }] = schedule.mock.lastCall;
+  await settle(() => DeviceEventEmitter.emit('onDidReceiveNotificationResponse', tapOn(id, data)));
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'Dashboard',
     params: { meterId: meter.id },
