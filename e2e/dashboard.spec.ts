@@ -20,9 +20,9 @@ test('acceptance 4: solar dashboard', async ({ page, site, openApp }) => {
   await card.click();
   await page.reload();
 
-  await expect(page.getByTestId('solar-tile')).toHaveText(/3\.00\s*kW/);
-  await expect(page.getByTestId('load-tile')).toHaveText(/2\.00\s*kW/);
-  await expect(page.getByTestId('grid-tile')).toHaveText(/−1\.00\s*kW export/);
+  await expect(page.getByTestId('solar-tile')).toHaveText(/3\.00\W*kW/);
+  await expect(page.getByTestId('load-tile')).toHaveText(/2\.00\W*kW/);
+  await expect(page.getByTestId('grid-tile')).toHaveText(/−1\.00\W*kW export/);
   await expect(page.getByTestId('flow-sentence')).toHaveText('Solar covers the whole load');
   await expect(page.getByTestId('flow-solarToGrid').getByTestId('flow-dot')).not.toHaveCount(0);
   await expect(page.getByTestId('flow-gridToHome').getByTestId('flow-dot')).toHaveCount(0);
@@ -171,6 +171,29 @@ test.describe(() => {
       ).toBeLessThanOrEqual(5);
     }).toPass({ timeout: 20_000 });
   });
+});
+
+test('a household’s home leads with the flow and the day, and a fleet’s with the list', async ({
+  page,
+  site,
+  openApp,
+}) => {
+  await site.addMeter({ name: 'Annex', channels: 1 });
+  await site.addMeter({ name: 'House', channels: 6, power: { solarW: 3000, gridW: -1000 } });
+  await openApp();
+  const home = page.getByTestId('home-glance');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(/^Good /);
+  await expect(page.getByText('House at a glance')).toBeVisible();
+  await expect(home.getByTestId('solar-power')).toHaveText('3.00');
+  await expect(home.getByTestId('today-strip')).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  await home.getByTestId('flow-card').click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('House');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await site.addMeter({ name: 'Shop', channels: 3 });
+  await expect(page.getByLabel('Search meters')).toBeVisible();
+  await expect(home).toHaveCount(0);
 });
 
 test('an installer finds meters by name and by status, over one socket', async ({

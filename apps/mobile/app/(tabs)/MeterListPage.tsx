@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HomeGlance } from '@/features/dashboard/components/HomeGlance';
+import { useHome } from '@/features/dashboard/hooks/useHome';
 import { MeterList } from '@/features/meter-list/components/MeterList';
 import { useMeterPages } from '@/features/meter-list/hooks/useMeterPages';
 import { RedeemCodeSheet } from '@/features/meters/components/RedeemCodeSheet';
@@ -18,25 +20,28 @@ import { useRoom } from '@/shared/hooks/useRoom';
 export function MeterListPage() {
   const { t } = useTranslation('meterList');
   const navigation = useNavigation();
-  const { query, meters } = useMeterPages();
+  const { query, meters, isFleet } = useMeterPages();
+  const home = useHome(isFleet ? [] : meters);
   const { data, error, refetch } = query;
   const [redeeming, setRedeeming] = useState(false);
   const { isStacked } = useRoom();
   const add = () => navigation.navigate('Setup');
   const redeem = () => setRedeeming(true);
+  const redeemButton = <Button compact variant="plain" label={t('redeem')} onPress={redeem} />;
   return (
     <>
       <Page
         tab
-        title={t('title')}
+        title={home?.greeting ?? t('title')}
+        subtitle={home?.subject}
         scroll={!meters.length}
         onRefresh={refetch}
         action={
           <>
-            {isStacked ? (
+            {home ? null : isStacked ? (
               <IconButton icon="keypad-outline" label={t('redeem')} onPress={redeem} />
             ) : (
-              <Button compact variant="plain" label={t('redeem')} onPress={redeem} />
+              redeemButton
             )}
             <IconButton filled icon="add" label={t('add')} onPress={add} />
           </>
@@ -52,10 +57,13 @@ export function MeterListPage() {
           )
         ) : meters.length > 0 ? (
           <MeterList
-            notice={
+            header={
               <>
                 <LeftSetupNotice style={{ marginBottom: space.md }} />
                 <HandoverNotices style={{ marginBottom: space.md }} />
+                {home && (
+                  <HomeGlance meter={home.meter} listTitle={t('title')} listAction={redeemButton} />
+                )}
               </>
             }
           />

@@ -41,8 +41,8 @@ export const dashboardTexts = {
     morning: 'Good morning',
     afternoon: 'Good afternoon',
     evening: 'Good evening',
-    meters_one: 'Your meter',
-    meters_other: 'Your meters',
+    only: 'Your energy at a glance',
+    named: '{{meter}} at a glance',
   },
   stale: {
     meter: 'These are the last values. Check that the meter has power and Wi-Fi.',

@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Meter } from '@smart-meter/core/api/meters';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ZoneQuestion } from '@/features/meters/components/ZoneQuestion';
 import { space } from '@/lib/theme';
@@ -10,9 +9,15 @@ import { Touchable } from '@/shared/components/Touchable';
 import { FlowCard } from './flow/FlowCard';
 import { TodayCard } from './today/TodayCard';
 
+interface Props {
+  meter: Meter;
+  /** These head the cards that follow. */
+  listTitle: string;
+  listAction: ReactNode;
+}
+
 /** One meter's flow and day, above the cards of someone who has few. */
-export function HomeGlance({ meter, meterCount }: { meter: Meter; meterCount: number }) {
-  const { t } = useTranslation('dashboard');
+export function HomeGlance({ meter, listTitle, listAction }: Props) {
   const navigation = useNavigation();
   // A link or a notification can open another screen on top of this one, unseen.
   const isFocused = useIsFocused();
@@ -32,11 +37,23 @@ export function HomeGlance({ meter, meterCount }: { meter: Meter; meterCount: nu
         <FlowCard meter={meter} />
       </Touchable>
       <TodayCard meter={meter} />
-      <AppText variant="heading" heading={2}>
-        {t('home.meters', { count: meterCount })}
-      </AppText>
+      <View style={styles.listHead}>
+        <AppText variant="heading" heading={2}>
+          {listTitle}
+        </AppText>
+        {listAction}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ glance: { gap: space.lg, marginBottom: space.md } });
+const styles = StyleSheet.create({
+  glance: { gap: space.lg, marginBottom: space.xs },
+  listHead: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -space.sm,
+  },
+});

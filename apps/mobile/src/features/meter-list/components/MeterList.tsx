@@ -13,23 +13,20 @@ import { useMeterPages } from '../hooks/useMeterPages';
 import { ListControls } from './ListControls';
 import { MeterCard } from './MeterCard';
 
-/** Fewer than these are taken in at a glance. */
-const CONTROLS_FROM = 3;
-
 const renderMeter = ({ item }: { item: ListedMeter }) => <MeterCard meter={item} />;
 const idOf = ({ id }: ListedMeter) => id;
 const fromTheTop = { disabled: true };
 
 interface Props {
   /** Stands above the cards. */
-  notice?: ReactElement;
+  header?: ReactElement;
 }
 
-export function MeterList({ notice }: Props) {
+export function MeterList({ header }: Props) {
   const { t } = useTranslation(['meterList', 'common']);
   const contentStyle = usePageContentStyle({ tab: true });
   const { view, controls } = useListView();
-  const { query, meters, counts, readMore } = useMeterPages(view);
+  const { query, meters, counts, isFleet, readMore } = useMeterPages(view);
   const [refreshing, setRefreshing] = useState(false);
   const narrowed = controls.typed !== '' || Object.keys(view).length > 0 || query.isPlaceholderData;
   // The last view's cards stay while the next one loads, but its "nothing here" would mislead.
@@ -62,9 +59,7 @@ export function MeterList({ notice }: Props) {
 
   return (
     <>
-      {(narrowed || (counts?.all ?? 0) >= CONTROLS_FROM) && (
-        <ListControls {...controls} counts={counts} />
-      )}
+      {(narrowed || isFleet) && <ListControls {...controls} counts={counts} />}
       <FlashList
         // Another view starts at its top.
         key={JSON.stringify(view)}
@@ -86,7 +81,7 @@ export function MeterList({ notice }: Props) {
         }}
         ListHeaderComponent={
           <>
-            {notice}
+            {header}
             {!query.isPlaceholderData && <AsOf query={query} />}
           </>
         }

@@ -2,6 +2,9 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { type ListView, meterPagesQuery } from '@/features/meters/services/meterCache';
 
+/** Fewer meters than these are taken in at a glance. */
+const FLEET_FROM = 3;
+
 /** The meters of a view, read from the server as far as the list has been scrolled. */
 export function useMeterPages(view?: ListView) {
   const query = useInfiniteQuery({ ...meterPagesQuery(view), placeholderData: keepPreviousData });
@@ -22,6 +25,7 @@ export function useMeterPages(view?: ListView) {
     query,
     meters: [...byId.values()],
     counts: pages[0]?.counts,
+    isFleet: (pages[0]?.counts.all ?? 0) >= FLEET_FROM,
     readMore: () => setWishedAfter(nextOffset),
   };
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { kWhText, moneyText } from '@/lib/figures';
 import { space } from '@/lib/theme';
 import { Figure } from '@/shared/components/Figure';
+import { useRoom } from '@/shared/hooks/useRoom';
 
 const MARKS = {
   solarWh: 'solar',
@@ -26,6 +27,7 @@ interface Props {
 /** In a row that wraps. Money is left out where there is none to show, as for an installer. */
 export function TodayFigures({ meter, today, names, halves }: Props) {
   const { t } = useTranslation('dashboard');
+  const column = useRoom().isStacked ? styles.whole : halves && styles.half;
   const isKnown = today.coverage !== 'none';
   const consumption = meter.unmeteredSolar
     ? 'gridPartConsumed'
@@ -54,7 +56,7 @@ export function TodayFigures({ meter, today, names, halves }: Props) {
         const label = t(`today.${name === 'consumedWh' ? consumption : name}`);
         return (
           figure && (
-            <View key={name} style={[styles.cell, halves && styles.half]}>
+            <View key={name} style={[styles.cell, column]}>
               <Figure testID={`today-${name}`} size="compact" label={label} {...figure} />
             </View>
           )
@@ -68,4 +70,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   cell: { flexGrow: 1, maxWidth: '100%' },
   half: { flexBasis: '45%' },
+  whole: { flexBasis: '100%' },
 });
