@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/lib/queryClient';
 import { persistQueries } from '@/lib/queryPersistence';
 import { palettes, SchemeContext } from '@/lib/theme';
-import { restoreSession } from '@/lib/tokens';
+import { restoreSession, validAccessToken } from '@/lib/tokens';
 import { watchConnection } from '@/lib/watchConnection';
 import { Toast } from '@/shared/components/Toast';
 import { useAuthStore } from '@/stores/authStore';
@@ -27,7 +27,10 @@ export function SmartMeterApp() {
   }, []);
 
   useEffect(() => {
-    void restoreSession();
+    // The token travels while the first screen is drawn. Its own calls report any failure.
+    restoreSession()
+      .then(validAccessToken)
+      .catch(() => undefined);
     return watchConnection();
   }, []);
 

@@ -15,7 +15,7 @@ export function ErasuresCard({ meter, corrections }: { meter: Meter; corrections
   const isOwner = may(meter.role, 'manage');
   if (!isOwner && erasures.length === 0) return null;
   return (
-    <Card title={t('erase.title')}>
+    <Card testID="corrections" title={t('erase.title')}>
       {isOwner && (
         <ListRow
           icon="cut-outline"

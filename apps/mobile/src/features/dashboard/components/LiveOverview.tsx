@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { HealthLine } from '@/features/health';
-import { useAwaitsFrame } from '@/features/live/hooks/useAwaitsFrame';
+import { useAwaitsFrame } from '@/features/live/hooks/useLive';
 import { ZoneQuestion } from '@/features/meters/components/ZoneQuestion';
 import { BelowTheFold } from '@/shared/components/BelowTheFold';
 import { LoadingCards } from '@/shared/components/LoadingCards';

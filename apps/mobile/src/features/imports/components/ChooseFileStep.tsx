@@ -50,7 +50,12 @@ export function ChooseFileStep({ meter, onRead }: Props) {
         />
       )}
       <ImportFailure error={upload.error} />
-      <Button icon="document-outline" label={t('choose.button')} onPress={choose} />
+      <Button
+        testID="choose-file"
+        icon="document-outline"
+        label={t('choose.button')}
+        onPress={choose}
+      />
     </>
   );
   return (

@@ -2,8 +2,7 @@ import { i18n } from '@/lib/i18n';
 import { radius } from '@/lib/theme';
 import { Badge } from '@/shared/components/Badge';
 import { Skeleton } from '@/shared/components/Skeleton';
-import { useAwaitsFrame } from '../hooks/useAwaitsFrame';
-import { useIsLive } from '../hooks/useLive';
+import { useAwaitsFrame, useIsLive } from '../hooks/useLive';
 
 export function LiveBadge({ meterId }: { meterId: string }) {
   const isLive = useIsLive(meterId);

@@ -2,7 +2,6 @@ import type { Phase } from '@smart-meter/core/meter';
 import { StyleSheet } from 'react-native';
 import { i18n } from '@/lib/i18n';
 import { AppText, type AppTextProps } from '@/shared/components/AppText';
-import type { MeterLive } from '@/stores/liveStore';
 import { useSign } from '../hooks/useFigure';
 import { useIsLive } from '../hooks/useLive';
 import { paintOf, type Quantity } from '../powerColors';
@@ -22,11 +21,13 @@ interface Props extends AppTextProps {
 export function LivePower({ meterId, quantity, phase, withUnit, style, ...text }: Props) {
   const sign = useSign(meterId, quantity, phase);
   const { text: color } = paintOf(quantity, sign, useIsLive(meterId));
-  const digits = ({ frame }: MeterLive) =>
-    kwDigits(wattsIn(frame, quantity, phase), quantity === 'gridW');
   return (
     <AppText numberOfLines={1} color={color} style={[styles.digits, style]} {...text}>
-      <LiveText meterId={meterId} read={digits} />
+      <LiveText
+        meterId={meterId}
+        read={({ frame }) => wattsIn(frame, quantity, phase)}
+        format={(watts) => kwDigits(watts, quantity === 'gridW')}
+      />
       {withUnit && sign !== null && `\u00a0${i18n.t('live:unit')}`}
     </AppText>
   );

@@ -5,8 +5,7 @@ import { formatMoment, otherZone } from '@/lib/locale';
 import { i18n } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
-import { useAwaitsFrame } from '../hooks/useAwaitsFrame';
-import { useIsLive } from '../hooks/useLive';
+import { useAwaitsFrame, useIsLive } from '../hooks/useLive';
 import { clockText } from '../powerText';
 import { LiveBadge } from './LiveBadge';
 import { LiveText } from './LiveText';
@@ -39,9 +38,8 @@ function LastUpdate({ meter }: { meter: Meter }) {
     >
       <LiveText
         meterId={meter.id}
-        read={({ frame }) =>
-          updateText(Math.max(frame ? Date.parse(frame.ts) : 0, seenAtMs), isLive, zone)
-        }
+        read={({ frame }) => frame?.ts}
+        format={(ts) => updateText(Math.max(ts ? Date.parse(ts) : 0, seenAtMs), isLive, zone)}
       />
     </AppText>
   );

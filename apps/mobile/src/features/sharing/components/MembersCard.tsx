@@ -52,7 +52,7 @@ export function MembersCard({ meter, members }: { meter: Meter; members: Member[
   const { t } = useTranslation('sharing');
   const myId = useMe().data?.id;
   return (
-    <Card title={t('members.title')}>
+    <Card testID="members" title={t('members.title')}>
       {members.map((member) => {
         const { userId, email, displayName, role } = member;
         const name = displayName ?? email;

@@ -59,7 +59,7 @@ function Reading({ meterId, phase, measure }: Props & { measure: Measure }) {
   const { isTight } = useRoom();
   const isLive = useIsLive(meterId);
   const read = ({ frame }: MeterLive) =>
-    measureText(measure, frame?.phases.find((row) => row.phase === phase)?.[measure]);
+    frame?.phases.find((row) => row.phase === phase)?.[measure];
   return (
     <AppText
       aria-hidden
@@ -68,7 +68,7 @@ function Reading({ meterId, phase, measure }: Props & { measure: Measure }) {
       color={isLive ? 'ink' : 'muted'}
       style={isTight && styles.small}
     >
-      <LiveText meterId={meterId} read={read} />
+      <LiveText meterId={meterId} read={read} format={(value) => measureText(measure, value)} />
     </AppText>
   );
 }
