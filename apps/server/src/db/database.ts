@@ -32,8 +32,10 @@ export function lockRows<Schema, From extends keyof Schema, Row>(
 }
 
 /** Cuts a list into pieces that fit a statement, which takes at most 32,766 parameters. */
-export function* batchesOf<Item>(items: readonly Item[], size = 1000) {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+export function* batchesOf<Item>(items: Iterable<Item>, size = 1000) {
+  const batch: Item[] = [];
+  for (const item of items) if (batch.push(item) === size) yield batch.splice(0);
+  if (batch.length > 0) yield batch;
 }
 
 export interface OpenOptions {

@@ -40,7 +40,7 @@ export async function storeLayer(
   const { id } = await insertEdit(db, scrap);
   let leftOver = [id];
   try {
-    for (const chunks of batchesOf([...toChunks(id, energy)], CHUNKS_PER_COMMIT)) {
+    for (const chunks of batchesOf(toChunks(id, energy), CHUNKS_PER_COMMIT)) {
       await nextTurn();
       await db.insertInto('historyChunks').values(chunks).execute();
     }

@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
-import { deserialize, serialize } from 'node:v8';
 import { constants, gunzip, gzip } from 'node:zlib';
 import type { HistoryImport } from '@smart-meter/core/api/imports';
 import { DAY_MS } from '@smart-meter/core/clock';
@@ -38,34 +36,37 @@ export async function findImport({ db, clock }: ServerContext, meterId: string, 
   return row;
 }
 
-/** Keeps a draft for a day, in place of the meter's oldest ones that wait. */
+/** Keeps a file for a day, in place of the meter's oldest ones that wait. */
 export async function keepDraft(
   { db, clock }: ServerContext,
-  meterId: string,
-  name: string | null,
-  draft: unknown,
+  { id, meterId, name }: Pick<ImportRow, 'id' | 'meterId' | 'name'>,
+  file: Uint8Array,
 ) {
   const waiting = await importsOf(db, meterId)
     .where('appliedAt', 'is', null)
     .orderBy('expiresAt', 'desc')
     .execute();
-  for (const { id } of waiting.slice(MAX_WAITING_FILES - 1)) {
-    await db.deleteFrom('imports').where('id', '=', id).where('appliedAt', 'is', null).execute();
+  for (const old of waiting.slice(MAX_WAITING_FILES - 1)) {
+    await db
+      .deleteFrom('imports')
+      .where('id', '=', old.id)
+      .where('appliedAt', 'is', null)
+      .execute();
   }
 
-  const packed = await promisify(gzip)(serialize(draft), ZLIB);
+  const packed = await promisify(gzip)(file, ZLIB);
   const blank = { contents: null, progress: null, appliedAt: null };
-  const row = { id: randomUUID(), meterId, name, ...blank, expiresAt: clock.now() + DAY_MS };
+  const row = { id, meterId, name, ...blank, expiresAt: clock.now() + DAY_MS };
   await db.insertInto('imports').values(row).execute();
   for (let part = 0; part * PART_BYTES < packed.length; part++) {
     const bytes = packed.subarray(part * PART_BYTES, (part + 1) * PART_BYTES);
-    await db.insertInto('importDrafts').values({ importId: row.id, part, bytes }).execute();
+    await db.insertInto('importDrafts').values({ importId: id, part, bytes }).execute();
     await nextTurn();
   }
   return row;
 }
 
-export async function loadDraft<Draft>(db: Db, importId: string) {
+export async function loadDraft(db: Db, importId: string) {
   const parts = await db
     .selectFrom('importDrafts')
     .select('bytes')
@@ -73,7 +74,21 @@ export async function loadDraft<Draft>(db: Db, importId: string) {
     .orderBy('part')
     .execute();
   if (parts.length === 0) throw noSuchImport();
-  return deserialize(
-    await promisify(gunzip)(Buffer.concat(parts.map(({ bytes }) => bytes)), ZLIB),
-  ) as Draft;
+  return promisify(gunzip)(Buffer.concat(parts.map(({ bytes }) => bytes)), ZLIB);
+}
+
+export async function deleteAppliedDrafts({ db }: ServerContext) {
+  const parts = await db
+    .selectFrom('importDrafts')
+    .innerJoin('imports', 'id', 'importId')
+    .select(['importId', 'part'])
+    .where('appliedAt', 'is not', null)
+    .execute();
+  for (const part of parts) {
+    await db
+      .deleteFrom('importDrafts')
+      .where((row) => row.and(part))
+      .execute();
+    await nextTurn();
+  }
 }

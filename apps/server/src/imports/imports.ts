@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { ImportAnswers, ImportPreview } from '@smart-meter/core/api/imports';
-import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { LRUCache } from 'lru-cache';
 import { calendarOf } from '../calendar/zone-calendar';
 import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
@@ -10,33 +12,51 @@ import { ApiError } from '../http/api-error';
 import { requireMeter } from '../meters/guard';
 import type { MeterRow } from '../meters/tables';
 import { FileContents } from './contents';
-import { findImport, keepDraft, loadDraft, noSuchImport, toImport } from './import-store';
+import {
+  deleteAppliedDrafts,
+  findImport,
+  keepDraft,
+  loadDraft,
+  noSuchImport,
+  toImport,
+} from './import-store';
 import { readFile } from './read-file';
 
 /** The shares of the time that applying a large file takes. */
-const PROGRESS = { loaded: 0.1, read: 0.6, stored: 0.8 };
+const PROGRESS = { started: 0.1, read: 0.6, stored: 0.8 };
 
-/** What waits to be applied: the file while a question is open, and else what was read from it. */
-type Draft = Uint8Array | Awaited<ReturnType<typeof readFile>>;
+type Understood = Awaited<ReturnType<typeof readFile>> & { contents?: FileContents };
+
+/** So that applying what was just previewed does not parse the file again. */
+const lastRead = new LRUCache<string, Understood>({
+  max: 3,
+  ttl: 10 * MINUTE_MS,
+  ttlAutopurge: true,
+});
 
 async function read(
-  { clock }: ServerContext,
+  { db, clock }: ServerContext,
   { timezone }: MeterRow,
-  draft: Draft,
+  id: string,
   answers: ImportAnswers,
+  file?: Uint8Array,
 ) {
-  const isFile = draft instanceof Uint8Array;
-  const reading = isFile ? await readFile(draft, answers, { timezone, now: clock.now() }) : draft;
+  const key = JSON.stringify([id, timezone, answers]);
+  const known = lastRead.get(key);
+  if (known) return known;
+  const bytes = file ?? (await loadDraft(db, id));
+  const reading = await readFile(bytes, answers, { timezone, now: clock.now() });
   const contents = reading.layer && (await FileContents.of(reading.layer, calendarOf(timezone)));
-  return { reading, contents };
+  const understood = { ...reading, contents };
+  lastRead.set(key, understood);
+  return understood;
 }
 
 async function describe(
   { db }: ServerContext,
   meter: MeterRow,
-  { reading, contents }: Awaited<ReturnType<typeof read>>,
+  { format, sample, columns, questions, contents }: Understood,
 ) {
-  const { format, sample, columns, questions } = reading;
   const overlap = await contents?.overlapWith(await StoredHistory.open(db, meter));
   return {
     format,
@@ -57,9 +77,9 @@ export async function startImport(
   file: Uint8Array,
   { name = null, answers = {} }: { name?: string | null; answers?: ImportAnswers },
 ): Promise<ImportPreview> {
-  const understood = await read(context, meter, file, answers);
-  const draft: Draft = understood.contents ? understood.reading : file;
-  const row = await keepDraft(context, meter.id, name, draft);
+  const id = randomUUID();
+  const understood = await read(context, meter, id, answers, file);
+  const row = await keepDraft(context, { id, meterId: meter.id, name }, file);
   return { ...toImport(row), ...(await describe(context, meter, understood)) };
 }
 
@@ -71,7 +91,7 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const row = await findImport(context, meter.id, id);
   if (row.appliedAt !== null) throw new ApiError('conflict', 'This file has been applied already');
-  const understood = await read(context, meter, await loadDraft<Draft>(context.db, id), answers);
+  const understood = await read(context, meter, id, answers);
   return { ...toImport(row), ...(await describe(context, meter, understood)) };
 }
 
@@ -89,12 +109,8 @@ export async function applyImport(
   const report = (progress: number | null) => update(db).set({ progress }).execute();
 
   try {
-    const draft = await loadDraft<Draft>(db, id);
-    await report(PROGRESS.loaded);
-    const {
-      reading: { layer, questions },
-      contents,
-    } = await read(context, meter, draft, answers);
+    await report(PROGRESS.started);
+    const { layer, questions, contents } = await read(context, meter, id, answers);
     if (!layer || !contents) {
       const open = questions.map(({ id, text }) => `${id}: ${text}`);
       throw new ApiError('invalid_input', open.slice(0, 5).join('; '));
@@ -109,8 +125,8 @@ export async function applyImport(
         expiresAt: null,
       };
       await update(tx).set(applied).returning('id').executeTakeFirstOrThrow(noSuchImport);
-      await tx.deleteFrom('importDrafts').where('importId', '=', id).execute();
     });
+    await deleteAppliedDrafts(context);
     await report(PROGRESS.stored);
     const startMs = calendarOf(meter.timezone).startOf(contents.range.from) * QUARTER_HOUR_MS;
     await MeterHistory.rollUp(context, meter.id, startMs);

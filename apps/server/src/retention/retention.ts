@@ -2,6 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@smart-meter/core/clock';
 import { repeat } from '../background/repeat';
 import type { ServerContext } from '../context';
 import { deleteAbandonedScraps } from '../history/layers';
+import { deleteAppliedDrafts } from '../imports/import-store';
 import { undoLapsedReservations } from '../meters/claims';
 import { emptyWriteAheadLog, purgeDeletedAccounts } from './account-deletion';
 
@@ -45,6 +46,7 @@ export function startRetention(context: ServerContext) {
     repeat(context, RESERVATION_CHECK_MS, undoLapsedReservations),
     repeat(context, HOUR_MS, purgeLapsed),
     repeat(context, HOUR_MS, deleteAbandonedScraps),
+    repeat(context, HOUR_MS, deleteAppliedDrafts),
   ];
   return () => Promise.all(stops.map((stop) => stop()));
 }
