@@ -18,7 +18,7 @@ const BOXED = { serial: 'SM-BOXED', channels: 3 } as const;
 /** Made up by each backend, so only their types are compared. */
 const OWN_FIELDS = /^(id|meterId|ownerId|authSubject|nonce|code|firmware)$/;
 
-async function converse(
+async function collectReplies(
   { owner, buyer, stranger, meterId }: Backend,
   claimKey: string,
   password: string,
@@ -123,7 +123,7 @@ test("the app's in-memory routes do not drift from the server's", async () => {
     (client: any): Send =>
     (method, path, body) =>
       client[method](path, body);
-  const real = await converse(
+  const real = await collectReplies(
     {
       owner: overHttp(owner),
       buyer: overHttp(buyer),
@@ -145,7 +145,7 @@ test("the app's in-memory routes do not drift from the server's", async () => {
       const query = Object.fromEntries(searchParams);
       return api.request({ method, path, query, body, token: fixedTokens(userId).access_token });
     };
-  const standIn = await converse(
+  const standIn = await collectReplies(
     {
       owner: inMemory(api.user.id),
       buyer: inMemory(api.addUser(buyer.email).id),

@@ -5,7 +5,7 @@ import { connectMeter, connectPhone, dialPhone, sendReading } from './sockets/te
 import { eventually } from './sockets/testing/test-socket';
 import { allRoutes, withAnyIds, type Route } from './testing/all-routes';
 import { provenClaim } from './testing/claiming';
-import { dumpTables, furnishAccount, TARIFF } from './testing/furnished';
+import { dumpTables, addUsedAccount, TARIFF } from './testing/used-account';
 import { MailServer } from './testing/mail-server';
 import { ROUTE_ACCESS, type Audience, type Call, type Scene } from './testing/route-access';
 import { startSharedTestServer, type TestServer } from './testing/test-server';
@@ -39,7 +39,7 @@ const guarded = entries
   .sort((one, other) => rank(one) - rank(other));
 
 async function sceneFor(standing: Standing): Promise<Scene> {
-  const account = await furnishAccount(server);
+  const account = await addUsedAccount(server);
   const { user: owner, meter } = account;
   await owner.patch(`/meters/${meter.id}`, { systemCost: SYSTEM_COST, savedBefore: SYSTEM_COST });
   const caller = standing === 'owner' ? owner : await server.addUser();
@@ -176,7 +176,7 @@ test('no route ignores a query field that it does not know', async () => {
 });
 
 test("a rule cannot be pointed at another's meter", async () => {
-  const [mine, theirs] = [await furnishAccount(server), await furnishAccount(server)];
+  const [mine, theirs] = [await addUsedAccount(server), await addUsedAccount(server)];
   const moved = await mine.user.patch(`/alert-rules/${mine.rule.id}`, { meterId: theirs.meter.id });
   expect(moved.status).toBe(404);
 });

@@ -90,7 +90,7 @@ function findHeader(rows: string[][]) {
 }
 
 /** Turns a row for each day into a row for each interval. */
-function unfolding(headers: string[]) {
+function dayRowSplitter(headers: string[]) {
   const times = headers.map(readTimeOfDay);
   if (times.filter(Boolean).length < MIN_TIME_HEADERS) {
     return { headers, unfold: (cells: string[]) => [cells] };
@@ -160,7 +160,7 @@ export function layoutOf(head: string): Layout {
   }
 
   const { headers: written, units, above, skipped } = findHeader(best.rows);
-  const { headers, unfold } = unfolding(written);
+  const { headers, unfold } = dayRowSplitter(written);
   const firstRows = best.rows.slice(skipped).filter((cells) => cells.some(Boolean));
   const unfolded = firstRows.slice(0, headers === written ? HEAD_ROWS : 2).flatMap(unfold);
   return {

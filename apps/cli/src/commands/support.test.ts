@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { furnishAccount } from '@smart-meter/server/testing/furnished';
+import { addUsedAccount } from '@smart-meter/server/testing/used-account';
 import { startTestServer } from '@smart-meter/server/testing/test-server';
 import { expect, test } from 'vitest';
 import { runCommand } from '../../../../harness/built-server';
@@ -10,7 +10,7 @@ const columnsOf = (table: string) => table.split('\n').map((line) => line.split(
 
 test('a support call needs no SQL, and shows no key or note', async () => {
   const server = await startTestServer();
-  const { user, meter, deleted } = await furnishAccount(server, 'owner@example.com');
+  const { user, meter, deleted } = await addUsedAccount(server, 'owner@example.com');
   const boxed = await server.addMeter({ serial: 'AA-BOXED' });
   const run = (...args: string[]) => runCommand(args, server.env);
   const [users, all, owned, shown, gone] = await Promise.all([

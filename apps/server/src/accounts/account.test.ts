@@ -5,7 +5,7 @@ import { sqliteFileIn } from '../db/sqlite';
 import { entryAt } from '../ledger/testing/logs';
 import { Site } from '../energy/testing/site';
 import { claim } from '../testing/claiming';
-import { dumpTables, furnishAccount } from '../testing/furnished';
+import { dumpTables, addUsedAccount } from '../testing/used-account';
 import { startTestServer } from '../testing/test-server';
 
 /** About the hardware and the server, not about any account. */
@@ -13,18 +13,18 @@ const IMPERSONAL = ['migrations', 'secrets', 'enrollments', 'meterLogs'];
 
 test('a deleted account leaves no row in any table, and takes none of a neighbour', async () => {
   const server = await startTestServer();
-  await furnishAccount(server);
+  await addUsedAccount(server);
   const before = await dumpTables(server.db);
-  const { user, meter, tokens } = await furnishAccount(server, 'leaver@example.com');
+  const { user, meter, tokens } = await addUsedAccount(server, 'leaver@example.com');
   for (let count = 0; count < 105; count++) await server.addMeter({ owner: user });
   const log = [entryAt('2022-01-01T00:00Z'), entryAt('2025-01-01T00:00Z', { importWh: 9000 })];
   await Site.add(server, user, { log });
-  const furnished = await dumpTables(server.db);
+  const whileInUse = await dumpTables(server.db);
 
   expect((await user.delete('/me')).status).toBe(204);
   const after = await dumpTables(server.db);
   for (const table of Object.keys(after).filter((name) => !IMPERSONAL.includes(name))) {
-    expect(furnished[table]!.length, `${table} is tried`).toBeGreaterThan(before[table]!.length);
+    expect(whileInUse[table]!.length, `${table} is tried`).toBeGreaterThan(before[table]!.length);
     expect(after[table], table).toEqual(before[table]);
   }
   expect((await user.get('/me')).status).toBe(401);
@@ -36,7 +36,7 @@ test('a deleted account leaves no row in any table, and takes none of a neighbou
 
 test("a deleted account cannot be read from a running server's SQLite files", async () => {
   const server = await startTestServer({ env: { DATABASE_URL: undefined } });
-  const { user, meter } = await furnishAccount(server);
+  const { user, meter } = await addUsedAccount(server);
   await user.delete('/me');
 
   const file = sqliteFileIn(server.env.DATA_DIR!);
@@ -47,7 +47,7 @@ test("a deleted account cannot be read from a running server's SQLite files", as
 
 test('a deletion that is cut short has ended the account, and the next start finishes it', async () => {
   const server = await startTestServer();
-  const { user, meter } = await furnishAccount(server);
+  const { user, meter } = await addUsedAccount(server);
   await sql`alter table "energyDays" rename to "away"`.execute(server.db);
   expect((await user.delete('/me')).status).toBe(204);
   await sql`alter table "away" rename to "energyDays"`.execute(server.db);

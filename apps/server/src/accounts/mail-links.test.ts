@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { startMailingServer, submitForm } from '../mail/testing/mailing-server';
 import { readAnswer } from '../testing/api-client';
 import { openSignIn, signInAs } from '../testing/browser-sign-in';
-import { dumpTables } from '../testing/furnished';
+import { dumpTables } from '../testing/used-account';
 import { startTestServer } from '../testing/test-server';
 
 const visitor = { email: 'customer@example.com', password: 'a few words' };
@@ -26,7 +26,7 @@ test('a new account is mailed a link, which verifies it only with its password',
   expect((await submitForm(link, { password: 'not the squatter’s' })).status).toBe(403);
   expect((await me()).emailVerified).toBe(false);
 
-  for (const _tap of [1, 2]) {
+  for (let count = 0; count < 2; count++) {
     expect((await submitForm(link, visitor)).body).toContain('Address confirmed');
   }
   expect((await me()).emailVerified).toBe(true);

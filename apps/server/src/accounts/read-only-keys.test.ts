@@ -3,7 +3,7 @@ import { PHONE_CLOSE } from '@smart-meter/core/link/phone-link';
 import { expect, test } from 'vitest';
 import { dialPhone } from '../sockets/testing/links';
 import { allRoutes, withAnyIds } from '../testing/all-routes';
-import { dumpTables } from '../testing/furnished';
+import { dumpTables } from '../testing/used-account';
 import { startTestServer } from '../testing/test-server';
 
 async function withKey(env = {}) {

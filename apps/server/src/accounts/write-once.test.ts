@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { signInAs } from '../testing/browser-sign-in';
 import { provenClaim } from '../testing/claiming';
-import { dumpTables } from '../testing/furnished';
+import { dumpTables } from '../testing/used-account';
 import { hasCluster, startTestServer } from '../testing/test-server';
 
 async function ownerWithMeter() {
@@ -47,7 +47,7 @@ test('a transfer gives its code and its success again, and the database holds ne
   expect(stored).not.toContain(code);
 
   const buyer = (await server.addUser()).withKey(randomUUID());
-  for (const _try of [1, 2]) {
+  for (let count = 0; count < 2; count++) {
     const { status, body } = await buyer.post('/transfer/redeem', { code });
     expect([status, body.id]).toEqual([200, meter.id]);
   }
@@ -80,7 +80,7 @@ test('a refusal that used something up is repeated too', async () => {
   const rival = await server.addUser();
   const claim = await provenClaim(rival, meter);
   const once = rival.withKey(randomUUID());
-  for (const _try of [1, 2]) {
+  for (let count = 0; count < 2; count++) {
     expect((await once.post('/meters', claim)).body.code).toBe('meter_owned');
   }
 });

@@ -20,7 +20,7 @@ export interface PowerRule {
 }
 
 /** An episode has lasted long enough, at `valueW`; or it is over, with null. */
-interface Turn {
+interface EpisodeChange {
   rule: PowerRule;
   valueW: number | null;
 }
@@ -68,12 +68,12 @@ export function carryOver(before: readonly PowerRule[], loaded: readonly PowerRu
 
 /**
  * Judges each reading in memory, and goes to the database only when an episode fires or ends.
- * The database has the last word: a turn that fails there is undone by the link's next reload.
+ * The database has the last word: a change that fails there is undone by the link's next reload.
  */
 export class PowerAlerts {
-  private readonly turns = new BatchQueue<Turn>({
+  private readonly changes = new BatchQueue<EpisodeChange>({
     size: 100,
-    work: (turns) => this.record(turns),
+    work: (changes) => this.record(changes),
     onError: (err) => this.context.log.error({ err }, 'could not record power alerts'),
   });
 
@@ -87,28 +87,28 @@ export class PowerAlerts {
       const valueW = gridW * rule.sign;
       if (valueW <= rule.thresholdW) {
         rule.aboveSince = Infinity;
-        if (rule.announced) this.turns.add({ rule, valueW: null });
+        if (rule.announced) this.changes.add({ rule, valueW: null });
         rule.announced = false;
       } else if (afterGap || at < rule.aboveSince) {
         rule.aboveSince = at;
       } else if (!rule.announced && at - rule.aboveSince >= HOLD_MS && at >= rule.silentUntil) {
         rule.announced = true;
         rule.silentUntil = at + SILENCE_MS;
-        this.turns.add({ rule, valueW });
+        this.changes.add({ rule, valueW });
       }
     }
   }
 
   idle() {
-    return this.turns.idle();
+    return this.changes.idle();
   }
 
-  private record(turns: Turn[]) {
-    const meterIds = turns.map(({ rule }) => rule.meterId);
-    const ruleIds = turns.map(({ rule }) => rule.id);
+  private record(changes: EpisodeChange[]) {
+    const meterIds = changes.map(({ rule }) => rule.meterId);
+    const ruleIds = changes.map(({ rule }) => rule.id);
     return withAlerts(this.context, meterIds, async (episodes) => {
       const rows = await episodes.enabledRules('id', ruleIds);
-      for (const { rule, valueW } of turns) {
+      for (const { rule, valueW } of changes) {
         const row = rows.find(({ id }) => id === rule.id);
         const { meterId, thresholdW, sign } = rule;
         const unchanged =

@@ -13,7 +13,7 @@ import { eventually, type TestSocket } from '../sockets/testing/test-socket';
 import { hasCluster, type TestServer } from '../testing/test-server';
 
 /** Resolves once each node counts the other, and has received all that the other sent before. */
-async function inTouch(...nodes: TestServer[]) {
+async function untilNodesAreInSync(...nodes: TestServer[]) {
   for (const { context } of nodes) {
     await eventually(async () =>
       expect(await context.bus.ask('latest', { meterIds: [] })).toHaveLength(nodes.length),
@@ -25,7 +25,7 @@ async function inTouch(...nodes: TestServer[]) {
 async function startTwoNodes() {
   const site = await startSite();
   const far = await site.server.addNode();
-  const sync = () => inTouch(site.server, far);
+  const sync = () => untilNodesAreInSync(site.server, far);
   await sync();
   return { ...site, far, sync, api: far.client(site.user.token) };
 }
@@ -58,7 +58,7 @@ describe.skipIf(!hasCluster)('with a meter on one node and a phone on another', 
     const { server, user, meter } = await startSite();
     const phone = await connectPhone(server, user);
     const late = await server.addNode();
-    await inTouch(late, server);
+    await untilNodesAreInSync(late, server);
     await sendReading(await connectMeter(late, meter));
     await phone.next('frame');
   });

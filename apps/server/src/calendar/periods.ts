@@ -60,11 +60,11 @@ function partsOfDay(calendar: ZoneCalendar, granularity: 'quarter_hour' | 'hour'
       parts.push({ days, label, start: start + index, end: start + index + 1, within });
     }
   });
-  if (slots.length > QUARTERS_PER_DAY) letterRepeats(parts);
+  if (slots.length > QUARTERS_PER_DAY) markRepeatedLabels(parts);
   return parts;
 }
 
-function letterRepeats(parts: Period[]) {
+function markRepeatedLabels(parts: Period[]) {
   const firstByLabel = new Map<string, Period>();
   for (const part of parts) {
     const first = firstByLabel.get(part.label);

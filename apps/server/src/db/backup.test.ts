@@ -3,7 +3,7 @@ import { basename, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { readSettings } from '../settings';
-import { dumpTables, furnishAccount, HISTORY_WH, lifetimeSolarWh } from '../testing/furnished';
+import { dumpTables, addUsedAccount, HISTORY_WH, lifetimeSolarWh } from '../testing/used-account';
 import { startTestServer } from '../testing/test-server';
 import { createTestStorage, TEST_DATABASE_URL } from '../testing/test-storage';
 import { backUp, moveToPostgres, restore } from './backup';
@@ -17,7 +17,7 @@ const NOW = new Date('2027-01-06T12:00:00Z');
 
 async function backedUp(options = {}) {
   const server = await startTestServer(options);
-  const account = await furnishAccount(server);
+  const account = await addUsedAccount(server);
   const { settings } = server.context;
   const file = join(settings.dataDir, '..', 'backups', 'nightly.db');
   await backUp(settings, file);

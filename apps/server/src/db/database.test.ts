@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../settings';
-import { dumpTables } from '../testing/furnished';
+import { dumpTables } from '../testing/used-account';
 import { createTestStorage } from '../testing/test-storage';
 import { openDatabase } from './database';
 import { migrations } from './migrations';

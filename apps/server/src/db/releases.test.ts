@@ -8,7 +8,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../settings';
 import { connectMeter } from '../sockets/testing/links';
 import { signInAs } from '../testing/browser-sign-in';
-import { HISTORY_WH, lifetimeSolarWh, logSteadily } from '../testing/furnished';
+import { HISTORY_WH, lifetimeSolarWh, logSteadily } from '../testing/used-account';
 import { startTestServer } from '../testing/test-server';
 import { createTestStorage } from '../testing/test-storage';
 import { restore } from './backup';

@@ -16,7 +16,7 @@ import { entryAt, logOf, msOf, STEADY_KW } from '../ledger/testing/logs';
 import { startTestServer } from '../testing/test-server';
 import { markSuspect, unmarkSuspect } from './edits';
 import { deleteAbandonedScraps, type LayerEnergy, removeLayer, storeLayer } from './layers';
-import { readSite, rowsFrom } from './testing/furnish';
+import { readSite, rowsFrom } from './testing/sample-history';
 
 const addSite = sitesAt('2027-01-06T12:00Z');
 const JUNE = quarterAt(msOf('2026-06-01T00:00Z'));

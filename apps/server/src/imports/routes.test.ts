@@ -4,7 +4,7 @@ import { DAY_MS } from '@smart-meter/core/clock';
 import { measuredFile } from '@smart-meter/simulator/testing/measured-data';
 import { describe, expect, test } from 'vitest';
 import { type Site, sitesAt } from '../energy/testing/site';
-import { logSteadily } from '../testing/furnished';
+import { logSteadily } from '../testing/used-account';
 import { startTestServer } from '../testing/test-server';
 import { csvOf, greenButtonOf } from './testing/files';
 

@@ -15,7 +15,7 @@ import {
   believedLimitW,
   type Habits,
   isKnown,
-  learn,
+  habitsAfter,
   NO_HABITS,
   usualLimitW,
   withLaterSteps,
@@ -57,7 +57,7 @@ const positionOf = ({ anchor, carry, habits, lastRead }: Position): Position => 
 });
 
 /** Takes back all that came after an earlier position. */
-export function backTo(course: Course, position: Position, journal: Journal): Course {
+export function rewindTo(course: Course, position: Position, journal: Journal): Course {
   journal.rewind(position.anchor.ts, position.carry);
   const departures = course.departures.filter(({ from }) => from.anchor.ts < position.anchor.ts);
   return { startedAt: course.startedAt, ...positionOf(position), departures };
@@ -82,11 +82,11 @@ export function judge(course: Course, to: Entry, later: readonly Step[], journal
 
   const undone = isOdd && departureUndoneBy(course.departures, step);
   if (undone) {
-    const earlier = backTo({ ...course, departures }, undone.from, journal);
+    const earlier = rewindTo({ ...course, departures }, undone.from, journal);
     return moved(earlier, count(earlier, to, journal), earlier.departures);
   }
   if (isOdd && course.standstill && makesUpFor(course.standstill, to, step)) {
-    const earlier = backTo({ ...course, departures }, course.standstill, journal);
+    const earlier = rewindTo({ ...course, departures }, course.standstill, journal);
     const departed = withDeparture(earlier.departures, course.standstill, to);
     return moved(earlier, count(earlier, to, journal), departed);
   }
@@ -103,8 +103,8 @@ export function judge(course: Course, to: Entry, later: readonly Step[], journal
   const next = isBelieved
     ? count(course, to, journal)
     : step.isForward
-      ? doubt(course, step, habits, journal)
-      : cross(course, to, journal);
+      ? estimateOverJump(course, step, habits, journal)
+      : skipRestart(course, to, journal);
   return moved(
     course,
     next,
@@ -145,11 +145,11 @@ function count(from: Position, to: Entry, journal: Journal): Position {
   const step = new Step(from.anchor, to);
   const carry = write(journal, from, bookingsOf(step, step.rise, HAS_DATA));
   const lastRead = followUnread(from, to, journal);
-  return { anchor: to, carry, habits: learn(from.habits, step), lastRead };
+  return { anchor: to, carry, habits: habitsAfter(from.habits, step), lastRead };
 }
 
 /** The site's last power stands in for the registers that jumped. The others count. */
-function doubt(from: Position, step: Step, habits: Habits, journal: Journal): Position {
+function estimateOverJump(from: Position, step: Step, habits: Habits, journal: Journal): Position {
   const { rise, ms, to } = step;
   const limitW = believedLimitW(habits);
   const canGuess = ms <= MAX_GUESSED_MS;
@@ -175,7 +175,7 @@ function doubt(from: Position, step: Step, habits: Habits, journal: Journal): Po
 }
 
 /** Nothing is known of the time in which registers fell or restarted. */
-function cross(from: Position, to: Entry, journal: Journal): Position {
+function skipRestart(from: Position, to: Entry, journal: Journal): Position {
   const carry = write(journal, from, bookingsOf(new Step(from.anchor, to), NO_ENERGY, HAS_HOLE));
   return { anchor: to, carry, habits: from.habits };
 }

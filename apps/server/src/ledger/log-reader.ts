@@ -4,7 +4,7 @@ import { REVISABLE_MS } from './departures';
 import { type Entry, Step } from './entries';
 import { bestWayThrough, certainWayThrough, withoutStrays } from './fewest-faults';
 import { Journal } from './journal';
-import { backTo, type Course, courseFrom, judge, resume } from './judge';
+import { rewindTo, type Course, courseFrom, judge, resume } from './judge';
 
 const EARLIEST_MS = Date.UTC(2000, 0);
 const MAX_AHEAD_MS = 5 * MINUTE_MS;
@@ -88,7 +88,7 @@ export class LogReader {
     if (silence && ts > silence.from.anchor.ts && ts < silence.untilMs) {
       const hadTimeToRun = ts - silence.from.anchor.ts >= head.ts - silence.untilMs;
       if (!isAhead && !hadTimeToRun) return;
-      this.settled = { course: backTo(course, silence.from, journal), journal };
+      this.settled = { course: rewindTo(course, silence.from, journal), journal };
     } else if (isAhead && ts < startedAt && head.ts - startedAt < DAY_MS) {
       this.settled = undefined;
     } else {

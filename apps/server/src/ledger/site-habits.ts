@@ -34,7 +34,7 @@ export const usualLimitW = ({ peakW }: Habits) => Math.max(ALWAYS_USUAL_W, 2 * p
 export const believedLimitW = (habits: Habits) =>
   Math.max(isKnown(habits) ? ALWAYS_BELIEVED_W : BELIEVED_AT_FIRST_W, 3 * habits.peakW);
 
-export function learn(habits: Habits, step: Step): Habits {
+export function habitsAfter(habits: Habits, step: Step): Habits {
   const { powerW, ms } = step;
   const meanMs = Math.min(habits.meanMs + ms, MEAN_OVER_MS);
   return {

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { basicAuth, connectMeter, connectPhone } from '../sockets/testing/links';
 import { eventually, TestSocket } from '../sockets/testing/test-socket';
-import { TARIFF } from '../testing/furnished';
+import { TARIFF } from '../testing/used-account';
 import { startTestServer } from '../testing/test-server';
 
 async function sharedMeter() {

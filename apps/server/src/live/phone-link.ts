@@ -11,12 +11,12 @@ import { AUTH_DEADLINE_MS, MESSAGE_RATE } from './limits';
 import { Outbox } from './outbox';
 
 /** What a phone has been told of one meter. */
-interface Shown {
+interface ToldState {
   state: 'live' | 'offline';
   hasFrame: boolean;
 }
 
-interface Opening {
+interface PhoneLinkOptions {
   ws: WebSocket;
   socket: Socket;
   clock: Clock;
@@ -30,14 +30,14 @@ interface Opening {
 export class PhoneLink {
   readonly meterId: string | null;
   readonly outbox: Outbox;
-  readonly meters = new Map<string, Shown>();
+  readonly meters = new Map<string, ToldState>();
   access: Access | undefined;
   isReady = false;
   private readonly messages = new TokenBucket(MESSAGE_RATE);
   private authenticated = Promise.resolve();
   private cancelDeadline: () => void;
 
-  constructor(private readonly opening: Opening) {
+  constructor(private readonly opening: PhoneLinkOptions) {
     const { ws, socket, clock } = opening;
     this.meterId = opening.meterId;
     this.outbox = new Outbox(ws, socket, clock, this.meterId === null);

@@ -13,7 +13,7 @@ import {
   keptMeters,
   lockMeterOf,
   newMeterRow,
-  removeFound,
+  findAndRemoveMeter,
   removeMeter,
   restoreMeter,
 } from './ownership';
@@ -148,7 +148,7 @@ export async function confirmSession(context: ServerContext, serial: string, ses
 export async function undoLapsedReservations(context: ServerContext) {
   const lapsed = (db: Db) => presentMeters(db).where('reservedUntil', '<=', context.clock.now());
   for (const { id } of await lapsed(context.db).execute()) {
-    await removeFound(context, (tx) =>
+    await findAndRemoveMeter(context, (tx) =>
       lockRows(tx, lapsed(tx).where('id', '=', id)).executeTakeFirst(),
     );
   }

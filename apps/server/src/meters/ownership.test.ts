@@ -5,19 +5,19 @@ import { eventually } from '../sockets/testing/test-socket';
 import { claim, setUp } from '../testing/claiming';
 import {
   dumpTables,
-  furnishAccount,
+  addUsedAccount,
   HISTORY_WH,
   lifetimeSolarWh,
   logSteadily,
   TARIFF,
-} from '../testing/furnished';
+} from '../testing/used-account';
 import { startTestServer } from '../testing/test-server';
 import { enrollMeters } from './enroll';
 import { releaseMeter } from './ownership';
 
 async function prepare() {
   const server = await startTestServer();
-  const account = await furnishAccount(server);
+  const account = await addUsedAccount(server);
   const path = `/meters/${account.meter.id}`;
   const before = (await account.user.get(path)).body;
   async function logAnHour() {

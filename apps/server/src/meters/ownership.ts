@@ -93,7 +93,7 @@ export async function removeMeter(context: ServerContext, tx: Db, meter: MeterRo
 }
 
 /** Removes the meter that `find` locks and gives, if any, and tells every node. */
-export async function removeFound(
+export async function findAndRemoveMeter(
   context: ServerContext,
   find: (tx: Db) => Promise<MeterRow | undefined>,
 ) {
@@ -107,11 +107,11 @@ export async function removeFound(
 }
 
 export const deleteMeter = (context: ServerContext, userId: string, meterId: string) =>
-  removeFound(context, (tx) => requireMeter(tx, userId, meterId, 'manage'));
+  findAndRemoveMeter(context, (tx) => requireMeter(tx, userId, meterId, 'manage'));
 
 /** Support's way to free a serial. Gives the meter as it was, or undefined if it had no owner. */
 export const releaseMeter = (context: ServerContext, serial: string) =>
-  removeFound(context, async (tx) => {
+  findAndRemoveMeter(context, async (tx) => {
     if (!(await findEnrollment(tx, serial))) {
       throw new ApiError('not_found', `${serial} is not enrolled`);
     }

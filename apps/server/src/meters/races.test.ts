@@ -2,7 +2,7 @@ import { HOUR_MS } from '@smart-meter/core/clock';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { claim } from '../testing/claiming';
-import { logSteadily, TARIFF } from '../testing/furnished';
+import { logSteadily, TARIFF } from '../testing/used-account';
 import { startTestServer } from '../testing/test-server';
 import { confirmSetupSession } from './link-access';
 

@@ -4,7 +4,7 @@ import { ManualClock } from '@smart-meter/core/testing/manual-clock';
 import { expect, test } from 'vitest';
 import { Site } from '../energy/testing/site';
 import { storeLayer } from '../history/layers';
-import { rowsFrom } from '../history/testing/furnish';
+import { rowsFrom } from '../history/testing/sample-history';
 import { type Flows, logOf, msOf } from '../ledger/testing/logs';
 import { connectMeter, connectPhone, sendReading } from '../sockets/testing/links';
 import { claim, setUp } from '../testing/claiming';

@@ -23,7 +23,7 @@ export async function replaceMeter(
 ) {
   const now = context.clock.now();
   const { before, added, site } = await context.db.transaction().execute(async (tx) => {
-    const [before, added] = await holdBoth(tx, userId, siteId, newMeterId);
+    const [before, added] = await lockOldAndNewMeter(tx, userId, siteId, newMeterId);
     refuseUnfit(before, added, now);
     for (const hooks of context.meterHooks) await hooks.replacing?.(tx, before, added, now);
     await tx.deleteFrom('meters').where('id', '=', added.id).execute();
@@ -38,7 +38,7 @@ export async function replaceMeter(
 }
 
 /** In the order of their ids, as a log commit holds them. */
-async function holdBoth(tx: Db, userId: string, siteId: string, newMeterId: string) {
+async function lockOldAndNewMeter(tx: Db, userId: string, siteId: string, newMeterId: string) {
   const hold = (id: string) => requireMeter(tx, userId, id, 'manage');
   await lockRows(
     tx,

@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
 import { expect, test } from 'vitest';
-import { dumpTables, furnishAccount, HISTORY_WH, lifetimeSolarWh } from '../testing/furnished';
+import { dumpTables, addUsedAccount, HISTORY_WH, lifetimeSolarWh } from '../testing/used-account';
 import { startTestServer } from '../testing/test-server';
 
 test("a deleted meter's history is kept for 30 days, and then no row of it is left", async () => {
   const server = await startTestServer();
-  const { user, meter, deleted } = await furnishAccount(server);
+  const { user, meter, deleted } = await addUsedAccount(server);
   const tablesNaming = async (id: string) =>
     Object.entries(await dumpTables(server.db))
       .filter(([, rows]) => rows.join().includes(id))
@@ -20,7 +20,7 @@ test("a deleted meter's history is kept for 30 days, and then no row of it is le
 
 test('lapsed codes, nonces and tokens do not pile up, also on a server that was off', async () => {
   const server = await startTestServer();
-  const { user } = await furnishAccount(server);
+  const { user } = await addUsedAccount(server);
   await server.stop();
   await server.clock.jump(181 * DAY_MS);
   await server.start();

@@ -5,7 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { setPassword } from '../accounts/password-change';
 import { connectPhone } from '../sockets/testing/links';
 import { claim, setUp } from '../testing/claiming';
-import { dumpTables } from '../testing/furnished';
+import { dumpTables } from '../testing/used-account';
 import {
   hasCluster,
   startSharedTestServer,

@@ -1,10 +1,10 @@
 import type { Role } from '@smart-meter/core/roles';
 import { provenClaim } from './claiming';
-import { PAPER_BILL, PAST_ENERGY, PRICE_FILE, TARIFF, type furnishAccount } from './furnished';
+import { PAPER_BILL, PAST_ENERGY, PRICE_FILE, TARIFF, type addUsedAccount } from './used-account';
 import type { TestServer, TestUser } from './test-server';
 
-/** A furnished account, whose `user` is the owner, and somebody who calls about it. */
-export type Scene = Awaited<ReturnType<typeof furnishAccount>> & {
+/** A used account, whose `user` is the owner, and somebody who calls about it. */
+export type Scene = Awaited<ReturnType<typeof addUsedAccount>> & {
   server: TestServer;
   caller: TestUser;
 };

@@ -6,7 +6,7 @@ import pg from 'pg';
 
 export const { TEST_DATABASE_URL, TEST_NATS_URL } = process.env;
 
-async function administer(statement: string) {
+async function runOnPostgres(statement: string) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
@@ -18,7 +18,7 @@ export async function createTestStorage(onPostgres = Boolean(TEST_DATABASE_URL))
   const env: { DATA_DIR: string; DATABASE_URL?: string } = { DATA_DIR: join(folder, 'data') };
   const schema = `test_${randomUUID().replaceAll('-', '')}`;
   if (onPostgres) {
-    await administer(`create schema ${schema}`);
+    await runOnPostgres(`create schema ${schema}`);
     const url = new URL(TEST_DATABASE_URL!);
     url.searchParams.set('options', `-c search_path=${schema}`);
     env.DATABASE_URL = url.href;
@@ -28,7 +28,7 @@ export async function createTestStorage(onPostgres = Boolean(TEST_DATABASE_URL))
     env,
     async remove() {
       await rm(folder, { recursive: true, force: true });
-      if (onPostgres) await administer(`drop schema ${schema} cascade`);
+      if (onPostgres) await runOnPostgres(`drop schema ${schema} cascade`);
     },
   };
 }

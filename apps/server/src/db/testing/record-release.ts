@@ -3,13 +3,13 @@
 import { copyFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { furnishAccount } from '../../testing/furnished';
+import { addUsedAccount } from '../../testing/used-account';
 import { startSharedTestServer } from '../../testing/test-server';
 import { VERSION } from '../../version';
 import { sqliteFileIn } from '../sqlite';
 
 const server = await startSharedTestServer({ env: { DATABASE_URL: '', NATS_URL: '' } });
-const { user, meter, code, tokens } = await furnishAccount(server, 'owner@example.com');
+const { user, meter, code, tokens } = await addUsedAccount(server, 'owner@example.com');
 
 const answers: Record<string, unknown> = {};
 for (const path of [

@@ -41,7 +41,7 @@ function missingUnitOf(table: Table, candidates: Series[], interview: Interview)
 }
 
 /** Reads on the meter's clock, or on another one if the file has a time which that clock skips. */
-async function onItsClock<Result>(
+async function readInFittingZone<Result>(
   table: Table,
   order: TimeReading['order'],
   { timezone, interview }: ReaderTools,
@@ -128,7 +128,8 @@ export const readEnergyTable: Reader = async (bytes, tools) => {
     }
     return sources;
   }
-  const read = interview.open.length === 0 && (await onItsClock(table, order, tools, readSources));
+  const read =
+    interview.open.length === 0 && (await readInFittingZone(table, order, tools, readSources));
   if (read) await book(table, read.reading, read.result, tools);
 
   const cut = (text: string) => text.slice(0, SAMPLE.cellLength);

@@ -4,15 +4,15 @@ import { sql } from 'kysely';
 import { mailLink } from '../accounts/mail-links';
 import { findUserByEmail } from '../accounts/users';
 import { isPostgres, type Db } from '../db/database';
-import { furnishHealth } from '../health/testing/furnish';
+import { addSampleHealth } from '../health/testing/sample-health';
 import { createLogWriter } from '../history/log-writer';
-import { furnishHistory } from '../history/testing/furnish';
+import { addSampleHistory } from '../history/testing/sample-history';
 import { recordHandover } from '../sharing/handovers';
 import { openSignIn, signInAs } from './browser-sign-in';
 import { claim } from './claiming';
 import type { TestMeter, TestServer, TestUser } from './test-server';
 
-/** The solar energy of a furnished account's meter: a week at 800 W. */
+/** The solar energy of a used account's meter: a week at 800 W. */
 export const HISTORY_WH = 134_400;
 /** A viewer of every such account's meter. */
 const PARTNER = 'partner@example.com';
@@ -47,19 +47,19 @@ export const lifetimeSolarWh = async (user: TestUser, meterId: string) =>
   (await user.get(`/meters/${meterId}/insights`)).body.lifetime.solarWh;
 
 /** An account that has used every feature, so that every table holds a row of it. */
-export async function furnishAccount(server: TestServer, email?: string) {
+export async function addUsedAccount(server: TestServer, email?: string) {
   const user = await server.addUser(email);
   const now = server.clock.now();
   const since = now - 7 * DAY_MS;
   const meter = await server.addMeter({ owner: user, since, timezone: 'Europe/Berlin' });
   await logSteadily(server, meter, since, now);
-  await furnishHistory(server, meter.id, since);
+  await addSampleHistory(server, meter.id, since);
   await user.patch(`/meters/${meter.id}`, { name: 'Barn ☀️', co2GramsPerKWh: 380.5 });
   await user.put(`/meters/${meter.id}/tariff`, { ...TARIFF, effectiveFrom: '2026-01-01' });
   await user.put(`/meters/${meter.id}/paper-bills`, PAPER_BILL);
   await user.upload('/price-series/market?currency=EUR', PRICE_FILE, 'text/csv', 'PUT');
 
-  const findingId = await furnishHealth(server, user, meter.id);
+  const findingId = await addSampleHealth(server, user, meter.id);
 
   const newRule = { meterId: meter.id, kind: 'import_above', thresholdW: 5000, enabled: true };
   const rule = (await user.post('/alert-rules', newRule)).body;

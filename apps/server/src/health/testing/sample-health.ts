@@ -5,7 +5,7 @@ import type { TestServer, TestUser } from '../../testing/test-server';
 import { reviseHealth } from '../hooks';
 
 /** Gives a meter phase history, a silence, and a finding with a cost, whose id it returns. */
-export async function furnishHealth(server: TestServer, owner: TestUser, meterId: string) {
+export async function addSampleHealth(server: TestServer, owner: TestUser, meterId: string) {
   const { db } = server;
   const now = server.clock.now();
   await owner.put('/alert-settings', { allMeters: true });
