@@ -15,7 +15,11 @@ export function rowsFrom(start: number, length: number, wh: number[]): LayerRows
 }
 
 /** An import and some energy set aside, in measured time, where neither changes a figure. */
-export async function addSampleHistory({ context, db }: TestServer, meterId: string, fromMs: number) {
+export async function addSampleHistory(
+  { context, db }: TestServer,
+  meterId: string,
+  fromMs: number,
+) {
   await storeLayer(context, meterId, 'file', { importWh: rowsFrom(quarterAt(fromMs) + 1, 1, [7]) });
   const jump = { cause: 'jump', importWh: 65_536, exportWh: 0, solarWh: 0, isCounted: 0 } as const;
   await db
