@@ -6,7 +6,7 @@ import { EventHistory } from '@/features/alerts/components/EventHistory';
 import { RuleList } from '@/features/alerts/components/RuleList';
 import { RuleSheet } from '@/features/alerts/components/RuleSheet';
 import { useUnreadAlertCount } from '@/features/alerts/hooks/useAlertEvents';
-import { useMeters } from '@/features/meters/hooks/useMeters';
+import { useMeters } from '@/features/meters/hooks/useMeter';
 import { space } from '@/lib/theme';
 import { IconButton } from '@/shared/components/IconButton';
 import { Page } from '@/shared/components/Page';

@@ -1,3 +1,31 @@
+type MeterSubject =
+  | 'record'
+  | 'note'
+  | 'members'
+  | 'openCode'
+  | 'issuedCode'
+  | 'recent'
+  | 'buckets'
+  | 'summary'
+  | 'typicalDay'
+  | 'insights'
+  | 'phases'
+  | 'imports'
+  | 'importProgress'
+  | 'corrections'
+  | 'erasurePreview'
+  | 'tariffs'
+  | 'tariffPreview'
+  | 'prices'
+  | 'bills'
+  | 'paperBills'
+  | 'whatIf'
+  | 'health'
+  | 'findings'
+  | 'solar'
+  | 'supply'
+  | 'commissioning';
+
 const meter = (meterId: string) => ['meter', meterId] as const;
 
 export const queryKeys = {
@@ -7,6 +35,7 @@ export const queryKeys = {
   meters: ['meters'],
   meterPages: (view: object = {}) => ['meters', 'pages', view] as const,
   leftJoin: ['leftJoin'],
+  leftJoinOutcome: (sentAtMs?: number) => ['leftJoin', sentAtMs] as const,
   handovers: ['handovers'],
   alertSettings: ['alertSettings'],
   alertRules: ['alertRules'],
@@ -17,6 +46,6 @@ export const queryKeys = {
   everyMeter: ['meter'],
   /** Every key about one meter starts with this, so that its data can be dropped at once. */
   meter,
-  ofMeter: (meterId: string, subject: string, ...params: unknown[]) =>
+  ofMeter: (meterId: string, subject: MeterSubject, ...params: unknown[]) =>
     [...meter(meterId), subject, ...params] as const,
 } as const;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeFailure } from '@/lib/failure';
 import { Banner } from '@/shared/components/Banner';
 import { ListRow } from '@/shared/components/ListRow';
-import { useDeleteRule } from '../hooks/useRuleActions';
+import { useDeleteRule } from '../hooks/useAlertRules';
 
 /** Asks in place: iOS cannot close a sheet together with another that is open above it. */
 export function DeleteRuleRow({ ruleId, onDeleted }: { ruleId: string; onDeleted: () => void }) {

@@ -12,7 +12,7 @@ import { FailureBanner } from '@/shared/components/FailureBanner';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { Sheet } from '@/shared/components/Sheet';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
-import { useSaveRule } from '../hooks/useRuleActions';
+import { useSaveRule } from '../hooks/useAlertRules';
 import { ruleFormSchema } from '../schemas/rule.schema';
 import { DeleteRuleRow } from './DeleteRuleRow';
 import { KindChoice } from './KindChoice';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Meter } from '@smart-meter/core/api/meters';
 import { hasSolar } from '@smart-meter/core/meter';
 import { may } from '@smart-meter/core/roles';
-import { useMeters } from '@/features/meters/hooks/useMeters';
+import { useMeters } from '@/features/meters/hooks/useMeter';
 import { hasCode } from '@/lib/failure';
 import { Banner } from '@/shared/components/Banner';
 import { Card } from '@/shared/components/Card';

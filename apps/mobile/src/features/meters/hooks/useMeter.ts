@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { hasStatus } from '@/lib/failure';
-import { meterQuery } from '../services/meterCache';
+import { meterQuery, metersQuery } from '../services/meterCache';
+
+export const useMeters = () => useQuery(metersQuery);
 
 /** One that has left the account is a 404, without its old data. */
 export function useMeter(meterId: string) {

@@ -14,7 +14,7 @@ export function useLeftJoin() {
     queryFn: skipToken,
   }).data;
   const { data: outcome = 'trying' } = useQuery({
-    queryKey: [...queryKeys.leftJoin, join?.sentAtMs],
+    queryKey: queryKeys.leftJoinOutcome(join?.sentAtMs),
     queryFn: join
       ? async () => {
           const present = await setupService.findMeter(join.meter.id);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useMeters } from '@/features/meters/hooks/useMeters';
+import { useMeters } from '@/features/meters/hooks/useMeter';
 import { Card } from '@/shared/components/Card';
 import { NoteLine } from '@/shared/components/NoteLine';
 import { Waiting } from '@/shared/components/Waiting';
