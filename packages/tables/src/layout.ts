@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DELIMITERS, headRows } from './csv-rows';
 import { FileError } from './file-error';
 import { isNoValue, readNumberCell } from './number-cell';
@@ -150,12 +151,15 @@ function sortColumns(headers: string[], rows: string[][]) {
 }
 
 /** Finds the separator, the header and what each column holds, from a file's first rows. */
-export function layoutOf(head: string): Layout {
-  const [best] = DELIMITERS.map((delimiter) => {
+export async function layoutOf(head: string): Promise<Layout> {
+  let best;
+  for (const delimiter of DELIMITERS) {
     const rows = headRows(head, delimiter, HEAD_ROWS);
-    return { delimiter, rows, score: rows.filter(isDataRow).length };
-  }).sort((one, other) => other.score - one.score);
-  if (!best?.score) {
+    const score = rows.filter((cells) => cells.length > 1 && isDataRow(cells)).length;
+    if (score > (best?.score ?? 0)) best = { delimiter, rows, score };
+    await nextTurn();
+  }
+  if (!best) {
     throw new FileError('no rows with a date and a number were found. Write dates like 2026-06-01');
   }
 

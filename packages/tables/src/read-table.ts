@@ -36,7 +36,7 @@ const textOf = ({ date, timeOfDay }: TimeSource, cells: string[]) =>
  * and any spelling of dates and numbers. `maxCells` bounds the memory that it takes.
  */
 export async function readTable(bytes: Uint8Array, maxCells: number): Promise<Table> {
-  const layout = layoutOf(headOf(bytes));
+  const layout = await layoutOf(headOf(bytes));
   const { headers, units, numberColumns, textColumns } = layout;
   // Memory is taken from the system only where it is written.
   const maxRows = Math.min(Math.floor(maxCells / headers.length), bytes.length);

@@ -34,7 +34,7 @@ export async function storeLayer(
   inCommit?: InCommit,
 ) {
   const createdAt = clock.now();
-  const { energy, ...extent } = checked(given, quarterAt(createdAt));
+  const { energy, ...extent } = await checked(given, quarterAt(createdAt));
   const hasSolar = energy.solarWh ? 1 : 0;
   const scrap = { meterId, kind: 'scrap', key, createdAt, hasSolar, ...extent } as const;
   const { id } = await insertEdit(db, scrap);
@@ -126,7 +126,7 @@ async function deleteScraps(db: Db, ids: string[]) {
   }
 }
 
-function checked(given: LayerEnergy, until: number) {
+async function checked(given: LayerEnergy, until: number) {
   const energy: LayerEnergy = {};
   let [start, end, longest] = [Infinity, 0, 0];
   for (const quantity of QUANTITIES) {
@@ -136,6 +136,7 @@ function checked(given: LayerEnergy, until: number) {
     start = Math.min(start, rows.starts[0] ?? start);
     end = Math.max(end, rows.ends.at(-1) ?? end);
     longest = Math.max(longest, longestOf(rows));
+    await nextTurn();
   }
   if (longest === 0) throw new ApiError('invalid_input', 'No row is from a time that has passed');
   return { energy, start, end, longest };
@@ -149,17 +150,18 @@ function rowsUntil({ starts, ends, wh }: LayerRows, until: number): LayerRows {
 }
 
 function longestOf({ starts, ends, wh }: LayerRows) {
-  let longest = 0;
+  let [longest, lastEnd] = [0, 0];
   for (let index = 0; index < wh.length; index++) {
     const start = starts[index] ?? 0;
     const length = (ends[index] ?? 0) - start;
-    if (length < 1 || length > MAX_ROW_QUARTERS || start < (ends[index - 1] ?? 0)) {
+    if (length < 1 || length > MAX_ROW_QUARTERS || start < lastEnd) {
       throw new RangeError(`row ${index} is out of order, empty or longer than a month`);
     }
     if ((wh[index] ?? 0) > length * MAX_QUARTER_WH) {
       throw new ApiError('invalid_input', 'A row holds more than 67 MW; check the unit');
     }
     longest = Math.max(longest, length);
+    lastEnd = start + length;
   }
   return longest;
 }
