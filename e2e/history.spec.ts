@@ -48,7 +48,7 @@ test('a day is erased once despite a lost reply, and brought back', async ({
   await expect(page.getByText('17 Jun 2026, 00:00–12:00')).toBeVisible();
 });
 
-test('energy that was set aside is counted after all', async ({
+test('energy that was set aside is counted after all, until the history is restarted', async ({
   page,
   server,
   account,
@@ -63,6 +63,12 @@ test('energy that was set aside is counted after all', async ({
   expect((await account.get(`/meters/${meter.id}/insights`)).body.lifetime.importWh).toBe(
     96_000 + 65_536,
   );
+
+  await press(page, /^Restart history/);
+  await press(page, 'Erase history');
+  await expect(page.getByText(/^The history now starts at/)).toBeVisible();
+  await expect(page.getByText('Nothing is set aside.')).toBeVisible();
+  expect((await account.get(`/meters/${meter.id}/insights`)).body.lifetime.importWh).toBe(0);
 });
 
 test('a new meter takes an old one’s place from the wizard', async ({

@@ -1,10 +1,17 @@
+import { cp, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import { expect, test } from 'vitest';
+import Sqlite from 'better-sqlite3';
+import { expect, onTestFinished, test } from 'vitest';
 import { quarterAt } from '../../calendar/dates';
 import { type Site, sitesAt } from '../../energy/testing/site';
 import { toDayRows, writeDays } from '../../history/quarter-store';
 import { HAS_DATA, HAS_HOLE, IS_SPREAD, QuarterSeries } from '../../ledger/quarter-series';
 import { entryAt, msOf } from '../../ledger/testing/logs';
+import { connectMeter } from '../../sockets/testing/links';
+import { startTestServer } from '../../testing/test-server';
+import { createTestStorage } from '../../testing/test-storage';
+import { sqliteFileIn } from '../sqlite';
 import { repairStoredHistory } from './009-history-repair';
 
 const addSite = sitesAt('2027-01-06T12:00Z');
@@ -82,4 +89,17 @@ test('a history that a wrong clock had stopped goes on', async () => {
     { ...anchor, ts: msOf('2026-06-04T00:00Z'), importWh: anchor.importWh - sinceWh + 24_000 },
   ]);
   expect([storedWh, await importedWh(site)]).toEqual([48_000, 72_000]);
+});
+
+test('a serial that a wild seq had killed is asked for its whole log', async () => {
+  const release = join(import.meta.dirname, '../testing/releases/0.2.0');
+  const { meter } = JSON.parse(await readFile(`${release}.json`, 'utf8'));
+  const { env, remove } = await createTestStorage(false);
+  onTestFinished(remove);
+  const file = sqliteFileIn(env.DATA_DIR!);
+  await cp(`${release}.db`, file);
+  new Sqlite(file).exec('update meterLogs set lastSeq = 4294967295').close();
+
+  const server = await startTestServer({ env: { DATABASE_URL: '', ...env } });
+  expect((await connectMeter(server, meter)).welcome.logAfter).toBe(0);
 });
