@@ -20,6 +20,13 @@ for (const path of [
   `/meters/${meter.id}/tariffs`,
   `/meters/${meter.id}/buckets?granularity=month&from=2026-12-01&to=2027-02-01`,
   `/meters/${meter.id}/buckets?granularity=day&from=2026-12-30&to=2027-01-02`,
+  `/meters/${meter.id}/bills?from=2026-12-01&to=2027-01-01`,
+  `/meters/${meter.id}/phases?granularity=month&from=2027-01-01&to=2027-02-01`,
+  ...['findings', 'members', 'corrections', 'commissioning', 'paper-bills', 'note'].map(
+    (part) => `/meters/${meter.id}/${part}`,
+  ),
+  '/price-series',
+  '/me/keys',
 ]) {
   answers[path] = (await user.get(path)).body;
 }
