@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { summaryOf, worstFirst } from '@smart-meter/core/health/checks';
 import { FindingBook, type FindingRecord } from '@smart-meter/core/health/finding-book';
 import { makesEnergySuspect, severityOf } from '@smart-meter/core/health/kinds';
 import type { VoltsClass } from '@smart-meter/core/health/nominal-volts';
 import { newHealthState, SiteHealth, type HealthState } from '@smart-meter/core/health/site-health';
-import { HOUR_MS } from '@smart-meter/core/clock';
+import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { markSuspect, unmarkSuspect } from '../history/edits';
 import { healthOf, storedSiteOf, type StoredHealth } from '../meters/site';
 import type { MeterRow } from '../meters/tables';
 import { judgedSiteOf } from './judged-site';
 import type { FindingRow } from './tables';
+
+// A literal, so that both databases divide whole numbers.
+const QUARTER = sql.lit(QUARTER_HOUR_MS);
 
 export const toRecord = ({ id, kind, fromMs, toMs, details }: FindingRow): FindingRecord => ({
   ...(JSON.parse(details) as FindingRecord),
@@ -27,6 +31,25 @@ const columnsOf = ({ id, kind, from, to, ...details }: FindingRecord) => ({
   toMs: to,
   details: JSON.stringify(details),
 });
+
+/** A query. A finding that lies wholly in an erased period is hidden, as that period's energy is. */
+export const findingsOf = (db: Db, meterId: string) =>
+  db
+    .selectFrom('findings')
+    .selectAll()
+    .where('meterId', '=', meterId)
+    .where((finding) =>
+      finding.not(
+        finding.exists(
+          finding
+            .selectFrom('historyEdits as erasure')
+            .select('erasure.id')
+            .where((row) => row.and({ 'erasure.meterId': meterId, 'erasure.kind': 'erasure' }))
+            .where('erasure.start', '<=', sql<number>`${sql.ref('fromMs')} / ${QUARTER}`)
+            .where('erasure.end', '>', sql<number>`(${sql.ref('toMs')} - 1) / ${QUARTER}`),
+        ),
+      ),
+    );
 
 export const isSuspect = ({ kind, status }: FindingRecord) =>
   makesEnergySuspect(kind) && status !== 'mistaken';

@@ -51,10 +51,22 @@ async function forgetHealth(tx: Db, meter: MeterRow, now: number) {
 const startAfresh = (tx: Db, meter: MeterRow, now: number) =>
   reviseHealth(tx, meter, now, (health) => health.startAfresh(now));
 
+/** What the last owner dismissed is news to the next. */
+const showAgain = (tx: Db, meter: MeterRow, now: number) =>
+  reviseHealth(tx, meter, now, ({ book }) => {
+    for (const finding of book.open) finding.dismissed = false;
+  });
+
 export const healthHooks: MeterHooks = {
   patched: (tx, meter, now) => reviseHealth(tx, meter, now),
   historyRestarted: forgetHealth,
-  replaced: startAfresh,
+  transferred: showAgain,
+  async replacing(tx, site, added, now) {
+    const successor = await openHealth(tx, added, now);
+    await reviseHealth(tx, site, now, (health) => health.startAfresh(now, successor));
+  },
+  replaced: (tx, meter, now) => reviseHealth(tx, meter, now),
+  deleted: startAfresh,
   // It may have been moved or rewired while it was out of the account.
   restored: startAfresh,
 };

@@ -1,6 +1,6 @@
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { isVoltageKind } from '@smart-meter/core/health/finding-book';
-import { nominalVoltsOf, voltsClassOf } from '@smart-meter/core/health/nominal-volts';
+import { nominalVoltsOf, sensedVoltsClass } from '@smart-meter/core/health/nominal-volts';
 import { isFault } from '@smart-meter/core/health/observations';
 import { judgeEntryVolts } from '@smart-meter/core/health/voltage-rules';
 import { hasSolar } from '@smart-meter/core/meter';
@@ -68,18 +68,19 @@ function hasDaysToJudge({ meter, start, end }: LogChange) {
 
 /** A sound supply, which nearly every message shows, costs no statement. */
 async function judgeSupply(tx: Db, change: LogChange, now: number) {
-  const { meter } = change;
+  const { meter, notBefore, previousTs } = change;
   if (!change.entries.some(({ phases, offAt }) => phases || offAt !== undefined)) return undefined;
   const entries = datedEntries(change, now);
   const stored = judgedSiteOf(meter);
   const voltsClass = stored.choosesVoltsClass
-    ? (voltsClassOf(entries.find(({ phases }) => phases?.[0]?.meanV)?.phases?.[0]?.meanV ?? 0) ??
-      undefined)
+    ? firstVoltsClass(entries)
     : undefined;
   const site = { ...stored, nominalVolts: nominalVoltsOf(stored.nominalVolts, voltsClass) };
-  const means = entries.map((entry, index) => judgeEntryVolts(entry, entries[index - 1]?.ts, site));
-  const cuts = entries.flatMap(({ offAt, ts }) =>
-    offAt !== undefined && offAt >= meter.createdAt && offAt < ts ? { offAt, ts } : [],
+  const tsBefore = (index: number) => entries[index - 1]?.ts ?? previousTs;
+  const means = entries.map((entry, index) => judgeEntryVolts(entry, tsBefore(index), site));
+  // A meter that was off since the factory, or that logged after it "went off", had no power cut.
+  const cuts = entries.flatMap(({ offAt = -Infinity, ts }, index) =>
+    offAt >= Math.max(notBefore, tsBefore(index) ?? 0) && offAt < ts ? { offAt, ts } : [],
   );
   const isNews =
     cuts.length > 0 ||
@@ -93,4 +94,12 @@ async function judgeSupply(tx: Db, change: LogChange, now: number) {
   for (const observations of means) if (observations.length > 0) health.observe(observations, now);
   for (const { offAt, ts } of cuts) health.book.addPowerCut(offAt, ts, now);
   return saveHealths(tx, [health]);
+}
+
+function firstVoltsClass(entries: LogChange['entries']) {
+  for (const { phases = [] } of entries) {
+    const voltsClass = sensedVoltsClass(phases.map(({ meanV = 0 }) => meanV));
+    if (voltsClass) return voltsClass;
+  }
+  return undefined;
 }

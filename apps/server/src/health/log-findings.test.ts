@@ -3,6 +3,7 @@ import { household } from '@smart-meter/simulator/sources/household';
 import { changed } from '@smart-meter/simulator/sources/equipment';
 import { fixedPower } from '@smart-meter/simulator/sources/scripted';
 import { expect, test } from 'vitest';
+import { entry } from '../sockets/testing/links';
 import { iso, JUNE, startSickSite } from './testing/sick-site';
 
 const TARIFF = { currency: 'EUR', importPrice: '0.30', exportPrice: '0.08' };
@@ -79,6 +80,18 @@ test('a power cut is a finding and a measured zero', async () => {
   const { buckets } = await site.get('/buckets?granularity=hour&from=2027-06-14');
   expect(buckets[17]).toMatchObject({ importWh: 0, coverage: 'measured' });
   expect(await site.get('/supply')).toMatchObject({ powerCutMinutes: 240 });
+});
+
+test('an offAt before the history, or before the last entry, is no power cut', async () => {
+  const site = await startSickSite({ historyDays: 1 });
+  for (const each of [
+    entry(1, JUNE - 9 * HOUR_MS, { offAt: JUNE - 30 * DAY_MS }),
+    entry(2, JUNE - 8 * HOUR_MS, { offAt: JUNE - 12 * HOUR_MS }),
+  ]) {
+    site.link.send({ type: 'log', entries: [each] });
+    await site.link.next('ack');
+  }
+  expect(await site.findings()).toEqual([]);
 });
 
 test('72 kWh of export from 48 of solar, day after day, asks about other solar and saves nothing', async () => {

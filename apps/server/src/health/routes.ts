@@ -10,7 +10,6 @@ import {
 import { solarPerformanceSchema } from '@smart-meter/core/api/solar';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
-import type { Db } from '../db/database';
 import { MeterHistory, type LiveReadings } from '../energy/meter-history';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
@@ -19,12 +18,9 @@ import { columnsOfPatch } from '../meters/meter-patch';
 import { announceChange, changeMeter } from '../meters/meter-store';
 import { tellOf } from './announce';
 import { describeFindings, describeHealth } from './finding-views';
-import { openHealth, toRecord } from './health-store';
+import { findingsOf, openHealth, toRecord } from './health-store';
 import { reviseHealth } from './hooks';
 import { solarPerformanceOf } from './solar-performance';
-
-const findingsOf = (db: Db, meterId: string) =>
-  db.selectFrom('findings').selectAll().where('meterId', '=', meterId);
 
 export function registerHealthRoutes(api: Api, context: ServerContext, live: LiveReadings) {
   const { db, clock } = context;

@@ -11,7 +11,7 @@ import type { MeterRow } from '../meters/tables';
 import { describeSupply } from '../phases/phase-history';
 import { PhaseTally, visitPhases } from '../phases/phase-tally';
 import { instantOf } from './finding-views';
-import { toRecord } from './health-store';
+import { findingsOf, toRecord } from './health-store';
 
 const minutesOf = (seconds: number) => Math.round(seconds / 60);
 
@@ -36,10 +36,7 @@ export async function supplyReportOf(
       phase[verdict === 'voltage_high' ? 'high' : 'low'] += seen.seconds ?? 0;
   });
 
-  const rows = await db
-    .selectFrom('findings')
-    .selectAll()
-    .where('meterId', '=', meter.id)
+  const rows = await findingsOf(db, meter.id)
     .where('kind', 'in', ['power_cut', 'no_voltage', 'voltage_low', 'voltage_high'])
     .where('fromMs', '<', toMs)
     .where((row) => row.or([row('toMs', 'is', null), row('toMs', '>', fromMs)]))

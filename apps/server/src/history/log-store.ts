@@ -34,6 +34,10 @@ export interface LogChange extends Span {
   meter: MeterRow;
   /** Those not seen before, whether or not the ledger believes them. */
   entries: readonly ReceivedEntry[];
+  /** Entries before this time are not of this site. */
+  notBefore: number;
+  /** The time of the newest entry before them. */
+  previousTs: number | undefined;
   /** Quarter-hours before this one now change only with a revision. */
   settledUntil: number;
   /** What has newly been doubted. */
@@ -58,7 +62,9 @@ export async function storeLogs(tx: Db, batches: readonly LogBatch[], now: numbe
     const resumedAt = stored?.resumedAt ?? 0;
     const entries = hasSolar(meter.kind) ? fresh : fresh.map((entry) => ({ ...entry, solarWh: 0 }));
     const before = parseLedger(stored?.ledger);
-    const { change, dropped } = advance(before, entries, boundsOf(meter.createdAt, resumedAt, now));
+    const bounds = boundsOf(meter.createdAt, resumedAt, now);
+    const past = { notBefore: bounds.notBefore, previousTs: before && headOf(before).ts };
+    const { change, dropped } = advance(before, entries, bounds);
     droppedBySerial.set(meter.serial, sumOfDrops(droppedBySerial.get(meter.serial), dropped));
     if (!change) continue;
 
@@ -68,7 +74,7 @@ export async function storeLogs(tx: Db, batches: readonly LogBatch[], now: numbe
     if (quarters.start < (stored?.importedUntil ?? 0)) await revise(tx, meter.id, ALL_TIME);
     const { start, end } = quarters;
     const settledUntil = quarterAt(settledMsOf(ledger));
-    changes.push({ meter, entries: fresh, start, end, settledUntil, setAside });
+    changes.push({ meter, entries: fresh, start, end, settledUntil, setAside, ...past });
     ledgerRows.push(toLedgerState(meter.id, resumedAt, ledger));
 
     const isOpenDay = !before || utcDayOf(start) === stored?.openDay;

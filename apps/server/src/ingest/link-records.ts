@@ -16,6 +16,8 @@ export interface LinkRecord {
   historyKey: string;
   config: MeterConfig;
   pendingConfigStamp: string | null;
+  /** Firmware that says no `hello` starts a log entry only on a `welcome`. */
+  logsOnlyOnWelcome: boolean;
   logAfter: number;
   rules: readonly PowerRule[];
   watched: WatchedMeter | undefined;
@@ -61,6 +63,7 @@ export async function loadLinkRecords(db: Db, serials: string[]) {
         ...listedWiringOf(row, channels),
       },
       pendingConfigStamp: row.pendingConfigStamp,
+      logsOnlyOnWelcome: id !== null && row.hello === null,
       logAfter: logAfterOf(log, createdAt === null ? undefined : { createdAt }),
       watched:
         id && kind && timezone && invert && createdAt !== null

@@ -98,7 +98,8 @@ export class MeterLink {
   }
 
   /** Brings the link in line with the database. */
-  apply({ meterId, historyKey, config, pendingConfigStamp, logAfter, rules, watched }: LinkRecord) {
+  apply(record: LinkRecord) {
+    const { meterId, historyKey, config, pendingConfigStamp, logAfter, rules, watched } = record;
     if (meterId !== this.feed?.meterId) {
       if (this.feed) this.services.feeds.forget(this.feed);
       this.feed =
@@ -114,12 +115,15 @@ export class MeterLink {
     this.watch = this.services.watches.follow(this.watch, watched);
 
     const configText = JSON.stringify(config);
+    if (!this.welcomeIsDue && configText !== this.sentConfig) {
+      this.send({ type: 'config', config });
+      // Or energy that was counted the wrong way would cancel what follows.
+      this.welcomeIsDue = record.logsOnlyOnWelcome;
+    }
     if (this.welcomeIsDue) {
       this.send({ type: 'welcome', now: this.services.context.clock.now(), logAfter, config });
       this.intake.welcomed();
       this.logReader.highestSeq = logAfter;
-    } else if (configText !== this.sentConfig) {
-      this.send({ type: 'config', config });
     }
     // Frames arrive in order, so the pong to this ping shows that the config has arrived too.
     this.awaitedPong = pendingConfigStamp;

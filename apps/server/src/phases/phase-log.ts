@@ -17,8 +17,8 @@ const MAX_LEAD_MS = 5 * MINUTE_MS;
 const LONGEST_GAP = { energy: 7 * DAY_MS, extremes: HOUR_MS };
 
 /** The entries whose time can be true. */
-export const datedEntries = ({ meter, entries }: LogChange, now: number) =>
-  entries.filter(({ ts }) => ts >= meter.createdAt && ts <= now + MAX_LEAD_MS);
+export const datedEntries = ({ notBefore, entries }: LogChange, now: number) =>
+  entries.filter(({ ts }) => ts >= notBefore && ts <= now + MAX_LEAD_MS);
 
 /** Books the time between two entries onto the quarter-hours that it touches. */
 function book(
@@ -117,7 +117,8 @@ async function storePhases(tx: Db, allChanges: readonly LogChange[], now: number
     let anchor = stored[0] && (JSON.parse(stored[0].entry) as Anchor);
     for (const entry of datedEntries(change, now)) {
       if (!entry.phases || entry.ts < (anchor?.ts ?? 0)) continue;
-      book(dayOf, anchor, entry, change);
+      // No difference is taken across a change of meter, or its time out of the account.
+      book(dayOf, anchor && anchor.ts >= change.notBefore ? anchor : undefined, entry, change);
       anchor = { ts: entry.ts, epoch: entry.epoch, phases: entry.phases };
     }
     if (!anchor) continue;
@@ -156,15 +157,7 @@ async function storePhases(tx: Db, allChanges: readonly LogChange[], now: number
 
 export const phaseLog: LogListener = { inCommit: storePhases };
 
-/** No difference of registers is taken across a change of meter, or its time out of the account. */
-const dropRegisters: MeterHooks['replaced'] = async (tx, { id }, now) => {
-  const entry = JSON.stringify({ ts: now, epoch: -1 } satisfies Anchor);
-  await tx.updateTable('phaseAnchors').set({ entry }).where('meterId', '=', id).execute();
-};
-
 export const phaseHooks: MeterHooks = {
-  replaced: dropRegisters,
-  restored: dropRegisters,
   async historyRestarted(tx, { id }) {
     await tx.deleteFrom('phaseDays').where('meterId', '=', id).execute();
     await tx.deleteFrom('phaseAnchors').where('meterId', '=', id).execute();

@@ -157,6 +157,7 @@ export function questionOf(
 ): Question | null {
   if (to !== null) return null;
   if (figures.asksPanels) return 'panels_producing';
+  if (figures.asksBattery && site.battery === null) return 'battery';
   const isAboutExport = kind === 'export_exceeds_solar' || kind === 'unexplained_export';
   return isAboutExport && site.unmeteredSolar === null ? 'unmetered_solar' : null;
 }
@@ -191,8 +192,10 @@ export function summaryOf(health: SiteHealth): HealthSummary {
   const checks = checksFor(health);
   const passedChecks = checks.filter(({ status }) => status === 'passed').length;
   const [worst] = worstFirst(health.book.open);
+  // Every figure rests on the grid clamps, so a sound voltage alone is no comfort.
+  const isBegun = checks.some(({ check, status }) => check === 'grid_clamps' && status === 'passed');
   const checked =
-    passedChecks === checks.length ? 'healthy' : passedChecks > 0 ? 'partly_checked' : 'unchecked';
+    passedChecks === checks.length ? 'healthy' : isBegun ? 'partly_checked' : 'unchecked';
   return {
     state: worst ? 'fault' : questionsFor(health).length > 0 ? 'question' : checked,
     passedChecks,

@@ -28,10 +28,12 @@ export class Instant {
   private turnedPhases = 0;
   private reading: ChannelValues = { grid: [] };
   private site!: JudgedSite;
+  private phases: readonly number[] = [];
 
   take(reading: ChannelValues, site: JudgedSite, phases: readonly number[]) {
     this.reading = reading;
     this.site = site;
+    this.phases = phases;
     let gridW = 0;
     let flowingW = 0;
     this.sunny = this.generates = false;
@@ -66,11 +68,13 @@ export class Instant {
     if (this.isOnWrongPhase(phase)) return 'clamp_wrong_phase';
     if (watts > NOISE_W) {
       if (site.battery && !this.allImport) return undefined;
+      if (this.isFlipped(phase) && this.mayBeTurned(phase)) return undefined;
       const pf = this.powerFactor(phase);
       return pf === undefined ? 'faces_right' : pf >= SOUND_PF ? 'passed' : undefined;
     }
     const mayBeSolar = !hasSolar(site.kind) && site.unmeteredSolar === null;
-    return this.exportsBeyondSolar(phase) && !mayBeSolar ? 'clamp_reversed' : undefined;
+    if (mayBeSolar || !this.exportsBeyondSolar(phase)) return undefined;
+    return this.mayBeTurned(phase) ? 'unclear' : 'clamp_reversed';
   }
 
   /** Export that `gridClamp` cannot put down to a clamp. */
@@ -80,7 +84,7 @@ export class Instant {
     if (this.gridW(phase) + this.solarW(phase) >= -NOISE_W) return 'passed';
     const isOpenQuestion = hasSolar(site.kind)
       ? this.solarW(phase) > NOISE_W
-      : site.unmeteredSolar === null && !this.isOnWrongPhase(phase);
+      : site.unmeteredSolar === null && !this.isOnWrongPhase(phase) && !this.mayBeTurned(phase);
     return isOpenQuestion && this.exportsBeyondSolar(phase) ? 'unexplained_export' : undefined;
   }
 
@@ -104,7 +108,9 @@ export class Instant {
 
   private exportsBeyondSolar(phase: number) {
     if (this.site.battery || this.isHeld) return false;
-    if (this.gridW(phase) + Math.max(0, this.solarW(phase)) >= -NOISE_W) return false;
+    // A solar clamp on the wrong phase reads minus half of what the panels make.
+    const mostSolarW = Math.max(this.solarW(phase), -2 * this.solarW(phase));
+    if (this.gridW(phase) + mostSolarW >= -NOISE_W) return false;
     // Under solar, a turned reading may be a motor's: neither a flip nor a question fits it.
     return !(this.generates && !this.hasGeneration(phase) && this.isTurned(phase));
   }
@@ -117,14 +123,33 @@ export class Instant {
     const pf = this.tellingPowerFactor(phase) ?? 0;
     const isTooPoorForALoad = pf > -WRONG_PHASE_PF.low && this.gridW(phase) < -NOISE_W;
     const hasTurnedPartner = turnedPhases > 0 && pf > -WRONG_PHASE_PF.withLaggingLoad;
-    return pf < 0 && !this.isHeld && (isTooPoorForALoad || hasTurnedPartner);
+    const isTurnedMotor = pf < -WRONG_PHASE_PF.high && this.mayBeTurned(phase);
+    return pf < 0 && !this.isHeld && (isTooPoorForALoad || hasTurnedPartner || isTurnedMotor);
   }
 
   private isTurned(phase: number) {
     const pf = this.tellingPowerFactor(phase) ?? 0;
     if (Math.abs(pf) < WRONG_PHASE_PF.low || Math.abs(pf) > WRONG_PHASE_PF.high) return false;
+    return pf < 0 || this.isFlipped(phase);
+  }
+
+  /**
+   * A load with a poor power factor, turned by 120°, reads like a plain one reversed. The clamp that
+   * it was swapped with then reads little power for its current.
+   */
+  private mayBeTurned(phase: number) {
+    const { phases } = this;
+    const isTelling = this.tellingPowerFactor(phase) !== undefined;
+    for (const each of phases.length > 1 ? phases : []) {
+      const pf = isTelling ? this.tellingPowerFactor(each) : this.powerFactor(each);
+      if (pf !== undefined && pf > -WRONG_PHASE_PF.high && pf < WRONG_PHASE_PF.low) return true;
+    }
+    return false;
+  }
+
+  private isFlipped(phase: number) {
     const { invert, phaseOf } = this.site;
-    return pf < 0 || invert[channelOf(phaseOf, 'grid', PHASES[phase] ?? 'R')] === true;
+    return invert.includes(true) && invert[channelOf(phaseOf, 'grid', PHASES[phase] ?? 'R')] === true;
   }
 
   /** Two swapped solar clamps each read minus half of what the third does. */

@@ -15,16 +15,23 @@ const STEPS_NEEDED = 3;
 /** How a phase's grid power answers the solar. */
 const AGAINST = 1;
 const WITH = 2;
+const HALF_WITH = 3;
+const VERDICT_BY_VOTE = {
+  [AGAINST]: 'passed',
+  [WITH]: 'clamp_reversed',
+  [HALF_WITH]: 'clamp_wrong_phase',
+} as const;
 /** Of the site: the grid clamps answer at all, stand still above zero, or are held near it. */
-const ANSWERS = 3;
-const STILL = 4;
-const HELD = 5;
+const ANSWERS = 4;
+const STILL = 5;
+const HELD = 6;
 
 // Offsets into `values`: the reading that a step is measured from, then four tallies.
 const GRID = 0;
 const SOLAR = 3;
-const AT = 6;
-const TALLIES = 7;
+const VARS = 6;
+const AT = 9;
+const TALLIES = 10;
 const SITE = 3;
 const NO_VALUES = Array.from({ length: TALLIES + 4 * 3 }, () => NaN);
 
@@ -34,7 +41,7 @@ export interface CloudListener {
 
 /**
  * As clouds pass, a sound grid clamp moves against the solar, watt for watt. A reversed one moves
- * with it, and one on the load side not at all.
+ * with it, two swapped ones with it by half, and one on the load side not at all.
  */
 export class CloudRule {
   private readonly values = NO_VALUES.slice();
@@ -60,6 +67,7 @@ export class CloudRule {
     for (const phase of phases) {
       values[GRID + phase] = reading.grid[phase] ?? 0;
       values[SOLAR + phase] = reading.solar?.[phase] ?? 0;
+      values[VARS + phase] = reading.vars?.[phase] ?? NaN;
     }
   }
 
@@ -91,19 +99,26 @@ export class CloudRule {
     const isWith = (phase: number) => Math.abs(ratioOf(phase) - 1) <= tolerance;
     const mayBeReversed = !site.unmeteredSolar && (!site.battery || stepping.every(isWith));
 
+    // A charger on two phases moves their watts alike, so only the reactive power can tell.
+    const varsRatioOf = (phase: number) =>
+      ((reading.vars?.[phase] ?? NaN) - (this.values[VARS + phase] ?? NaN)) / this.solarStep(reading, phase);
+    const isHalfWith = (phase: number) => Math.abs(ratioOf(phase) - 0.5) <= 0.08 && Math.abs(varsRatioOf(phase)) >= 0.7;
+    const mayBeSwapped =
+      !site.unmeteredSolar && !site.battery && stepping.filter(isHalfWith).length > 1;
+    function voteOf(phase: number) {
+      // Two swapped clamps keep the sum flat too.
+      if (mayBeSwapped && isHalfWith(phase)) return HALF_WITH;
+      if (isRegulated) return 0;
+      if (Math.abs(ratioOf(phase) + 1) <= 0.25) return AGAINST;
+      return mayBeReversed && isWith(phase) ? WITH : 0;
+    }
+
     let answers = false;
     for (const phase of stepping) {
-      const isAgainst = Math.abs(ratioOf(phase) + 1) <= 0.25;
-      const vote = isRegulated
-        ? 0
-        : isAgainst
-          ? AGAINST
-          : isWith(phase) && mayBeReversed
-            ? WITH
-            : 0;
+      const vote = voteOf(phase);
       answers ||= vote !== 0;
-      if (this.tally(phase, vote, direction)) {
-        listener.concluded('grid', phase, vote === AGAINST ? 'passed' : 'clamp_reversed');
+      if (this.tally(phase, vote, direction) && vote) {
+        listener.concluded('grid', phase, VERDICT_BY_VOTE[vote]);
       }
     }
 

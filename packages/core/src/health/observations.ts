@@ -31,6 +31,8 @@ export interface Figures {
   volts?: number;
   /** The phase's solar clamp read nothing, so the export may be solar after all. */
   asksPanels?: boolean;
+  /** The site has looked like one with a battery, which would explain the export. */
+  asksBattery?: boolean;
   /** The phase whose solar fell behind the others'. */
   phase?: Phase;
   lostShare?: number;

@@ -7,7 +7,7 @@ import { Instant } from './clamp-rules';
 import { CloudRule, type CloudListener } from './cloud-rule';
 import type { JudgedSite } from './judged-site';
 import { DEAD_BELOW_VOLTS } from './limits';
-import { nominalVoltsOf, voltsClassOf, type VoltsClass } from './nominal-volts';
+import { nominalVoltsOf, sensedVoltsClass, type VoltsClass } from './nominal-volts';
 import { isPass, type Figures, type Observation, type Topic, type Verdict } from './observations';
 import { judgeMeanVolts, judgeReadingVolts, SHORTEST_MEAN_MS } from './voltage-rules';
 
@@ -77,6 +77,11 @@ export class ReadingWatch implements CloudListener {
       times[REPEAT_AT] = at + HOUR_MS;
     }
 
+    if (site.choosesVoltsClass && !this.voltsClass && reading.volts) {
+      this.voltsClass = sensedVoltsClass(reading.volts);
+      this.nominalVolts = nominalVoltsOf(site.nominalVolts, this.voltsClass);
+    }
+
     instant.take(reading, site, phases);
     let looksLikeBattery = false;
     for (const phase of phases) {
@@ -124,11 +129,7 @@ export class ReadingWatch implements CloudListener {
   }
 
   private takeVolts(phase: number, volts: number) {
-    const { times, site } = this;
-    if (site.choosesVoltsClass && !this.voltsClass) {
-      this.voltsClass = voltsClassOf(volts) ?? undefined;
-      this.nominalVolts = nominalVoltsOf(site.nominalVolts, this.voltsClass);
-    }
+    const { times } = this;
     this.hold('level', phase, judgeReadingVolts(volts, this.nominalVolts), volts);
     if (volts < DEAD_BELOW_VOLTS) return;
     times[VOLTS_SUM + phase] = (times[VOLTS_SUM + phase] ?? 0) + volts;

@@ -83,15 +83,22 @@ export class SiteHealth {
     this.settle(now);
   }
 
-  /** Nothing is known of the clamps any more. The roof and its past are the same. */
-  startAfresh(now: number) {
-    const { state, site } = this;
-    const keeps = ({ topic }: Subject) =>
-      hasSolar(site.kind) && (topic === 'yield' || topic === 'producing');
-    for (const subject of state.subjects.filter((each) => !keeps(each))) this.clear(subject, now);
-    state.subjects = state.subjects.filter(keeps);
-    state.wiredAt = now;
-    this.followSite(now);
+  /**
+   * All that is known of the clamps from now on is what a successor has shown, if there is one.
+   * The roof and its past are the same.
+   */
+  startAfresh(now: number, successor?: SiteHealth) {
+    const { state } = this;
+    const wiredAt = successor?.startedAt ?? now;
+    const isOfRoof = ({ topic }: Subject) => topic === 'yield' || topic === 'producing';
+    const kept = hasSolar((successor ?? this).site.kind) ? state.subjects.filter(isOfRoof) : [];
+    for (const subject of state.subjects.filter((each) => !kept.includes(each))) {
+      this.clear(subject, Math.max(wiredAt, subject.at));
+    }
+    this.settle(now);
+    state.subjects = [...kept, ...(successor?.state.subjects ?? []).filter((each) => !isOfRoof(each))];
+    state.wiredAt = wiredAt;
+    this.settle(now);
   }
 
   /** New settings: a pass no longer holds, and a fault waits for proof. */
@@ -116,7 +123,7 @@ export class SiteHealth {
 
   /** Takes observations of one moment together, so that three phases make one finding. */
   observe(observations: readonly Observation[], now: number) {
-    for (const observation of observations) this.take(observation);
+    for (const each of observations) this.take(this.allowingForBattery(each));
     this.settle(now);
   }
 
@@ -146,7 +153,8 @@ export class SiteHealth {
         at: now,
       };
     });
-    this.observe(observations, now);
+    for (const observation of observations) this.take(observation);
+    this.settle(now);
   }
 
   callMistaken(finding: FindingRecord, now: number) {
@@ -193,6 +201,14 @@ export class SiteHealth {
     }
   }
 
+  /** A battery at its full power cannot hold the sum, and its phase then reads like a reversed clamp. */
+  private allowingForBattery(observation: Observation): Observation {
+    const { verdict, figures } = observation;
+    const isExport = figures?.asksPanels || verdict === 'unexplained_export';
+    if (!isExport || this.site.battery !== null || !this.find('battery')) return observation;
+    return { ...observation, topic: 'surplus', verdict: 'unexplained_export', figures: { asksBattery: true } };
+  }
+
   private isOverruled(
     subject: Subject,
     { topic, phase, verdict, since, at, figures }: Observation,
@@ -200,7 +216,10 @@ export class SiteHealth {
     if (at < this.startedAt) return true;
     // The readings have already shown how this quarter-hour's fault ended.
     if (topic === 'mean') return !subject.verdict && since < subject.at && subject.at <= at;
-    if (figures?.asksPanels) return this.find('solar', phase)?.verdict === 'solar_unmeasured';
+    if (figures?.asksPanels) {
+      const isSwapped = subject.verdict === 'clamp_wrong_phase' && subject.curedAt === undefined;
+      return isSwapped || this.find('solar', phase)?.verdict === 'solar_unmeasured';
+    }
     if (verdict === 'unclear') return topic === 'grid' && isFault(subject.verdict);
     // Only a power factor, or the clouds, can show that a clamp is on its own phase.
     if (verdict === 'faces_right')

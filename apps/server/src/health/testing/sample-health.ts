@@ -13,7 +13,7 @@ export async function addSampleHealth(server: TestServer, owner: TestUser, meter
   const meter = await presentMeters(db).where('id', '=', meterId).executeTakeFirstOrThrow();
   const registers = { importWh: 0, exportWh: 0, solarWh: 0 };
   const entry = { seq: 1, ts: now, epoch: 1, ...registers, phases: [{ ...registers, meanV: 230 }] };
-  await phaseLog.inCommit!(db, [{ meter, entries: [entry] } as never], now);
+  await phaseLog.inCommit!(db, [{ meter, entries: [entry], notBefore: 0 } as never], now);
   const figures = { lostShare: 0.3, lostWhPerDay: 5000 };
   const { health } = await reviseHealth(db, meter, now, (each) =>
     each.observe(

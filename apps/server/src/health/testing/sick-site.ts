@@ -87,6 +87,7 @@ export async function startSickSite(options: Options = {}) {
     async cure(patch: object) {
       expect((await api.patch(path, patch)).status).toBe(200);
       metrology.configure((await site.link.next('config')).config);
+      if (options.oldFirmware) await site.link.next('welcome');
       metrology.log.logNow();
     },
 
