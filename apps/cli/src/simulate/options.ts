@@ -17,6 +17,7 @@ export interface SimulateOptions {
   latitude?: number;
   longitude?: number;
   fault?: Fault[];
+  faultDays?: number;
   equipment?: Equipment[];
   oldFirmware?: boolean;
 }

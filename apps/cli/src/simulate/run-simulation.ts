@@ -82,6 +82,7 @@ export async function runSimulation(options: SimulateOptions) {
         source,
         place,
         faults,
+        faultsFrom: Date.now() - (options.faultDays ?? Infinity) * DAY_MS,
         equipment: options.equipment,
         oldFirmware: options.oldFirmware,
         flash: blankFlash(startMs, epoch),

@@ -72,9 +72,7 @@ async function judgeSupply(tx: Db, change: LogChange, now: number) {
   if (!change.entries.some(({ phases, offAt }) => phases || offAt !== undefined)) return undefined;
   const entries = datedEntries(change, now);
   const stored = judgedSiteOf(meter);
-  const voltsClass = stored.choosesVoltsClass
-    ? firstVoltsClass(entries)
-    : undefined;
+  const voltsClass = stored.choosesVoltsClass ? firstVoltsClass(entries) : undefined;
   const site = { ...stored, nominalVolts: nominalVoltsOf(stored.nominalVolts, voltsClass) };
   const tsBefore = (index: number) => entries[index - 1]?.ts ?? previousTs;
   const means = entries.map((entry, index) => judgeEntryVolts(entry, tsBefore(index), site));

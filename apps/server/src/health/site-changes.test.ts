@@ -20,7 +20,9 @@ test('a new owner gets the open findings, and none of them dismissed', async () 
   await site.api.patch(`${site.path}/findings/${id}`, { dismissed: true });
   const buyer = await site.server.addUser();
   const { code } = (await site.api.post(`${site.path}/transfer`)).body;
-  expect((await buyer.post('/transfer/redeem', { code })).body.attention).toEqual(['clamp_reversed']);
+  expect((await buyer.post('/transfer/redeem', { code })).body.attention).toEqual([
+    'clamp_reversed',
+  ]);
   expect((await buyer.get(`${site.path}/findings`)).body).toMatchObject([{ id, dismissed: false }]);
 });
 

@@ -65,19 +65,22 @@ test('a reversed solar clamp is found, kept out of savings, and corrected only b
   expect([buckets[3].suspect, buckets[3].savings]).toEqual([undefined, '0.46']);
 });
 
-test.each([false, true])('Consumed counts at once after a flip; old firmware: %s', async (oldFirmware) => {
-  const faults = ['reversed-solar-R', 'reversed-solar-Y', 'reversed-solar-B'] as const;
-  const source = fixedPower({ gridW: -4800, solarW: 6000 });
-  const site = await startSickSite({ source, faults, oldFirmware });
-  if (!oldFirmware) await site.hello();
-  await site.clock.jump(5 * MINUTE_MS);
-  await site.stream(0);
-  await site.cure({ invert: [false, false, false, true, true, true] });
-  await site.sendLog();
-  await site.stream(60);
-  expect((await site.get('/buckets?granularity=hour')).totals.consumedWh).toBe(20);
-  expect(site.link.all('welcome')).toHaveLength(oldFirmware ? 2 : 1);
-});
+test.each([false, true])(
+  'Consumed counts at once after a flip; old firmware: %s',
+  async (oldFirmware) => {
+    const faults = ['reversed-solar-R', 'reversed-solar-Y', 'reversed-solar-B'] as const;
+    const source = fixedPower({ gridW: -4800, solarW: 6000 });
+    const site = await startSickSite({ source, faults, oldFirmware });
+    if (!oldFirmware) await site.hello();
+    await site.clock.jump(5 * MINUTE_MS);
+    await site.stream(0);
+    await site.cure({ invert: [false, false, false, true, true, true] });
+    await site.sendLog();
+    await site.stream(60);
+    expect((await site.get('/buckets?granularity=hour')).totals.consumedWh).toBe(20);
+    expect(site.link.all('welcome')).toHaveLength(oldFirmware ? 2 : 1);
+  },
+);
 
 test('a clamp finding starts at the last passed check, and outlives a restart', async () => {
   const site = await startSickSite({ source: fixedPower({ gridW: [900, 300, 300] }), channels: 3 });

@@ -91,8 +91,8 @@ test('a restarted history keeps no phases and no findings', async () => {
 test('a range that is too long is refused with its cause', async () => {
   const site = await startSickSite();
   const from = new Date(JUNE - 400 * DAY_MS).toISOString().slice(0, 10);
-  expect(
-    (await site.get(`/phases?granularity=hour&from=${from}&to=2027-06-15`)).message,
-  ).toContain('1000 buckets');
+  expect((await site.get(`/phases?granularity=hour&from=${from}&to=2027-06-15`)).message).toContain(
+    '1000 buckets',
+  );
   expect((await site.get(`/supply?from=${from}`)).message).toContain('366 days');
 });

@@ -193,7 +193,9 @@ export function summaryOf(health: SiteHealth): HealthSummary {
   const passedChecks = checks.filter(({ status }) => status === 'passed').length;
   const [worst] = worstFirst(health.book.open);
   // Every figure rests on the grid clamps, so a sound voltage alone is no comfort.
-  const isBegun = checks.some(({ check, status }) => check === 'grid_clamps' && status === 'passed');
+  const isBegun = checks.some(
+    ({ check, status }) => check === 'grid_clamps' && status === 'passed',
+  );
   const checked =
     passedChecks === checks.length ? 'healthy' : isBegun ? 'partly_checked' : 'unchecked';
   return {

@@ -149,7 +149,9 @@ export class Instant {
 
   private isFlipped(phase: number) {
     const { invert, phaseOf } = this.site;
-    return invert.includes(true) && invert[channelOf(phaseOf, 'grid', PHASES[phase] ?? 'R')] === true;
+    return (
+      invert.includes(true) && invert[channelOf(phaseOf, 'grid', PHASES[phase] ?? 'R')] === true
+    );
   }
 
   /** Two swapped solar clamps each read minus half of what the third does. */

@@ -101,8 +101,10 @@ export class CloudRule {
 
     // A charger on two phases moves their watts alike, so only the reactive power can tell.
     const varsRatioOf = (phase: number) =>
-      ((reading.vars?.[phase] ?? NaN) - (this.values[VARS + phase] ?? NaN)) / this.solarStep(reading, phase);
-    const isHalfWith = (phase: number) => Math.abs(ratioOf(phase) - 0.5) <= 0.08 && Math.abs(varsRatioOf(phase)) >= 0.7;
+      ((reading.vars?.[phase] ?? NaN) - (this.values[VARS + phase] ?? NaN)) /
+      this.solarStep(reading, phase);
+    const isHalfWith = (phase: number) =>
+      Math.abs(ratioOf(phase) - 0.5) <= 0.08 && Math.abs(varsRatioOf(phase)) >= 0.7;
     const mayBeSwapped =
       !site.unmeteredSolar && !site.battery && stepping.filter(isHalfWith).length > 1;
     function voteOf(phase: number) {

@@ -63,12 +63,15 @@ test.each([
   [[0], null],
   [[0], true],
   [[0, 1, 2], null],
-])('a slow, small battery on phases %j makes nothing suspect when `battery` is %s', (phases, battery) => {
-  const findingsOf = (serial: string) =>
-    findingsOfDay(serial, { source: withRealBattery(serial, phases) }, { ...SITE, battery });
-  const isQuestion = (kind: string) => battery === null && kind === 'unexplained_export';
-  expect(SERIALS.flatMap(findingsOf).filter((kind) => !isQuestion(kind))).toEqual([]);
-});
+])(
+  'a slow, small battery on phases %j makes nothing suspect when `battery` is %s',
+  (phases, battery) => {
+    const findingsOf = (serial: string) =>
+      findingsOfDay(serial, { source: withRealBattery(serial, phases) }, { ...SITE, battery });
+    const isQuestion = (kind: string) => battery === null && kind === 'unexplained_export';
+    expect(SERIALS.flatMap(findingsOf).filter((kind) => !isQuestion(kind))).toEqual([]);
+  },
+);
 
 test.each<[Fault, string]>([
   ['reversed-grid-Y', 'clamp_reversed'],
@@ -78,7 +81,11 @@ test.each<[Fault, string]>([
   ['load-side-clamps', 'clamps_on_load_side'],
   ['unplugged-grid-B', 'clamp_unplugged'],
 ])('a day of a home with %s raises %s, and no other clamp finding', (fault, kind) => {
-  expect(SERIALS.map((serial) => findingsOfDay(serial, { faults: [fault] }).filter(makesEnergySuspect).join())).toEqual(
-    SERIALS.map(() => kind),
-  );
+  expect(
+    SERIALS.map((serial) =>
+      findingsOfDay(serial, { faults: [fault] })
+        .filter(makesEnergySuspect)
+        .join(),
+    ),
+  ).toEqual(SERIALS.map(() => kind));
 });

@@ -96,7 +96,10 @@ export class SiteHealth {
       this.clear(subject, Math.max(wiredAt, subject.at));
     }
     this.settle(now);
-    state.subjects = [...kept, ...(successor?.state.subjects ?? []).filter((each) => !isOfRoof(each))];
+    state.subjects = [
+      ...kept,
+      ...(successor?.state.subjects ?? []).filter((each) => !isOfRoof(each)),
+    ];
     state.wiredAt = wiredAt;
     this.settle(now);
   }
@@ -206,7 +209,12 @@ export class SiteHealth {
     const { verdict, figures } = observation;
     const isExport = figures?.asksPanels || verdict === 'unexplained_export';
     if (!isExport || this.site.battery !== null || !this.find('battery')) return observation;
-    return { ...observation, topic: 'surplus', verdict: 'unexplained_export', figures: { asksBattery: true } };
+    return {
+      ...observation,
+      topic: 'surplus',
+      verdict: 'unexplained_export',
+      figures: { asksBattery: true },
+    };
   }
 
   private isOverruled(

@@ -31,6 +31,8 @@ export interface MetrologyOptions {
   source?: PowerSource;
   place?: Place;
   faults?: readonly Fault[];
+  /** The history before this instant is counted without the faults. */
+  faultsFrom?: number;
   equipment?: readonly Equipment[];
   nominalVolts?: number;
   /** Speaks the link of 0.2.0: no `hello`, `phases`, `offAt` or `vars`, and no newer config. */
@@ -87,7 +89,14 @@ export class Metrology {
   }
 
   powerOn(now: number) {
+    const { faultsFrom = 0 } = this.options;
     if (!this.hasHistoryToCount) this.log.bootAt(now);
+    else if (faultsFrom > this.log.flash.countedUpTo) {
+      const { faults } = this.setting;
+      this.change({ faults: [] });
+      this.countUpTo(Math.min(faultsFrom, now));
+      this.change({ faults });
+    }
     this.hasHistoryToCount = false;
     this.countUpTo(now);
   }
