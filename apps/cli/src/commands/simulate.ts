@@ -58,7 +58,9 @@ export function registerSimulate(program: Command) {
       .argParser(numberFrom(-180, 180))
       .conflicts(withoutRecording),
     new Option('--fault <faults...>', 'what is wrong at the sites').choices(FAULTS),
-    new Option('--fault-days <days>', 'how long ago the faults began (with the history)').argParser(numberFrom(0, 3660)),
+    new Option('--fault-days <days>', 'how long ago the faults began (with the history)').argParser(
+      numberFrom(0, 3660),
+    ),
     new Option('--equipment <names...>', 'what else they have').choices(Object.keys(EQUIPMENT)),
     new Option('--old-firmware', 'speak the meter link of 0.2.0'),
   ];

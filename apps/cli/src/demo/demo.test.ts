@@ -36,8 +36,11 @@ test('the demo’s history has no gap after a stop, or after a crash that lost i
     'single_phase',
     'solar_6ch',
     'solar_6ch',
+    'solar_6ch',
     'three_phase',
   ]);
+  const cottage = first.meters.find(({ name }) => name === 'Holiday cottage');
+  expect(cottage.attention).toEqual(['solar_stopped']);
   expect(first.waiting.map(({ channels }) => channels)).toEqual([1, 3, 6]);
   const billed = await Promise.all(
     first.meters.map(({ id }) => first.api.get(`/meters/${id}/bills`)),
@@ -77,7 +80,7 @@ test('deleting the demo account does not break the next start', async () => {
 
   const second = await runDemo(folder, clock);
   onTestFinished(() => second.close());
-  expect(second.meters).toHaveLength(4);
+  expect(second.meters).toHaveLength(5);
   expect(second.password).not.toBe(first.password);
 });
 

@@ -18,7 +18,11 @@ test('a rule tells of a finding once, and of the next when its silence ends', as
   await stream(link, clock, 60, { volts: [271, 0, 230] });
   expect(await events()).toEqual([event]);
   await clock.advance(30 * MINUTE_MS);
-  expect(await events()).toMatchObject([{ findingKind: 'voltage_high' }, event]);
+  expect(await events()).toMatchObject([
+    { findingKind: 'voltage_high' },
+    { kind: 'meter_offline' },
+    event,
+  ]);
 });
 
 test('the setting for all meters tells of findings and outages, and lists no rule', async () => {

@@ -32,7 +32,8 @@ test('a meter that is deleted and added again is unchecked, and keeps its past f
   await site.api.delete(site.path);
   await site.clock.jump(MINUTE_MS);
   await setUp(site.server, site.user, site.meter);
-  expect(await site.get()).toMatchObject({ attention: [], health: { passedChecks: 0 } });
+  expect(await site.get()).toMatchObject({ attention: [], health: { state: 'unchecked' } });
+  await site.expectChecks({ voltage: 'needs_readings', solar_clamps: 'needs_sunshine' });
   expect(await site.findings()).toMatchObject([{ to: iso(deletedAt), suspect: true }]);
 });
 

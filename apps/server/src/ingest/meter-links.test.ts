@@ -151,7 +151,12 @@ test('config is sent when it changes, and not for a rename or a recheck', async 
   await link.next('config');
   await clock.advance(60_000);
   await link.roundTrip();
-  expect(link.received.slice(1)).toEqual([{ type: 'config', config: { invert, netting: 'net' } }]);
+  const config = { invert, netting: 'net' };
+  // This meter has said no hello, so only a welcome makes it start a log entry.
+  expect(link.received.slice(1)).toEqual([
+    { type: 'config', config },
+    { ...link.welcome, config },
+  ]);
 });
 
 test('a meter that the command line gives an owner is welcomed again without the bus', async () => {
