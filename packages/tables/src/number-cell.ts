@@ -19,7 +19,7 @@ const WRITTEN_WITH = {
   ',': /^[+-]?(?=.*\d)(\d{1,3}(\.\d{3})+|\d*)(,\d*)?(e[+-]?\d+)?$/i,
 };
 const UNIT = /[km]?wh?$|[%€$£₹]/i;
-const NO_VALUE = /^(|-+|–|—|#?n\/?a|nan|null|none|unknown|unavailable)$/i;
+const NO_VALUE = /^(|-+|–|—|#?n\/?a|n\/e|nan|null|none|unknown|unavailable)$/i;
 
 export const isNoValue = (cell: string) => NO_VALUE.test(cell);
 

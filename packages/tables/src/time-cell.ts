@@ -18,7 +18,7 @@ const DATE =
   /(\d{1,4}|[a-z]{3,9})(?:st|nd|rd|th)?([-/. ]) ?(\d\d?|[a-z]{3,9})(?:st|nd|rd|th)?[-/., ]+(\d{1,4})/;
 const COMPACT_DATE = /(20\d\d)(\d\d)(\d\d)/;
 const TIME =
-  /(\d\d?):(\d\d)(?::(\d\d(?:\.\d+)?))?\s*([ap]m)?\s*(Z|(?:UTC|GMT)?[+-]\d\d(?::?\d\d)?|UTC|GMT)?/;
+  /(\d\d?):(\d\d)(?::(\d\d(?:\.\d+)?))?\s*([ap]m)?\s*\(?(Z|(?:UTC|GMT)?[+-]\d\d(?::?\d\d)?|UTC|GMT|[WCE]ES?T)?\)?/;
 /** Of `00:00 - 00:15`, only the start is read. */
 const RANGE_END = /(?: (?:[-–]|to) .+)?/;
 const DATE_PART = new RegExp(
@@ -59,6 +59,8 @@ function midnightsOf(first: string, mark: string, second: string, third: string)
 
 function offsetOf(text: string | undefined) {
   if (!text) return NaN;
+  const [, europe = '', summer] = /^([WCE])E(S)?T$/.exec(text.toUpperCase()) ?? [];
+  if (europe) return ('WCE'.indexOf(europe) + (summer ? 1 : 0)) * HOUR_MS;
   const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):?(\d\d)?/.exec(text) ?? [];
   const size = Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
   return sign === '-' ? -size : size;

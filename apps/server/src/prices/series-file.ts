@@ -1,4 +1,4 @@
-import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { HOUR_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { findCurrency } from '@smart-meter/core/money/currencies';
 import { FileError, quoted } from '@smart-meter/tables/file-error';
 import { clockFor } from '@smart-meter/tables/instants';
@@ -12,10 +12,13 @@ import { emptyBlock, MAX_BLOCKS, type NewPrices } from './series-store';
 /** Twenty years by the quarter-hour, with a few columns. */
 const MAX_CELLS = 4_000_000;
 const MAX_PRICE = 1_000_000;
+/** Exchanges often leave out that their prices are per MWh. Above this, a unit must be named. */
+const MAX_UNITLESS_PRICE = 5;
 const YEARS = { from: Date.UTC(2000, 0), to: Date.UTC(2100, 0) };
 
 const NAMES_PRICE = /pri[cjsxz]|prei[sz]|pre[cçz]|\b(rrp|lmp)\b|\/\s*[km]wh/i;
-const PER_MWH = /mwh/i;
+/** Australia's and the US's wholesale prices go by these names, and are per MWh. */
+const PER_MWH = /mwh|^\W*(rrp|lmp)\W*$/i;
 const IN_CENTS =
   /(?<!\p{L})(c|ct|cts|(euro)?cents?|p|pence|[øö]re|paise|rp)(?!\p{L})\W*(per\W*)?kwh|¢|(?<!\p{L})(ct|cents?|pence)(?!\p{L})/iu;
 
@@ -27,18 +30,27 @@ export async function readSeriesFile(
 ) {
   const table = await readTable(bytes, MAX_CELLS);
   const column = priceColumnOf(table);
-  const scale = scaleOf(table, `${column.header} ${column.unit}`, currency);
-  const reading = { clock: clockFor(table, zone) };
+  const namedScale = scaleOf(table, `${column.header} ${column.unit}`, currency);
+  const scale = namedScale ?? 1;
+  // Europe's exchanges write Central European Time, also for Finland and Portugal.
+  const isCentral = /\bCET\b/.test(table.time.header);
+  const reading = { clock: clockFor(table, isCentral ? 'Europe/Brussels' : zone) };
+  // Times that lie further apart have a gap between them.
+  const longestMs = table.time.precision === 'time' && !table.end ? HOUR_MS : Infinity;
   const readings = await readingsOf(table, reading, column.values(table.decimalMark));
 
   const series = new SeriesBuilder();
   await eachSpan(table, reading, readings, (startMs, endMs, value, line) => {
     if (Number.isNaN(value)) return;
     if (Math.abs(value * scale) >= MAX_PRICE) throw FileError.at(line, `${value} is not a price`);
+    if (!namedScale && Math.abs(value) > MAX_UNITLESS_PRICE) {
+      const advice = 'Name its column "price per kWh" or "price per MWh"';
+      throw FileError.at(line, `${value} could be a price per kWh or per MWh. ${advice}`);
+    }
     if (startMs < YEARS.from || endMs > YEARS.to) {
       throw FileError.at(line, 'expected a time in the years 2000 to 2099');
     }
-    series.add(startMs, endMs, value * scale * Number(ONE));
+    series.add(startMs, Math.min(endMs, startMs + longestMs), value * scale * Number(ONE));
   });
   if (series.count === 0) throw new FileError('no row has a price');
   const priceOf = (rate: number) => formatRate(Math.round(rate));
@@ -78,7 +90,9 @@ function scaleOf({ texts, title }: Table, heading: string, currency: string) {
   if (named.length > 0 && !named.includes(currency)) {
     throw new FileError(`the file's prices are in ${named[0]}, not ${currency}`);
   }
-  return PER_MWH.test(unit) ? 0.001 : IN_CENTS.test(unit) ? 0.01 : 1;
+  if (PER_MWH.test(unit)) return 0.001;
+  if (IN_CENTS.test(unit)) return 0.01;
+  return /kwh|^price\W*$/i.test(unit) ? 1 : undefined;
 }
 
 /** Takes prices in time order. Those of less than a quarter-hour are averaged. */

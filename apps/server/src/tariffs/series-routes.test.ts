@@ -1,3 +1,4 @@
+import type { DayPrices } from '@smart-meter/core/api/prices';
 import { describe, expect, test } from 'vitest';
 import { FLAT_TARIFF, Site, sitesAt } from '../energy/testing/site';
 import { logOf, STEADY_KW } from '../ledger/testing/logs';
@@ -19,6 +20,7 @@ describe('a file of prices', () => {
   test.each([
     ['per kWh', `start,price\n${rows((hour, price) => `${at(hour)},${price}`)}`],
     ['per MWh', `start,Price (EUR/MWh),Volume\n${at(0)},91.2,5000\n${at(1)},-5,7000`],
+    ['under a name that means MWh', `start,TOTALDEMAND,RRP\n${at(0)},7000,91.2\n${at(1)},6000,-5`],
     ['in cents', `Start;Preis ct/kWh\n${at(0)};9,12\n${at(1)};-0,5`],
     ['with its unit in a column', `start,value,unit\n${at(0)},91.2,EUR/MWh\n${at(1)},-5,EUR/MWh`],
     [
@@ -47,6 +49,7 @@ describe('a file of prices', () => {
 
   test.each([
     [`start,BE,NL\n${at(0)},0.1,0.2\n${at(1)},0.1,0.2`, /"BE", "NL" could be the price/],
+    [`start,BE Price (EUR)\n${at(0)},91.2\n${at(1)},-5`, /line 2: .*per kWh or per MWh/],
     [`start,Price GBP/MWh\n${at(0)},10\n${at(1)},20`, /in GBP, not EUR/],
     ['start,price\n2026-06-01 00:00,0.1\n2026-06-01 01:00,0.2', /line 2: .*no offset/],
     [`start,price\n${at(0)},0.1\n${at(1)},cheap`, /line 3: "cheap" is not a number/],
@@ -57,6 +60,38 @@ describe('a file of prices', () => {
     expect([status, body.message]).toEqual([400, expect.stringMatching(message)]);
     expect(JSON.stringify((await site.user.get('/price-series')).body)).not.toContain('refused');
   });
+});
+
+test.each([
+  [
+    'an exchange’s own clock, across its change',
+    [
+      'MTU (CET/CEST),Day-ahead Price (EUR/MWh)',
+      '25/10/2026 01:00:00 - 25/10/2026 02:00:00 (CEST),10',
+      '25/10/2026 02:00:00 (CEST) - 25/10/2026 02:00:00 (CET),20',
+      '25/10/2026 02:00:00 (CET) - 25/10/2026 03:00:00,-30',
+      '25/10/2026 03:00:00 - 25/10/2026 04:00:00,n/e',
+    ],
+    ['23:00 00:00 0.01', '00:00 01:00 0.02', '01:00 02:00 -0.03'],
+  ],
+  [
+    'mostly gaps',
+    ['start,price', '2026-10-25T02:00Z,0.1', '2026-10-25T12:00Z,0.2'],
+    ['02:00 03:00 0.1', '12:00 13:00 0.2'],
+  ],
+])('a file with %s prices the right hours', async (_, lines, expected) => {
+  const site = await addSite({ timezone: 'Europe/Helsinki' });
+  await upload(site, site.meter.id, lines.join('\n'), 'currency=EUR&timezone=Europe/Helsinki');
+  await site.saveTariff({ dynamic: { series: site.meter.id } });
+  const { spans } = (await site.get('prices', { date: '2026-10-25' })).body as DayPrices;
+  expect(
+    spans
+      .filter(({ source }) => source === 'series')
+      .map(
+        ({ start, end, importPrice }) =>
+          `${start.slice(11, 16)} ${end.slice(11, 16)} ${importPrice}`,
+      ),
+  ).toEqual(expected);
 });
 
 test('a price that is loaded or corrected later reprices a closed month, and gaps are said', async () => {
