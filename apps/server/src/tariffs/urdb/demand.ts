@@ -10,7 +10,13 @@ export function demandChargesOf(rate: UrdbRate, notes: Notes): DemandCharge[] {
   if (charges.length > 0 && !minutes) {
     notes.add('Demand is taken over 15 minutes. Check on your bill whether it should be 30 or 60.');
   }
-  return charges.map((charge) => ({ ...charge, minutes: minutes ?? 15, peaks: 1 }));
+  return charges.map((charge) => ({
+    ...charge,
+    // A cycle that spans two seasons would otherwise pay both in full.
+    per: charge.per === 'cycle' && charge.season ? 'month' : charge.per,
+    minutes: minutes ?? 15,
+    peaks: 1,
+  }));
 }
 
 /** Nothing for a period that is free. */
