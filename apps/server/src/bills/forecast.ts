@@ -6,7 +6,7 @@ import { DayCounter } from '../energy/day-counter';
 import type { MeterHistory } from '../energy/meter-history';
 import type { Quarters } from '../energy/month-rollup';
 import { Tally } from '../energy/tally';
-import { isFull, UNKNOWN_IMPORT } from '../ledger/quarter-series';
+import { IS_SUSPECT, isFull, UNKNOWN_IMPORT } from '../ledger/quarter-series';
 import { type Amount, formatAmount, larger, smaller } from '../money/amounts';
 import type { DaySchedule } from '../money/schedule';
 
@@ -82,7 +82,7 @@ const at = (days: number[], index: number) => days[index % days.length] ?? 0;
 
 /** The whole days before one day, newest first, counted as if they were days to come. */
 class RecentDays {
-  readonly days: number[] = [];
+  readonly days: number[];
   private readonly byKind: number[][];
   private readonly rows = new Map<DaySchedule, Map<number, Float64Array>>();
 
@@ -91,12 +91,14 @@ class RecentDays {
     private readonly quarters: Quarters,
     before: number,
   ) {
-    for (let day = before - 1; day >= before - RECENT_DAYS; day--) {
-      const { start, slots } = history.calendar.day(day);
-      const isKnown = (flags: number) => isFull(flags) && !(flags & UNKNOWN_IMPORT);
-      if (slots.every((_, index) => isKnown(quarters.series.flags(start + index))))
-        this.days.push(day);
-    }
+    const wholeDaysWithout = (unfit: number) =>
+      Array.from({ length: RECENT_DAYS }, (_, back) => before - 1 - back).filter((day) => {
+        const { start, slots } = history.calendar.day(day);
+        const isFit = (flags: number) => isFull(flags) && !(flags & unfit);
+        return slots.every((_, index) => isFit(quarters.series.flags(start + index)));
+      });
+    const sound = wholeDaysWithout(UNKNOWN_IMPORT | IS_SUSPECT);
+    this.days = sound.length > 0 ? sound : wholeDaysWithout(UNKNOWN_IMPORT);
     this.byKind = [0, 1].map((kind) => this.days.filter((day) => this.kindOf(day) === kind));
   }
 

@@ -56,6 +56,24 @@ test('a bill from before the history gives the first its opening credit', async 
   ]);
 });
 
+test.each([
+  ['began before the history', '2026-06-20', JUNE],
+  ['covers two cycles', '2026-05-01', { from: '2026-05-01', to: '2026-07-01' }],
+  ['was read three days late', '2026-05-01', { from: '2026-06-04', to: '2026-07-04' }],
+])('the bank of a paper that %s holds from its end', async (_, since, paper) => {
+  const sunny = spreadLog(since, ['2026-07-01', { export: 100, solar: 100 }]);
+  const site = await addSite({ tariff: NET_METERED, log: sunny });
+  await site.write('put', 'paper-bills', { ...paper, bankedKWh: '400' });
+  expect((await site.bills('2026-07-01', '2026-08-01'))[0].opening.bankedKWh).toBe('400');
+});
+
+test('a short first bill agrees with a paper of the same days', async () => {
+  const short = spreadLog('2026-06-16', ['2026-07-01', { import: 100 }]);
+  const site = await addSite({ tariff: { fixedCharge: '10' }, log: short });
+  const paper = { ...JUNE, from: '2026-06-16', importKWh: 100, total: 35 };
+  expect((await site.write('put', 'paper-bills', paper)).comparison.cause).toBe('none');
+});
+
 test('a bank is refused where the tariff has none, and a new currency clears the papers', async () => {
   const site = await addSite({ tariff: {}, log });
   const { body } = await site.user.put(`${site.path}/paper-bills`, { ...JUNE, bankedKWh: 5 });

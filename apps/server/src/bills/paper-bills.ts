@@ -18,7 +18,6 @@ import {
   parseWh,
 } from '../money/amounts';
 import { cycleOver, lengthOf } from '../money/cycle';
-import { middleOf } from '../money/price-history';
 import type { PaperBillRow } from '../money/tables';
 import { restamp } from '../prices/tariff-store';
 import { scaledGrid } from './alterations';
@@ -36,6 +35,9 @@ const daysOf = (row: PaperBillRow): DayRange => ({
   from: dayOf(row.fromDate),
   to: dayOf(row.toDate),
 });
+/** A paper bill is held against the cycle that its middle lies in, since its dates may differ. */
+const middleOf = ({ fromDate, toDate }: PaperBillRow) =>
+  Math.floor((dayOf(fromDate) + dayOf(toDate) - 1) / 2);
 const holdsMiddleOf = (one: PaperBillRow, other: PaperBillRow) =>
   daysOf(one).from <= middleOf(other) && middleOf(other) < daysOf(one).to;
 
@@ -91,19 +93,20 @@ async function compare(history: MeterHistory, row: PaperBillRow): Promise<PaperC
   const days = daysOf(row);
   const measured = await history.days(days);
   const tally = measured.tally(days);
-  const opening = billing.cycleOn(ours.from)?.opening;
-  if (!opening || tally.quartersWithData === 0) return null;
+  const billed = billing.cycleOn(ours.from);
+  if (!billed || tally.quartersWithData === 0) return null;
 
   const onPaper = {
     importWh: row.importKWh === null ? tally.importWh : parseWh(row.importKWh),
     exportWh: row.exportKWh === null ? tally.exportWh : parseWh(row.exportKWh),
   };
-  const [scaled = measured] = await replay(history, days, [
-    scaledGrid(tally, onPaper, tally.quartersWithData),
-  ]);
-  const cycle = cycleOver(history.prices, days, lengthOf(days));
-  const [onItsDates = 0, withItsEnergy = 0] = [measured, scaled].map(
-    (totals) => new BilledCycle(cycle, opening, totals).read(days.to).withSolar.total,
+  const scaled = await replay(history, days, [scaledGrid(tally, onPaper, tally.quartersWithData)]);
+  // A reading a few days late still makes one whole bill, and a short cycle stays short.
+  const { fullDays } = billed.cycle;
+  const wholeDays = Math.max(lengthOf(days), lengthOf(ours) < fullDays ? fullDays : 0);
+  const cycle = cycleOver(history.prices, days, wholeDays);
+  const [onItsDates = 0, withItsEnergy = 0] = [measured, ...scaled.totals].map(
+    (totals) => new BilledCycle(cycle, billed.opening, totals).read(days.to).withSolar.total,
   );
   const [billTotal, paperTotal] = [billing.money(ours).total, parseAmount(row.total)];
   const parts = {

@@ -70,6 +70,19 @@ test('battery sizes get their payback from the last twelve months, and nothing i
   expect(await site.bills()).toEqual(before);
 });
 
+test.each([
+  [{ battery: { capacityKWh: 1, powerKW: 5, roundTrip: 1 } }, '6.6'],
+  [{ solarFactor: 1.5 }, '14.4'],
+])('daily totals cannot tell what %j would do', async (change, saves) => {
+  const site = await addSite({ tariff: {}, log: sunnyMornings(JUNE.from, JUNE.to) });
+  const days = Array.from({ length: 19 }, (_, index) => `2026-05-${13 + index},12,12,12`);
+  await site.importFile(['Date,Import (kWh),Export (kWh),Solar (kWh)', ...days].join('\n'));
+  const body = { ...change, from: '2026-05-01', to: JUNE.to };
+  expect(await site.write('post', 'what-if', body)).toMatchObject({ days: 30, saves });
+  const onMay = await site.user.post(`${site.path}/what-if`, { ...body, to: JUNE.from });
+  expect(onMay.body.message).toMatch(/by the hour or finer/);
+});
+
 test('a bank that was carried in, or entered from paper, counts on both sides', async () => {
   const log = spreadLog(
     '2026-05-01',

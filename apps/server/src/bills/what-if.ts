@@ -23,7 +23,7 @@ import { type Cycle, cycleOn, lengthOf } from '../money/cycle';
 import { PriceHistory } from '../money/price-history';
 import type { Carry } from '../money/statement';
 import { entryOf } from '../tariffs/tariff-entry';
-import { scaledSolar, withBattery } from './alterations';
+import { scaledSolar, UNFIT_FOR_BATTERY, UNFIT_FOR_SOLAR, withBattery } from './alterations';
 import { describeBill } from './bill-reply';
 import { askedRange, wholeCyclesOf, YEAR_DAYS } from './bills';
 import { replay } from './replay';
@@ -43,11 +43,14 @@ export async function whatIf(db: Db, history: MeterHistory, input: WhatIfInput):
 
   const needsBase = battery !== undefined && batteries.length > 0;
   const trials = [battery, ...batteries, ...(needsBase ? [undefined] : [])];
-  const replays = await replay(
-    changed,
-    days,
-    trials.map((size) => alterationOf(solarFactor, size)),
-  );
+  const alterations = trials.map((size) => alterationOf(solarFactor, size));
+  const unfit =
+    (solarFactor === 1 ? 0 : UNFIT_FOR_SOLAR) | (trials.some(Boolean) ? UNFIT_FOR_BATTERY : 0);
+  const replayed = await replay(changed, days, alterations, unfit);
+  if (replayed.fitQuarters === 0 && real.tally(days).quartersWithData > 0) {
+    const message = 'A battery or panels can be tried only on sound readings by the hour or finer';
+    throw new ApiError('conflict', message);
+  }
   const options = {
     prices: changed.prices,
     bounds,
@@ -56,11 +59,11 @@ export async function whatIf(db: Db, history: MeterHistory, input: WhatIfInput):
     correct: correctionOf(real),
   };
   const billings: Billing[] = [];
-  for (const totals of replays) billings.push(await Billing.of(totals, options));
+  for (const totals of replayed.totals) billings.push(await Billing.of(totals, options));
   const [main = real, ...sized] = billings;
   const base = needsBase ? (sized.pop() ?? main) : main;
 
-  const dataDays = Math.round(real.tally(days).quartersWithData / QUARTERS_PER_DAY);
+  const dataDays = Math.round(replayed.fitQuarters / QUARTERS_PER_DAY);
   const isWholeYear = dataDays >= WHOLE_YEAR_DAYS;
   const outcomeOf = (billing: Billing, against: Billing) => {
     const { total } = billing.money(days);
@@ -121,9 +124,9 @@ function alterationOf(solarFactor: number, battery: Battery | undefined): Altera
   const scale = solarFactor === 1 ? undefined : scaledSolar(solarFactor);
   const store = battery && withBattery(battery);
   if (!scale || !store) return scale ?? store;
-  return (flows) => {
-    scale(flows);
-    store(flows);
+  return (flows, flags) => {
+    scale(flows, flags);
+    store(flows, flags);
   };
 }
 

@@ -11,7 +11,7 @@ import type { Plan } from '../money/plan';
 import { IS_DOUBTED, LACKS_SERIES_PRICES, type Tally, TIMES_ESTIMATED } from './tally';
 
 /** Changes a quarter-hour before it is counted, as a battery would. It sees them in their order. */
-export type Alteration = (flows: Flows) => void;
+export type Alteration = (flows: Flows, flags: number) => void;
 
 /** Takes one local day's quarter-hours, in their order, to tallies and to the usage for its bill. */
 export class DayCounter {
@@ -53,7 +53,7 @@ export class DayCounter {
       flows.solarWh = series.solarWh(quarter);
       flows.loadWh = flags & IS_DOUBTED ? NaN : flows.importWh + flows.solarWh - flows.exportWh;
       flows.setsPeak = !(flags & (IS_SPREAD | COARSE_GRID));
-      alter?.(flows);
+      alter?.(flows, flags);
       tally.addFlows(flows, series.consumedWh(quarter), flags);
       meter.add(quarter, local.slots[quarter - local.start] ?? 0, flows);
     }

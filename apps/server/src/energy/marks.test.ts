@@ -2,17 +2,12 @@ import { describe, expect, test } from 'vitest';
 import { NET_METERED, SLABS, spreadLog } from '../bills/testing/cycles';
 import { markSuspect } from '../history/edits';
 import { logOf, msOf, STEADY_KW } from '../ledger/testing/logs';
-import { type Site, sitesAt } from './testing/site';
+import { sitesAt } from './testing/site';
 
 const NOW = '2027-01-06T12:00Z';
 const addSite = sitesAt(NOW);
 /** 24 kWh of import and 48 of solar a day, of which 12 are exported. That saves 11.76. */
 const SUNNY = { importWh: 250, solarWh: 500, exportWh: 125 };
-
-async function importInto(site: Site, file: string) {
-  const { id } = (await site.user.upload(`${site.path}/imports`, file)).body;
-  await site.write('post', `imports/${id}/apply`, {});
-}
 
 describe('energy under a wiring fault', () => {
   async function suspectSite(from: string) {
@@ -33,6 +28,20 @@ describe('energy under a wiring fault', () => {
     expect((await site.get('export', { granularity: 'day' })).body).toMatch(
       /,Marks\r\n.*,\r\n.*,\r\n.*,suspect\r\n/,
     );
+  });
+
+  test('is not forecast to go on, once there are sound days', async () => {
+    const log = logOf('2027-01-01', '2027-01-06', (start) =>
+      start.getUTCDate() < 4 ? { exportWh: 250 } : STEADY_KW,
+    );
+    const site = await addSite({ tariff: { exportPrice: '0' }, log });
+    await site.server.db
+      .transaction()
+      .execute((tx) =>
+        markSuspect(tx, site.meter.id, 'fault', msOf('2027-01-01'), msOf('2027-01-04')),
+      );
+    // 28 days of 24 kWh.
+    expect((await site.bills())[0].forecast).toMatchObject({ low: '201.6', high: '201.6' });
   });
 
   test('adds nothing to payback, always-on load or any other insight', async () => {
@@ -75,7 +84,7 @@ describe('imported years', () => {
 
   test('without solar give bills, but no savings or consumption', async () => {
     const site = await siteSinceNewYear({});
-    await importInto(site, GRID);
+    await site.importFile(GRID);
     const unknown = ['consumedWh', 'solarWh'];
     expect((await site.buckets('month', '2026-06-01')).buckets[0]).toMatchObject({
       imported: true,
@@ -103,7 +112,7 @@ describe('imported years', () => {
 
   test('have estimated money until their prices are given, and under windows while they are by day', async () => {
     const site = await siteSinceNewYear({});
-    await importInto(site, WHOLE);
+    await site.importFile(WHOLE);
     const notes = async () => (await site.bills('2026-06-01', '2026-07-01'))[0].notes.join();
     expect(await notes()).toContain('estimated_prices');
     expect((await site.summary('2027-01-01')).moneyEstimated).toBeUndefined();
@@ -122,23 +131,23 @@ describe('imported years', () => {
     const site = await siteSinceNewYear({ demand: [{ pricePerKW: '10', minutes: 60 }] });
     const peakLine = async () =>
       (await site.bills('2026-06-01', '2026-07-01'))[0].lines.find(({ kind }) => kind === 'demand');
-    await importInto(site, GRID);
+    await site.importFile(GRID);
     expect(await peakLine()).toBeUndefined();
-    await importInto(site, 'Start,Import (kWh)\n2026-06-20T10:00Z,3\n2026-06-20T11:00Z,1');
+    await site.importFile('Start,Import (kWh)\n2026-06-20T10:00Z,3\n2026-06-20T11:00Z,1');
     expect(await peakLine()).toMatchObject({ kW: '3', peakDate: '2026-06-20' });
   });
 
   test('are exported, with their marks, in a file that can be imported again', async () => {
     const [site, other] = [await siteSinceNewYear({}), await addSite({ since: NOW })];
-    await importInto(site, WHOLE);
-    await importInto(other, (await site.get('export', { granularity: 'day' })).body);
+    await site.importFile(WHOLE);
+    await other.importFile((await site.get('export', { granularity: 'day' })).body);
     const { importWh, exportWh, solarWh } = (await site.insights()).lifetime;
     expect((await other.insights()).lifetime).toMatchObject({ importWh, exportWh, solarWh });
   });
 
   test('count towards payback once', async () => {
     const site = await siteSinceNewYear({});
-    await importInto(site, WHOLE);
+    await site.importFile(WHOLE);
     const recovered = async (patch: object) =>
       (await site.patch(patch)) && (await site.insights()).payback!.recovered;
     expect(await recovered({ systemCost: '1000' })).toBe('18.56');

@@ -1,16 +1,25 @@
-import type { DayRange } from '../calendar/dates';
+import { dayOf, type DayRange } from '../calendar/dates';
 import { parseAmount, parseWh } from './amounts';
 import { cycleOn, endsYear } from './cycle';
-import { middleOf, type PriceHistory } from './price-history';
+import type { PriceHistory } from './price-history';
 import type { Carry } from './statement';
 
-/** The paper bill that says what was left after some days, if the owner has entered one. */
-export const enteredIn = ({ enteredCarries }: PriceHistory, { from, to }: DayRange) =>
-  enteredCarries.findLast((paper) => middleOf(paper) >= from && middleOf(paper) < to);
+/**
+ * The paper bill that says what was left after some days. A utility's dates differ a little from
+ * ours, and its first bill starts before the history does, so it counts at the edge nearest its end.
+ */
+function enteredAfter(prices: PriceHistory, days: DayRange) {
+  if (prices.enteredCarries.length === 0) return undefined;
+  const next = cycleOn(prices, days.to, { from: days.to, to: Infinity });
+  return prices.enteredCarries.findLast(({ toDate }) => {
+    const doubled = 2 * dayOf(toDate);
+    return doubled > days.from + days.to && doubled <= next.from + next.to;
+  });
+}
 
 /** What is carried out of `days`: the paper bill's figures, where there are any. */
 export function carryAfter(prices: PriceHistory, days: DayRange, { bankWh, credit }: Carry): Carry {
-  const paper = enteredIn(prices, days);
+  const paper = enteredAfter(prices, days);
   return {
     bankWh: paper?.bankedKWh ? parseWh(paper.bankedKWh) : bankWh,
     credit: paper?.credit ? parseAmount(paper.credit) : credit,

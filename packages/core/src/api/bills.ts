@@ -85,7 +85,7 @@ export type Forecast = z.infer<typeof forecastSchema>;
 const runningSchema = z.object({
   /** Today included. */
   daysLeft: z.int(),
-  /** Of the base prices, or of the window with tiers in which most was bought. Null without tiers. */
+  /** Of the prices with tiers that hold for the longest part of today. Null without tiers. */
   tier: z
     .object({
       number: z.int(),

@@ -63,7 +63,7 @@ export const whatIfSchema = z.object({
   currency: z.string(),
   from: z.iso.date(),
   to: z.iso.date(),
-  /** How many days of data it rests on, and whether that is a year. */
+  /** How many days of data the change could be tried on, and whether that is a year. */
   days: z.int(),
   isWholeYear: z.boolean(),
   /** The sum of the real bills. */

@@ -100,6 +100,12 @@ export class Site {
     return bodyOf(this.user[method](`${this.path}/${route}`, body));
   }
 
+  /** A file that raises no question. */
+  async importFile(file: string) {
+    const { id } = (await this.user.upload(`${this.path}/imports`, file)).body;
+    await this.write('post', `imports/${id}/apply`, {});
+  }
+
   /** One price for each hour from `from`, as a series of the owner's. */
   uploadSeries(name: string, from: string, prices: (number | string)[]) {
     const rows = prices.map(
