@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { TariffChange, TariffPreview } from '@smart-meter/core/api/tariffs';
 import { isTurnOver, nextTurn } from '../background/pace';
 import { type DayRange, daysOfMonths, isoDateOf, monthOf } from '../calendar/dates';
@@ -6,7 +7,6 @@ import type { Billing } from '../energy/billing';
 import type { MeterHistory } from '../energy/meter-history';
 import { formatAmount } from '../money/amounts';
 import { cycleOn, lengthOf } from '../money/cycle';
-import { isSameTariff, type PriceHistory } from '../money/price-history';
 import { applyChange } from '../tariffs/tariff-change';
 import { describeDates } from '../tariffs/tariff-reply';
 import { describeBill } from './bill-reply';
@@ -60,31 +60,22 @@ function moneyOf(history: MeterHistory, billing: Billing, days: DayRange) {
   return { total: formatAmount(total), savings: history.solarMoney(savings) };
 }
 
+/** Days that keep their prices change too, where they share a cycle or a bank with repriced ones. */
 async function changesOf(history: MeterHistory, proposed: MeterHistory) {
-  const periods = repricedPeriods(history.prices, proposed.prices, history.lifetime);
-  const all = { from: periods[0]?.from ?? 0, to: periods.at(-1)?.to ?? 0 };
-  const [before, after] = [await history.billing(all), await proposed.billing(all)];
+  const { prices, lifetime, billBounds, today } = history;
+  const first = prices.compare(proposed.prices, lifetime).find(({ isRepriced }) => isRepriced);
+  const all = { from: cycleOn(prices, first?.from ?? today, billBounds).from, to: lifetime.to };
+  const [old, next] = [await history.billing(all), await proposed.billing(all)];
   const changes: TariffPreview['changes'] = [];
-  for (const days of periods) {
-    changes.push({
-      from: isoDateOf(days.from),
-      to: isoDateOf(days.to),
-      before: history.currency === null ? null : moneyOf(history, before, days),
-      after: moneyOf(proposed, after, days),
-    });
+  for (const days of prices.compare(proposed.prices, all)) {
+    const before = history.currency === null ? null : moneyOf(history, old, days);
+    const after = moneyOf(proposed, next, days);
+    if (days.isRepriced || !isDeepStrictEqual(before, after)) {
+      changes.push({ from: isoDateOf(days.from), to: isoDateOf(days.to), before, after });
+    }
     if (isTurnOver()) await nextTurn();
   }
   return changes;
-}
-
-function repricedPeriods(before: PriceHistory, after: PriceHistory, lifetime: DayRange) {
-  const periods: DayRange[] = [];
-  for (let from = lifetime.from; from < lifetime.to;) {
-    const to = Math.min(lifetime.to, before.nextChangeAfter(from), after.nextChangeAfter(from));
-    if (!isSameTariff(before.rowOn(from), after.rowOn(from))) periods.push({ from, to });
-    from = to;
-  }
-  return periods;
 }
 
 async function lastBillOf(history: MeterHistory, atNewPrices: MeterHistory) {

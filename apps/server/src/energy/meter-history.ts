@@ -64,18 +64,27 @@ export class MeterHistory {
     return new MeterHistory(context, meter, stored, await pricesOf(db, meter), live);
   }
 
-  /** Makes the roll-ups that are missing or stale now, so that no later request has to. */
-  static async rollUp(context: ServerContext, meterId: string, sinceMs?: number) {
+  /**
+   * Makes the roll-ups that are missing or stale now, so that no later request has to. After a
+   * change of tariff, only the repriced months are looked at.
+   */
+  static async rollUp(
+    context: ServerContext,
+    meterId: string,
+    sinceMs?: number,
+    change?: Record<'before' | 'after', PriceHistory>,
+  ) {
     try {
       const row = await presentMeters(context.db).where('id', '=', meterId).executeTakeFirst();
       if (!row) return;
       const stored = await StoredHistory.open(context.db, row);
       // Past the cache, which a fleet that closes its month would only flush.
-      const prices = await readPriceHistory(context.db, meterId);
+      const prices = change?.after ?? (await readPriceHistory(context.db, meterId));
       const history = new MeterHistory(context, { ...row, role: 'owner' }, stored, prices);
       const { calendar, lifetime } = history;
-      const from = sinceMs === undefined ? lifetime.from : calendar.dayAt(sinceMs);
-      await history.settledRollups(monthsIn({ from, to: lifetime.to }));
+      const days = { ...lifetime, ...(sinceMs !== undefined && { from: calendar.dayAt(sinceMs) }) };
+      const stale = change?.before.compare(prices, days).filter(({ isRepriced }) => isRepriced);
+      await history.settledRollups([...new Set((stale ?? [days]).flatMap(monthsIn))]);
     } catch (err) {
       context.log.warn({ err, meterId }, 'could not roll up the history');
     }

@@ -31,7 +31,7 @@ export interface RollupSource {
 }
 
 /**
- * The roll-ups of consecutive months whose quarter-hours change only with a revision.
+ * The roll-ups of months whose quarter-hours change only with a revision.
  *
  * Each row names the history, calendar, schedules and series that it was made with, and is made
  * again when they differ. So no change can leave a stale one in use, and nodes need no lock.

@@ -15,10 +15,6 @@ interface Entry {
 export const firstDayOfTariff = ({ effectiveFrom }: Pick<TariffRow, 'effectiveFrom'>) =>
   effectiveFrom === 'start' ? -Infinity : dayOf(effectiveFrom);
 
-/** A paper bill belongs to the cycle that its middle lies in, since its dates may differ a little. */
-export const middleOf = ({ fromDate, toDate }: Pick<PaperBillRow, 'fromDate' | 'toDate'>) =>
-  Math.floor((dayOf(fromDate) + dayOf(toDate) - 1) / 2);
-
 /** Told without parsing, since a long history is asked this as a whole. */
 export const carriesOver = ({ rules }: TariffRow) => rules.includes('"surplus":');
 
@@ -75,7 +71,8 @@ export class PriceHistory implements PlanHistory {
 
     const firstCarrier = this.rows.findIndex(carriesOver);
     const fromDay = firstCarrier === 0 ? -Infinity : this.entries[firstCarrier]?.fromDay;
-    this.firstCarryDay = Math.min(fromDay ?? Infinity, ...enteredCarries.map(middleOf));
+    const paperDays = enteredCarries.map(({ fromDate }) => dayOf(fromDate));
+    this.firstCarryDay = Math.min(fromDay ?? Infinity, ...paperDays);
     const endedOn = this.rows.at(-1)?.endedOn;
     this.endDay = endedOn ? dayOf(endedOn) : Infinity;
   }
@@ -133,6 +130,20 @@ export class PriceHistory implements PlanHistory {
     return spans;
   }
 
+  /** Cuts a range into the periods that another history prices differently, and those between. */
+  compare(other: PriceHistory, range: DayRange) {
+    const periods: (DayRange & { isRepriced: boolean })[] = [];
+    for (let from = range.from; from < range.to;) {
+      const to = Math.min(range.to, this.nextChangeAfter(from), other.nextChangeAfter(from));
+      const isRepriced = !isSameTariff(this.rowOn(from), other.rowOn(from));
+      const last = periods.at(-1);
+      if (last && !last.isRepriced && !isRepriced) last.to = to;
+      else periods.push({ from, to, isRepriced });
+      from = to;
+    }
+    return periods;
+  }
+
   standingChargeFor(range: DayRange) {
     let sum: Amount = 0;
     for (let from = range.from; from < range.to;) {
@@ -154,5 +165,5 @@ const TERM_COLUMNS = [
   'seriesId',
 ] as const;
 
-export const isSameTariff = (one: TariffRow | undefined, other: TariffRow | undefined) =>
+const isSameTariff = (one: TariffRow | undefined, other: TariffRow | undefined) =>
   TERM_COLUMNS.every((column) => one?.[column] === other?.[column]);

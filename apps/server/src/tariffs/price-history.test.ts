@@ -237,3 +237,21 @@ test('a meter that is added again is asked for its tariff, and its past keeps it
   });
   expect(await dailyPrices(site)).toBe('0.30 0.30 0.30 0.30 0.10 0.30 0.30 0.50');
 });
+
+test('a preview names the earlier days of a netted cycle, which share the new price', async () => {
+  const site = await addSite({
+    tariff: { offset: 'cycle', effectiveFrom: 'start' },
+    log: logOf('2026-11-01', '2026-11-02', STEADY_KW),
+  });
+  const change = { ...FLAT_TARIFF, importPrice: '0.5', effectiveFrom: '2026-11-16' };
+  expect((await site.write('post', 'tariff/preview', change)).changes).toMatchObject([
+    { from: '2026-11-01', to: '2026-11-16', before: { total: '7.2' }, after: { total: '9.6' } },
+    { from: '2026-11-16' },
+  ]);
+});
+
+test('gross metering is refused for a meter that measures no solar', async () => {
+  const site = await addSite({ channels: 3 });
+  const { body } = await site.user.put(`${site.path}/tariff`, { ...FLAT_TARIFF, offset: 'gross' });
+  expect(body.message).toMatch(/^offset: .*does not measure/);
+});

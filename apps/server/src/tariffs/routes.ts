@@ -42,7 +42,7 @@ export function registerTariffRoutes(api: Api, context: ServerContext) {
       const { after, entry } = await applyChange(tx, before, change, meter, clock.now());
       await writeTariffs(tx, meter.id, before, after);
       await setNeedsConfirmation(tx, meter.id, 0);
-      return toTariff(after, entry, todayAt(meter));
+      return { before, after, saved: toTariff(after, entry, todayAt(meter)) };
     });
 
   api.get(
@@ -80,8 +80,12 @@ export function registerTariffRoutes(api: Api, context: ServerContext) {
     '/meters/:id/tariff',
     { schema: { summary: 'Save a tariff', params, body: tariffInputSchema, response } },
     async (request) => {
-      const saved = await saveTariff(request.userId, request.params.id, request.body);
-      await MeterHistory.rollUp(context, request.params.id);
+      const { saved, ...change } = await saveTariff(
+        request.userId,
+        request.params.id,
+        request.body,
+      );
+      await MeterHistory.rollUp(context, request.params.id, undefined, change);
       return saved;
     },
   );

@@ -13,7 +13,7 @@ export async function applyChange(
   db: Db,
   before: PriceHistory,
   change: TariffChange,
-  meter: Pick<MeterRow, 'id' | 'ownerId' | 'timezone' | 'createdAt'>,
+  meter: Pick<MeterRow, 'id' | 'ownerId' | 'kind' | 'timezone' | 'createdAt'>,
   now: number,
 ) {
   const { replaces, until } = change;

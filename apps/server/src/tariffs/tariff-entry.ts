@@ -1,5 +1,6 @@
 import { describeIssues } from '@smart-meter/core/api/errors';
 import type { TariffChange } from '@smart-meter/core/api/tariffs';
+import { hasSolar } from '@smart-meter/core/meter';
 import { findTariffProblems, TARIFF_PROBLEMS } from '@smart-meter/core/tariff/problems';
 import {
   NO_RULES,
@@ -18,7 +19,7 @@ import { seriesNamed } from '../prices/series-store';
 /** The entry that a change makes, with what it leaves in force. Refuses one that cannot be billed. */
 export async function entryOf(
   db: Db,
-  meter: Pick<MeterRow, 'id' | 'ownerId'>,
+  meter: Pick<MeterRow, 'id' | 'ownerId' | 'kind'>,
   change: TariffChange,
   inForce: TariffRow | undefined,
   now: number,
@@ -36,6 +37,12 @@ export async function entryOf(
     message: TARIFF_PROBLEMS[kind],
   }));
   if (issues.length > 0) throw new ApiError('invalid_input', describeIssues(issues));
+  if (rules.offset === 'gross' && before?.offset !== 'gross' && !hasSolar(meter.kind)) {
+    throw new ApiError(
+      'invalid_input',
+      'offset: "gross" sells all solar, which this meter does not measure',
+    );
+  }
 
   return {
     meterId: meter.id,

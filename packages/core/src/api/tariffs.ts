@@ -202,7 +202,7 @@ export const tariffPreviewSchema = monthPreviewSchema.extend({
   ),
   /** The dates of the entries that it removes or overwrites, besides the one that it corrects. */
   replaced: z.array(z.string()),
-  /** The periods up to today whose prices change, with what they add to the bills. */
+  /** The periods up to today whose prices or money change, with what they add to the bills. */
   changes: z.array(
     z.object({
       from: z.iso.date(),
