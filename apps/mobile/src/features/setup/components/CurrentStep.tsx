@@ -14,7 +14,7 @@ import { RefusedStep } from './steps/RefusedStep';
 import { TimedOutStep } from './steps/TimedOutStep';
 
 export function CurrentStep({ state }: { state: WizardState }) {
-  const { isNewWifi } = useWizard();
+  const { isOnlyWifiFor } = useWizard();
   switch (state.step) {
     case 'access':
       return state.obstacle ? <BlockedStep obstacle={state.obstacle} /> : <AccessStep {...state} />;
@@ -35,7 +35,11 @@ export function CurrentStep({ state }: { state: WizardState }) {
     case 'timedOut':
       return <TimedOutStep {...state} />;
     case 'online':
-      return isNewWifi ? <ReconnectedStep {...state} /> : <DetailsStep {...state} />;
+      return isOnlyWifiFor(state.meter) ? (
+        <ReconnectedStep {...state} />
+      ) : (
+        <DetailsStep {...state} />
+      );
     case 'closed':
       return null;
   }

@@ -1,3 +1,4 @@
+import { may, type Role } from '@smart-meter/core/roles';
 import type { WifiCredentials } from '@smart-meter/provisioning/wifi';
 import { Activity } from './Activity';
 import { findMeters, gainAccess } from './findMeters';
@@ -35,6 +36,9 @@ export class SetupWizard {
   get isNewWifi() {
     return this.only?.purpose === 'newWifi';
   }
+
+  /** A meter's installer may change no more than that, however they came here. */
+  isOnlyWifiFor = ({ role }: { role: Role }) => this.isNewWifi || !may(role, 'manage');
 
   getState = () => this.#state;
 

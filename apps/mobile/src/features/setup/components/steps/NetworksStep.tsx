@@ -19,7 +19,7 @@ const SHOWN_AT_FIRST = 8;
 
 export function NetworksStep({ claimed, isScanning, obstacle }: StateOf<'networks'>) {
   const { t } = useTranslation('setup');
-  const { act, isNewWifi } = useWizard();
+  const { act, isOnlyWifiFor } = useWizard();
   const { meter, networks } = claimed;
   // The server calls a meter live for two minutes after its last reading.
   const isLive = useIsLive(meter.id);
@@ -49,7 +49,7 @@ export function NetworksStep({ claimed, isScanning, obstacle }: StateOf<'network
       {obstacle && <ObstacleBanner obstacle={obstacle} />}
       {networks.length === 0 && none}
       <ChoiceList>
-        {isLive && meter.state === 'live' && !isNewWifi && (
+        {isLive && meter.state === 'live' && !isOnlyWifiFor(meter) && (
           <ChoiceCard
             icon="checkmark"
             title={t('networks.keep')}
