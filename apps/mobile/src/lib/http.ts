@@ -27,21 +27,22 @@ const isRepeatable = ({ method }: Request) => method === 'patch' || method === '
 
 async function write<Body>(config: Request) {
   const { method, url, params, data } = config;
-  const attempt = isRepeatable(config)
-    ? undefined
-    : attemptWrite(url, [method, params, identityOf(data)]);
+  const attempt = attemptWrite(url, [method, params, identityOf(data)]);
   try {
-    const headers = { 'Idempotency-Key': attempt?.key, ...config.headers };
+    const headers = {
+      'Idempotency-Key': isRepeatable(config) ? undefined : attempt.key,
+      ...config.headers,
+    };
     const response = await transport.request<Body>({ ...config, headers });
-    attempt?.markAnswered();
+    attempt.markAnswered();
     return response;
   } catch (error) {
     if (leavesDoubt(error)) {
-      attempt?.markUnanswered();
+      attempt.markUnanswered();
       throw new UnconfirmedWrite(error as RequestFailure);
     }
     // These two are given before the server looks at the key.
-    if (!hasStatus(error, 401) && !hasStatus(error, 429)) attempt?.markAnswered();
+    if (!hasStatus(error, 401) && !hasStatus(error, 429)) attempt.markAnswered();
     throw error;
   }
 }

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { http } from '@/lib/http';
 import { sharePage } from '@/lib/sharedFiles';
+import { useWrite } from '../hooks/useWrite';
 import { Button, type ButtonProps } from './Button';
 import { FailureBanner } from './FailureBanner';
 
@@ -14,7 +14,7 @@ interface Props extends Pick<ButtonProps, 'label' | 'variant'> {
 
 /** Hands a report of the server's to the share sheet. */
 export function SharePageButton({ url, params, fileName, ...button }: Props) {
-  const sharing = useMutation({
+  const sharing = useWrite({
     mutationFn: async () => sharePage(fileName, (await http.get<string>(url, { params })).data),
   });
   return (

@@ -1,4 +1,5 @@
 import type { PriceSeries, SeriesUpload } from '@smart-meter/core/api/prices';
+import { unlessGone } from '@/lib/failure';
 import { http } from '@/lib/http';
 import { routes } from '@/lib/routes';
 import { uploadFile, type ChosenFile } from '@/lib/uploads';
@@ -17,5 +18,5 @@ export const seriesService = {
   upload: ({ name, file, ...params }: SeriesFile, onProgress: (fraction: number) => void) =>
     uploadFile<SeriesUpload>(routes.namedSeries(name), file, { method: 'put', params, onProgress }),
 
-  remove: (name: string) => http.delete(routes.namedSeries(name)),
+  remove: (name: string) => http.delete(routes.namedSeries(name)).catch(unlessGone),
 };

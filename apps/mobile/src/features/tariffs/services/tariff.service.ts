@@ -1,5 +1,6 @@
 import type { HolidayPlaces, Holidays, HolidaysQuery } from '@smart-meter/core/api/prices';
 import type { Tariff, TariffInput, TariffPreview, UrdbImport } from '@smart-meter/core/api/tariffs';
+import { unlessGone } from '@/lib/failure';
 import { http } from '@/lib/http';
 import { routes } from '@/lib/routes';
 import { uploadFile, type ChosenFile } from '@/lib/uploads';
@@ -15,7 +16,7 @@ export const tariffService = {
   confirm: (meterId: string) => http.post(routes.tariffConfirm(meterId)),
 
   remove: (meterId: string, effectiveFrom: string) =>
-    http.delete(routes.datedTariff(meterId, effectiveFrom)),
+    http.delete(routes.datedTariff(meterId, effectiveFrom)).catch(unlessGone),
 
   readRateFile: (file: ChosenFile) =>
     uploadFile<UrdbImport>(routes.fromUrdb, file, { contentType: 'application/json' }),
