@@ -161,7 +161,7 @@ describe.each(STANDINGS)("a meter's %s", (standing) => {
 
 test("the search for money finds it in an owner's replies", async () => {
   const { user, meter } = await sceneFor('owner');
-  for (const path of ['', '/summary', '/insights', '/export?granularity=day']) {
+  for (const path of ['', '/summary', '/insights', '/findings', '/export?granularity=day']) {
     expect(moneyIn((await user.get(`/meters/${meter.id}${path}`)).body), path).not.toEqual([]);
   }
 });
