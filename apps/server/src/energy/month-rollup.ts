@@ -1,5 +1,6 @@
 import { type DayRange, overlapOf } from '../calendar/dates';
 import type { ZoneCalendar } from '../calendar/zone-calendar';
+import type { Numbers } from '../db/packed-numbers';
 import type { QuarterSeries } from '../ledger/quarter-series';
 import { lengthOf, type PlanHistory } from '../money/cycle';
 import type { RunningBill } from '../money/running-bill';
@@ -22,7 +23,7 @@ export class MonthRollup {
 
   constructor(
     readonly days: DayRange,
-    readonly rows: Float64Array,
+    readonly rows: Numbers,
   ) {
     this.width = rows.length / lengthOf(days);
   }

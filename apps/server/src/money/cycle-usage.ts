@@ -30,7 +30,7 @@ export class CycleUsage {
   }
 
   /** A `sign` of −1 takes a day out again, so that it can be added anew as it grows. */
-  addDay(day: number, row: Float64Array, at: number, sign = 1) {
+  addDay(day: number, row: ArrayLike<number>, at: number, sign = 1) {
     const { spans, from } = this.cycle;
     let index = 0;
     while ((spans[index]?.to ?? Infinity) <= day) index++;

@@ -44,7 +44,7 @@ export class RunningBill {
   ) {}
 
   /** `row` has the day's usage from position `at`, as its `DayMeter` counted it. */
-  addDay(day: number, row: Float64Array, at = 0, sign = 1) {
+  addDay(day: number, row: ArrayLike<number>, at = 0, sign = 1) {
     this.usage.withSolar.addDay(day, row, at, sign);
     this.usage.withoutSolar.addDay(day, row, at, sign);
   }

@@ -51,7 +51,7 @@ export class Markets {
       .where('block', '<=', blockOf(end - 1))
       .execute();
     const first = blockOf(start);
-    const blocks = new Map<string | null, Float64Array[]>();
+    const blocks = new Map<string | null, ArrayLike<number>[]>();
     for (const { seriesId, block, rates } of rows) {
       const known = blocks.get(seriesId) ?? [];
       known[block - first] = unpackNumbers(rates);

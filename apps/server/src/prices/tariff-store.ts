@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { changeMeter } from '../meters/meter-store';
 import { carriesOver, PriceHistory } from '../money/price-history';
@@ -17,7 +18,8 @@ export async function readPriceHistory(db: Db, meterId: string) {
       .where('meterId', '=', meterId)
       .where('effectiveFrom', '>', rows.at(-1)?.effectiveFrom ?? '')
       .orderBy('effectiveFrom')
-      .limit(TARIFFS_PER_READ)
+      // SQLite compiles a statement anew at each run if its limit is a parameter.
+      .limit(sql.lit(TARIFFS_PER_READ))
       .execute();
     rows.push(...piece);
     isLast = piece.length < TARIFFS_PER_READ;
