@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@smart-meter/core/clock';
 import { enrollMeters } from '@smart-meter/server';
 import type { TestServer } from '@smart-meter/server/testing/test-server';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -43,26 +44,41 @@ test('a fleet opens with one page, scrolls into the next, and is searched whole'
   expect(asked).not.toContain('');
 });
 
-test('what needs attention says why, and a private note is found by the search', async ({
+test('what needs attention says why, worst first, and the search finds a private note', async ({
   page,
   server,
   site,
+  clock,
   openApp,
 }) => {
   await site.addMeter({ name: 'Fine', channels: 1, power: { gridW: 500 } });
   const barn = await site.addMeter({ name: 'Barn', channels: 1, hasNetwork: false });
   await site.addMeter({ name: 'Annex', channels: 1, hasNetwork: false });
+  const sunshine = { solarW: 3000, gridW: -1000 };
+  await site.addMeter({ name: 'Attic', power: sunshine, faults: ['reversed-solar-B'] });
+  await site.addMeter({
+    name: 'Workshop',
+    channels: 3,
+    power: { gridW: 900 },
+    faults: ['no-voltage-Y'],
+  });
+  await clock.skip(40 * SECOND_MS);
   const lastSeenAt = Date.parse('2026-03-04T12:00Z');
   await server.db.updateTable('meters').set({ lastSeenAt }).where('id', '=', barn.id).execute();
   await openApp();
   const cards = page.getByTestId('meter-card');
 
-  await page.getByRole('radio', { name: 'Needs attention (2)' }).click();
-  await expect(cards).toHaveText([/Annex.*Has not connected yet/, /Barn.*Offline since.*Mar/]);
+  await page.getByRole('radio', { name: 'Needs attention (4)' }).click();
+  await expect(cards).toHaveText([
+    /Workshop.*voltage/,
+    /Annex.*Has not connected yet/,
+    /Barn.*Offline since.*Mar/,
+    /Attic.*clamp/i,
+  ]);
   await page.getByRole('radio', { name: /^All/ }).click();
   await page.getByRole('button', { name: 'Sort by: Name' }).click();
   await page.getByRole('radio', { name: 'Newest first' }).click();
-  await expect(cards).toHaveText([/Annex/, /Barn/, /Fine/]);
+  await expect(cards).toHaveText([/Workshop/, /Attic/, /Annex/, /Barn/, /Fine/]);
   await expectAccessible(page);
 
   await openApp(`meters/${barn.id}/settings`);

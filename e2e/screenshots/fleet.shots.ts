@@ -1,28 +1,27 @@
-import { severityOf } from '@smart-meter/core/health/kinds';
+import { SECOND_MS } from '@smart-meter/core/clock';
 import { expect, test } from '../support/fixtures';
 
-test('fleet', async ({ page, context, server, account, site, openApp, shot }) => {
+test('fleet', async ({ page, context, server, account, site, clock, openApp, shot }) => {
   const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
   const owner = await server.addUser();
-  const bakery = await site.addMeter({ name: 'Bakery', channels: 3, power: { gridW: 8200 } });
+  await site.addMeter({
+    name: 'Bakery',
+    channels: 3,
+    power: { gridW: 8200 },
+    faults: ['no-voltage-Y'],
+  });
   const farm = await site.addMeter({
     name: 'Hill Farm',
     power: { solarW: 3000, gridW: -1000 },
+    faults: ['reversed-solar-B'],
     owner,
   });
   const barn = await site.addMeter({ name: 'Old Barn', channels: 1, hasNetwork: false });
   await server.addMember(farm, account, 'installer');
   await account.put(`/meters/${barn.id}/note`, { note: 'Router is in the loft. Ask for Zoë.' });
-  const health = JSON.stringify({
-    attention: ['clamp_reversed'],
-    health: { state: 'fault', passedChecks: 1, totalChecks: 3, since: null },
-  });
-  const meters = server.db.updateTable('meters');
-  await meters
-    .set({ health, attentionRank: severityOf('clamp_reversed') })
-    .where('id', '=', bakery.id)
-    .execute();
-  await meters
+  await clock.skip(40 * SECOND_MS);
+  await server.db
+    .updateTable('meters')
     .set({ lastSeenAt: Date.now() - 2e8 })
     .where('id', '=', barn.id)
     .execute();

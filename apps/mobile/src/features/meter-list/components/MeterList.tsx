@@ -31,6 +31,9 @@ export function MeterList({ header }: Props) {
   const narrowed = controls.typed !== '' || Object.keys(view).length > 0 || query.isPlaceholderData;
   // The last view's cards stay while the next one loads, but its "nothing here" would mislead.
   const isKnown = counts && !query.isPlaceholderData;
+  const askedView = JSON.stringify(view);
+  const [shownView, setShownView] = useState(askedView);
+  if (shownView !== askedView && !query.isPlaceholderData) setShownView(askedView);
 
   function renderEnd() {
     if (query.isError && (!counts || query.hasNextPage)) {
@@ -61,8 +64,8 @@ export function MeterList({ header }: Props) {
     <>
       {(narrowed || isFleet) && <ListControls {...controls} counts={counts} />}
       <FlashList
-        // Another view starts at its top.
-        key={JSON.stringify(view)}
+        // Another view starts at its top, and with new cells: recycled ones are read out of order.
+        key={shownView}
         testID="meter-list"
         data={meters}
         renderItem={renderMeter}
