@@ -74,3 +74,25 @@ test('a rule is added, changed, switched off and deleted', async ({
   await expect(page.getByText('No alert rules yet')).toBeVisible();
   expect(await rules()).toEqual([]);
 });
+
+test('a rule tells of a new finding, and its event opens Health', async ({
+  page,
+  site,
+  openApp,
+  clock,
+}) => {
+  const notifications = await recordNotifications(page);
+  const meter = await site.addMeter({ name: 'Barn', channels: 3 });
+  await openApp('alerts');
+  await page.getByRole('button', { name: 'Add rule' }).click();
+  await page.getByRole('radio', { name: 'Something is wrong' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(notifications.permission).toBe('granted');
+
+  meter.setFaults(['no-voltage-Y']);
+  await clock.skip(MINUTE_MS);
+  await expect.poll(notifications.shown).toEqual([expect.stringContaining('has no voltage')]);
+  await page.getByRole('radio', { name: 'History (1 new)' }).click();
+  await page.getByTestId('alert-event').click();
+  await expect(page.getByTestId('finding')).toContainText('No voltage on Y');
+});

@@ -1,4 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { MINUTE_MS } from '@smart-meter/core/clock';
+import { PHASES } from '@smart-meter/core/meter';
+import { fixedPower } from '@smart-meter/simulator/sources/scripted';
 import { wizardOn } from '../harness/wizard';
 import { clampTestOn } from './support/clamp-test';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -67,6 +70,12 @@ test('from the box to a proven install, with one clamp reversed and two swapped'
 
   await wizard.button('Back').click();
   await expect(page.getByTestId('phase-Y').filter({ visible: true })).toContainText('0.15');
+
+  meter.setSource(fixedPower(SUNSHINE));
+  await clock.skip(MINUTE_MS);
+  await wizard.button(/^Health/).click();
+  await expect(page.getByTestId('check-solar_clamps')).toContainText('Passed');
+  await expect(page.getByTestId('verdict')).toContainText('Nothing wrong so far');
 });
 
 test('an unplugged clamp fails the record, and a reversed solar clamp is cured in sunshine', async ({
@@ -107,6 +116,48 @@ test('an unplugged clamp fails the record, and a reversed solar clamp is cured i
   expect((await account.get(`/meters/${meter.id}/commissioning`)).body).toMatchObject([
     { rssi: -84, clamps: outcomes.map((outcome) => ({ outcome })) },
   ]);
+});
+
+test('a skipped check leaves the meter unchecked, and a later record goes to the next owner', async ({
+  page,
+  site,
+  clock,
+  server,
+  openApp,
+  account,
+}) => {
+  const { meter } = await site.addNewMeter({ channels: 6, power: SUNSHINE });
+  const wizard = wizardOn(page);
+  const kettle = clampTestOn(page, meter, clock);
+  await openApp('setup');
+  await wizard.pickMeter(meter.serial);
+  await wizard.card('Home').click();
+  await wizard.enterPassword();
+  await wizard.button('Finish').click();
+  await clock.skip(MINUTE_MS);
+  await wizard.button('Health: The installation is unchecked').click();
+  await expect(page.getByTestId('check-solar_clamps')).toContainText('Passed');
+  await wizard.reach('The installation is unchecked');
+
+  for (const label of ['Check the installation', 'Continue', 'Continue']) {
+    await wizard.button(label).click();
+  }
+  for (const phase of PHASES) await kettle.boil(phase, `Clamp ${phase} is right`);
+  await wizard.button('Continue').click();
+  await kettle.until('of solar');
+  await wizard.button('Continue').click();
+  await wizard.button('Save the record').click();
+  await page.getByTestId('record').waitFor();
+  await wizard.button('Back').click();
+  await expect(page.getByTestId('check-grid_clamps')).toContainText('Passed');
+
+  const buyer = await server.addUser();
+  const [{ id }] = (await account.get('/meters')).body;
+  const { code } = (await account.post(`/meters/${id}/transfer`, {})).body;
+  await buyer.post('/transfer/redeem', { code });
+  await openApp(`meters/${id}/record`, buyer);
+  await expect(page.getByTestId('record')).toContainText('Every clamp passed its test');
+  await expect(page.getByTestId('record')).toContainText(account.email);
 });
 
 test('early firmware cannot pair a clamp anew, so swapped clamps get advice and no flip', async ({

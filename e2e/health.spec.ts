@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@smart-meter/core/clock';
-import { scriptedPower } from '@smart-meter/simulator/sources/scripted';
+import { clouds, scriptedPower } from '@smart-meter/simulator/sources/scripted';
 import { wizardOn } from '../harness/wizard';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -87,6 +87,55 @@ test('an exporting meter without solar clamps asks before it blames one', async 
   await wizardOn(page).button('Yes, there is').click();
   await expect(page.getByTestId('finding')).toHaveCount(0);
   expect((await account.get(`/meters/${meter.id}`)).body.unmeteredSolar).toBe(true);
+});
+
+test('export without solar is offered a flip only once the panels are ruled out, on every phone', async ({
+  page,
+  site,
+  clock,
+  openApp,
+}) => {
+  const meter = await site.addMeter({ power: { gridW: 2700 }, faults: ['reversed-grid-R'] });
+  await clock.skip(MINUTE_MS);
+  await openApp(`meters/${meter.id}/health`);
+  const { button, reach } = wizardOn(page);
+  await reach('Export without solar');
+  await expect(page.getByRole('button', { name: /Flip/ })).toHaveCount(0);
+  const other = await page.context().newPage();
+  await other.goto(`/app/meters/${meter.id}/installer`);
+  const flipped = other.getByRole('switch', { name: 'Flip Grid clamp R' });
+  await expect(flipped).not.toBeChecked();
+
+  await button('They are not').click();
+  await reach('Grid clamp reversed on R');
+  await button('Flip this clamp').click();
+  await expect(page.getByRole('dialog')).toContainText('Grid clamp R');
+  await button('Flip').click();
+  await expect(flipped).toBeChecked();
+});
+
+test('phases that the site lacks and clamps at the load each have a setting', async ({
+  page,
+  site,
+  clock,
+  openApp,
+}) => {
+  const faults = ['load-side-clamps', 'no-voltage-Y', 'no-voltage-B'] as const;
+  const meter = await site.addMeter({ source: clouds(), faults });
+  const { button, reach } = wizardOn(page);
+  await clock.skip(MINUTE_MS);
+  await openApp(`meters/${meter.id}/health`);
+  await button('The site has no phases Y and B').click();
+  await button('Leave out').click();
+  await expect(page.getByTestId('check-voltage')).toContainText('Passed');
+
+  await clock.skip(5 * MINUTE_MS);
+  await reach('Grid clamps measure the load');
+  await button('Set the clamps’ position').click();
+  await button('They sit at the load').click();
+  await expect.poll(() => meter.config.gridClamps).toBe('load');
+  await clock.skip(5 * MINUTE_MS);
+  await expect(page.getByText('Corrected: Grid clamps measure the load')).toBeVisible();
 });
 
 test('a dead inverter has a price for the household, and none for the installer', async ({

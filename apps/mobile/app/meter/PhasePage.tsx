@@ -11,6 +11,7 @@ import { space } from '@/lib/theme';
 import { Page } from '@/shared/components/Page';
 import { PendingPage } from '@/shared/components/PendingPage';
 import { Segments } from '@/shared/components/Segments';
+import { useRoom } from '@/shared/hooks/useRoom';
 
 const RANGES = ['now', 'day', 'month', 'year'] as const;
 
@@ -18,6 +19,7 @@ export function PhasePage({ route: { params }, navigation }: PageProps<'Phase'>)
   const { t } = useTranslation(['phaseHistory', 'common']);
   const query = useMeter(params.meterId);
   const [range, setRange] = useState<(typeof RANGES)[number]>('now');
+  const { isStacked } = useRoom();
   const meter = query.data;
   if (!meter) return <PendingPage title={t('title')} queries={[query]} />;
 
@@ -31,7 +33,10 @@ export function PhasePage({ route: { params }, navigation }: PageProps<'Phase'>)
         {phases.length > 1 && (
           <Segments
             label={t('title')}
-            options={phases.map((value) => ({ value, label: nameOf(value) }))}
+            options={phases.map((value) => ({
+              value,
+              label: isStacked ? phaseNameOf(meter, value) : nameOf(value),
+            }))}
             value={phase}
             onChange={(chosen) => navigation.setParams({ phase: chosen })}
           />

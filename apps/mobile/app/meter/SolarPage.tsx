@@ -6,12 +6,17 @@ import type { PageProps } from '@/lib/navigation';
 import { AsOf } from '@/shared/components/AsOf';
 import { Page } from '@/shared/components/Page';
 import { PendingPage } from '@/shared/components/PendingPage';
+import { useRoom } from '@/shared/hooks/useRoom';
 
 export function SolarPage({ route: { params } }: PageProps<'Solar'>) {
   const { t } = useTranslation('health');
   const meter = useMeter(params.meterId);
   const solar = useSolarPerformance(params.meterId);
-  const header = { title: t('solar.title'), subtitle: meter.data?.name };
+  const { isStacked } = useRoom();
+  const header = {
+    title: t(isStacked ? 'solar.shortTitle' : 'solar.title'),
+    subtitle: meter.data?.name,
+  };
   if (!meter.data || !solar.data) return <PendingPage {...header} queries={[meter, solar]} />;
   return (
     <Page {...header} onRefresh={solar.refetch}>

@@ -70,3 +70,6 @@ export function meterMomentText(instant: string, { timezone }: { timezone: strin
   const moment = formatMoment(instant, zone);
   return zone ? `${moment} ${zoneTimeText(zone)}` : moment;
 }
+
+export const meterDateText = (instant: string, { timezone }: { timezone: string }) =>
+  dateTimeFormat({ ...DATE_STYLES.date, timeZone: otherZone(timezone) }).format(new Date(instant));

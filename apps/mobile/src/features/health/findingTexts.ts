@@ -23,7 +23,7 @@ export const findingTexts = {
   },
   solar_stopped: {
     title: 'Solar has stopped',
-    what: 'The panels made nothing on two whole days in a row.',
+    what: 'The panels made nothing for two whole days or more.',
     effect: 'All of the solar energy is lost.',
     advice:
       'Look at the inverter for an error, at its breaker and isolator, and at the panels for snow. If all looks well, call your installer.',

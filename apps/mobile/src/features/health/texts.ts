@@ -64,6 +64,11 @@ export const healthTexts = {
     },
   },
   titleOnPhases: '{{title}} on {{phases}}',
+  titleOnAll: '{{title}} on all phases',
+  undecided: {
+    title: 'Export without solar',
+    what: 'The site exports while its solar clamps read nothing. Either they miss the solar, or a grid clamp is reversed.',
+  },
   since: 'Since {{moment}}',
   lasted: '{{moment}}, for {{duration}}',
   dismissed: '{{since}} · Dismissed, still open',
@@ -76,16 +81,24 @@ export const healthTexts = {
   },
   cost: {
     energy: 'About {{energy}} a day.',
-    money: 'About {{money}} a day, for {{energy}}.',
+    money: 'About {{money}} a day, or {{energy}}.',
     suspect: 'The energy of this time is marked as suspect, and is left out of savings.',
     mistaken: 'Nothing: the owner said that it was mistaken.',
   },
   remedy: {
     flip_one: 'Flip this clamp',
     flip_other: 'Flip these clamps',
+    clamps: {
+      grid_one: 'Grid clamp {{phases}}',
+      grid_other: 'Grid clamps {{phases}}',
+      solar_one: 'Solar clamp {{phases}}',
+      solar_other: 'Solar clamps {{phases}}',
+    },
     atLoad: 'Set the clamps’ position',
     moveClamps:
       'Have them moved to the wires that come from the utility’s meter. This meter’s firmware has no setting for their position.',
+    unused_one: 'The site has no phase {{phases}}',
+    unused_other: 'The site has no phases {{phases}}',
     guidedTest: 'Start the clamp test',
     supplyReport: 'Open the supply report',
     notYours: 'The owner or the installer can put this right.',
@@ -120,7 +133,7 @@ export const healthTexts = {
     },
     panels_producing: {
       ask: 'Are the panels working right now?',
-      why: 'The site exports while the solar clamps read nothing. The inverter’s display will tell you.',
+      why: 'The inverter’s display will tell you.',
       yes: 'They are working',
       no: 'They are not',
     },
@@ -141,6 +154,7 @@ export const healthTexts = {
   record: { title: 'Commissioning record', subtitle: 'Who checked the installation, and how' },
   solar: {
     title: 'Solar performance',
+    shortTitle: 'Solar',
     subtitle: 'Yield, and today against a clear day',
     verdict: {
       normal: 'No lasting loss',
@@ -160,12 +174,12 @@ export const healthTexts = {
     inKW: '{{label}}, kW',
     aboutClearDay:
       'The clear day comes from this site’s own best days. A gap to it on one day is weather, not a fault.',
-    noClearDay: 'The clear day appears after a week of history.',
+    noClearDay: 'The clear day appears once the panels have worked for a week.',
     yield: 'Yield',
     periods: { today: 'Today', last30Days: 'Last 30 days', last365Days: 'Last 365 days' },
     perKWp: '{{value}}\u00a0kWh/kWp',
-    daysWithData_one: 'from {{count}} day',
-    daysWithData_other: 'from {{count}} days',
+    daysWithData_one: '{{count}} day measured',
+    daysWithData_other: '{{count}} days measured',
     ofKWp:
       'For each kWp of the {{value}}\u00a0kWp installed, so that it compares with any other system.',
     needsKWp: 'With the size of the panels, the yield per kWp compares with any other system.',
@@ -181,6 +195,7 @@ export const healthTexts = {
     outOfRange: 'Out of range',
     worstPhase: 'On the worst phase',
     none: 'None',
+    measuredFor: 'The meter’s log covers {{time}} of this period.',
     voltage: 'Voltage',
     phase: 'Phase {{phase}}',
     within: 'Within limits',

@@ -59,6 +59,13 @@ export const installationTexts = {
       message: `The meter will take what they read as import and export. ${FROM_NOW}`,
       confirm: 'They sit at the grid',
     },
+    unused: {
+      question_one: 'Leave this phase out?',
+      question_other: 'Leave these phases out?',
+      message:
+        'A phase that is left out is neither shown nor checked. Installer settings can bring it back.',
+      confirm: 'Leave out',
+    },
     offline: 'The meter is offline. It gets the change when it is back.',
   },
   site: {

@@ -11,6 +11,7 @@ export const phaseHistoryTexts = {
     even: 'The load is spread evenly',
     heaviest: 'Phase {{phase}} carries the most load',
     busiest: 'Busiest {{from}}–{{to}}',
+    suspect: 'The wiring was wrong for some of this time, so the shares may be too.',
     spoken: 'Phase {{phase}}: {{share}} of the load. {{when}}',
   },
   energy: { title: 'Energy', import: 'Import', export: 'Export', solar: 'Solar' },

@@ -13,7 +13,7 @@ const inKW = (watts: number | null) => (watts === null ? null : watts / 1000);
 /** Today's curve over what this site makes on a clear day. */
 export function ClearDayCard({ solar: { curve, today, clearDayWh } }: { solar: SolarPerformance }) {
   const { t } = useTranslation('health');
-  const series = [
+  const both = [
     {
       label: t('solar.clearDay'),
       color: 'outline',
@@ -27,6 +27,7 @@ export function ClearDayCard({ solar: { curve, today, clearDayWh } }: { solar: S
       values: curve.map(({ solarW }) => inKW(solarW)),
     },
   ] as const;
+  const series = both.slice(clearDayWh === null ? 1 : 0);
   const kWText = (kW: number | null = null) =>
     kW === null ? UNKNOWN : t('solar.kW', { value: numberText(kW, 2) });
   return (

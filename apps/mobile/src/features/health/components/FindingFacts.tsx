@@ -3,18 +3,17 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { costText, evidenceText } from '../wording';
+import { costText, whatText } from '../wording';
 
 /** What is wrong and what it costs, and while it is open, what to do. */
 export function FindingFacts({ meter, finding }: { meter: Meter; finding: Finding }) {
   const { t } = useTranslation('health');
   const { kind, status, remedy } = finding;
-  const what = [t(`kinds.${kind}.what`), evidenceText(meter, finding)].filter(Boolean).join(' ');
   const mustMove = remedy === 'clamp_position' && !meter.features?.includes('gridClamps');
   const advice = t(mustMove ? 'remedy.moveClamps' : `kinds.${kind}.advice`);
   return (
     <>
-      <AppText>{what}</AppText>
+      <AppText>{whatText(meter, finding)}</AppText>
       <Fact label={t('facts.cost')} text={costText(finding)} />
       {status === 'open' && remedy !== 'answer' && <Fact label={t('facts.advice')} text={advice} />}
     </>

@@ -27,7 +27,7 @@ export function HealthLine({ meter }: { meter: Meter }) {
       testID="health-line"
       aria-label={t('line.label', { text })}
       onPress={() => navigation.navigate('Health', { meterId: meter.id })}
-      style={[styles.line, isLoud && { backgroundColor: colors[tint] }]}
+      style={[styles.line, isLoud && [styles.loud, { backgroundColor: colors[tint] }]]}
     >
       <Icon name={icon} size={18} color={color} />
       <AppText
@@ -48,9 +48,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderRadius: radius.control,
   },
+  loud: { paddingHorizontal: space.md, borderRadius: radius.control },
   text: { flex: 1 },
 });

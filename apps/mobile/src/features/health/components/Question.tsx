@@ -2,6 +2,7 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import type { Question as Subject } from '@smart-meter/core/health/kinds';
 import { may } from '@smart-meter/core/roles';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Columns } from '@/shared/components/Columns';
@@ -15,10 +16,12 @@ export function Question({ meter, question }: { meter: Meter; question: Subject 
   const reply = useAnswer(meter.id);
   return (
     <>
-      <AppText variant="strong">{t(`questions.${question}.ask`)}</AppText>
-      <AppText variant="caption" color="muted">
-        {t(`questions.${question}.why`)}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant="strong">{t(`questions.${question}.ask`)}</AppText>
+        <AppText variant="caption" color="muted">
+          {t(`questions.${question}.why`)}
+        </AppText>
+      </View>
       {may(meter.role, 'install') ? (
         <Columns minWidth={130}>
           {[true, false].map((answer) => (
@@ -40,3 +43,5 @@ export function Question({ meter, question }: { meter: Meter; question: Subject 
     </>
   );
 }
+
+const styles = StyleSheet.create({ texts: { gap: 2 } });

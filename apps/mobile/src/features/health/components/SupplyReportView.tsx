@@ -1,6 +1,6 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import type { SupplyReport } from '@smart-meter/core/api/phases';
-import { MINUTE_MS } from '@smart-meter/core/clock';
+import { DAY_MS, MINUTE_MS } from '@smart-meter/core/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasEarlyFirmware } from '@/features/installation';
@@ -11,6 +11,7 @@ import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
 import { Figure } from '@/shared/components/Figure';
 import { ListRow } from '@/shared/components/ListRow';
+import { NoteLine } from '@/shared/components/NoteLine';
 import { findingTitle, spanText } from '../wording';
 import { FINDING_ICONS } from './findingIcons';
 import { PhaseVoltageCard } from './PhaseVoltageCard';
@@ -25,6 +26,10 @@ export function SupplyReportView({ meter, report }: { meter: Meter; report: Supp
   // A meter that logs no voltage logs no cuts either, so its silence is not "none".
   const knowsCuts = measured.length > 0 || powerCuts.length > 0;
   const outMinutes = Math.max(0, ...measured.map((row) => row.lowMinutes + row.highMinutes));
+  const knownMs =
+    (Math.max(0, ...measured.map((row) => row.measuredMinutes)) + powerCutMinutes) * MINUTE_MS;
+  // The period ends with today, part of which is still to come.
+  const hasGaps = knownMs < Date.parse(report.to) - Date.parse(report.from) - DAY_MS;
   const events = [
     ...powerCuts.map((cut) => ({ ...cut, kind: 'power_cut' as const, phases: [] })),
     ...excursions,
@@ -51,6 +56,12 @@ export function SupplyReportView({ meter, report }: { meter: Meter; report: Supp
             explanation={outMinutes > 0 && phases.length > 1 ? t('supply.worstPhase') : undefined}
           />
         </Columns>
+        {hasGaps && measured.length > 0 && (
+          <NoteLine
+            icon="information-circle-outline"
+            text={t('supply.measuredFor', { time: durationText(knownMs) })}
+          />
+        )}
       </Card>
       {measured.length > 0 ? (
         <PhaseVoltageCard meter={meter} report={report} />

@@ -28,6 +28,12 @@ export function VerdictCard({ meter, health }: { meter: Meter; health: Health })
   const isLive = useIsLive(meter.id);
   const { state, passedChecks, totalChecks, checks, findings } = health;
   const isStale = !isLive && state === 'healthy';
+  const kettleCanTell =
+    (state === 'unchecked' || state === 'partly_checked') &&
+    checks.some(
+      ({ check, status }) =>
+        status === 'not_yet_possible' && (check === 'grid_clamps' || check === 'clamp_phases'),
+    );
   const statuses = ORDER.flatMap((status) => checks.filter((check) => check.status === status));
   return (
     <Card large testID="verdict">
@@ -42,8 +48,9 @@ export function VerdictCard({ meter, health }: { meter: Meter; health: Health })
         ))}
       </View>
       {!isLive && <NoteLine icon="pause-circle-outline" text={t('verdict.offline')} />}
-      {state === 'unchecked' && may(meter.role, 'install') && (
+      {kettleCanTell && may(meter.role, 'install') && (
         <Button
+          variant={state === 'unchecked' ? 'primary' : 'secondary'}
           label={t('verdict.checkNow')}
           onPress={() => navigation.navigate('Commissioning', { meterId: meter.id })}
         />

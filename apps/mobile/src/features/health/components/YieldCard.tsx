@@ -3,12 +3,12 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import type { SolarPerformance } from '@smart-meter/core/api/solar';
 import { may } from '@smart-meter/core/roles';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { kWhText, numberText, UNKNOWN } from '@/lib/figures';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Explanation } from '@/shared/components/Explanation';
-import { ListRow } from '@/shared/components/ListRow';
-import { AppText } from '@/shared/components/AppText';
+import { FigureLine } from '@/shared/components/FigureLine';
 
 const PERIOD_DAYS = { today: 1, last30Days: 30, last365Days: 365 } as const;
 const PERIODS = ['today', 'last30Days', 'last365Days'] as const;
@@ -27,15 +27,14 @@ export function YieldCard({ meter, solar }: { meter: Meter; solar: SolarPerforma
           days > 0 &&
           t('solar.perKWp', { value: numberText(kWhPerKWp, kWhPerKWp < 100 ? 1 : 0) });
         const isPart = days > 0 && days < PERIOD_DAYS[period];
+        const detail = [perKWp && energy, isPart && t('solar.daysWithData', { count: days })]
+          .filter(Boolean)
+          .join(' · ');
         return (
-          <ListRow
-            key={period}
-            title={t(`solar.periods.${period}`)}
-            subtitle={[perKWp && energy, isPart && t('solar.daysWithData', { count: days })]
-              .filter(Boolean)
-              .join(' · ')}
-            right={<AppText variant="heading">{perKWp || energy}</AppText>}
-          />
+          <View key={period}>
+            <FigureLine strong label={t(`solar.periods.${period}`)} value={perKWp || energy} />
+            {!!detail && <Explanation>{detail}</Explanation>}
+          </View>
         );
       })}
       <Explanation>

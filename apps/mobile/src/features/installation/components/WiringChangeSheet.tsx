@@ -6,8 +6,8 @@ import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { NoteLine } from '@/shared/components/NoteLine';
 
 export interface WiringChange {
-  kind: 'flip' | 'swap' | 'atLoad' | 'atGrid';
-  /** How many clamps are flipped. */
+  kind: 'flip' | 'swap' | 'atLoad' | 'atGrid' | 'unused';
+  /** How many clamps or phases it is about. */
   count?: number;
   /** Which clamps it is about. */
   subject?: string;
@@ -48,7 +48,9 @@ function Confirmation({ meter, change, onSaved, onClose }: Props & { change: Wir
       onClose={onClose}
     >
       {!!subject && <NoteLine icon="magnet-outline" color="ink" text={subject} />}
-      {!isLive && <NoteLine icon="cloud-offline-outline" text={t('change.offline')} />}
+      {!isLive && kind !== 'unused' && (
+        <NoteLine icon="cloud-offline-outline" text={t('change.offline')} />
+      )}
     </ConfirmSheet>
   );
 }

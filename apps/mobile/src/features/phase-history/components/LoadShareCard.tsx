@@ -7,6 +7,7 @@ import { shareText } from '@/lib/figures';
 import { radius, space, themedStyles, useColors } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
+import { NoteLine } from '@/shared/components/NoteLine';
 import type { PhaseView } from '../phaseView';
 
 /** The largest share may pass an equal one by this factor, and the load still counts as even. */
@@ -68,6 +69,9 @@ export function LoadShareCard({ meter, view }: { meter: Meter; view: PhaseView }
           </View>
         );
       })}
+      {view.history.buckets.some(({ suspect }) => suspect) && (
+        <NoteLine icon="information-circle-outline" color="warningText" text={t('load.suspect')} />
+      )}
     </Card>
   );
 }
