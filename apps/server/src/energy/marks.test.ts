@@ -32,16 +32,16 @@ describe('energy under a wiring fault', () => {
 
   test('is not forecast to go on, once there are sound days', async () => {
     const log = logOf('2027-01-01', '2027-01-06', (start) =>
-      start.getUTCDate() < 4 ? { exportWh: 250 } : STEADY_KW,
+      start.getUTCDate() < 4 ? { importWh: 500 } : STEADY_KW,
     );
-    const site = await addSite({ tariff: { exportPrice: '0' }, log });
+    const site = await addSite({ tariff: {}, log });
     await site.server.db
       .transaction()
       .execute((tx) =>
         markSuspect(tx, site.meter.id, 'fault', msOf('2027-01-01'), msOf('2027-01-04')),
       );
-    // 28 days of 24 kWh.
-    expect((await site.bills())[0].forecast).toMatchObject({ low: '201.6', high: '201.6' });
+    // Three days of 48 kWh, and 28 of 24.
+    expect((await site.bills())[0].forecast).toMatchObject({ low: '244.8', high: '244.8' });
   });
 
   test('adds nothing to payback, always-on load or any other insight', async () => {
