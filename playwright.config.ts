@@ -8,7 +8,7 @@ const screenshots = { testDir: 'e2e/screenshots', testMatch: '*.shots.ts' };
 
 const largeText = {
   ...screenshots,
-  testMatch: '{account,alerts,commissioning,fleet,health,setup,sharing}.shots.ts',
+  testMatch: '{account,alerts,bills,commissioning,fleet,health,setup,sharing,tariffs}.shots.ts',
   use: { viewport: { width: 320, height: 568 }, largeText: true },
 };
 

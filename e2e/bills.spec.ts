@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
 import { scriptedPower } from '@smart-meter/simulator/sources/scripted';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { choose, EUROS, press } from './support/money';
+import { choose, EUROS, press, TIME_OF_USE } from './support/money';
 import { tariffFormOn } from './support/tariff-form';
 
 test.use({ startAt: '2026-06-18T06:05:00Z' });
@@ -65,8 +65,32 @@ test('the Bill screen forecasts this cycle, and finds where a paper bill differs
   await page.getByLabel('Last day').fill('2026-05-05');
   await enter('107', '350');
   await expect(verdict).toContainText('The dates differ');
+
+  // Moved to another month, it leaves nothing behind.
+  await press(page, 'Edit');
+  await page.getByLabel('Last day').fill('2026-05-31');
+  await page.getByLabel('First day').fill('2026-05-01');
+  await enter('94.20', '310');
+  await expect(verdict).toContainText('It matches');
+  await press(page, 'Remove');
+  await page.getByText('Remove this paper bill?').waitFor();
   await press(page, 'Remove');
   await expect(page.getByText('Paper bill removed')).toBeVisible();
+  await expect(page.getByTestId('paper-bills').last()).not.toContainText('Apr');
+});
+
+test('the dashboard gives the price now and its next change, and day charts shade it', async ({
+  page,
+  site,
+  openApp,
+}) => {
+  const meter = await site.addMeter({ ...evenDaysFrom('2026-06-16'), tariff: TIME_OF_USE });
+  await openApp(`meters/${meter.id}`);
+  await expect(page.getByTestId('price-now')).toContainText('€0.30 per kWh now');
+  await expect(page.getByTestId('price-now')).toContainText('Rises to €0.42 at 17:00');
+  await openApp(`meters/${meter.id}/statistics`);
+  await choose(page, 'Day');
+  await expect(page.getByText('High price').filter({ visible: true })).toBeVisible();
 });
 
 test('What if prices batteries, panels and another plan on a year of bills', async ({
@@ -79,12 +103,13 @@ test('What if prices batteries, panels and another plan on a year of bills', asy
   const form = tariffFormOn(page);
   await openApp(`meters/${meter.id}/bill`);
   await press(page, /^What if/);
-  // A 5 kWh battery takes 5.56 kWh a day at 0.08, and gives 5 at 0.30.
-  await expect(page.getByTestId('battery').nth(1)).toContainText('€385.28 a year');
+  // A 5 kWh battery takes 5,556 whole Wh a day at 0.08, and gives 5,000 at 0.30.
+  const battery = page.getByTestId('battery').filter({ hasText: /^5\skWh/ });
+  await expect(battery).toContainText('€385.26 a year');
   await press(page, 'Enter a price for the payback');
   await form.field('Price for each kWh of capacity').fill('400');
   await press(page, 'Work it out');
-  await expect(page.getByTestId('battery').nth(1)).toContainText('Pays back in 5.2 years');
+  await expect(battery).toContainText('Pays back in 5.2 years');
 
   await choose(page, '+100%');
   await expect(page.getByTestId('what-if-saves')).toHaveText('€292.00');

@@ -71,9 +71,12 @@ test('a common plan takes its prices, and a place’s holidays count as Sundays'
   );
   const form = tariffFormOn(page);
   await openApp(`meters/${meter.id}/tariff`);
+  await form.review();
   await form.prices('0.10');
   await press(page, 'Common plans');
   await press(page, /^Three periods/);
+  await form.part('Window 5').waitFor();
+  await expect(page.getByText(/^Check what is marked/)).toHaveCount(0);
   await form.review();
   await expect(page.getByText('Enter this window’s price.')).toHaveCount(5);
   for (const number of [1, 2, 3, 4, 5]) {
@@ -89,6 +92,42 @@ test('a common plan takes its prices, and a place’s holidays count as Sundays'
   await press(page, 'Use these holidays');
   await form.review();
   await expect(page.getByTestId('preview-total')).toHaveText('€48.40');
+  await expect(page.getByTestId('bill-preview')).toContainText(
+    /Other times.*10:00–14:00 and 1\smore/,
+  );
+});
+
+test('slabs with net metering give the bill and savings of the manual’s example', async ({
+  page,
+  site,
+  openApp,
+}) => {
+  // Five times: 60 kWh of solar, of which 40 are exported, and then 50 kWh of import.
+  const steps = [1, 2, 3, 4, 5].flatMap((day) => [
+    { from: Date.UTC(2026, 5, day, 8), solarW: 30_000, gridW: -20_000 },
+    { from: Date.UTC(2026, 5, day, 10), gridW: 25_000 },
+    { from: Date.UTC(2026, 5, day, 12), gridW: 0 },
+  ]);
+  const meter = await site.addMeter({ ...twoEvenings, channels: 6, source: scriptedPower(steps) });
+  const form = tariffFormOn(page);
+  await openApp(`meters/${meter.id}/bill`);
+  await press(page, 'Set a tariff');
+  await pickCurrency(page, 'india', 'INR');
+  await form.prices('3', '2.50');
+  await press(page, 'Common plans');
+  await press(page, /^Monthly slabs/);
+  await press(page, 'Remove Tier 4');
+  await press(page, 'Remove Tax 1');
+  await form.field('Price', form.part('Tier 2')).fill('5');
+  await form.field('Price', form.part('Tier 3')).fill('8');
+  await form.review();
+  await form.save();
+
+  await press(page, /^June 2026/);
+  await expect(page.getByTestId('bill-total')).toHaveText('₹150.00');
+  await expect(page.getByTestId('total-without-solar')).toHaveText('₹1,700.00');
+  await expect(page.getByTestId('statement-savings')).toContainText('₹1,550.00');
+  await expect(page.getByText(/Your export covered 200\skWh/)).toBeVisible();
 });
 
 test.describe('a real tariff', () => {
@@ -130,7 +169,7 @@ test.describe('a real tariff', () => {
     await form.pick('Until', '24:00');
     await form.toggle('Only in part of the year');
     await form.pick('First day', '1 May');
-    await form.pick('Last day', '30 Sep');
+    await form.pick('Last day', '31 Oct');
     await press(page, 'Use these times');
     await press(page, 'Its own export price or tiers');
     await form.tier(summer, 2, '6.8', '0.32596');

@@ -162,7 +162,9 @@ test('a new owner is asked about the prices until they confirm', async ({
 
   await openApp(`meters/${meter.id}/tariff`);
   await expect(page.getByText('Are these your prices?')).toBeVisible();
+  const confirmation = page.waitForRequest(/tariff\/confirm/);
   await press(page, 'These prices are right');
+  expect((await confirmation).postData(), 'phones mishandle a POST without a body').toBe('{}');
   await expect
     .poll(() => historyOf(account, meter.id))
     .toMatchObject([{ ...TIME_OF_USE, needsConfirmation: false }]);
@@ -189,6 +191,7 @@ test('a viewer reads prices and bills but changes nothing, and an installer sees
   await page.evaluate('localStorage.clear()');
   for (const path of ['bill', 'tariff', 'what-if']) {
     await openApp(`meters/${meter.id}/${path}`, installer);
-    await expect(page.getByText('Only the owner and viewers see prices and bills')).toBeVisible();
+    await expect(page.getByText('This is not shared with you')).toBeVisible();
+    await expect(page.getByText('€')).toHaveCount(0);
   }
 });

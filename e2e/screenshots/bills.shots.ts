@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
 import { DAY_MS } from '@smart-meter/core/clock';
 import { test } from '../support/fixtures';
-import { press, unroll } from '../support/money';
+import { press, roll, unroll } from '../support/money';
 import { tariffFormOn } from '../support/tariff-form';
 import { NET_METERED, WITH_DEMAND } from './plans';
 import { JUNE_AFTERNOON } from './solar-home';
@@ -16,7 +15,6 @@ const homeOf = (days: number, tariff?: object) =>
     historyFrom: Date.parse(JUNE_AFTERNOON) - days * DAY_MS,
     tariff,
   }) as const;
-const roll = (page: Page) => page.setViewportSize({ width: 390, height: 844 });
 
 test('a net-metered home', async ({ page, site, openApp, shot }) => {
   const meter = await site.addMeter(homeOf(430, NET_METERED));
@@ -39,6 +37,10 @@ test('a net-metered home', async ({ page, site, openApp, shot }) => {
 test('a home on time of use', async ({ page, site, openApp, shot }) => {
   const meter = await site.addMeter(homeOf(430, WITH_DEMAND));
   const form = tariffFormOn(page);
+  await openApp(`meters/${meter.id}`);
+  await page.getByTestId('price-now').waitFor();
+  await unroll(page);
+  await shot('dashboard-prices');
   await openApp(`meters/${meter.id}/bill`);
   await page.getByTestId('past-bills').waitFor();
   await unroll(page);

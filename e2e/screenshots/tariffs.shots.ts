@@ -1,6 +1,6 @@
 import { DAY_MS } from '@smart-meter/core/clock';
 import { test } from '../support/fixtures';
-import { EUROS, pickCurrency, press, TIME_OF_USE, unroll } from '../support/money';
+import { EUROS, pickCurrency, press, roll, TIME_OF_USE, unroll } from '../support/money';
 import { MARKET_FILE, RATE_FILE, tariffFormOn } from '../support/tariff-form';
 
 test.use({ startAt: '2026-06-18T14:20:00Z' });
@@ -15,7 +15,7 @@ test('the first tariff', async ({ page, site, openApp, clock, shot }) => {
   await page.getByLabel('Import price').waitFor();
   await unroll(page);
   await shot('tariff-empty');
-  await page.setViewportSize({ width: 390, height: 844 });
+  await roll(page);
   await page.getByLabel('Import price').fill('28,49');
   await press(page, 'Review and save');
   await shot('tariff-questions');
@@ -50,7 +50,7 @@ test('a tariff with a history', async ({ page, site, openApp, account, clock, sh
   await shot('tariff-whole');
   await unroll(page, 320);
   await shot('tariff-whole-320');
-  await page.setViewportSize({ width: 390, height: 844 });
+  await roll(page);
   await press(page, 'Add a time window');
   await form.pick('From', '22:00');
   await form.pick('Until', '06:00');
@@ -82,7 +82,7 @@ test('the questions', async ({ page, site, openApp, shot }) => {
   async function whole(name: string) {
     await unroll(page);
     await shot(name);
-    await page.setViewportSize({ width: 390, height: 844 });
+    await roll(page);
   }
   async function startFrom(region: string, shape: RegExp) {
     await press(page, 'Common plans');

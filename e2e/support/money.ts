@@ -48,3 +48,5 @@ export async function unroll(page: Page, width = 390) {
   );
   await page.setViewportSize({ width, height: Math.max(844, 600 + hidden) });
 }
+
+export const roll = (page: Page) => page.setViewportSize({ width: 390, height: 844 });

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { OneBill } from '@/features/bills/components/OneBill';
 import type { PageProps } from '@/lib/navigation';
-import { MoneyGate } from './MoneyGate';
+import { LoadedMeter } from './LoadedMeter';
 
 export function BillLinesPage({ route: { params } }: PageProps<'BillLines'>) {
   const { t } = useTranslation('bills');
   return (
-    <MoneyGate meterId={params.meterId} title={t('title')}>
+    <LoadedMeter meterId={params.meterId} title={t('title')}>
       {(meter) => <OneBill meter={meter} from={params.from} />}
-    </MoneyGate>
+    </LoadedMeter>
   );
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { BillOverview } from '@/features/bills/components/BillOverview';
 import type { PageProps } from '@/lib/navigation';
-import { MoneyGate } from './MoneyGate';
+import { LoadedMeter } from './LoadedMeter';
 
 export function BillPage({ route }: PageProps<'Bill'>) {
   const { t } = useTranslation('bills');
   return (
-    <MoneyGate meterId={route.params.meterId} title={t('title')}>
+    <LoadedMeter meterId={route.params.meterId} title={t('title')}>
       {(meter) => <BillOverview meter={meter} />}
-    </MoneyGate>
+    </LoadedMeter>
   );
 }

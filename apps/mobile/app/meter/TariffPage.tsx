@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { MeterTariff } from '@/features/tariffs/components/MeterTariff';
 import type { PageProps } from '@/lib/navigation';
-import { MoneyGate } from './MoneyGate';
+import { LoadedMeter } from './LoadedMeter';
 
 export function TariffPage({ route }: PageProps<'Tariff'>) {
   const { t } = useTranslation('tariffs');
   const { meterId, confirm, correct, from, until } = route.params;
   return (
-    <MoneyGate meterId={meterId} title={t('title')}>
+    <LoadedMeter meterId={meterId} title={t('title')}>
       {(meter) => (
         <MeterTariff
           meter={meter}
@@ -16,6 +16,6 @@ export function TariffPage({ route }: PageProps<'Tariff'>) {
           period={from && until ? { from, to: until } : undefined}
         />
       )}
-    </MoneyGate>
+    </LoadedMeter>
   );
 }

@@ -19,7 +19,11 @@ export interface PricePeriod {
   /** Equal for periods with the same prices. */
   priceKey: string;
   /** What a bill's line says of it. */
-  label: { window?: { index: number; from: string; to: string }; series?: true; tier?: number };
+  label: {
+    window?: { index: number; from: string; to: string; others?: number };
+    series?: true;
+    tier?: number;
+  };
 }
 
 const tierRatesOf = (importPrice: string, tiers: Tier[]): PricePeriod['tiers'] => [
@@ -90,6 +94,9 @@ export class Plan {
         priceKey,
         label,
       };
+      if (period.label.window && period.registers.length > 0) {
+        period.label.window.others = period.registers.length;
+      }
       period.registers.push(register++);
       periods.set(priceKey, period);
     };

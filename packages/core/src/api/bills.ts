@@ -18,8 +18,10 @@ const energyLine = {
   kWh: z.string(),
   /** Per kWh. For a price series, the mean. */
   price: z.string(),
-  /** The first window with these prices; left out at the base prices. */
-  window: z.object({ index: z.int(), from: z.string(), to: z.string() }).optional(),
+  /** The first window with these prices, and how many `others` share them. Not at the base prices. */
+  window: z
+    .object({ index: z.int(), from: z.string(), to: z.string(), others: z.int().optional() })
+    .optional(),
   /** From 1, where there are tiers. */
   tier: z.int().optional(),
   series: z.literal(true).optional(),

@@ -1,4 +1,4 @@
-import type { BillLine } from '@smart-meter/core/api/bills';
+import type { Bill, BillLine } from '@smart-meter/core/api/bills';
 import { dateText } from '@/lib/dates';
 import { kWhText, moneyText, numberText, unitPriceText } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
@@ -15,21 +15,29 @@ function sectionOf(line: BillLine): (typeof SECTIONS)[number] {
 export const billedKWhText = (kWh: string) => kWhText(Math.round(Number(kWh) * 1000));
 export const kWText = (kW: string) => i18n.t('bills:kW', { value: numberText(kW, 2) });
 
-export function nameOf(line: BillLine) {
+type Window = NonNullable<Extract<BillLine, { kind: 'energy' }>['window']>;
+
+function windowText({ index, from, to, others }: Window) {
+  const isAllDay = /^(00|24):00(00|24):00$/.test(from + to);
+  const first = isAllDay ? i18n.t('bills:lines.window', { number: index + 1 }) : `${from}–${to}`;
+  return others ? i18n.t('bills:lines.windows', { first, others }) : first;
+}
+
+const hasOwnTimes = (line: BillLine) => 'window' in line || 'series' in line;
+
+/** `neighbours` are the lines under the same heading. */
+export function nameOf(line: BillLine, neighbours: readonly BillLine[] = []) {
   if (line.kind === 'tax') return line.name;
   if (line.kind !== 'energy' && line.kind !== 'export') return i18n.t(`bills:lines.${line.kind}`);
   if (line.kind === 'export' && line.basis !== 'sold') return i18n.t(`bills:lines.${line.basis}`);
   const { window, tier, series } = line;
-  const isAllDay = window && /^(00|24):00(00|24):00$/.test(window.from + window.to);
   const parts = [
     series && i18n.t('bills:lines.market'),
-    window &&
-      (isAllDay
-        ? i18n.t('bills:lines.window', { number: window.index + 1 })
-        : `${window.from}–${window.to}`),
+    window && windowText(window),
     tier && i18n.t('bills:lines.tier', { tier }),
   ].filter(Boolean);
-  return parts.join(' · ') || i18n.t(`bills:lines.${line.kind}`);
+  const plain = neighbours.some(hasOwnTimes) ? 'otherTimes' : line.kind;
+  return parts.join(' · ') || i18n.t(`bills:lines.${plain}`);
 }
 
 function rateOf(line: BillLine, currency: string) {
@@ -56,6 +64,17 @@ export function quantityOf(line: BillLine) {
     return `${kWText(line.kW)}\n${dateText(line.peakDate, 'dayAndMonth')}`;
   if (line.kind === 'standing') return i18n.t('bills:days', { count: line.days });
   return 'kWh' in line && line.kWh !== undefined ? billedKWhText(line.kWh) : undefined;
+}
+
+/** Why a bill prices less than was imported; undefined where it prices all of it. */
+export function coveredText({ importKWh, lines, opening, bankedKWh }: Bill) {
+  const kWh = lines.reduce(
+    (left, line) => (line.kind === 'energy' ? left - Number(line.kWh) : left),
+    Number(importKWh),
+  );
+  if (kWh < 0.01) return undefined;
+  const by = Number(bankedKWh) < Number(opening.bankedKWh) ? 'bank' : 'export';
+  return i18n.t(`bills:covered.${by}`, { energy: billedKWhText(kWh.toFixed(3)) });
 }
 
 /** What makes two lines, of a bill and of its twin without solar, the same charge. */

@@ -18,7 +18,10 @@ export const billsTexts = {
   noForecast: 'A forecast follows once a whole day has been measured.',
   lineByLine: 'Line by line',
   runningNote: 'The cycle is still running. Its fixed charge is counted whole.',
-  noMoney: 'Only the owner and viewers see prices and bills',
+  covered: {
+    export: 'Your export covered {{energy}} of the import.',
+    bank: 'Your export and kWh bank covered {{energy}} of the import.',
+  },
   row: {
     likely: 'Bill: likely {{amount}}',
     soFar: 'Bill: {{amount}} so far',
@@ -70,8 +73,10 @@ export const billsTexts = {
   lines: {
     energy: 'Import',
     export: 'Export',
+    otherTimes: 'Other times',
     market: 'Market prices',
     window: 'Window {{number}}',
+    windows: '{{first}} and {{others}}\u00a0more',
     tier: 'Tier {{tier}}',
     credit_used: 'Earlier credit used',
     credit_carried: 'Carried on as credit',
@@ -128,6 +133,8 @@ export const billsTexts = {
     save: 'Save and compare',
     edit: 'Edit',
     remove: 'Remove',
+    removeTitle: 'Remove this paper bill?',
+    removeMessage: 'Any bank or credit that you entered from it no longer counts in later bills.',
     removed: 'Paper bill removed',
   },
   verdict: {

@@ -7,11 +7,12 @@ export type Outcome = Pick<WhatIf, 'saves' | 'savesPerYear'>;
 /** By the year where there is one to go on; less is never scaled up. */
 export function outcomeOf({ saves, savesPerYear }: Outcome, { currency, days }: WhatIf) {
   const amount = savesPerYear ?? saves;
+  const inDays = savesPerYear === null && i18n.t('whatIf:inDays', { count: days });
   return {
     size: Number(amount),
     costsMore: isCredit(amount),
     money: moneyText(sizeOf(amount), currency),
-    period:
-      savesPerYear === null ? i18n.t('whatIf:inDays', { count: days }) : i18n.t('whatIf:aYear'),
+    period: inDays || i18n.t('whatIf:aYear'),
+    within: inDays || i18n.t('whatIf:inAYear'),
   };
 }

@@ -1,17 +1,18 @@
 export const whatIfTexts = {
   title: 'What if',
   aYear: 'a year',
+  inAYear: 'in a year',
   inDays_one: 'in {{count}}\u00a0day',
   inDays_other: 'in {{count}}\u00a0days',
-  wouldSave: 'You would save, {{period}}',
-  wouldCost: 'You would pay more, {{period}}',
+  wouldSave: 'You would save {{within}}',
+  wouldCost: 'You would pay more {{within}}',
   actual: 'Your bills',
   empty: {
     title: 'Nothing to try yet',
     message: 'Changes are tried on your own bills, which take a tariff and some readings.',
   },
   basis: {
-    year: 'Tried on your own readings of {{period}}.',
+    year: 'On your readings of {{period}}',
     short_one: 'Only {{count}} day to go on',
     short_other: 'Only {{count}} days to go on',
     shortMessage:

@@ -47,7 +47,10 @@ export function BillLines({ currency, withoutSolar, totalTestID, ...bill }: Prop
             <Row
               key={key}
               testID="bill-line"
-              title={nameOf(line)}
+              title={nameOf(
+                line,
+                rows.map((row) => row.line),
+              )}
               detail={termsOf(line, currency)}
               cells={cells.map((cell, column) => (
                 <Amount

@@ -7,12 +7,13 @@ import { radius, space, themedStyles } from '@/lib/theme';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
+import { Divider } from '@/shared/components/Divider';
 import { Explanation } from '@/shared/components/Explanation';
 import { Figure } from '@/shared/components/Figure';
 import { FigureLine } from '@/shared/components/FigureLine';
 import { NoteLine } from '@/shared/components/NoteLine';
 import { cycleText, daysOf } from '../cycles';
-import { billedKWhText } from '../lines';
+import { billedKWhText, coveredText } from '../lines';
 import { BillLines } from './BillLines';
 
 /** One whole bill, beside what it would have been without solar. */
@@ -20,6 +21,7 @@ export function BillStatement({ bill }: { bill: Bill }) {
   const { t } = useTranslation('bills');
   const styles = useStyles();
   const { currency, opening, running, savings, withoutSolar, linesWithoutSolar } = bill;
+  const covered = coveredText(bill);
   const carried = [
     ['bank', opening.bankedKWh, bill.bankedKWh, billedKWhText] as const,
     [
@@ -59,6 +61,8 @@ export function BillStatement({ bill }: { bill: Bill }) {
             />
           )}
         </Columns>
+        {!!covered && <NoteLine icon="swap-horizontal-outline" text={covered} />}
+        <Divider />
         <BillLines
           lines={bill.lines}
           total={bill.total}

@@ -44,7 +44,7 @@ export function PaperBillSheet({
   const span = useController({ control, name: 'span' }).field;
   const balance = useController({ control, name: 'balance' }).field;
   const [carries, setCarries] = useState(!!(paper?.bankedKWh ?? paper?.credit));
-  const save = useSavePaperBill(meterId);
+  const save = useSavePaperBill(meterId, paper?.from);
   const energy = { control, kind: 'kWh' } as const;
   const money = { control, currency, kind: 'amount' } as const;
 

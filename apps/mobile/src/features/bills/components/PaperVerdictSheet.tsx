@@ -1,4 +1,5 @@
 import type { PaperBill, PaperComparison } from '@smart-meter/core/api/bills';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
@@ -6,9 +7,9 @@ import { balanceText, isCredit, moneyText } from '@/lib/figures';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Columns } from '@/shared/components/Columns';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { Divider } from '@/shared/components/Divider';
 import { Explanation } from '@/shared/components/Explanation';
-import { FailureBanner } from '@/shared/components/FailureBanner';
 import { FigureLine } from '@/shared/components/FigureLine';
 import { Sheet } from '@/shared/components/Sheet';
 import { cycleText } from '../cycles';
@@ -30,8 +31,25 @@ export function PaperVerdictSheet({ meterId, currency, paper, onEdit, onClose }:
   const removal = useRemovePaperBill(meterId, paper.from);
   const { comparison, bankedKWh, credit } = paper;
   const cause = comparison?.cause ?? 'notCompared';
+  const [removing, setRemoving] = useState(false);
+
+  if (removing) {
+    return (
+      <ConfirmSheet
+        visible
+        danger
+        title={t('paper.removeTitle')}
+        message={t('paper.removeMessage')}
+        confirmLabel={t('paper.remove')}
+        loading={removal.isPending}
+        error={removal.failure}
+        onConfirm={() => removal.mutate(undefined, { onSuccess: onClose })}
+        onClose={() => setRemoving(false)}
+      />
+    );
+  }
   return (
-    <Sheet visible title={cycleText(paper)} busy={removal.isPending} onClose={onClose}>
+    <Sheet visible title={cycleText(paper)} onClose={onClose}>
       <Banner
         testID="paper-verdict"
         tone={cause === 'none' ? 'good' : comparison ? 'warning' : 'neutral'}
@@ -45,16 +63,10 @@ export function PaperVerdictSheet({ meterId, currency, paper, onEdit, onClose }:
       {credit !== null && (
         <FigureLine label={t('paper.credit')} value={moneyText(credit, currency)} />
       )}
-      <FailureBanner error={removal.failure} />
       {onEdit && (
         <Columns>
           <Button variant="secondary" label={t('paper.edit')} onPress={onEdit} />
-          <Button
-            variant="danger"
-            label={t('paper.remove')}
-            loading={removal.isPending}
-            onPress={() => removal.mutate(undefined, { onSuccess: onClose })}
-          />
+          <Button variant="danger" label={t('paper.remove')} onPress={() => setRemoving(true)} />
         </Columns>
       )}
     </Sheet>

@@ -18,9 +18,9 @@ function useRebilling(meterId: string) {
   return () => void queryClient.invalidateQueries({ queryKey: queryKeys.meter(meterId) });
 }
 
-export const useSavePaperBill = (meterId: string) =>
+export const useSavePaperBill = (meterId: string, wasFrom?: string) =>
   useWrite({
-    mutationFn: (paper: PaperBillInput) => billsService.savePaper(meterId, paper),
+    mutationFn: (paper: PaperBillInput) => billsService.savePaper(meterId, paper, wasFrom),
     onSuccess: useRebilling(meterId),
   });
 

@@ -1,4 +1,5 @@
 import type { Bill, BillsQuery, PaperBill, PaperBillInput } from '@smart-meter/core/api/bills';
+import { unlessGone } from '@/lib/failure';
 import { http } from '@/lib/http';
 import { routes } from '@/lib/routes';
 
@@ -9,8 +10,13 @@ export const billsService = {
   papers: async (meterId: string, params: BillsQuery) =>
     (await http.get<PaperBill[]>(routes.paperBills(meterId), { params })).data,
 
-  savePaper: async (meterId: string, paper: PaperBillInput) =>
-    (await http.put<PaperBill>(routes.paperBills(meterId), paper)).data,
+  /** `wasFrom` is the first day of the entry that was edited, which must not stay behind. */
+  async savePaper(meterId: string, paper: PaperBillInput, wasFrom = paper.from) {
+    const { data } = await http.put<PaperBill>(routes.paperBills(meterId), paper);
+    if (wasFrom !== paper.from) await billsService.removePaper(meterId, wasFrom);
+    return data;
+  },
 
-  removePaper: (meterId: string, from: string) => http.delete(routes.paperBill(meterId, from)),
+  removePaper: (meterId: string, from: string) =>
+    http.delete(routes.paperBill(meterId, from)).catch(unlessGone),
 };

@@ -105,7 +105,15 @@ test('an overlapping window is refused until the clash is gone', async () => {
     await screen.findByText('This overlaps the 17:00–21:00 window on Monday.'),
   ).toBeOnTheScreen();
 
-  for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) {
+  for (const day of [
+    'Monday',
+    'Tuesday',
+    'Wednesday',
+    'Thursday',
+    'Friday',
+    'Saturday',
+    'Sunday',
+  ]) {
     await fireEventAsync.press(screen.getByLabelText(day));
   }
   await waitFor(() => expect(screen.queryByText(/overlaps/)).toBeNull());

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Meter } from '@smart-meter/core/api/meters';
 import type { TariffInput } from '@smart-meter/core/api/tariffs';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm, useFormState, type FieldPath } from 'react-hook-form';
 import { useMe } from '@/features/account';
 import { withCurrency } from '../form/currencyChange';
@@ -29,13 +29,21 @@ export function useTariffForm(meter: Meter, known: Partial<StoredTerms> | undefi
   useEffect(() => void follow(), [stored]);
 
   // Many refusals are about two fields, so a change anywhere may end one.
+  const stopChecking = useRef<() => void>(undefined);
   useEffect(() => {
     if (!isSubmitted) return;
-    return subscribe({ formState: { values: true }, callback: () => void trigger() });
+    stopChecking.current = subscribe({
+      formState: { values: true },
+      callback: () => void trigger(),
+    });
+    return stopChecking.current;
   }, [isSubmitted, subscribe, trigger]);
 
-  const change = (next: (present: TariffDraft) => TariffDraft) =>
+  /** The result is not judged until it is reviewed. */
+  function change(next: (present: TariffDraft) => TariffDraft) {
+    stopChecking.current?.();
     reset(next(getValues()), { keepDefaultValues: true });
+  }
 
   return {
     control,

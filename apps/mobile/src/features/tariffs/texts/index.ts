@@ -18,7 +18,7 @@ export const tariffsTexts = {
     tiers: 'The import price is that of the first tier.',
   },
   notConverted:
-    'Amounts are never converted, so those in {{previous}} were emptied. Enter them in {{currency}}.',
+    'Amounts are never converted, so those saved in {{previous}} were emptied. Enter them in {{currency}}.',
   pastOnly: 'Earlier days keep the prices that they had. Enter the ones that apply now.',
   pastPeriod: 'Enter the prices that you had in {{period}}. The days after it keep theirs.',
   outdated:

@@ -111,6 +111,7 @@ export const questionTexts = {
     region: 'State or region',
     wholeCountry: 'The whole country',
     counted: 'These count, for ten years back and ahead',
+    replaces: 'These take the place of the dates that the tariff has now.',
     coming: 'In the year ahead',
     leaveOut: 'Tap any that your plan does not observe.',
     add: 'Add a date of your own',

@@ -11,7 +11,7 @@ import { outcomeOf } from '../outcome';
 /** What a change would save, and the bills with and without it. */
 export function Comparison({ result, changed }: { result: WhatIf; changed: string }) {
   const { t } = useTranslation('whatIf');
-  const { costsMore, money, period } = outcomeOf(result, result);
+  const { costsMore, money, within } = outcomeOf(result, result);
   const totals = [
     [t('actual'), result.actual],
     [changed, result.total],
@@ -22,7 +22,7 @@ export function Comparison({ result, changed }: { result: WhatIf; changed: strin
       <Figure
         size="display"
         testID="what-if-saves"
-        label={t(costsMore ? 'wouldCost' : 'wouldSave', { period })}
+        label={t(costsMore ? 'wouldCost' : 'wouldSave', { within })}
         color={costsMore ? 'warningText' : 'exportText'}
         value={money}
       />

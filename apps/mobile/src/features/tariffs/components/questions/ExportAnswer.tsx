@@ -1,3 +1,4 @@
+import { hasSolar } from '@smart-meter/core/meter';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Explanation } from '@/shared/components/Explanation';
@@ -7,7 +8,9 @@ import { MonthDayField } from '../fields/MonthDayField';
 import { TierList } from '../fields/TierList';
 import type { AnswerProps } from './props';
 
-export function ExportAnswer({ control }: AnswerProps) {
+const OFFSETS = ['none', 'cycle', 'hour', 'gross'] as const;
+
+export function ExportAnswer({ control, meter }: AnswerProps) {
   const { t } = useTranslation('tariffs');
   const [offset, surplus, exportTiers] = useWatch({
     control,
@@ -21,7 +24,7 @@ export function ExportAnswer({ control }: AnswerProps) {
         control={control}
         name="offset"
         label={t('export.offset')}
-        values={['none', 'cycle', 'hour', 'gross'] as const}
+        values={OFFSETS.filter((value) => value !== 'gross' || hasSolar(meter.kind))}
         titleOf={(value) => t(`export.offsets.${value}`)}
         detailOf={(value) => t(`export.offsets.${value}Detail`)}
       />

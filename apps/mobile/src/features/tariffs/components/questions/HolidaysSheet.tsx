@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dateText, shiftDate } from '@/lib/dates';
 import { space } from '@/lib/theme';
+import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
 import { DateField } from '@/shared/components/DateField';
@@ -55,6 +56,9 @@ export function HolidaysSheet({ stored, today, onKeep, onClose }: Props) {
     >
       <PlaceFields value={place} onChange={setPlace} />
       {calendar.error && <ErrorState error={calendar.error} onRetry={calendar.refetch} />}
+      {!!place.country && stored.length > 0 && (
+        <Banner tone="info" message={t('holidays.replaces')} />
+      )}
       {shown.length > 0 && (
         <FieldFrame
           label={t(place.country ? 'holidays.counted' : 'holidays.coming')}

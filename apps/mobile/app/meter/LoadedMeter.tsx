@@ -1,0 +1,16 @@
+import type { Meter } from '@smart-meter/core/api/meters';
+import type { ReactNode } from 'react';
+import { useMeter } from '@/features/meters/hooks/useMeter';
+import { PendingPage } from '@/shared/components/PendingPage';
+
+interface Props {
+  meterId: string;
+  title: string;
+  children: (meter: Meter) => ReactNode;
+}
+
+export function LoadedMeter({ meterId, title, children }: Props) {
+  const meter = useMeter(meterId);
+  if (!meter.data) return <PendingPage title={title} queries={[meter]} />;
+  return children(meter.data);
+}
