@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { HOUR_MS } from '@smart-meter/core/clock';
 import { ManualClock } from '@smart-meter/core/testing/manual-clock';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -20,6 +22,8 @@ async function askedSite(isOtherNode: boolean) {
   const log = logOf('2026-12-01T00:00Z', '2027-01-02T00:00Z', STEADY_KW);
   const user = await server.addUser();
   const reader = await Site.add(server, user, { log, tariff: { effectiveFrom: 'start' } });
+  // The lock would refuse that second node.
+  await rm(join(server.context.settings.dataDir, 'serve.lock'), { force: true });
   const node = isOtherNode ? await server.addNode() : server;
   const writer = new Site(node, { ...user, ...node.client(user.token) }, reader.meter);
   writer.lastSeq = reader.lastSeq;
