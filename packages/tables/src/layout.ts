@@ -7,7 +7,10 @@ import { readDateAndTime, readTimeCell, readTimeOfDay } from './time-cell';
 const HEAD_ROWS = 200;
 /** With this many times of day as headers, a row is a day and a column one of its intervals. */
 const MIN_TIME_HEADERS = 20;
-const UNIT_CELL = /^[[(]?(|[km]?wh?|watts?|\S+\/[km]?wh|[dmy]{2,4}[-/.][-/.dmyhs: ]+)[)\]]?$/i;
+const UNIT_CELL =
+  /^[[(]?(|[km]?wh?|watts?|\S+\/[km]?wh|[dmy]{2,4}[-/.][-/.dmyhs: ]+)[)\]]?$|^\[.{1,8}\]$/i;
+/** SMA writes each column's kind between its name and its unit. */
+const KIND_CELL = /^(|analog|counter)$/i;
 const HOUR_HEADER = /^(hour|hora|heure|ora|stunde|uur)\b/i;
 
 /** The columns that make one time: a date, a time of day, or both. */
@@ -52,7 +55,9 @@ function isDataRow(cells: string[]) {
 }
 
 const isHeaderRow = (cells: string[]) =>
-  filled(cells).length > 0 && cells.length > 1 && !cells.some((c) => isTime(c) || isNumber(c));
+  !cells.every((cell) => KIND_CELL.test(cell)) &&
+  cells.length > 1 &&
+  !cells.some((c) => isTime(c) || isNumber(c));
 
 /** A title may hold a date and a number too, but then the header comes soon after it. */
 function firstDataRow(rows: string[][]) {
@@ -90,10 +95,15 @@ function findHeader(rows: string[][]) {
   return { headers: whole, units, above: rows.slice(0, index), skipped: last + 1 };
 }
 
-/** Turns a row for each day into a row for each interval. */
-function dayRowSplitter(headers: string[]) {
-  const times = headers.map(readTimeOfDay);
-  if (times.filter(Boolean).length < MIN_TIME_HEADERS) {
+/** As in Home Assistant's energy download: a row for each quantity, and a column for each date. */
+const hasDatesAsHeaders = ([headers = [], cells = []]: string[][]) =>
+  headers.filter((cell, at) => isTime(cell) && isNumber(cells[at] || '0')).length >= 2 &&
+  cells.some(isNumber);
+
+/** Turns a row with a column for each time into a row for each time. */
+function rowSplitter(headers: string[], areDates: boolean) {
+  const times = headers.map(areDates ? (cell) => (isTime(cell) ? cell : undefined) : readTimeOfDay);
+  if (!areDates && times.filter(Boolean).length < MIN_TIME_HEADERS) {
     return { headers, unfold: (cells: string[]) => [cells] };
   }
   const others = (cells: string[]) => cells.slice(0, times.findIndex(Boolean));
@@ -156,15 +166,20 @@ export async function layoutOf(head: string): Promise<Layout> {
   for (const delimiter of DELIMITERS) {
     const rows = headRows(head, delimiter, HEAD_ROWS);
     const score = rows.filter((cells) => cells.length > 1 && isDataRow(cells)).length;
-    if (score > (best?.score ?? 0)) best = { delimiter, rows, score };
+    const isBest = best ? score > best.score : score > 0 || hasDatesAsHeaders(rows);
+    if (isBest) best = { delimiter, rows, score };
     await nextTurn();
   }
   if (!best) {
     throw new FileError('no rows with a date and a number were found. Write dates like 2026-06-01');
   }
 
-  const { headers: written, units, above, skipped } = findHeader(best.rows);
-  const { headers, unfold } = dayRowSplitter(written);
+  const areDates = best.score === 0;
+  const header = areDates
+    ? { headers: best.rows[0] ?? [], units: [], above: [], skipped: 1 }
+    : findHeader(best.rows);
+  const { headers: written, units, above, skipped } = header;
+  const { headers, unfold } = rowSplitter(written, areDates);
   const firstRows = best.rows.slice(skipped).filter((cells) => cells.some(Boolean));
   const unfolded = firstRows.slice(0, headers === written ? HEAD_ROWS : 2).flatMap(unfold);
   return {

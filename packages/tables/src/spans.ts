@@ -33,9 +33,10 @@ function timesMarkEnds({ time, end }: Table, order: TimeReading['order']) {
   return last % DAY_MS === 0 && first % DAY_MS === stepOf(walls);
 }
 
-function monthAfter(wallMs: number) {
-  const date = new Date(wallMs);
-  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+/** The length of the month that begins then. Written in UTC, it may begin on the evening before. */
+function monthFrom(wallMs: number) {
+  const date = new Date(Math.round(wallMs / DAY_MS) * DAY_MS);
+  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate()) - +date;
 }
 
 type EndOf = (index: number) => number;
@@ -58,23 +59,25 @@ function writtenEnds(table: Table, reading: TimeReading, { rows, instants }: Rea
     if (!Number.isNaN(offsetMs) || !reading.clock) return wallMs - offsetMs;
     const later = reading.clock.instantsAt(wallMs).find((ms) => ms > startMs);
     const isNextDay = wallMs <= (starts[row] ?? NaN);
-    return later ?? reading.clock.instantAt(wallMs + (isNextDay ? DAY_MS : 0));
+    if (later === undefined) return reading.clock.instantAt(wallMs + (isNextDay ? DAY_MS : 0));
+    // The first half of a repeated hour ends when the second begins.
+    return Math.min(later, instants[index + 1] ?? later);
   };
 }
 
 /** Days and months follow the calendar, so their length varies. */
 function calendarEnds(
   table: Table,
-  reading: TimeReading,
+  { clock, order }: TimeReading,
   readings: Readings,
   stepMs: number,
 ): EndOf {
-  const walls = table.time.wallsMs(reading.order);
+  const walls = table.time.wallsMs(order);
   return (index) => {
     const startMs = readings.instants[index] ?? NaN;
     const wallMs = walls[readings.rows[index] ?? 0] ?? NaN;
-    const endWallMs = stepMs >= 28 * DAY_MS ? monthAfter(wallMs) : wallMs + stepMs;
-    const endMs = reading.clock?.instantAt(endWallMs) ?? startMs + endWallMs - wallMs;
+    const lengthMs = stepMs >= 28 * DAY_MS ? monthFrom(wallMs) : stepMs;
+    const endMs = clock?.instantAt(clock.wallAt(startMs) + lengthMs) ?? startMs + lengthMs;
     const nextMs = readings.instants[index + 1] ?? Infinity;
     return nextMs - endMs <= stepMs / 8 ? nextMs : endMs;
   };

@@ -18,7 +18,7 @@ const DATE =
   /(\d{1,4}|[a-z]{3,9})(?:st|nd|rd|th)?([-/. ]) ?(\d\d?|[a-z]{3,9})(?:st|nd|rd|th)?[-/., ]+(\d{1,4})/;
 const COMPACT_DATE = /(20\d\d)(\d\d)(\d\d)/;
 const TIME =
-  /(\d\d?):(\d\d)(?::(\d\d(?:\.\d+)?))?\s*([ap]m)?\s*\(?(Z|(?:UTC|GMT)?[+-]\d\d(?::?\d\d)?|UTC|GMT|[WCE]ES?T)?\)?/;
+  /(\d\d?):(\d\d)(?::(\d\d(?:\.\d+)?))?\s*([ap]m)?\s*\(?(Z|(?:UTC|GMT)?[+-]\d\d(?::?\d\d)?|UTC|[A-Z]{2,3}T)?\)?/;
 /** Of `00:00 - 00:15`, only the start is read. */
 const RANGE_END = /(?: (?:[-–]|to) .+)?/;
 const DATE_PART = new RegExp(
@@ -61,6 +61,8 @@ function offsetOf(text: string | undefined) {
   if (!text) return NaN;
   const [, europe = '', summer] = /^([WCE])E(S)?T$/.exec(text.toUpperCase()) ?? [];
   if (europe) return ('WCE'.indexOf(europe) + (summer ? 1 : 0)) * HOUR_MS;
+  // CST and IST are several zones each, so such a time is left to the reader's clock.
+  if (!/^(Z|UTC|GMT|[+-])/i.test(text)) return NaN;
   const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):?(\d\d)?/.exec(text) ?? [];
   const size = Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
   return sign === '-' ? -size : size;

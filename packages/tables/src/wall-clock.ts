@@ -16,6 +16,10 @@ export class WallClock {
     );
   }
 
+  wallAt(ms: number) {
+    return ms + this.offsetAt(ms);
+  }
+
   /** The instants at which the clock shows this: none when it skips it, and two when it repeats it. */
   instantsAt(wallMs: number) {
     const before = this.offsetAt(wallMs - DAY_MS);

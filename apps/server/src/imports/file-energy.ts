@@ -2,9 +2,11 @@ import type { ColumnRole } from '@smart-meter/core/api/imports';
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
 import { FileError } from '@smart-meter/tables/file-error';
 import { wallText } from '@smart-meter/tables/instants';
+import type { ZoneCalendar } from '../calendar/zone-calendar';
 import type { LayerEnergy } from '../history/layers';
 import type { Interview } from './interview';
 import { QuarterGrid } from './quarter-grid';
+import { unwrittenNights } from './solar-nights';
 
 const MAX_WATTS = 5_000_000;
 const EARLIEST_MS = Date.UTC(1999, 11, 31);
@@ -40,6 +42,14 @@ export class FileEnergy {
 
   covers(ms: number) {
     return Object.values(this.grids).some((grid) => grid.covers(ms));
+  }
+
+  async fillSolarNights(calendar: ZoneCalendar) {
+    const { solar } = this.grids;
+    if (!solar) return;
+    for (const [startMs, endMs] of await unwrittenNights(solar, calendar)) {
+      solar.fillWithZeros(startMs, Math.min(endMs, this.now));
+    }
   }
 
   /** Undefined while a question is open. */

@@ -57,13 +57,15 @@ export const readGreenButton: Reader = async (bytes, { energy, interview }) => {
     readings.sort((one, other) => one.start - other.start || one.duration - other.duration);
     // Some utilities give a solar home's net as forward.
     const meant = role === 'import' && readings.some(({ value }) => value < 0) ? 'net' : role;
-    let countedUntil = -Infinity;
+    let [countedFrom, countedUntil] = [-Infinity, -Infinity];
     await inTurns(readings.length, (index) => {
       const { start, duration, value, line } = readings[index] as IntervalReading;
-      if (start < countedUntil) return;
-      countedUntil = start + duration;
+      // Some feeds give every day 24 hours, so the day after a short one overlaps it a little.
+      if (start + duration / 2 < countedUntil || start <= countedFrom) return;
+      const from = Math.max(start, countedUntil);
+      [countedFrom, countedUntil] = [start, start + duration];
       const energyWh = role === 'export' ? Math.abs(value) : value;
-      energy.add(meant, start * SECOND_MS, countedUntil * SECOND_MS, energyWh, line);
+      energy.add(meant, from * SECOND_MS, countedUntil * SECOND_MS, energyWh, line);
     });
   }
   return { format: 'green_button', sample: [], columns };

@@ -14,6 +14,8 @@ const TEXTS: Record<QuestionKind, (subject: string) => string> = {
   connection: () => 'The file has several connections. Which is this site?',
 };
 
+const idOf = (kind: QuestionKind, place?: number) => (place ? `${kind}_${place}` : kind);
+
 /** Collects what a file leaves in doubt, and gives the answers that there are. */
 export class Interview {
   readonly open: ImportQuestion[] = [];
@@ -27,7 +29,7 @@ export class Interview {
     choices: readonly (Value | { value: Value; means: string })[],
     place?: number,
   ) {
-    const id = place === undefined ? kind : `${kind}_${place}`;
+    const id = idOf(kind, place);
     const options = choices.map((each) => (typeof each === 'string' ? { value: each } : each));
     const answer = this.answers[id];
     if (answer === undefined) {
@@ -38,6 +40,10 @@ export class Interview {
     const chosen = options.find(({ value }) => value.toLowerCase() === answer.toLowerCase());
     if (chosen) return chosen.value;
     throw new FileError(`${id}: expected one of ${options.map(({ value }) => value).join(', ')}`);
+  }
+
+  hasAnswer(kind: QuestionKind, place: number) {
+    return this.answers[idOf(kind, place)] !== undefined;
   }
 
   /** The only one of `names`, or the one that was chosen. */

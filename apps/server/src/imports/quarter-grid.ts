@@ -35,6 +35,15 @@ export class QuarterGrid {
     }
   }
 
+  /** For whole quarter-hours that have nothing yet. */
+  fillWithZeros(startMs: number, endMs: number) {
+    const from = startMs / QUARTER_HOUR_MS - ORIGIN;
+    const to = Math.floor(endMs / QUARTER_HOUR_MS) - ORIGIN;
+    this.marks.fill(STARTS, from, to);
+    this.first = Math.min(this.first, from);
+    this.end = Math.max(this.end, to);
+  }
+
   covers(ms: number) {
     return Boolean(this.marks[Math.floor(ms / QUARTER_HOUR_MS) - ORIGIN]);
   }

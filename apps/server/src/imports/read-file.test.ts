@@ -44,6 +44,13 @@ describe('a table', () => {
       '100,999,0.3,5',
       [2400, null, null],
     ],
+    ['solar below zero', 'Solar Wh', '-50', [null, null, 1200]],
+    ['OBIS codes', 'Buy 1.8.0 Wh,Buy 1.8.1 Wh,Buy 1.8.2 Wh', '3,2,1', [72, null, null]],
+    ['a day’s total', 'Buy peak Wh,Buy off-peak Wh,Buy day total Wh', '1,2,3', [72, null, null]],
+    ['a price', 'Import Wh,Export rate (p/kWh),Feed-in (AUD)', '1,15,2', [24, null, null]],
+    ['the weather', 'Import Wh,Solar (W/m2),Yield (kWh/kWp)', '1,800,2', [24, null, null]],
+    ['its interval in a header', 'Import 60 min (watt-hours)', '1', [24, null, null]],
+    ['what was returned', 'Electricity 1 Wh,Electricity 1 Returned Wh', '1,2', [24, 48, null]],
     ['export below zero', 'Import Wh,Export Wh', '100,-50', [2400, 1200, null]],
     [
       'consumption in place of import',
@@ -66,7 +73,72 @@ describe('a table', () => {
     expect(await totalsOf(text)).toEqual([750, 0, null]);
   });
 
+  test('with a row for each quantity keeps them apart where they share no time', async () => {
+    const text = hourly('Kind,Wh', (row) => (row < 8 ? 'Import,100' : 'Export,10'));
+    expect(await totalsOf(text)).toEqual([800, 160, null]);
+  });
+
+  test('with a column for each date is read across', async () => {
+    const text = `entity_id,type,unit,2026-06-20T22:00:00.000Z,2026-06-21T22:00:00.000Z
+      sensor.in,grid_consumption,kWh,5,4
+      sensor.paid,grid_consumption_cost,EUR,2,1
+      sensor.out,grid_return,kWh,8,7
+      sensor.fridge,device_consumption,kWh,2,1
+      ,calculated_solar_to_grid,kWh,8,7`;
+    expect(await totalsOf(text)).toEqual([9000, 15_000, null]);
+  });
+
+  test('whose solar is blank at night keeps the night’s import, but invents no afternoon', async () => {
+    const solarAt = (row: number) => (row > 36 ? 0 : Math.max(0, 6 - Math.abs((row % 24) - 12)));
+    const text = hourly('PV Wh,Export Wh,Load Wh', (row) => `${solarAt(row) || ''},0,100`, 48);
+    expect(await totalsOf(text)).toEqual([37 * 100 - 57, 0, 57]);
+  });
+
   test.each([
+    ['days that are written in UTC', csvOf('Import W', JUNE, 1440, 2, () => 1), 48],
+    [
+      'end times in a repeated hour',
+      `Date,Start,End,Import W\n${[1, 2, 2, 3].map((hour) => `2025-10-26,0${hour}:00,0${hour}:59,1`).join('\n')}`,
+      4,
+    ],
+  ])('of mean power with %s gives each row its true length', async (_, text, importWh) => {
+    expect(await totalsOf(text)).toEqual([importWh, null, null]);
+  });
+
+  test.each([
+    ['Solar to home Wh,To grid Wh', {}, ['column_1']],
+    ['Import Wh,Controlled load Wh,Export Wh', {}, ['column_2']],
+    ['Import T1 Wh,Import L1 Wh', {}, ['column_1', 'column_2']],
+    ['Total yield Wh,Day yield Wh', {}, ['column_1', 'column_2']],
+    ['Consumption Wh,Generation Wh', { column_1: 'import' }, ['column_2']],
+  ])('with %s asks before it counts', async (header, answers, asked) => {
+    const text = hourly(header, () => header.split(',').fill('1'));
+    expect(await askedOf(text, answers)).toEqual(asked);
+  });
+
+  test('counts a quantity once that it gives as register, energy and power', async () => {
+    const text = hourly('Stand Wh,Ertrag Wh,Leistung W', (row) => [
+      5e6 + row * 5,
+      row % 2 ? 4 : 6,
+      5,
+    ]);
+    const answers = { column_1: 'solar', column_2: 'solar', column_3: 'solar' };
+    expect(await totalsOf(text, answers)).toEqual([null, null, 120]);
+  });
+
+  test('takes an answer over what a header seems to say', async () => {
+    const text = hourly('Generation Wh', () => 1);
+    expect(await totalsOf(text, { column_1: 'export' })).toEqual([null, 24, null]);
+  });
+
+  test.each([
+    ['a register that begins with zeros', [0, 0, 0, ...rising(25, 5e5)], 2400],
+    [
+      'a register that is too high for a while',
+      [...rising(21, 5e6), 6e6, 6e6, '', 5e6 + 2400],
+      2400,
+    ],
+    ['a counter that begins anew once', [...rising(12, 0), ...rising(14, 0)], 2400],
     ['registers', rising(25, 5e6), 2400],
     ['a register that reads 0 for a while', [...rising(22, 5e6), 0, 0, 5e6 + 2400], 2400],
     ['a register with a spike', [...rising(23, 5e6), 9e6, 5e6 + 2400], 2400],
@@ -215,6 +287,15 @@ describe('Green Button', () => {
       { type: { uom: 169, flowDirection: 1 }, readings: hours, usagePoint: 'gas' },
     );
     expect(await totalsOf(text)).toEqual([1000, 100, null]);
+  });
+
+  test('keeps the day after a short one that is given as 24 hours', async () => {
+    const readings = [0, 23, 47].map((hour) => [START + hour * 3600, 86_400, 500]);
+    expect(await totalsOf(greenButtonOf({ type: { uom: 72 }, readings }))).toEqual([
+      1500,
+      null,
+      null,
+    ]);
   });
 
   test('keeps the export of a home whose net is given as forward', async () => {

@@ -11,6 +11,7 @@ export function unitIn(text: string) {
     .normalize('NFKC')
     .replace(/(?<=[a-z]{2})([KM]?Wh?)\b/g, ' $1')
     .toLowerCase()
+    .replace(/(?:(k)ilo|(m)ega)?watts?(?:[ _-]?(h)ours?)?/g, '$1$2w$3')
     .replace(
       /(?<![a-z])([km]?)[ _-]?w[ _-]?(h?)(?![a-z])/g,
       (_, size, hours) => ` ${size}w${hours}`,

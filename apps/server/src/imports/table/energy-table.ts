@@ -2,6 +2,7 @@ import { type ColumnRole, type ImportUnit, importUnitSchema } from '@smart-meter
 import { DAY_MS, HOUR_MS } from '@smart-meter/core/clock';
 import {
   clockFor,
+  inTurns,
   type Readings,
   readingsOn,
   SkippedTime,
@@ -12,6 +13,7 @@ import {
 import { readTable, type Table } from '@smart-meter/tables/read-table';
 import { eachSpan } from '@smart-meter/tables/spans';
 import { WallClock } from '@smart-meter/tables/wall-clock';
+import { calendarOf } from '../../calendar/zone-calendar';
 import { MAX_ROW_DAYS } from '../file-energy';
 import type { Interview } from '../interview';
 import type { Reader, ReaderTools } from '../reader';
@@ -25,10 +27,14 @@ const MAX_CELLS = 10_000_000;
 const SAMPLE = { columns: 16, cellLength: 60 };
 
 interface Source extends Series {
+  /** Among all the file's series. */
+  place: number;
   role: ColumnRole;
   unit: ImportUnit;
   readings: Readings;
 }
+
+type Counted = Source & { counting: Counting };
 
 /** One question serves all the series whose unit the file does not name. */
 function missingUnitOf(table: Table, candidates: Series[], interview: Interview) {
@@ -61,7 +67,7 @@ async function readInFittingZone<Result>(
 }
 
 /** A series whose values do not tell counts as the others do, if those agree. */
-async function countingsOf(sources: Source[], table: Table, interview: Interview) {
+async function withCountings(sources: Source[], table: Table, interview: Interview) {
   const told = await Promise.all(
     sources.map(async ({ unit, readings }) =>
       isPower(unit) ? 'per_row' : ((await countingOf(readings)) ?? (table.end && 'per_row')),
@@ -69,24 +75,43 @@ async function countingsOf(sources: Source[], table: Table, interview: Interview
   );
   const ofEnergy = told.filter((_, index) => !isPower(sources[index]?.unit ?? 'W'));
   const sure = new Set(ofEnergy.filter((each) => each && each !== 'either'));
-  const doubted = sources[told.indexOf(undefined)];
+  const isStill = ({ readings }: Source, index: number) =>
+    sure.size > 1 && told[index] === 'either' && readings.values.some((value) => value > 0);
+  const doubted = sources[told.indexOf(undefined)] ?? sources.find(isStill);
   let rest = (sure.size === 1 ? [...sure][0] : 'per_row') as Counting | undefined;
   if (doubted && sure.size !== 1) {
     rest = interview.ask('counting', doubted.name, ['per_row', 'running_total']);
   }
-  return rest && told.map((each) => (each && each !== 'either' ? each : rest));
+  if (!rest) return undefined;
+  return sources.map((source, index): Counted => {
+    const counting = told[index];
+    return { ...source, counting: counting && counting !== 'either' ? counting : rest };
+  });
 }
 
-async function book(table: Table, reading: TimeReading, sources: Source[], tools: ReaderTools) {
-  const { energy, interview } = tools;
-  const countings = await countingsOf(sources, table, interview);
-  if (!countings) return;
+/** Some portals write what leaves the home, or the panels, as negative numbers. */
+async function turnUpright({ role, readings: { values } }: Source) {
+  if (role !== 'export' && role !== 'solar') return;
+  let sum = 0;
+  await inTurns(values.length, (index) => (sum += values[index] || 0));
+  if (sum < 0) await inTurns(values.length, (index) => (values[index] = -(values[index] ?? NaN)));
+}
+
+/** A file may give one quantity as energy, as a register and as power. The first of these counts. */
+function withoutRestatements(sources: Counted[]) {
+  const rankOf = ({ unit, counting }: Counted) =>
+    isPower(unit) ? 2 : Number(counting === 'running_total');
+  return sources.filter(
+    (each) => !sources.some((other) => other.role === each.role && rankOf(other) < rankOf(each)),
+  );
+}
+
+async function book(table: Table, reading: TimeReading, sources: Counted[], tools: ReaderTools) {
+  const { energy } = tools;
   const blanks: [ColumnRole, number, number][] = [];
-  for (const [index, { role, unit, readings, rows }] of sources.entries()) {
-    // Some portals write export as negative numbers.
-    const size =
-      UNIT_SIZE[unit] * (role === 'export' && !readings.values.some((v) => v > 0) ? -1 : 1);
-    if (countings[index] === 'running_total') {
+  for (const { role, unit, readings, rows, counting } of sources) {
+    const size = UNIT_SIZE[unit];
+    if (counting === 'running_total') {
       await eachRise(readings, (startMs, endMs, rise, row) => {
         if (endMs - startMs <= MAX_ROW_DAYS * DAY_MS)
           energy.add(role, startMs, endMs, rise * size, table.lines[row]);
@@ -103,6 +128,7 @@ async function book(table: Table, reading: TimeReading, sources: Source[], tools
   for (const [role, startMs, endMs] of blanks) {
     if (energy.covers(startMs)) energy.add(role, startMs, endMs, 0);
   }
+  await energy.fillSolarNights(calendarOf(tools.timezone));
 }
 
 /** Any table of energy: per row, as registers or as mean power, by column or by labelled row. */
@@ -124,13 +150,21 @@ export const readEnergyTable: Reader = async (bytes, tools) => {
       const timeline = timelines.get(rows) ?? (await timelineOf(table, reading, rows));
       timelines.set(rows, timeline);
       const readings = await readingsOn(table, timeline, column.values(decimalMark));
-      sources.push({ ...series, role: roles[all.indexOf(series)] ?? 'ignore', unit, readings });
+      const place = all.indexOf(series);
+      const source = { ...series, place, role: roles[place] ?? 'ignore', unit, readings };
+      await turnUpright(source);
+      sources.push(source);
     }
     return sources;
   }
   const read =
     interview.open.length === 0 && (await readInFittingZone(table, order, tools, readSources));
-  if (read) await book(table, read.reading, read.result, tools);
+  const counted = read && (await withCountings(read.result, table, interview));
+  if (read && counted) {
+    const booked = withoutRestatements(counted);
+    for (const source of counted) if (!booked.includes(source)) roles[source.place] = 'ignore';
+    await book(table, read.reading, booked, tools);
+  }
 
   const cut = (text: string) => text.slice(0, SAMPLE.cellLength);
   return {

@@ -10,6 +10,7 @@ import { roleOf } from './vocabulary';
 
 const PROBED_TIMES = 200;
 const MAX_PROBED_ROWS = 2000;
+const NAMING_HEADER = /^((entity|statistic|sensor)([ _]?id)?|direction|channel)$/i;
 
 /** One run of values: a column, or those of its rows that carry one label. */
 export interface Series {
@@ -25,10 +26,10 @@ export interface Series {
 const isUnitColumn = ({ header, labels }: TextColumn) =>
   /^(units?|uom)$/i.test(header) || labels.some((label) => label.length <= 3 && unitIn(label));
 
-/** The rows of the first days. A file may list all of one quantity before the next. */
+/** The rows of the first and the last days. A file may list all of one quantity before the next. */
 async function probedRowsOf({ time }: Table) {
   const walls = time.wallsMs(time.order ?? 'day_first');
-  const probed = new Set(walls.subarray(0, PROBED_TIMES));
+  const probed = new Set([...walls.subarray(0, PROBED_TIMES), ...walls.subarray(-PROBED_TIMES)]);
   const rows: { row: number; time: string }[] = [];
   await inTurns(walls.length, (row) => {
     if (rows.length >= MAX_PROBED_ROWS || !probed.has(walls[row] ?? NaN)) return;
@@ -37,12 +38,16 @@ async function probedRowsOf({ time }: Table) {
   return rows;
 }
 
+/** Such a column tells quantities apart even where no two of them share a time. */
+const namesItsRows = ({ header, labels }: TextColumn) =>
+  NAMING_HEADER.test(header) || new Set(labels.flatMap((label) => roleOf(label) ?? [])).size > 1;
+
 /** In a file with a row for each quantity, the columns that say which. */
 async function labelColumnsOf(table: Table) {
   const varying = table.texts.filter(
     ({ labels }) => labels.filter((label) => !isNoValue(label)).length > 1,
   );
-  const chosen = varying.filter(isUnitColumn);
+  const chosen = varying.filter((column) => isUnitColumn(column) || namesItsRows(column));
   if (varying.length === 0) return chosen;
   const probed = await probedRowsOf(table);
   /** The share of rows whose time has come before, under the same labels. */
