@@ -32,7 +32,7 @@ export const whatIfTexts = {
     title: 'A battery',
     size: '{{size}}\u00a0kWh',
     saves: '{{money}} {{period}}',
-    costs: '{{money}} more {{period}}',
+    costs: 'Loses {{money}} {{period}}',
     payback: 'Pays back in {{years}}\u00a0years',
     savesUpTo: 'It would save up to {{money}} {{period}}.',
     savesNothing:

@@ -29,6 +29,7 @@ export function Chip({ label, selected, onPress, role = 'checkbox', accessibilit
 
 const useStyles = themedStyles((colors) => ({
   chip: {
+    maxWidth: '100%',
     minHeight: TAP_SIZE,
     minWidth: TAP_SIZE,
     alignItems: 'center',

@@ -108,7 +108,7 @@ function Row({ title, detail, isTotal, cells, testID }: RowProps) {
         )}
       </View>
       {cells.map((cell, column) => (
-        <View key={column} style={isStacked ? styles.name : styles.cell}>
+        <View key={column} style={isStacked ? styles.stackedCell : styles.cell}>
           {cell}
         </View>
       ))}
@@ -156,6 +156,8 @@ const useStyles = themedStyles((colors) => ({
   name: { flex: 1 },
   wholeLine: { width: '100%' },
   cell: { minWidth: 88 },
+  // An amount too long for its half takes a line of its own, and is never broken.
+  stackedCell: { flexGrow: 1, minWidth: '48%' },
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   total: { paddingTop: space.md, borderTopWidth: 2, borderColor: colors.ink },
 }));
