@@ -1,19 +1,29 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import { LOW, NORM_DAYS, percentile } from '@smart-meter/core/health/solar-loss';
+import { LOW } from '@smart-meter/core/health/solar-loss';
+import { goodOf } from '@smart-meter/core/health/solar-norm';
 import type { ServerContext } from '../context';
 import { batchesOf, type Db } from '../db/database';
 import { calendarOf } from '../calendar/zone-calendar';
 import { quarterAt } from '../calendar/dates';
 import { StoredHistory } from '../history/stored-history';
-import { isMeasured } from '../ledger/quarter-series';
+import {
+  COARSE_GRID,
+  IS_IMPORTED,
+  isMeasured,
+  UNKNOWN_EXPORT,
+  UNKNOWN_IMPORT,
+} from '../ledger/quarter-series';
 import type { MeterRow } from '../meters/tables';
 import { withAlerts } from './episodes';
 
 const FROM_HOUR = 10;
 const TO_HOUR = 14;
 const NEXT_TO_NOTHING = 0.005;
+const COMPARED_DAYS = 30;
 const MIN_COMPARED_DAYS = 7;
+/** Flags that cast no doubt on a quarter-hour's solar. */
+const HARMLESS = IS_IMPORTED | UNKNOWN_IMPORT | UNKNOWN_EXPORT | COARSE_GRID;
 
 interface DueRule extends Pick<MeterRow, 'kind' | 'createdAt' | 'timezone'> {
   id: string;
@@ -37,7 +47,7 @@ async function middayMeansW(db: Db, rule: DueRule, first: number, last: number) 
   return Array.from({ length: last - first + 1 }, (_, offset) => {
     const [start, end] = [quarterOn(first + offset, FROM_HOUR), quarterOn(first + offset, TO_HOUR)];
     const midday = Array.from({ length: end - start }, (_, index) => start + index);
-    if (!midday.length || !midday.every((quarter) => isMeasured(series.flags(quarter))))
+    if (!midday.length || !midday.every((quarter) => isMeasured(series.flags(quarter) & ~HARMLESS)))
       return null;
     const solarWh = midday.reduce((sum, quarter) => sum + series.solarWh(quarter), 0);
     return solarWh / ((midday.length * QUARTER_HOUR_MS) / HOUR_MS);
@@ -58,10 +68,10 @@ async function judgeAgainstNorm(db: Db, rule: DueRule, today: number, valueW: nu
     .orderBy('fromMs')
     .executeTakeFirst();
   const until = loss ? calendarOf(rule.timezone).dayAt(loss.fromMs) : today;
-  const means = await middayMeansW(db, rule, until - NORM_DAYS, until - 1);
+  const means = await middayMeansW(db, rule, until - COMPARED_DAYS, until - 1);
   const measured = means.filter((mean) => mean !== null);
   if (measured.length < MIN_COMPARED_DAYS) return undefined;
-  const normW = percentile(measured, 0.93);
+  const normW = goodOf(measured);
   const thresholdW = Math.round(LOW * normW);
   if (!loss) return { thresholdW, valueW, isLow: valueW < NEXT_TO_NOTHING * normW };
   // One bright midday does not end an episode while the finding lasts.

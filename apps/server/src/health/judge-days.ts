@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import {
   judgeDays,
@@ -6,6 +7,8 @@ import {
   type WholeDay,
 } from '@smart-meter/core/health/day-rules';
 import { LOOK_BACK, needsLastYear } from '@smart-meter/core/health/solar-loss';
+import { between } from '@smart-meter/core/health/solar-norm';
+import { PHASE_LOOK_BACK } from '@smart-meter/core/health/solar-phases';
 import { calendarOf } from '../calendar/zone-calendar';
 import type { ServerContext } from '../context';
 import { lockRows } from '../db/database';
@@ -21,37 +24,58 @@ import { openHealth, saveHealths } from './health-store';
 /** How much of the past a meter is judged on when nothing has been judged yet, as after an upgrade. */
 const CATCH_UP_DAYS = 60;
 
+/** So much work at a time, and then other meters' frames have their turn. */
+const AT_ONCE = { judgedDays: 11, readDays: 64 };
+
 /** Judges the local days that a solar meter's log has completed since the last call. */
 export async function judgeLoggedDays(context: ServerContext, meter: MeterRow) {
+  while (await judgeNextDays(context, meter));
+}
+
+/** Returns whether more days are waiting. */
+async function judgeNextDays(context: ServerContext, meter: MeterRow) {
   const { db, clock } = context;
+  await nextTurn();
   // Read before the transaction, which holds up every other write on SQLite.
   const { state, site } = await openHealth(db, meter, clock.now());
-  const stored = (await StoredHistory.open(db, meter)).withoutImports();
+  const stored = await StoredHistory.open(db, meter);
   const { loggedUntilMs } = stored;
-  if (loggedUntilMs === undefined) return;
+  if (loggedUntilMs === undefined) return false;
   const calendar = calendarOf(meter.timezone);
   const today = calendar.dayAt(loggedUntilMs);
-  const first = Math.max((state.judgedDay ?? -Infinity) + 1, today - CATCH_UP_DAYS);
+  const first =
+    state.judgedDay === undefined
+      ? Math.max(today - CATCH_UP_DAYS, calendar.dayAt(meter.createdAt))
+      : state.judgedDay + 1;
+  const until = Math.min(today, first + AT_ONCE.judgedDays);
 
-  async function read(lookBack: number) {
-    const from = first - lookBack;
-    const series = await stored.quarters(calendar.startOf(from), calendar.startOf(today + 1));
-    return { series, days: wholeDaysOf(series, calendar, { from, to: today }, site.latitude) };
+  async function read(start: number, end: number) {
+    const days: WholeDay[] = [];
+    for (let from = start; from < end; from += AT_ONCE.readDays) {
+      const to = Math.min(end, from + AT_ONCE.readDays);
+      const series = await stored.quarters(calendar.startOf(from), calendar.startOf(to));
+      days.push(...wholeDaysOf(series, calendar, { from, to }, site.latitude));
+      await nextTurn();
+    }
+    return days;
   }
-  const recent = await read(first < today ? LOOK_BACK.usual : 0);
-  const sound = soundSolarDays(recent.days);
-  const looksFurther =
-    first < today &&
-    (state.loss || sound.some(({ day }) => day >= first && needsLastYear(sound, day)));
-  const { days } = looksFurther ? await read(LOOK_BACK.long) : recent;
-  await addPhases(
-    context,
-    meter,
-    days.filter(({ day }) => day >= first - PHASE_LOOK_BACK),
+  const days = await read(first, until);
+  if (days.length > 0) {
+    days.unshift(...(await read(first - LOOK_BACK.usual, first)));
+    const sound = soundSolarDays(days, state.normFromDay);
+    if (state.loss || between(sound, first, until).some(({ day }) => needsLastYear(sound, day))) {
+      days.unshift(...(await read(first - LOOK_BACK.long, first - LOOK_BACK.usual)));
+    }
+    await addPhases(context, meter, between(days, first - PHASE_LOOK_BACK, until));
+  }
+  const dayStart = calendar.startOf(today);
+  const resumedAt = firstGeneration(
+    await stored.quarters(dayStart, calendar.startOf(today + 1)),
+    dayStart,
   );
-  const resumedAt = firstGeneration(recent.series, calendar.startOf(today));
+  await nextTurn();
 
-  const news = await db.transaction().execute(async (tx) => {
+  const result = await db.transaction().execute(async (tx) => {
     const held = await lockRows(
       tx,
       presentMeters(tx).where('id', '=', meter.id),
@@ -59,21 +83,18 @@ export async function judgeLoggedDays(context: ServerContext, meter: MeterRow) {
     if (held?.createdAt !== meter.createdAt || held.serial !== meter.serial) return undefined;
     const now = clock.now();
     const health = await openHealth(tx, held, now);
-    health.state.judgedDay = Math.max(health.state.judgedDay ?? -Infinity, first - 1);
-    judgeDays(health, days, now);
-    if (resumedAt !== undefined) {
+    const hasMore = judgeDays(health, days, { from: first, to: until }, now) < today;
+    if (!hasMore && resumedAt !== undefined) {
       health.observe(
         [{ topic: 'producing', verdict: 'passed', since: resumedAt, at: loggedUntilMs }],
         now,
       );
     }
-    return saveHealths(tx, [health]);
+    return { hasMore, news: await saveHealths(tx, [health]) };
   });
-  if (news) await tellOf(context, news);
+  if (result) await tellOf(context, result.news);
+  return result?.hasMore ?? false;
 }
-
-/** Phases are compared over fewer days than the site, since theirs cost more to read. */
-const PHASE_LOOK_BACK = 14;
 
 async function addPhases({ db }: ServerContext, meter: MeterRow, days: WholeDay[]) {
   const solarDays = days.filter(({ solar }) => solar);

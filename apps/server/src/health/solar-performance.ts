@@ -3,12 +3,8 @@ import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { checksFor } from '@smart-meter/core/health/checks';
 import { soundSolarDays, type WholeDay } from '@smart-meter/core/health/day-rules';
 import type { SiteHealth } from '@smart-meter/core/health/site-health';
-import {
-  between,
-  DAYS_FOR_A_VERDICT,
-  LOOK_BACK,
-  ratioToNorm,
-} from '@smart-meter/core/health/solar-loss';
+import { DAYS_FOR_A_VERDICT, LOOK_BACK, ratioToNorm } from '@smart-meter/core/health/solar-loss';
+import { between } from '@smart-meter/core/health/solar-norm';
 import { isoDateOf, quarterAt, QUARTERS_PER_DAY, QUARTERS_PER_HOUR } from '../calendar/dates';
 import { periodsOf } from '../calendar/periods';
 import { CLEAR_DAY_FROM_DAYS, clearDayOf } from '../energy/clear-day';
@@ -17,6 +13,7 @@ import { wholeDaysOf } from '../energy/whole-days';
 import {
   HAS_DATA,
   IS_COARSE,
+  IS_SUSPECT,
   isFull,
   UNKNOWN_SOLAR,
   type QuarterSeries,
@@ -111,15 +108,15 @@ function verdictWithoutLoss(
     since: null,
     findingId: null,
     daysNeeded:
-      check?.reason === 'needs_history' ? Math.max(1, DAYS_FOR_A_VERDICT - sound.length) : 0,
+      check?.reason === 'needs_history' ? Math.max(0, DAYS_FOR_A_VERDICT - sound.length) : 0,
   };
 }
 
-/** Undefined for a day of which no solar is known. */
+/** Undefined for a day of which no sound solar is known. */
 function solarOn(series: QuarterSeries, start: number, end: number) {
   let solarWh: number | undefined;
   for (let quarter = start; quarter < end; quarter++) {
-    const isKnown = (series.flags(quarter) & (HAS_DATA | UNKNOWN_SOLAR)) === HAS_DATA;
+    const isKnown = (series.flags(quarter) & (HAS_DATA | UNKNOWN_SOLAR | IS_SUSPECT)) === HAS_DATA;
     if (isKnown) solarWh = (solarWh ?? 0) + series.solarWh(quarter);
   }
   return solarWh;

@@ -3,17 +3,25 @@ import { ClearSky } from './clear-sky';
 import { isFault, type Observation } from './observations';
 import type { SiteHealth } from './site-health';
 import type { SolarDay } from './solar-day';
-import { between, findLoss, findRepair, ratioToNorm } from './solar-loss';
+import { findLoss, findRepair, LOOK_BACK, ratioToNorm } from './solar-loss';
+import { between } from './solar-norm';
+import { findLaggingPhase, findPhaseRepair } from './solar-phases';
 
-/** A local day that the log covers from start to end, while the site had a supply. */
+/** A local day whose solar is known from start to end, while the site had a supply. */
 export interface WholeDay {
   day: number;
   startMs: number;
   endMs: number;
+  /** When the panels began, or else `endMs`. */
+  firstSunMs: number;
   solarWh: number;
   exportWh: number;
   isSuspect: boolean;
-  /** Only where every quarter-hour was measured, and the day made something. */
+  /** The meter itself measured both its solar and its export. */
+  isMetered: boolean;
+  /** It made something, and is known hour by hour or better. */
+  hasCurve: boolean;
+  /** Needs a curve, a latitude and enough sun. */
   solar?: SolarDay;
 }
 
@@ -33,15 +41,26 @@ function meanSolarWh(days: readonly WholeDay[]) {
 
 /** The days that a solar verdict may rest on. */
 export const soundSolarDays = (days: readonly WholeDay[], fromDay = 0) =>
-  days.flatMap(({ day, solar, isSuspect }) => (solar && !isSuspect && day >= fromDay ? solar : []));
+  days
+    .map(({ day, solar, isSuspect }) => (!isSuspect && day >= fromDay ? solar : undefined))
+    .filter((solar) => solar !== undefined);
 
-/** Judges, in order, the days that have not been yet. `days` also holds those before them. */
-export function judgeDays(health: SiteHealth, days: readonly WholeDay[], now: number) {
+/**
+ * Judges, in order, the days of a range that have not been yet. `days` also holds those before it.
+ * Returns the next day to judge, which is inside the range if the later days must be read again.
+ */
+export function judgeDays(
+  health: SiteHealth,
+  days: readonly WholeDay[],
+  range: { from: number; to: number },
+  now: number,
+) {
   const { state } = health;
-  days.forEach((today, index) => {
-    if (today.day <= (state.judgedDay ?? -Infinity)) return;
-    state.judgedDay = today.day;
-    const soFar = days.slice(0, index + 1);
+  const from = Math.max(range.from, (state.judgedDay ?? -Infinity) + 1);
+  const wasUnbalanced = isUnbalanced(health);
+  let next = Math.max(from, range.to);
+  for (const today of between(days, from, range.to)) {
+    const soFar = between(days, today.day - LOOK_BACK.long, today.day + 1);
     const said = [
       judgeBalance(health, soFar, today),
       judgeProduction(soFar, today, health.site.latitude),
@@ -49,16 +68,25 @@ export function judgeDays(health: SiteHealth, days: readonly WholeDay[], now: nu
     ];
     const observations = said.flatMap((each) => (each ? { ...each, at: today.endMs } : []));
     health.observe(observations, now);
-  });
+    // That changes which days are suspect.
+    if (isUnbalanced(health) !== wasUnbalanced) {
+      next = today.day + 1;
+      break;
+    }
+  }
+  state.judgedDay = next - 1;
+  return next;
 }
+
+const isUnbalanced = (health: SiteHealth) => isFault(health.find('balance')?.verdict);
 
 type Said = Omit<Observation, 'at'> | undefined;
 
 function judgeBalance(health: SiteHealth, days: readonly WholeDay[], today: WholeDay): Said {
   const { battery, unmeteredSolar } = health.site;
-  const isOpen = isFault(health.find('balance')?.verdict);
+  const isOpen = isUnbalanced(health);
   // Under a clamp finding, the imbalance has its cause already.
-  const counts = (day: WholeDay) => isOpen || !day.isSuspect;
+  const counts = (day: WholeDay) => day.isMetered && (isOpen || !day.isSuspect);
   if (battery || unmeteredSolar || !counts(today)) return undefined;
   if (exceedsSolar(today)) {
     const [yesterday] = between(days, today.day - 1, today.day);
@@ -77,7 +105,7 @@ function judgeProduction(
   today: WholeDay,
   latitude: number | null,
 ): Said {
-  if (generated(today)) return { topic: 'producing', verdict: 'passed', since: today.startMs };
+  if (generated(today)) return { topic: 'producing', verdict: 'passed', since: today.firstSunMs };
   const isStopped = (day: WholeDay) =>
     !generated(day) &&
     !day.isSuspect &&
@@ -91,25 +119,32 @@ function judgeProduction(
 
 function judgeYield(health: SiteHealth, days: readonly WholeDay[], today: WholeDay): Said {
   const { state } = health;
-  if (!today.solar || today.isSuspect) return undefined;
+  if (!today.hasCurve || today.isSuspect) return undefined;
   const solarDays = soundSolarDays(days, state.normFromDay);
   const startOf = (day: number) => (days.find((each) => each.day >= day) ?? today).startMs;
 
-  const repairDay = state.loss && findRepair(state.loss, solarDays, today.day);
+  const repairDay =
+    state.loss &&
+    ('phase' in state.loss
+      ? findPhaseRepair(state.loss, solarDays, today.day)
+      : findRepair(state.loss, solarDays, today.day));
   if (repairDay !== undefined) {
     state.loss = undefined;
     return { topic: 'yield', verdict: 'passed', since: startOf(repairDay) };
   }
-  const loss = (state.loss ??= findLoss(solarDays, today.day));
+  if (today.solar) {
+    state.loss ??= findLaggingPhase(solarDays, today.day) ?? findLoss(solarDays, today.day);
+  }
+  const { loss } = state;
   if (!loss) {
     const isKnown = ratioToNorm(solarDays, today.day) !== undefined;
-    return isKnown ? { topic: 'yield', verdict: 'passed', since: today.startMs } : undefined;
+    return { topic: 'yield', verdict: isKnown ? 'passed' : 'unclear', since: today.startMs };
   }
   const madeWh = meanSolarWh(between(days, loss.firstDay, today.day + 1)) ?? 0;
   const figures = {
     lostShare: Math.round(loss.lostShare * 100) / 100,
     lostWhPerDay: Math.round((madeWh * loss.lostShare) / (1 - loss.lostShare)),
-    phase: typeof loss.by === 'number' ? PHASES[loss.by] : undefined,
+    phase: 'phase' in loss ? PHASES[loss.phase] : undefined,
   };
   return { topic: 'yield', verdict: 'solar_low', since: startOf(loss.firstDay), figures };
 }

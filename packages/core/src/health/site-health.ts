@@ -5,7 +5,8 @@ import { FindingBook, type Ending, type FindingRecord } from './finding-book';
 import type { JudgedSite } from './judged-site';
 import { makesEnergySuspect } from './kinds';
 import { isFault, isPass, type Observation, type Topic, type Verdict } from './observations';
-import type { SolarLoss } from './solar-loss';
+import type { SiteLoss } from './solar-loss';
+import type { PhaseLoss } from './solar-phases';
 import { wiringOf, type Subject } from './subjects';
 
 /** All that is kept of a meter's health, apart from its findings. Plain JSON. */
@@ -17,7 +18,7 @@ export interface HealthState {
   wiredAt?: number;
   /** The last local day that was judged. */
   judgedDay?: number;
-  loss?: SolarLoss;
+  loss?: SiteLoss | PhaseLoss;
   /** The owner called a loss mistaken, so the days before this one are no norm. */
   normFromDay?: number;
 }

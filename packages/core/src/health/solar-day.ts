@@ -1,57 +1,66 @@
 import { ClearSky } from './clear-sky';
 
-/** What one wholly measured day says of the panels. Scores are watts under full sunshine. */
+/** What one day's curve says of the panels. */
 export interface SolarDay {
   day: number;
   solarWh: number;
-  /** From the highest quarter-hour, which clouds lower far less than the day's energy. */
-  peak: number;
-  /** From the power that was exceeded for most of the daylight, which is below any clipping. */
-  shoulder: number;
+  /** The clear sky's noon, as a share of full sunshine. */
+  noon: number;
+  /**
+   * Watts under full sunshine: the smallest cloudless curve that covers the day. Clouds lower it far
+   * less than the day's energy, and where an inverter clips, the shoulders set it.
+   */
+  score: number;
   /** The inverter was at its limit for hours. */
   isClipped: boolean;
-  /** The curve has the shape that only a cloudless sky gives. */
+  /** The curve is as smooth and as full as under a cloudless sky. */
   isClear: boolean;
+  /** The highest quarter-hour of export. */
+  topExportW: number;
+  /** The grid stood at that for the sunny hours, so an export limit may have set the whole curve. */
+  isHeld: boolean;
   /** On meters that log their phases. */
   phaseWh?: readonly number[];
 }
 
 /** With the noon sun lower than about 9°, shadows decide what panels make. */
 const WEAKEST_NOON = 0.2;
-const SHOULDER_SHARE = 0.5;
+/** The brightest share of the daylight is scored. Horizons and diffuse light shape the rest. */
+const SCORED_SHARE = 0.45;
 const CLIPPED_QUARTERS = 10;
+const HELD_WITHIN_W = 40;
 
-export const hasSunToJudgeBy = (day: number, latitude: number) =>
-  new ClearSky(day, latitude).at(0) >= WEAKEST_NOON;
-
-/** `watts` has the mean solar power of each of the day's quarter-hours. */
+/** From the mean solar power and net export of each quarter-hour. Nothing if the sun is too low. */
 export function describeSolarDay(
   day: number,
-  watts: readonly number[],
+  solarW: readonly number[],
+  exportW: readonly number[],
   latitude: number,
-): SolarDay {
+): SolarDay | undefined {
   const sky = new ClearSky(day, latitude);
-  const ranked = Float64Array.from(watts).sort().reverse();
+  const noon = sky.at(0);
+  if (noon < WEAKEST_NOON) return undefined;
+  const ranked = new Float64Array(solarW).sort().reverse();
   const peakW = ranked[0] ?? 0;
+  const scored = Math.round(SCORED_SHARE * Math.min(sky.daylightHours, 16) * 4);
   // The n-th highest quarter-hour of a clear day lies n eighths of an hour from noon.
-  const scoreAt = (share: number) => {
-    const rank = Math.round(share * sky.daylightHours * 4);
-    return (ranked[rank] ?? 0) / sky.at((rank + 0.5) / 8);
-  };
-  let travelW = 0;
-  let sumW = 0;
-  watts.forEach((each, index) => {
-    travelW += Math.abs(each - (watts[index - 1] ?? 0));
-    sumW += each;
+  const scores = ranked.subarray(0, scored).map((watts, rank) => watts / sky.at(rank / 8));
+  const score = Math.max(...scores);
+  const topExportW = Math.max(0, ...exportW.filter((watts) => watts > 0));
+  let [travelW, sumW, held] = [0, 0, 0];
+  solarW.forEach((watts, index) => {
+    travelW += Math.abs(watts - (index > 0 ? (solarW[index - 1] ?? 0) : 0));
+    sumW += watts;
+    if (watts > 0 && topExportW - (exportW[index] ?? NaN) <= HELD_WITHIN_W) held++;
   });
-  const peak = peakW / sky.at(0);
-  const isSmooth = travelW <= 2.1 * peakW;
   return {
     day,
     solarWh: sumW / 4,
-    peak,
-    shoulder: scoreAt(SHOULDER_SHARE),
-    isClipped: peakW > 0 && (ranked[CLIPPED_QUARTERS] ?? 0) >= 0.99 * peakW,
-    isClear: peakW > 0 && isSmooth && scoreAt(0.25) >= 0.93 * peak && scoreAt(0.5) >= 0.85 * peak,
+    noon,
+    score,
+    isClipped: (ranked[CLIPPED_QUARTERS] ?? 0) >= 0.99 * peakW,
+    isClear: travelW <= 2.1 * peakW && Math.min(...scores) >= 0.85 * score,
+    topExportW,
+    isHeld: held >= scored,
   };
 }

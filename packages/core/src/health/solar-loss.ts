@@ -1,162 +1,197 @@
 import type { SolarDay } from './solar-day';
+import {
+  between,
+  FEWEST_NORM_DAYS,
+  goodOf,
+  levelOf,
+  levelsOf,
+  NORM_DAYS,
+  normOf,
+  percentile,
+  steepnessOf,
+  type Norm,
+} from './solar-norm';
 
 /** The best day of a spell must be under this share of the site's norm. */
 export const LOW = 0.75;
+/** Or under this one, where the spell is long and its days are alike. */
+const SOMEWHAT_LOW = 0.8;
+/** Fair days are within this share of the best. */
+const GOOD = 0.85;
+/** An even overcast is as smooth and steady as a cloudless sky, but darker than this. */
+const OVERCAST = 0.4;
 /** Weather alone keeps the best day that low for less than three weeks. */
 const LONGEST_DULL_SPELL = 21;
-export const NORM_DAYS = 30;
-const FEWEST_NORM_DAYS = 14;
+const LONGEST_SPELL = 28;
+/** So many days are enough where the sky or last year can tell. */
+const ENOUGH = { clearDays: 3, steadyDays: 10, againstLastYear: 14 };
+const WEEK = 7;
 const YEAR = 365;
 /** How far around the same dates last year is compared. */
 const SEASON_DAYS = 20;
-/** So many days are enough where a cloudless sky, last year or the other phases can tell. */
-const ENOUGH = { clearDays: 2, againstLastYear: 14, againstPhases: 3 };
 
 export const DAYS_FOR_A_VERDICT = LONGEST_DULL_SPELL + FEWEST_NORM_DAYS;
-const LONGEST_SPELL = LONGEST_DULL_SPELL + 7;
 /** How far back the rules look: as a rule, and when `needsLastYear` or a loss is open. */
 export const LOOK_BACK = {
   usual: LONGEST_SPELL + NORM_DAYS,
   long: YEAR + LONGEST_SPELL + SEASON_DAYS,
 };
 
-type Score = 'peak' | 'shoulder';
-
-/** Held while the finding is open, or the loss would become the norm. */
-export interface SolarLoss {
+export interface SiteLoss {
   firstDay: number;
-  /** A score of the day, or the index of the phase that fell behind the others. */
-  by: Score | number;
-  /** That score before the loss, or the phase's usual ratio to the strongest other. */
-  norm: number;
   lostShare: number;
+  /** Held while the finding is open, or the loss would become the norm. */
+  norm: Norm;
 }
 
-export const between = <Day extends { day: number }>(
-  days: readonly Day[],
-  from: number,
-  to: number,
-) => days.filter(({ day }) => day >= from && day < to);
-
-export function percentile(values: readonly number[], share: number) {
-  const sorted = [...values].sort((one, other) => one - other);
-  return sorted[Math.round(share * (sorted.length - 1))] ?? 0;
-}
-
-const scoresOf = (days: readonly SolarDay[], by: Score) => days.map((day) => day[by]);
-const bestOf = (days: readonly SolarDay[], by: Score) => Math.max(0, ...scoresOf(days, by));
-const normOf = (days: readonly SolarDay[], by: Score) => percentile(scoresOf(days, by), 0.93);
-
-/** The best of the last days against the norm before them; undefined without enough history. */
-export function ratioToNorm(days: readonly SolarDay[], today: number, length = LONGEST_DULL_SPELL) {
+/** The last days against those before them. Nothing where too few of either are known. */
+function spellOf(days: readonly SolarDay[], today: number, length: number, steepness?: number) {
   const firstDay = today + 1 - length;
   const spell = between(days, firstDay, today + 1);
-  const before = between(days, firstDay - NORM_DAYS, firstDay);
-  if (before.length < FEWEST_NORM_DAYS || spell.length < 0.7 * length) return undefined;
-  return bestOf(spell, 'peak') / normOf(before, 'peak');
+  const before = between(days, firstDay - 2 * NORM_DAYS, firstDay);
+  // A dull month is a low norm. The longest spell is sure enough to be held against two.
+  const norm = normOf(length < LONGEST_SPELL ? before.slice(-NORM_DAYS) : before, steepness);
+  if (!norm || spell.length < 0.7 * length) return undefined;
+  const levels = levelsOf(spell, norm);
+  return { firstDay, length, days: spell, norm, levels, best: Math.max(...levels) };
+}
+type Spell = NonNullable<ReturnType<typeof spellOf>>;
+
+const recentOf = (days: readonly SolarDay[], today: number) =>
+  between(days, today - LOOK_BACK.usual, today + 1);
+
+/** The best of the last days against the norm before them; undefined where that cannot be told. */
+export function ratioToNorm(days: readonly SolarDay[], today: number) {
+  const recent = recentOf(days, today);
+  const spell = spellOf(recent, today, LONGEST_DULL_SPELL);
+  return spell && spell.best < LOW && isThrottled(spell.days, recent) ? undefined : spell?.best;
 }
 
-export const needsLastYear = (days: readonly SolarDay[], today: number) =>
-  (ratioToNorm(days, today, ENOUGH.againstLastYear) ?? 1) < LOW;
+/** A fall that is too slow to show from month to month is looked for once a fortnight. */
+const isYearlyCheckDue = (today: number) => today % 14 === 0;
 
-/** `days` are in order, and leave out those that were not wholly measured, or made nothing. */
-export function findLoss(days: readonly SolarDay[], today: number): SolarLoss | undefined {
-  const recent = between(days, today - LOOK_BACK.usual, today + 1);
+/** Most days need no closer look, which spares reading a year of each site every night. */
+export function needsLastYear(days: readonly SolarDay[], today: number) {
+  const recent = recentOf(days, today);
+  const norm = normOf(recent);
+  if (!norm || isYearlyCheckDue(today)) return true;
+  const lastGood = recent.findLastIndex((day) => levelOf(day, norm) >= GOOD);
+  const since = recent.slice(lastGood + 1);
+  return since.length >= 0.7 * ENOUGH.steadyDays || clearDaysIn(since).length >= ENOUGH.clearDays;
+}
+
+const clearDaysIn = (days: readonly SolarDay[]) => days.filter(({ isClear }) => isClear);
+
+/** `days` are in order, and leave out those without a sound curve. */
+export function findLoss(days: readonly SolarDay[], today: number): SiteLoss | undefined {
+  if (!needsLastYear(days, today)) return undefined;
+  const steepness = steepnessOf(between(days, -Infinity, today - LONGEST_DULL_SPELL));
   for (let length = LONGEST_SPELL; length >= ENOUGH.clearDays; length--) {
-    const firstDay = today + 1 - length;
-    const spell = between(recent, firstDay, today + 1);
-    const before = between(recent, firstDay - NORM_DAYS, firstDay);
-    if (before.length < FEWEST_NORM_DAYS || spell.length < 0.7 * length) continue;
+    const spell = spellOf(days, today, length, steepness);
+    if (!spell || spell.best >= SOMEWHAT_LOW || isThrottled(spell.days, days)) continue;
     const isLong = length >= LONGEST_DULL_SPELL;
-    // An inverter that clips hides a loss in its peak. Clouds move the shoulders more, though.
-    const clips = isLong && before.filter(({ isClipped }) => isClipped).length >= 3;
-    for (const by of clips ? (['peak', 'shoulder'] as const) : (['peak'] as const)) {
-      const best = bestOf(spell, by);
-      if (best >= LOW * bestOf(before, by)) continue;
-      const norm = normOf(before, by);
-      if (best >= LOW * norm) continue;
-      if (
-        isLong ||
-        isSeenClearly(spell, before) ||
-        isWorseThanLastYear(days, today, length, best)
-      ) {
-        return { firstDay, by, norm, lostShare: 1 - best / norm };
-      }
-    }
+    const isLoss =
+      spell.best < LOW
+        ? isLong || isSteady(spell) || isSeenClearly(spell) || isWorseThanLastYear(spell, days)
+        : isLong && isSteady(spell);
+    if (isLoss)
+      return { firstDay: spell.firstDay, norm: spell.norm, lostShare: 1 - goodOf(spell.levels) };
   }
-  return findLaggingPhase(recent, today);
+  return findLossSinceLastYear(days, today, steepness);
 }
 
-/** Cloudless days that are low cannot be put down to the weather. */
-function isSeenClearly(spell: readonly SolarDay[], before: readonly SolarDay[]) {
-  const best = bestOf(spell, 'peak');
-  // An even overcast is smooth too, but far darker.
-  const floor = 0.4 * normOf(before, 'peak');
-  const clearDays = spell.filter(({ isClear, peak }) => isClear && peak > floor);
-  // Bright cloud edges lift a peak above a clear day's, so like is compared with like.
-  const clearBefore = scoresOf(
-    before.filter(({ isClear, peak }) => isClear && peak > best),
-    'peak',
-  );
-  const isBelowClearDays = clearBefore.length === 0 || best < LOW * percentile(clearBefore, 0.5);
-  return clearDays.length >= ENOUGH.clearDays && isBelowClearDays;
+/** A battery holds the grid too, but a site with a limit has never exported more. */
+function isThrottled(spell: readonly SolarDay[], days: readonly SolarDay[]) {
+  const limitW = goodOf(days.map(({ topExportW }) => topExportW));
+  return spell.some(({ isHeld, topExportW }) => isHeld && topExportW >= 0.95 * limitW - 100);
 }
 
-function isWorseThanLastYear(
-  days: readonly SolarDay[],
-  today: number,
-  length: number,
-  best: number,
-) {
-  if (length < ENOUGH.againstLastYear) return false;
-  const season = between(days, today - YEAR - length - SEASON_DAYS, today - YEAR + SEASON_DAYS);
-  if (season.length < length + 1.5 * SEASON_DAYS) return false;
-  const spells = season.slice(length - 1).map((_, first) => season.slice(first, first + length));
-  return best < 0.8 * Math.min(...spells.map((spell) => bestOf(spell, 'peak')));
+/** Dull weather differs from day to day. Fair weather on fewer panels does not. */
+function isSteady({ length, levels, best }: Spell) {
+  const usual = percentile(levels, length < LONGEST_DULL_SPELL ? 0.4 : 0.5);
+  return length >= ENOUGH.steadyDays && best > OVERCAST && usual >= GOOD * best;
 }
 
-/** A phase's energy against the strongest other's, on the days that made enough to tell. */
-function ratiosOf(days: readonly SolarDay[], phase: number) {
-  return days.flatMap(({ phaseWh = [] }) => {
-    const otherWh = Math.max(0, ...phaseWh.filter((_, index) => index !== phase));
-    return otherWh >= 300 ? (phaseWh[phase] ?? 0) / otherWh : [];
-  });
+function isSeenClearly({ days, norm, best }: Spell) {
+  const floor = Math.max(OVERCAST, GOOD * best);
+  const bright = levelsOf(clearDaysIn(days), norm).filter((level) => level > floor);
+  return bright.length >= ENOUGH.clearDays;
 }
 
-/** All phases have the same weather, so one that falls behind needs no long wait. */
-function findLaggingPhase(days: readonly SolarDay[], today: number): SolarLoss | undefined {
-  const firstDay = today + 1 - ENOUGH.againstPhases;
+function seasonLastYear(days: readonly SolarDay[], firstDay: number, length: number) {
+  const from = firstDay - YEAR - SEASON_DAYS;
+  const season = between(days, from, from + length + 2 * SEASON_DAYS);
+  return season.length >= length + 1.5 * SEASON_DAYS ? season : [];
+}
+
+/** Whether it is well below even the dullest week of the same season. */
+function isWorseThanLastYear({ firstDay, length, norm, best }: Spell, days: readonly SolarDay[]) {
+  const levels = levelsOf(seasonLastYear(days, firstDay, length), norm);
+  if (length < ENOUGH.againstLastYear || levels.length === 0) return false;
+  const bests = levels
+    .slice(WEEK - 1)
+    .map((_, first) => Math.max(...levels.slice(first, first + WEEK)));
+  return best < SOMEWHAT_LOW * Math.min(...bests);
+}
+
+/** Finds what came slowly, or after weeks that were too dull to be a norm. */
+function findLossSinceLastYear(days: readonly SolarDay[], today: number, steepness: number) {
+  const firstDay = today + 1 - LONGEST_DULL_SPELL;
   const spell = between(days, firstDay, today + 1);
-  for (const phase of [0, 1, 2]) {
-    const ratios = ratiosOf(spell, phase);
-    const usual = ratiosOf(between(days, firstDay - NORM_DAYS, firstDay), phase);
-    if (ratios.length < ENOUGH.againstPhases || usual.length < FEWEST_NORM_DAYS / 2) continue;
-    const norm = percentile(usual, 0.5);
-    // Roofs that face different ways do not keep in step.
-    const keptInStep = norm > 0.1 && percentile(usual, 0.1) > 0.85 * norm;
-    const worst = Math.max(...ratios);
-    if (!keptInStep || worst >= LOW * norm) continue;
-    const { solarWh = 0, phaseWh = [] } = spell.at(-1) ?? {};
-    const lostWh = (norm - worst) * Math.max(...phaseWh.filter((_, index) => index !== phase));
-    return { firstDay, by: phase, norm, lostShare: lostWh / (lostWh + solarWh) };
-  }
-  return undefined;
+  const norm = normOf(seasonLastYear(days, firstDay, LONGEST_DULL_SPELL), steepness);
+  if (!norm || spell.length < 0.7 * LONGEST_DULL_SPELL || isThrottled(spell, days))
+    return undefined;
+  const best = Math.max(...levelsOf(spell, norm));
+  return best < LOW ? { firstDay, norm, lostShare: 1 - best } : undefined;
 }
 
-/** The first day of the repair, once several days have shown it. */
-export function findRepair(loss: SolarLoss, days: readonly SolarDay[], today: number) {
-  const { by, firstDay } = loss;
-  if (typeof by === 'number') {
-    const last = between(days, firstDay, today + 1).slice(-2);
-    const ratios = ratiosOf(last, by);
-    return ratios.length === 2 && Math.min(...ratios) >= 0.9 * loss.norm ? last[0]?.day : undefined;
+const DAYS_OF_A_REPAIR = 2;
+const RESTORED = 0.92;
+const STEP_UP = 1.2;
+/** Under a noon this dim, a month may pass without a fair day, and the first one is a step up too. */
+const DIM_NOON = 0.55;
+const SAME_SEASON_NOON = 0.1;
+
+/**
+ * The first day of the repair, once another has borne it out. The seasons move a held norm out of
+ * true, so a step up from the month before counts, and a return to the norm only where the site has
+ * been seen healthy under such a sun.
+ */
+export function findRepair(loss: SiteLoss, days: readonly SolarDay[], today: number) {
+  const { firstDay, lostShare } = loss;
+  const before = between(days, -Infinity, firstDay);
+  const during = between(days, firstDay, today + 1);
+  const steepness = steepnessOf(before, between(during, firstDay, today - LONGEST_SPELL));
+  const norm = { ...loss.norm, steepness };
+  const levels = levelsOf(during, norm);
+  // Only the very best days of a dim season were fair.
+  const fair =
+    norm.noon < DIM_NOON ? Math.max(1, ...levelsOf(before.slice(-2 * NORM_DAYS), norm)) : 1;
+  // A step that leaves much of the loss is no repair.
+  const floor = Math.max(SOMEWHAT_LOW, 1.3 * (1 - lostShare));
+
+  function neededOn({ noon }: SolarDay, index: number) {
+    const monthAgo = Math.max(0, index - NORM_DAYS);
+    const month = levels.slice(monthAgo, index);
+    const stepUp = STEP_UP * goodOf(month);
+    const isAlike = (other: { noon: number }) => Math.abs(other.noon - noon) <= SAME_SEASON_NOON;
+    const alike = levelsOf(before.filter(isAlike), norm);
+    const isKnownSeason = alike.length >= FEWEST_NORM_DAYS;
+    const healthy = isKnownSeason ? goodOf(alike) : 1;
+    if (Math.min(noon, during[monthAgo]?.noon ?? noon) < DIM_NOON) {
+      return RESTORED * Math.max(fair, healthy);
+    }
+    if (isKnownSeason || isAlike(norm)) {
+      return Math.min(RESTORED * healthy, Math.max(stepUp, floor * healthy));
+    }
+    const wasFair = percentile(month, 0.5) >= GOOD * goodOf(month);
+    return Math.max(stepUp, wasFair ? floor * SOMEWHAT_LOW : RESTORED * fair);
   }
-  // The seasons move the scores a little. A repair is back at the year's best, or is a step up.
-  const norm = Math.max(loss.norm, normOf(between(days, firstDay - YEAR, firstDay), by));
-  const recentFrom = Math.max(firstDay, today + 1 - LONGEST_DULL_SPELL);
-  const during = between(days, firstDay, recentFrom);
-  const stepUp = during.length >= 10 ? 1.25 * normOf(during, by) : Infinity;
-  const needed = Math.min(0.97 * norm, Math.max(0.85 * norm, stepUp));
-  const goodDays = between(days, recentFrom, today + 1).filter((day) => day[by] >= needed);
-  return goodDays.length >= 3 ? goodDays[0]?.day : undefined;
+
+  return during.find((day, index) => {
+    if (day.day <= today - LONGEST_SPELL) return false;
+    const needed = neededOn(day, index);
+    const areGood = levels.slice(index).map((level) => level >= needed);
+    return areGood[0] && areGood.filter(Boolean).length >= DAYS_OF_A_REPAIR;
+  })?.day;
 }
