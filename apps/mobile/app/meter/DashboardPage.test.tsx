@@ -139,6 +139,17 @@ describe('the site', () => {
     expect(screen.queryByText(/Savings|Cost|Earnings|Bill|tariff/, hidden)).toBeNull();
   });
 
+  it('claims no consumption while an export is unexplained', async () => {
+    const site = { attention: ['unexplained_export' as const] };
+    const { send, backend, frames, meter } = await openLiveMeter(DashboardPage, site);
+    backend.on('GET /meters/:id/summary', () => ({ ...summaryOf(unpriced), currency: null }));
+    frames.emit({ type: 'changed', meterId: meter.id, what: 'meter' });
+    await send(SUNNY);
+    await pass(1000);
+    expect(shown('today-solarWh')).toHaveTextContent(/^10/);
+    expect(shown('today-consumedWh')).toHaveTextContent('—');
+  });
+
   it('says whose clock it shows where the meter is in another zone', async () => {
     jest.setSystemTime(new Date('2027-01-06T12:00:00Z'));
     const { send } = await openLiveMeter(DashboardPage, { timezone: 'Asia/Kathmandu' });

@@ -156,6 +156,7 @@ test.each([
     const site = await startSickSite({ source: sunshine, faults: ['unmetered-solar'] });
     await site.stream(30);
     await site.expectFindings([{ remedy: 'answer', question: 'panels_producing' }]);
+    await site.expectChecks({ grid_clamps: 'needs_answer' });
     const { body } = await site.api.post(`${site.path}/health/answers`, {
       question: 'panels_producing',
       answer,

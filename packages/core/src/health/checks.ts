@@ -4,6 +4,7 @@ import type { FindingRecord } from './finding-book';
 import type { JudgedSite } from './judged-site';
 import {
   checksOf,
+  isAboutExport,
   makesEnergySuspect,
   QUESTIONS,
   severityOf,
@@ -49,7 +50,8 @@ function resultOf(check: Check, health: SiteHealth): CheckResult {
   const { site, book } = health;
   const blank = { check, reason: null, phases: [], passedAt: null };
   const failures = book.open.filter(
-    (finding) => finding.status === 'open' && FAILED_BY[check](finding),
+    (finding) =>
+      finding.status === 'open' && !finding.figures.asksPanels && FAILED_BY[check](finding),
   );
   if (failures.length > 0) {
     const phases = PHASES.filter((phase) => failures.some((each) => each.phases.includes(phase)));
@@ -88,6 +90,9 @@ function doubtOf(check: Check, { book, site }: SiteHealth): WaitingReason | unde
   const has = (test: (kind: FindingKind) => boolean) => book.open.some(({ kind }) => test(kind));
   if (check === 'grid_clamps' && has((kind) => kind === 'unexplained_export')) {
     return site.unmeteredSolar === null ? 'needs_answer' : 'needs_guided_test';
+  }
+  if (book.open.some((finding) => finding.figures.asksPanels && FAILED_BY[check](finding))) {
+    return 'needs_answer';
   }
   const isOfEnergy = check === 'energy_balance' || check === 'solar_yield';
   const isStopped = check === 'solar_yield' && has((kind) => kind === 'solar_stopped');
@@ -158,8 +163,7 @@ export function questionOf(
   if (to !== null) return null;
   if (figures.asksPanels) return 'panels_producing';
   if (figures.asksBattery && site.battery === null) return 'battery';
-  const isAboutExport = kind === 'export_exceeds_solar' || kind === 'unexplained_export';
-  return isAboutExport && site.unmeteredSolar === null ? 'unmetered_solar' : null;
+  return isAboutExport(kind) && site.unmeteredSolar === null ? 'unmetered_solar' : null;
 }
 
 const REMEDIES: Record<FindingKind, Finding['remedy']> = {

@@ -33,6 +33,10 @@ const SUSPECT_KINDS: readonly FindingKind[] = [
 /** Whether the energy counted under such a finding is wrong. */
 export const makesEnergySuspect = (kind: FindingKind) => SUSPECT_KINDS.includes(kind);
 
+/** More is exported than the meter sees made. */
+export const isAboutExport = (kind: FindingKind) =>
+  kind === 'export_exceeds_solar' || kind === 'unexplained_export';
+
 /** Higher is worse, and every kind is above 0. */
 export const severityOf = (kind: FindingKind) => FINDING_KINDS.length - FINDING_KINDS.indexOf(kind);
 

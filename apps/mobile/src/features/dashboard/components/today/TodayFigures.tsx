@@ -1,5 +1,6 @@
 import type { Summary } from '@smart-meter/core/api/energy';
 import type { Meter } from '@smart-meter/core/api/meters';
+import { isAboutExport } from '@smart-meter/core/health/kinds';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { kWhText, moneyText } from '@/lib/figures';
@@ -29,6 +30,7 @@ export function TodayFigures({ meter, today, names, halves }: Props) {
   const { t } = useTranslation('dashboard');
   const column = useRoom().isStacked ? styles.whole : halves && styles.half;
   const isKnown = today.coverage !== 'none';
+  const hasUnknownSource = meter.attention.some(isAboutExport);
   const consumption = meter.unmeteredSolar
     ? 'gridPartConsumed'
     : meter.battery
@@ -45,7 +47,8 @@ export function TodayFigures({ meter, today, names, halves }: Props) {
         color: isGain ? 'exportText' : 'ink',
       } as const;
     }
-    const isMissing = !isKnown || today.unknown?.includes(name);
+    const isMissing =
+      !isKnown || today.unknown?.includes(name) || (name === 'consumedWh' && hasUnknownSource);
     return { value: kWhText(isMissing ? null : today[name]), mark: MARKS[name] };
   }
 
