@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSummary } from '@/features/energy/hooks/useSummary';
 import { shiftDate, spanOf } from '@/lib/dates';
 import { AsOf } from '@/shared/components/AsOf';
+import { BelowTheFold } from '@/shared/components/BelowTheFold';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -105,15 +106,17 @@ export function BillOverview({ meter }: { meter: Meter }) {
           )
         }
       />
-      <PaperBillsCard
-        meter={meter}
-        currency={oldest.currency}
-        today={today}
-        range={EVERY_PAPER}
-        likelySpan={
-          last ? spanOfCycle(last) : spanOf('month', shiftDate(oldest.from, 'month', -1), today)
-        }
-      />
+      <BelowTheFold>
+        <PaperBillsCard
+          meter={meter}
+          currency={oldest.currency}
+          today={today}
+          range={EVERY_PAPER}
+          likelySpan={
+            last ? spanOfCycle(last) : spanOf('month', shiftDate(oldest.from, 'month', -1), today)
+          }
+        />
+      </BelowTheFold>
     </Page>
   );
 }

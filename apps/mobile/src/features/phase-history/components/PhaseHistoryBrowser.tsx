@@ -6,6 +6,7 @@ import { hasEarlyFirmware } from '@/features/installation';
 import { GRANULARITY_OF } from '@/shared/components/charts/bucketLabels';
 import { shiftDate, startOf, type DateUnit } from '@/lib/dates';
 import { AsOf } from '@/shared/components/AsOf';
+import { BelowTheFold } from '@/shared/components/BelowTheFold';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { LoadingCards } from '@/shared/components/LoadingCards';
@@ -70,8 +71,10 @@ export function PhaseHistoryBrowser({
       )}
       {view && meter.phasesInUse.length > 1 && <LoadShareCard meter={meter} view={view} />}
       {view && importWh !== null && <PhaseEnergyCard view={view} asOfMs={query.dataUpdatedAt} />}
-      {view && meanV !== null && <VoltageCard view={view} />}
-      {view && maxA !== null && <CurrentCard meter={meter} view={view} maxA={maxA} />}
+      <BelowTheFold>
+        {view && meanV !== null && <VoltageCard view={view} />}
+        {view && maxA !== null && <CurrentCard meter={meter} view={view} maxA={maxA} />}
+      </BelowTheFold>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { cycleText, type Cycle } from '@/features/bills';
 import { Banner } from '@/shared/components/Banner';
+import { BelowTheFold } from '@/shared/components/BelowTheFold';
 import { Button } from '@/shared/components/Button';
 import { DiscardGuard } from '@/shared/components/DiscardGuard';
 import { FailureBanner } from '@/shared/components/FailureBanner';
@@ -87,7 +88,9 @@ export function TariffEditor({ meter, history, correcting, newOwner, period }: E
         currencyLocked={!!correcting}
       />
       {correcting && <RemoveTariffButton entry={correcting} history={history} onRemoved={finish} />}
-      {!correcting && history.length > 0 && <PriceHistoryCard history={history} />}
+      <BelowTheFold>
+        {!correcting && history.length > 0 && <PriceHistoryCard history={history} />}
+      </BelowTheFold>
       {reviewing && !finished && (
         <SaveTariffSheet
           meterId={meter.id}
