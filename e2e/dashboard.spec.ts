@@ -30,7 +30,7 @@ test('acceptance 4: solar dashboard', async ({ page, site, openApp }) => {
     await expect(page.getByRole('button', { name })).toBeInViewport();
   }
   for (const part of ['live-badge', 'load-tile', 'today-solarWh', 'phase-R']) {
-    await expect(page.getByTestId(part)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId(part).filter({ visible: true })).toBeInViewport({ ratio: 1 });
   }
   await expectAccessible(page);
 

@@ -147,6 +147,15 @@ test.describe(() => {
     });
   }
 
+  test('the home on a small phone with large text', async ({ page, site, openApp, shot }) => {
+    await site.addMeter({ name: NAMES[6], channels: 6, source: home(7200), tariff });
+    await enlargeText(page);
+    await whole(page, 320, 1750);
+    await openApp();
+    await expect(page.getByTestId('today-consumedWh')).toBeVisible();
+    await shot('home-large-text');
+  });
+
   test('the meter list', async ({ page, context, site, clock, openApp, shot }) => {
     await openApp();
     await expect(page.getByText('No meters yet')).toBeVisible();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
-import { radius, TAP_SIZE, themedStyles } from '@/lib/theme';
+import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
@@ -50,6 +50,7 @@ const useStyles = themedStyles((colors) => ({
   pill: {
     height: TAP_SIZE,
     minWidth: 56,
+    paddingHorizontal: space.md,
     backgroundColor: colors.card,
     flexDirection: 'row',
     alignItems: 'center',

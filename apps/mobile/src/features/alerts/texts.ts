@@ -56,7 +56,7 @@ export const alertsTexts = {
     silence: 'After it fires, a rule stays quiet for 30 minutes.',
     problems: {
       empty: 'Enter a threshold in watts.',
-      negative: 'The threshold must be 0 W or more.',
+      negative: 'The threshold must be 0\u00a0W or more.',
       malformed: 'Enter a power, such as 3000 or 3\u00a0kW.',
       ambiguous: 'Did you mean {{likelier}}\u00a0W? Type it without separators.',
       tooLarge: 'The threshold can be at most {{max}}\u00a0W.',

@@ -38,6 +38,7 @@ export const dashboardTexts = {
   },
   home: {
     hello: 'Hi, {{name}}',
+    short: 'Hello',
     morning: 'Good morning',
     afternoon: 'Good afternoon',
     evening: 'Good evening',

@@ -11,7 +11,7 @@ test.each([
   ['3 500 W', 3500],
   ['2500,5', 2500.5],
   ['', 'Enter a threshold in watts.'],
-  ['-1', 'The threshold must be 0 W or more.'],
+  ['-1', 'The threshold must be 0\u00a0W or more.'],
   ['3 kW', 3000],
   ['1,1kw ', 1100],
   ['3 kWh', 'Enter a power, such as 3000 or 3\u00a0kW.'],

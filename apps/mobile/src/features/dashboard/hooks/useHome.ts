@@ -4,6 +4,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/features/account';
+import { useRoom } from '@/shared/hooks/useRoom';
 
 function partOfDay() {
   const hour = new Date().getHours();
@@ -16,11 +17,19 @@ export function useHome(meters: readonly Meter[]) {
   const [name] = useMe().data?.displayName?.split(' ') ?? [];
   // Read again on each return to the foreground.
   const part = useSyncExternalStore(focusManager.subscribe, partOfDay);
+  const { isStacked } = useRoom();
   const lived = meters.filter(
     ({ role, state }) => role !== 'installer' && state !== 'provisioning',
   );
   const meter = lived.find(({ kind }) => hasSolar(kind)) ?? lived[0];
   if (!meter) return null;
+  // The header stays in view, so with large text it says no more than it must.
+  if (isStacked)
+    return {
+      meter,
+      greeting: t('home.short'),
+      subject: meters.length > 1 ? meter.name : undefined,
+    };
   return {
     meter,
     subject: meters.length > 1 ? t('home.named', { meter: meter.name }) : t('home.only'),
