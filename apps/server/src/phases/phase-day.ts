@@ -45,6 +45,13 @@ export class PhaseDay {
     return value === 0 ? undefined : value - 1;
   }
 
+  /** From this quarter-hour to the end of the day. */
+  clearFrom(quarter: number) {
+    for (let start = 0; start < this.planes.length; start += QUARTERS_PER_DAY) {
+      this.planes.fill(0, start + (quarter % QUARTERS_PER_DAY), start + QUARTERS_PER_DAY);
+    }
+  }
+
   set(quarter: number, phase: number, field: PhaseField, value: number) {
     const at = positionOf(quarter, phase, field);
     const stored = Math.min(MAX_VALUE, Math.round(value)) + 1;

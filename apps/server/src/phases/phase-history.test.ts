@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { scriptedPower } from '@smart-meter/simulator/sources/scripted';
 import { expect, test } from 'vitest';
+import { batchesOf } from '../db/database';
 import { JUNE, startSickSite } from '../health/testing/sick-site';
 import { entry } from '../sockets/testing/links';
 
@@ -77,6 +78,26 @@ test('a phase register that jumps or falls adds no energy', async () => {
     100,
   ]);
 });
+
+test.each([[6], [1]])(
+  'an entry dated 36 hours late costs the phases nothing, %i to a message',
+  async (size) => {
+    const site = await startSickSite({ channels: 1, historyDays: 3 });
+    const entries = [0, 1, 146, 3, 4, 5].map((quarter, index) =>
+      entry(index + 1, JUNE - 2 * DAY_MS + quarter * QUARTER_HOUR_MS, {
+        importWh: index * 1000,
+        phases: [{ importWh: index * 1000, exportWh: 0 }],
+      }),
+    );
+    for (const batch of batchesOf(entries, size)) {
+      site.link.send({ type: 'log', entries: batch });
+      await site.link.next('ack');
+    }
+    expect((await site.get('/phases?granularity=month')).totals).toMatchObject([
+      { importWh: 5000 },
+    ]);
+  },
+);
 
 test('a restarted history keeps no phases and no findings', async () => {
   const site = await startSickSite({ faults: ['high-voltage-R'], historyDays: 1 });

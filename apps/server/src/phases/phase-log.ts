@@ -5,10 +5,13 @@ import { quarterAt, utcDayOf } from '../calendar/dates';
 import { batchesOf, type Db } from '../db/database';
 import type { LogChange, LogListener } from '../history/log-writer';
 import type { MeterHooks } from '../meters/hooks';
-import { PhaseDay, type PhaseField } from './phase-day';
+import { PhaseDay, type PhaseField, readPhaseDays } from './phase-day';
 import type { PhaseTables } from './tables';
 
-type Anchor = Pick<ReceivedEntry, 'ts' | 'epoch' | 'phases'>;
+interface Anchor extends Pick<ReceivedEntry, 'ts' | 'epoch' | 'phases'> {
+  /** A recent leap in time, which a wrong clock may have made. */
+  leap?: { from: Anchor; untilMs: number };
+}
 
 const REGISTERS = ['importWh', 'exportWh', 'solarWh'] as const;
 /** A meter's clock may run this far ahead. */
@@ -84,6 +87,27 @@ function mergeExtremes(
   if (figures.meanV !== undefined) day.set(quarter, phase, 'seconds', earlier + seconds);
 }
 
+/** A leap is remembered for as long as it lasted. */
+function anchorAfter(before: Anchor | undefined, { ts, epoch, phases }: ReceivedEntry): Anchor {
+  const leapMs = before?.leap ? before.leap.untilMs - before.leap.from.ts : 0;
+  if (before?.leap && ts < before.leap.untilMs + leapMs)
+    return { ts, epoch, phases, leap: before.leap };
+  const hasLeapt = before && ts - before.ts > LONGEST_GAP.extremes;
+  const leap = hasLeapt ? { from: { ...before, leap: undefined }, untilMs: ts } : undefined;
+  return { ts, epoch, phases, leap };
+}
+
+/** Forgets what was booked after this time, both in the database and in the `days` to be written. */
+async function takeBack(tx: Db, meterId: string, days: Map<number, PhaseDay>, afterMs: number) {
+  const quarter = Math.ceil(afterMs / QUARTER_HOUR_MS);
+  const day = utcDayOf(quarterAt(afterMs - 1));
+  const kept = days.get(day) ?? (await readPhaseDays(tx, meterId, day, day)).get(day);
+  if (utcDayOf(quarter) === day) kept?.clearFrom(quarter);
+  if (kept) days.set(day, kept);
+  for (const later of days.keys()) if (later > day) days.delete(later);
+  await tx.deleteFrom('phaseDays').where('meterId', '=', meterId).where('day', '>', day).execute();
+}
+
 async function storePhases(tx: Db, allChanges: readonly LogChange[], now: number) {
   const changes = allChanges.filter(({ entries }) => entries.some(({ phases }) => phases));
   if (changes.length === 0) return;
@@ -105,7 +129,7 @@ async function storePhases(tx: Db, allChanges: readonly LogChange[], now: number
   const dayRows: PhaseTables['phaseDays'][] = [];
   for (const change of changes) {
     const meterId = change.meter.id;
-    const stored = rows.filter((row) => row.meterId === meterId);
+    let stored = rows.filter((row) => row.meterId === meterId);
     const days = new Map<number, PhaseDay>();
     const dayOf = (quarter: number) => {
       const day = utcDayOf(quarter);
@@ -116,10 +140,15 @@ async function storePhases(tx: Db, allChanges: readonly LogChange[], now: number
     };
     let anchor = stored[0] && (JSON.parse(stored[0].entry) as Anchor);
     for (const entry of datedEntries(change, now)) {
+      if (anchor?.leap && entry.ts > anchor.leap.from.ts && entry.ts < anchor.leap.untilMs) {
+        anchor = anchor.leap.from;
+        await takeBack(tx, meterId, days, anchor.ts);
+        stored = [];
+      }
       if (!entry.phases || entry.ts < (anchor?.ts ?? 0)) continue;
       // No difference is taken across a change of meter, or its time out of the account.
       book(dayOf, anchor && anchor.ts >= change.notBefore ? anchor : undefined, entry, change);
-      anchor = { ts: entry.ts, epoch: entry.epoch, phases: entry.phases };
+      anchor = anchorAfter(anchor, entry);
     }
     if (!anchor) continue;
     anchors.push({
