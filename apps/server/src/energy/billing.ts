@@ -1,5 +1,6 @@
 import { isTurnOver, nextTurn } from '../background/pace';
 import type { DayRange } from '../calendar/dates';
+import { UNKNOWN_SOLAR } from '../ledger/quarter-series';
 import { BillChange } from '../money/bill-change';
 import { carryAfter } from '../money/carry';
 import { type Cycle, cycleOn } from '../money/cycle';
@@ -7,6 +8,7 @@ import type { PriceHistory } from '../money/price-history';
 import { type Both, RunningBill } from '../money/running-bill';
 import { type Carry, NO_CARRY, type Statement } from '../money/statement';
 import type { DayTotals } from './day-totals';
+import type { Tally } from './tally';
 
 /** One cycle with its energy, which can be read as it stood on any of its days. */
 export class BilledCycle {
@@ -109,6 +111,19 @@ export class Billing {
       change.addStep(billed.before(range.from), billed.read(Math.min(to, billed.cycle.to)));
     }
     return change;
+  }
+
+  /** Savings less earnings. A day whose solar is unknown earns too, but has no savings to part. */
+  solarUsedSavings(range: DayRange, tally: Tally, money: BillChange) {
+    if (!tally.hasAny(UNKNOWN_SOLAR)) return money.solarUsedSavings;
+    const known = new BillChange();
+    for (let day = range.from, from = day; day <= range.to; day++) {
+      if (day < range.to && !this.tally({ from: day, to: day + 1 }).hasOnly(UNKNOWN_SOLAR))
+        continue;
+      known.add(this.money({ from, to: day }));
+      from = day + 1;
+    }
+    return known.solarUsedSavings;
   }
 }
 

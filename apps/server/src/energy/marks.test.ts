@@ -94,6 +94,11 @@ describe('imported years', () => {
       cost: '6',
       savings: '0',
     });
+    const summary = await site.get('summary', { from: '2026-06-01', to: '2026-07-01' });
+    expect(summary.body).toMatchObject({ earnings: '0.8', solarUsedSavings: '0' });
+    const { cumulative, lifetime } = await site.insights();
+    expect(cumulative!.points[0]!.solarUsedSavings).toBe('0');
+    expect(cumulative!.points.at(-1)!.solarUsedSavings).toBe(lifetime.solarUsedSavings);
     const [june] = await site.bills('2026-06-01', '2026-07-01');
     expect(june).toMatchObject({
       total: '5.2',

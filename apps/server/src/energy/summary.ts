@@ -31,7 +31,7 @@ export function summarise(history: MeterHistory, billing: Billing, range: DayRan
     earnings: history.money(money.earnings),
     savings: history.solarMoney(money.savings),
     solarToHomeWh,
-    solarUsedSavings: history.solarMoney(money.solarUsedSavings),
+    solarUsedSavings: history.solarMoney(billing.solarUsedSavings(range, tally, money)),
     netCost: history.money(netCost),
     costWithoutSolar: history.solarMoney(plus(netCost, money.savings)),
     selfConsumption: shareOf(solarWh),

@@ -2,6 +2,7 @@ import type { Cumulative } from '@smart-meter/core/api/insights';
 import { type DayRange, firstDayOf, isoDateOf, monthOf } from '../calendar/dates';
 import type { Billing } from '../energy/billing';
 import type { MeterHistory } from '../energy/meter-history';
+import { type Amount, plus } from '../money/amounts';
 import { BillChange } from '../money/bill-change';
 
 const MAX_POINTS = 120;
@@ -23,17 +24,20 @@ export function cumulativeOf(history: MeterHistory, billing: Billing): Cumulativ
   const points: Cumulative['points'] = [];
   const soFar = new BillChange();
   let solarWh = 0;
+  let solarUsedSavings: Amount = 0;
   for (let from = lifetime.from; from < lifetime.to;) {
     const days = { from, to: Math.min(lifetime.to, endOfStep(step, from)) };
     const tally = billing.tally(days);
-    soFar.add(billing.money(days));
+    const money = billing.money(days);
+    soFar.add(money);
+    solarUsedSavings = plus(solarUsedSavings, billing.solarUsedSavings(days, tally, money));
     solarWh += tally.solarWh;
     points.push({
       date: isoDateOf(days.to - 1),
       coverage: history.coverageSoFar(tally, days, true),
       solarWh,
       savings: history.money(soFar.savings),
-      solarUsedSavings: history.money(soFar.solarUsedSavings),
+      solarUsedSavings: history.money(solarUsedSavings),
       earnings: history.money(soFar.earnings),
     });
     from = days.to;
