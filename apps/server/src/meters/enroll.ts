@@ -124,7 +124,7 @@ async function assignOwners(context: ServerContext, tx: Db, batch: Line[], now: 
     }
     if (!owner.emailVerified) {
       const cure = 'if the account is your customer’s, run "user confirm" for it';
-      throw refuse(line.number, `${line.owner} was signed up but never verified; ${cure}`);
+      throw refuse(line.number, `${line.owner} was never verified; ${cure}`);
     }
     const earlier = kept.find((row) => row.serial === line.serial && row.ownerId === ownerId);
     const zone = line.timezone ? ({ timezone: line.timezone, timezoneAssumed: 0 } as const) : {};
