@@ -63,10 +63,23 @@ export async function readTable(bytes: Uint8Array, maxCells: number): Promise<Ta
     for (const column of numbers) column.witness(cells[column.place] ?? '', line);
   }
 
+  let firstRow: string[] | undefined;
+  let lastRow: string[] = [];
+  /** A row of totals may run from the first row's start to the last row's end. */
+  function spansAllAbove(cells: string[]) {
+    const shares = (source: TimeSource, row: string[] = []) =>
+      textOf(source, cells) === textOf(source, row);
+    const { start, end } = layout;
+    return end && shares(start, firstRow) && shares(end, lastRow) && !shares(end, firstRow);
+  }
+
   function take(cells: string[], line: number) {
     const time = timeIn(layout.start, cells);
     if (!time) return skip(cells, line);
     if (undated) throw undated;
+    if (spansAllAbove(cells)) return;
+    firstRow ??= cells;
+    lastRow = cells;
     if (cells.length > headers.length && cells.slice(headers.length).some(Boolean)) {
       throw FileError.at(line, `${cells.length} values under ${headers.length} columns`);
     }

@@ -10,6 +10,14 @@ const PASSING_FAULT = /^(SQLITE_(BUSY|FULL|IOERR)|ECONN|EPIPE|ETIMEDOUT|(08|40|5
 /** The pg driver gives these no code. */
 const LOST_CONNECTION = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 
+export const wrongBodyType = ({ routeOptions }: FastifyRequest) =>
+  new ApiError(
+    'unsupported_type',
+    routeOptions.config.takesFile
+      ? 'Send the file itself as the body, as text/csv'
+      : 'Send the body as application/json',
+  );
+
 export function toApiError(error: FastifyError | ApiError, request: FastifyRequest) {
   if (error instanceof ApiError) return error;
   if (error instanceof FileError) return new ApiError('invalid_input', error.message);
@@ -20,7 +28,7 @@ export function toApiError(error: FastifyError | ApiError, request: FastifyReque
       `A request body may be at most ${request.routeOptions.bodyLimit} bytes`,
     );
   }
-  if (status === 415) return new ApiError('unsupported_type', 'Send the body as application/json');
+  if (status === 415) return wrongBodyType(request);
   if (status === 404) return new ApiError('not_found', 'No such route');
   if (status < 500) return new ApiError('invalid_input', error.message.slice(0, 200));
   if (['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'].includes(error.code)) {

@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import getRawBody, { type RawBodyError } from 'raw-body';
 import type { Api } from './api';
 import { ApiError } from './api-error';
-import { rawRefusal } from './errors';
+import { rawRefusal, wrongBodyType } from './errors';
 
 /** A phone may need minutes for a large file. Every other request must arrive in `BODY_TIME_MS`. */
 export const FILE_TIME_MS = 10 * MINUTE_MS;
@@ -37,14 +37,13 @@ export function limitBodyTime(request: IncomingMessage) {
 export function acceptFiles(app: Api) {
   app.addContentTypeParser(FILE_TYPES, (request, payload, done) => {
     if (request.routeOptions.config.takesFile) done(null, payload);
-    else done(new ApiError('unsupported_type', 'Send the body as application/json'));
+    else done(wrongBodyType(request));
   });
 }
 
-export async function readFileBody({ body, raw, headers }: FastifyRequest, maxBytes: number) {
-  if (body !== raw) {
-    throw new ApiError('unsupported_type', 'Send the file itself as the body, as text/csv');
-  }
+export async function readFileBody(request: FastifyRequest, maxBytes: number) {
+  const { body, raw, headers } = request;
+  if (body !== raw) throw wrongBodyType(request);
   clearTimeout(deadlines.get(raw));
   // A sender that has fallen silent must not hold its place for the whole time.
   raw.setTimeout(BODY_TIME_MS, () => raw.destroy());

@@ -44,6 +44,15 @@ export class FileEnergy {
     return Object.values(this.grids).some((grid) => grid.covers(ms));
   }
 
+  /** Where only the other direction has a row with energy, this one had none. */
+  async fillBesideOpposite(flow: 'import' | 'export', fromMs: number, toMs: number) {
+    const grid = this.grids[flow];
+    await this.grids[flow === 'import' ? 'export' : 'import']?.each((startMs, endMs, energyWh) => {
+      const isMissing = startMs >= fromMs && startMs <= toMs && !grid?.covers(startMs);
+      if (isMissing && energyWh > 0) grid?.add(startMs, endMs, 0);
+    });
+  }
+
   async fillSolarNights(calendar: ZoneCalendar) {
     const { solar } = this.grids;
     if (!solar) return;

@@ -76,6 +76,7 @@ describe('a table', () => {
   test('with a row for each quantity keeps them apart where they share no time', async () => {
     const text = hourly('Kind,Wh', (row) => (row < 8 ? 'Import,100' : 'Export,10'));
     expect(await totalsOf(text)).toEqual([800, 160, null]);
+    expect((await read(text)).layer!.exportWh!.wh).toHaveLength(24);
   });
 
   test('with a column for each date is read across', async () => {
@@ -124,6 +125,20 @@ describe('a table', () => {
     ]);
     const answers = { column_1: 'solar', column_2: 'solar', column_3: 'solar' };
     expect(await totalsOf(text, answers)).toEqual([null, null, 120]);
+  });
+
+  test('leaves out a row of totals that is dated from the first row to the last', async () => {
+    const rows = ['01,2026-06-02,5', '02,2026-06-03,4', '01,2026-06-03,9'];
+    const text = `From,To,Import Wh\n${rows.map((row) => `2026-06-${row}`).join('\n')}`;
+    expect(await totalsOf(text)).toEqual([9, null, null]);
+  });
+
+  test('does not take notes beside named columns for the names of rows', async () => {
+    const text = hourly(
+      'Import Wh,Marks',
+      (row) => `1,${row % 2 ? 'imported' : 'unknown:exportWh'}`,
+    );
+    expect(await totalsOf(text)).toEqual([24, null, null]);
   });
 
   test('takes an answer over what a header seems to say', async () => {

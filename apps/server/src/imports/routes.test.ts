@@ -150,10 +150,12 @@ test('takes XML, and refuses with the cause what is too large, not a file or not
   const refusals = [
     await upload(site, Buffer.alloc(MAX_IMPORT_BYTES + 1)),
     await site.user.post(path, { file: 'x' }),
+    await site.user.upload(path, 'PK', 'application/zip'),
     await upload(site, 'Day,Import kWh\n2026-06-01,5\n2026-06-02,lots\n2026-06-03,1'),
   ];
   expect(refusals.map(({ status, body }) => [status, body.message])).toEqual([
     [413, 'A file may be at most 50 MB. Split it'],
+    [415, 'Send the file itself as the body, as text/csv'],
     [415, 'Send the file itself as the body, as text/csv'],
     [400, 'line 3: "lots" is not a number'],
   ]);

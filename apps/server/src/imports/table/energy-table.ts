@@ -128,6 +128,11 @@ async function book(table: Table, reading: TimeReading, sources: Counted[], tool
   for (const [role, startMs, endMs] of blanks) {
     if (energy.covers(startMs)) energy.add(role, startMs, endMs, 0);
   }
+  for (const { role, rows, counting, readings } of sources) {
+    if (!rows || counting !== 'per_row' || (role !== 'import' && role !== 'export')) continue;
+    const [firstMs = NaN, lastMs = NaN] = [readings.instants[0], readings.instants.at(-1)];
+    await energy.fillBesideOpposite(role, firstMs - DAY_MS, lastMs + DAY_MS);
+  }
   await energy.fillSolarNights(calendarOf(tools.timezone));
 }
 

@@ -1,4 +1,8 @@
-import { type ImportUnit, MAX_IMPORT_COLUMNS } from '@smart-meter/core/api/imports';
+import {
+  type ColumnRole,
+  type ImportUnit,
+  MAX_IMPORT_COLUMNS,
+} from '@smart-meter/core/api/imports';
 import { FileError } from '@smart-meter/tables/file-error';
 import { inTurns } from '@smart-meter/tables/instants';
 import { isNoValue } from '@smart-meter/tables/number-cell';
@@ -11,6 +15,7 @@ import { roleOf } from './vocabulary';
 const PROBED_TIMES = 200;
 const MAX_PROBED_ROWS = 2000;
 const NAMING_HEADER = /^((entity|statistic|sensor)([ _]?id)?|direction|channel)$/i;
+const FLOWS = new Set<ColumnRole | undefined>(['import', 'export', 'solar']);
 
 /** One run of values: a column, or those of its rows that carry one label. */
 export interface Series {
@@ -39,15 +44,19 @@ async function probedRowsOf({ time }: Table) {
 }
 
 /** Such a column tells quantities apart even where no two of them share a time. */
-const namesItsRows = ({ header, labels }: TextColumn) =>
-  NAMING_HEADER.test(header) || new Set(labels.flatMap((label) => roleOf(label) ?? [])).size > 1;
+function namesItsRows({ header, labels }: TextColumn, { numbers }: Table) {
+  const headersTell = numbers.some((column) => FLOWS.has(roleOf(column.header)));
+  const roles = new Set(labels.flatMap((label) => roleOf(label) ?? []));
+  const labelsTell = roles.size > 1 && [...roles].some((role) => FLOWS.has(role));
+  return NAMING_HEADER.test(header) || (labelsTell && !headersTell);
+}
 
 /** In a file with a row for each quantity, the columns that say which. */
 async function labelColumnsOf(table: Table) {
   const varying = table.texts.filter(
     ({ labels }) => labels.filter((label) => !isNoValue(label)).length > 1,
   );
-  const chosen = varying.filter((column) => isUnitColumn(column) || namesItsRows(column));
+  const chosen = varying.filter((column) => isUnitColumn(column) || namesItsRows(column, table));
   if (varying.length === 0) return chosen;
   const probed = await probedRowsOf(table);
   /** The share of rows whose time has come before, under the same labels. */

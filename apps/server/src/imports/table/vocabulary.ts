@@ -39,7 +39,10 @@ const TOTAL = words('total|sum|[12] 8 0');
 
 /** `importWh` and `grid_import` as words. */
 const spaced = (name: string) =>
-  name.replace(/([a-z]{2})([A-Z])/g, '$1 $2').replace(/[-_.]+/g, ' ');
+  name
+    .normalize('NFKC')
+    .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
+    .replace(/[-_.]+/g, ' ');
 
 /** What a header names. Undefined if it is in another language, or could be read two ways. */
 export function roleOf(name: string): ColumnRole | undefined {
