@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import {
   judgeDays,
@@ -9,80 +8,108 @@ import {
 import { LOOK_BACK, needsLastYear } from '@smart-meter/core/health/solar-loss';
 import { between } from '@smart-meter/core/health/solar-norm';
 import { PHASE_LOOK_BACK } from '@smart-meter/core/health/solar-phases';
+import { isTurnOver, nextTurn } from '../background/pace';
 import { calendarOf } from '../calendar/zone-calendar';
 import type { ServerContext } from '../context';
 import { lockRows } from '../db/database';
-import { wholeDaysOf } from '../energy/whole-days';
 import { StoredHistory } from '../history/stored-history';
 import type { QuarterSeries } from '../ledger/quarter-series';
 import { presentMeters } from '../meters/meter-store';
 import type { MeterRow } from '../meters/tables';
 import { solarWhByPhase } from '../phases/phase-solar';
 import { tellOf } from './announce';
-import { openHealth, saveHealths } from './health-store';
+import { type OpenHealth, openHealths, saveHealths } from './health-store';
+import { readDays } from './read-days';
 
 /** How much of the past a meter is judged on when nothing has been judged yet, as after an upgrade. */
 const CATCH_UP_DAYS = 60;
 
 /** So much work at a time, and then other meters' frames have their turn. */
-const AT_ONCE = { judgedDays: 11, readDays: 64 };
+const DAYS_AT_ONCE = 11;
 
-/** Judges the local days that a solar meter's log has completed since the last call. */
-export async function judgeLoggedDays(context: ServerContext, meter: MeterRow) {
-  while (await judgeNextDays(context, meter));
+/** Applies days that were read earlier, and returns whether more are waiting. */
+type Judgement = (health: OpenHealth, now: number) => boolean;
+
+/**
+ * Judges the local days that solar meters' logs have completed since the last call. A fleet ends
+ * its day at once, so its meters share a commit.
+ */
+export async function judgeLoggedDays(context: ServerContext, meters: MeterRow[]) {
+  try {
+    while (meters.length > 0) meters = await judgeNextDays(context, meters);
+  } catch (err) {
+    // One meter's trouble must not leave the others unjudged.
+    if (meters.length > 1) for (const meter of meters) await judgeLoggedDays(context, [meter]);
+    else context.log.error({ err, meterId: meters[0]?.id }, 'could not judge a meter’s days');
+  }
 }
 
-/** Returns whether more days are waiting. */
-async function judgeNextDays(context: ServerContext, meter: MeterRow) {
+/** Returns the meters of which more days are waiting. */
+async function judgeNextDays(context: ServerContext, meters: MeterRow[]) {
   const { db, clock } = context;
-  await nextTurn();
   // Read before the transaction, which holds up every other write on SQLite.
-  const { state, site } = await openHealth(db, meter, clock.now());
-  const stored = await StoredHistory.open(db, meter);
+  const prepared = new Map<string, { meter: MeterRow; judge: Judgement }>();
+  for (const health of await openHealths(db, meters, clock.now())) {
+    if (isTurnOver()) await nextTurn();
+    const judge = await readNextDays(context, health);
+    if (judge) prepared.set(health.meter.id, { meter: health.meter, judge });
+  }
+  if (prepared.size === 0) return [];
+
+  const unfinished: MeterRow[] = [];
+  const news = await db.transaction().execute(async (tx) => {
+    const query = presentMeters(tx).where('id', 'in', [...prepared.keys()]);
+    const held = (await lockRows(tx, query.orderBy('id')).execute()).filter(
+      ({ id, createdAt, serial }) => {
+        const read = prepared.get(id)?.meter;
+        return read?.createdAt === createdAt && read.serial === serial;
+      },
+    );
+    const now = clock.now();
+    const healths = await openHealths(tx, held, now);
+    for (const health of healths) {
+      if (isTurnOver()) await nextTurn();
+      if (prepared.get(health.meter.id)?.judge(health, now)) unfinished.push(health.meter);
+    }
+    return saveHealths(tx, healths);
+  });
+  await tellOf(context, news);
+  return unfinished;
+}
+
+async function readNextDays(
+  context: ServerContext,
+  { meter, state, site }: OpenHealth,
+): Promise<Judgement | undefined> {
+  const stored = await StoredHistory.open(context.db, meter);
   const { loggedUntilMs } = stored;
-  if (loggedUntilMs === undefined) return false;
+  if (loggedUntilMs === undefined) return undefined;
   const calendar = calendarOf(meter.timezone);
   const today = calendar.dayAt(loggedUntilMs);
   const first =
     state.judgedDay === undefined
       ? Math.max(today - CATCH_UP_DAYS, calendar.dayAt(meter.createdAt))
       : state.judgedDay + 1;
-  const until = Math.min(today, first + AT_ONCE.judgedDays);
+  const until = Math.min(today, first + DAYS_AT_ONCE);
 
-  async function read(start: number, end: number) {
-    const days: WholeDay[] = [];
-    for (let from = start; from < end; from += AT_ONCE.readDays) {
-      const to = Math.min(end, from + AT_ONCE.readDays);
-      const series = await stored.quarters(calendar.startOf(from), calendar.startOf(to));
-      days.push(...wholeDaysOf(series, calendar, { from, to }, site.latitude));
-      await nextTurn();
-    }
-    return days;
-  }
-  const days = await read(first, until);
+  const read = (from: number, to: number) => readDays(stored, { meter, site }, { from, to });
+  let days = await read(first, until);
   if (days.length > 0) {
     days.unshift(...(await read(first - LOOK_BACK.usual, first)));
     const sound = soundSolarDays(days, state.normFromDay);
     if (state.loss || between(sound, first, until).some(({ day }) => needsLastYear(sound, day))) {
       days.unshift(...(await read(first - LOOK_BACK.long, first - LOOK_BACK.usual)));
     }
-    await addPhases(context, meter, between(days, first - PHASE_LOOK_BACK, until));
+    const compared = between(days, first - PHASE_LOOK_BACK, until);
+    days = [...days.slice(0, -compared.length), ...(await withPhases(context, meter, compared))];
   }
   const dayStart = calendar.startOf(today);
   const resumedAt = firstGeneration(
     await stored.quarters(dayStart, calendar.startOf(today + 1)),
     dayStart,
   );
-  await nextTurn();
 
-  const result = await db.transaction().execute(async (tx) => {
-    const held = await lockRows(
-      tx,
-      presentMeters(tx).where('id', '=', meter.id),
-    ).executeTakeFirst();
-    if (held?.createdAt !== meter.createdAt || held.serial !== meter.serial) return undefined;
-    const now = clock.now();
-    const health = await openHealth(tx, held, now);
+  return (health, now) => {
     const hasMore = judgeDays(health, days, { from: first, to: until }, now) < today;
     if (!hasMore && resumedAt !== undefined) {
       health.observe(
@@ -90,24 +117,23 @@ async function judgeNextDays(context: ServerContext, meter: MeterRow) {
         now,
       );
     }
-    return { hasMore, news: await saveHealths(tx, [health]) };
-  });
-  if (result) await tellOf(context, result.news);
-  return result?.hasMore ?? false;
+    return hasMore;
+  };
 }
 
-async function addPhases({ db }: ServerContext, meter: MeterRow, days: WholeDay[]) {
-  const solarDays = days.filter(({ solar }) => solar);
-  const spans = solarDays.map(({ startMs, endMs }) => ({
+async function withPhases({ db }: ServerContext, meter: MeterRow, days: WholeDay[]) {
+  const spans = days.map(({ startMs, endMs }) => ({
     start: startMs / QUARTER_HOUR_MS,
     end: endMs / QUARTER_HOUR_MS,
   }));
   const sums = await solarWhByPhase(db, meter.id, spans);
-  solarDays.forEach(({ solar, solarWh }, index) => {
+  return days.map((day, index) => {
+    const { solar, solarWh } = day;
     const phaseWh = sums[index] ?? [];
     const totalWh = phaseWh.reduce((sum, each) => sum + each, 0);
     // Only the total has been through the ledger's doubts.
-    if (solar && Math.abs(totalWh - solarWh) <= solarWh / 20) solar.phaseWh = phaseWh;
+    const isSound = solar && Math.abs(totalWh - solarWh) <= solarWh / 20;
+    return isSound ? { ...day, solar: { ...solar, phaseWh } } : day;
   });
 }
 

@@ -18,22 +18,20 @@ import { judgedSiteOf } from './judged-site';
 
 /**
  * Voltage and power cuts are judged in the log's own commit, as an entry comes only once. Whole
- * days are judged after it, one meter at a time, and before the meter's acknowledgement.
+ * days are judged after it, and before the meter's acknowledgement.
  */
 export function checkLogs(context: ServerContext): LogListener {
   const untold = new WeakMap<LogChange, HealthNews>();
   const queue = new BatchQueue<{ change: LogChange; done(): void }>({
-    size: 1,
+    size: 32,
     async work(items) {
-      for (const { change, done } of items) {
-        await judgeLoggedDays(context, change.meter);
-        done();
-      }
-    },
-    onError(err, items) {
-      context.log.error({ err }, 'could not judge a meter’s days');
+      await judgeLoggedDays(
+        context,
+        items.map(({ change }) => change.meter),
+      );
       for (const { done } of items) done();
     },
+    onError: (_, items) => items.forEach(({ done }) => done()),
   });
 
   return {

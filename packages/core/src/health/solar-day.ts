@@ -43,23 +43,29 @@ export function describeSolarDay(
   const ranked = new Float64Array(solarW).sort().reverse();
   const peakW = ranked[0] ?? 0;
   const scored = Math.round(SCORED_SHARE * Math.min(sky.daylightHours, 16) * 4);
-  // The n-th highest quarter-hour of a clear day lies n eighths of an hour from noon.
-  const scores = ranked.subarray(0, scored).map((watts, rank) => watts / sky.at(rank / 8));
-  const score = Math.max(...scores);
-  const topExportW = Math.max(0, ...exportW.filter((watts) => watts > 0));
-  let [travelW, sumW, held] = [0, 0, 0];
-  solarW.forEach((watts, index) => {
-    travelW += Math.abs(watts - (index > 0 ? (solarW[index - 1] ?? 0) : 0));
+  let [score, lowestScore] = [0, Infinity];
+  for (let rank = 0; rank < scored; rank++) {
+    // The n-th highest quarter-hour of a clear day lies n eighths of an hour from noon.
+    const each = (ranked[rank] ?? 0) / sky.at(rank / 8);
+    score = Math.max(score, each);
+    lowestScore = Math.min(lowestScore, each);
+  }
+  const topExportW = exportW.reduce((top, watts) => (watts > top ? watts : top), 0);
+  let [travelW, sumW, held, lastW] = [0, 0, 0, 0];
+  for (let index = 0; index < solarW.length; index++) {
+    const watts = solarW[index] ?? 0;
+    travelW += Math.abs(watts - lastW);
     sumW += watts;
     if (watts > 0 && topExportW - (exportW[index] ?? NaN) <= HELD_WITHIN_W) held++;
-  });
+    lastW = watts;
+  }
   return {
     day,
     solarWh: sumW / 4,
     noon,
     score,
     isClipped: (ranked[CLIPPED_QUARTERS] ?? 0) >= 0.99 * peakW,
-    isClear: travelW <= 2.1 * peakW && Math.min(...scores) >= 0.85 * score,
+    isClear: travelW <= 2.1 * peakW && lowestScore >= 0.85 * score,
     topExportW,
     isHeld: held >= scored,
   };
