@@ -36,14 +36,18 @@ export function runWritesOnce(api: Api, context: ServerContext) {
     return new WriteReceipt(context, { userId, key, target: `${method} ${url}`, body });
   }
 
+  async function replayIfSignedOut(error: Error, request: FastifyRequest, reply: FastifyReply) {
+    const isSignedOut = error instanceof ApiError && error.status === 401;
+    const receipt = isSignedOut && receiptOf(request, claimedUserId(request));
+    const first = receipt && (await firstReply(receipt));
+    if (!first) throw error;
+    return replay(reply, first);
+  }
+
   api.addHook('onRoute', (route) => {
     if (!route.config?.endsAccount) return;
-    route.errorHandler = async (error, request, reply) => {
-      const isSignedOut = error instanceof ApiError && error.status === 401;
-      const receipt = isSignedOut && receiptOf(request, claimedUserId(request));
-      const first = receipt && (await firstReply(receipt));
-      if (!first) throw error;
-      return replay(reply, first);
+    route.errorHandler = (error, request, reply) => {
+      replayIfSignedOut(error, request, reply).catch((failure: unknown) => reply.send(failure));
     };
   });
 
