@@ -56,7 +56,7 @@ test('a request in progress is answered and saved before the server stops', asyn
   await once(slow, 'continue');
 
   const stopped = server.stop();
-  await vi.waitFor(() => expect(fetch(`${server.url}/health`)).rejects.toThrow());
+  await vi.waitFor(() => expect(fetch(`${server.url}/health`)).rejects.toThrow(), 20_000);
   const [response] = await once(slow.end('{"displayName":"Late"}'), 'response');
   expect(response.resume().statusCode).toBe(200);
   await stopped;

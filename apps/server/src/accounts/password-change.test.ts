@@ -31,7 +31,7 @@ describe.each([
           if (session?.access_token) tokens.push(session.access_token);
         }
       })();
-      await expect.poll(() => tokens.length, { interval: 5, timeout: 20_000 }).toBeGreaterThan(0);
+      await expect.poll(() => tokens.length, { interval: 5 }).toBeGreaterThan(0);
       await replace(user);
       isReplaced = true;
       await intruding;

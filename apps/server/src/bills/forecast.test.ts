@@ -141,7 +141,6 @@ async function replay(file: string, timezone: string) {
 
 test.skipIf(!hasMeasuredData)(
   'replayed on real years, the range at mid-cycle holds about eight totals in ten',
-  { timeout: 180_000 },
   async ({ annotate }) => {
     const all: Awaited<ReturnType<typeof replay>> = [];
     for (const [file, timezone] of Object.entries(YEARS))

@@ -231,4 +231,4 @@ test('bills equal a naive reference, their lines and days sum to them, and an ou
     await site.user.delete(`/price-series/${site.meter.id}`);
   });
   await fc.assert(property, { seed: 13, numRuns: RUNS, endOnFailure: true });
-}, 120_000);
+});

@@ -71,6 +71,8 @@ test('every bucket equals a naive sum, through gaps, replays and changes of zone
       });
 
       const site = await addSite({ timezone: zones[0], tariff: tariffs[0] });
+      // Random days can export more than their solar. Without a battery, that makes them suspect.
+      await site.patch({ battery: true });
       await site.send(log.slice(0, changesAfter), given.entriesPerMessage);
       await site.insights();
       for (const tariff of tariffs.slice(1)) await site.saveTariff(tariff);

@@ -36,7 +36,7 @@ async function startRecordedSite(file: File, at: 'startMs' | 'endMs') {
   return Object.assign(site, { recording });
 }
 
-describe.skipIf(!hasMeasuredData)('real sites', { timeout: 180_000 }, () => {
+describe.skipIf(!hasMeasuredData)('real sites', () => {
   test.each(FILES)('the readings of %s raise nothing', async (file) => {
     const recording = await measuredRecording(file);
     const { startMs, intervalMs } = recording;

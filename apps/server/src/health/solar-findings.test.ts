@@ -91,4 +91,4 @@ test('a year of back-fill gives the findings of a log sent day by day', async ()
     'solar_low ended',
   ]);
   expect(await findingsOf(true)).toEqual(backFilled);
-}, 90_000);
+});

@@ -39,7 +39,7 @@ describe('a simulated home', () => {
   });
 });
 
-describe.skipIf(!hasMeasuredData)('losses planted in real years', { timeout: 120_000 }, () => {
+describe.skipIf(!hasMeasuredData)('losses planted in real years', () => {
   const ZONES = {
     'aargau-business-15min.csv': 'Europe/Zurich',
     'sydney-home-30min.csv': 'Australia/Sydney',

@@ -45,8 +45,9 @@ export class MailServer {
         done(this.behaviour === 'defer' ? smtpError(451, 'Try again later') : null);
       },
       onData: async (stream, { envelope }, done) => {
-        const mail = await simpleParser(stream);
-        if (this.behaviour === 'hangAtData') return;
+        // A test can end, and its server hang up, in the middle of a message.
+        const mail = await simpleParser(stream).catch((error) => void done(error));
+        if (!mail || this.behaviour === 'hangAtData') return;
         const recipients = envelope.rcptTo.map(({ address }) => address);
         this.received.push({ ...mail, recipients, link: /http\S+/.exec(mail.text!)?.[0] ?? '' });
         done();
