@@ -1,5 +1,6 @@
 import { bucketsQuerySchema } from '@smart-meter/core/api/energy';
 import { tariffInputSchema, type Tariff } from '@smart-meter/core/api/tariffs';
+import { NO_RULES } from '@smart-meter/core/tariff/terms';
 import { bucketsWithoutReadings, insightsWithoutReadings } from './noReadings';
 import { ownMeter, parse, refuse, type Handlers } from './state';
 
@@ -17,6 +18,7 @@ export const historyRoutes: Handlers = {
       meterId: ownMeter(call).id,
       standingChargePerDay: '0',
       windows: [],
+      ...NO_RULES,
       effectiveFrom: new Date().toISOString().slice(0, 10),
       ...input,
       effectiveTo: null,

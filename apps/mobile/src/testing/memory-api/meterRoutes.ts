@@ -35,6 +35,7 @@ export function insertMeter(state: State, given: Partial<Meter> & { ownerId: str
     ...defaultMeterConfig(CHANNELS_BY_KIND[kind]),
     systemCost: null,
     savedBefore: null,
+    savedBeforeUntil: null,
     co2GramsPerKWh: null,
     unmeteredSolar: null,
     phaseOf: defaultPhaseOf(CHANNELS_BY_KIND[kind]),
@@ -46,8 +47,8 @@ export function insertMeter(state: State, given: Partial<Meter> & { ownerId: str
     phasesInUse: [...phasesOf(kind)],
     battery: null,
     phaseNames: ['R', 'Y', 'B'],
-    features: ['phaseOf', 'gridClamps'],
-    rssi: -55,
+    features: null,
+    rssi: null,
     attention: [],
     health: {
       state: 'unchecked',
