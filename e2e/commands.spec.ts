@@ -6,6 +6,9 @@ import {
 import { startCommand } from '../harness/built-server';
 import { expect, signIn, test } from './support/fixtures';
 
+// A command is a process of its own, on the real clock.
+test.use({ startAt: 'now' });
+
 test('the demo’s printed address and account lead to three live meters', async ({
   page,
 }, testInfo) => {

@@ -39,9 +39,9 @@ test('acceptance 4: solar dashboard', async ({ page, site, openApp }) => {
   await expectAccessible(page);
 });
 
-test('acceptance 5: offline status', async ({ page, site, openApp }) => {
+test('acceptance 5: offline status', async ({ page, site, openApp, clock }) => {
   const meter = await site.addMeter({ channels: 6, power: SUNNY });
-  await page.clock.install();
+  await page.clock.install({ time: clock.now() });
   await openApp(`meters/${meter.id}`);
   await expect(badge(page)).toHaveText('Live');
   await expect(page.getByTestId('load-power')).not.toHaveCSS('color', MUTED);

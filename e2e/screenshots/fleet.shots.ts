@@ -22,7 +22,7 @@ test('fleet', async ({ page, context, server, account, site, clock, openApp, sho
   await clock.skip(40 * SECOND_MS);
   await server.db
     .updateTable('meters')
-    .set({ lastSeenAt: Date.now() - 2e8 })
+    .set({ lastSeenAt: server.clock.now() - 2e8 })
     .where('id', '=', barn.id)
     .execute();
 

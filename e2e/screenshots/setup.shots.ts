@@ -62,10 +62,10 @@ test.describe(() => {
   });
 });
 
-test('a meter that does not come online', async ({ page, site, openApp, shot }) => {
+test('a meter that does not come online', async ({ page, site, openApp, shot, clock }) => {
   await site.addNewMeter({ serial, networks });
   const wizard = wizardOn(page);
-  await page.clock.install();
+  await page.clock.install({ time: clock.now() });
   await openApp('setup');
   await wizard.button('Continue').click();
   await wizard.card(serial).waitFor();

@@ -18,8 +18,8 @@ export { expect };
 const ROOT = resolve(import.meta.dirname, '../..');
 
 interface Fixtures {
-  /** With `test.use`: the instant at which the server, the meters and the phone begin. */
-  startAt: string | undefined;
+  /** With `test.use`: the instant at which the server, the meters and the phone begin, or 'now'. */
+  startAt: string;
   /** With `test.use`: as if the phone's text size were 200 %. */
   largeText: boolean;
   clock: RunningClock;
@@ -37,12 +37,12 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  startAt: [undefined, { option: true }],
+  startAt: ['2026-06-18T10:05:00Z', { option: true }],
 
   largeText: [false, { option: true }],
 
   clock: async ({ startAt }, use) => {
-    const clock = new RunningClock(startAt ? Date.parse(startAt) : Date.now());
+    const clock = new RunningClock(startAt === 'now' ? Date.now() : Date.parse(startAt));
     await use(clock);
     await clock.stop();
   },
@@ -66,8 +66,8 @@ export const test = base.extend<Fixtures>({
     await radio.close();
   },
 
-  context: async ({ context, clock, startAt, radio }, use) => {
-    if (startAt) await context.addInitScript(shiftDate, clock.now() - Date.now());
+  context: async ({ context, clock, radio }, use) => {
+    await context.addInitScript(shiftDate, clock.now() - Date.now());
     await context.addInitScript(
       `if (location.origin !== 'null') localStorage.virtualRadioUrl = '${radio.url}'`,
     );
