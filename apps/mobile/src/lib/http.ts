@@ -47,8 +47,10 @@ async function write<Body>(config: Request) {
   }
 }
 
-async function request<Body>(config: Request): Promise<AxiosResponse<Body>> {
-  const isRead = config.method === 'get';
+async function request<Body>(
+  config: Request,
+  isRead = config.method === 'get',
+): Promise<AxiosResponse<Body>> {
   if (!isRead && !useConnectionStore.getState().hasNetwork) throw new RequestFailure('offline');
   const send = (token: string) =>
     (isRead ? transport.request : write)<Body>({
@@ -83,4 +85,6 @@ export const http = {
   post: withBody('post'),
   put: withBody('put'),
   patch: withBody('patch'),
+  /** A POST that changes nothing, and so fails and is repeated as a read is. */
+  ask: <Body>(url: string, data: unknown) => request<Body>({ method: 'post', url, data }, true),
 };

@@ -9,7 +9,7 @@ export const tariffService = {
   history: async (meterId: string) => (await http.get<Tariff[]>(routes.tariffs(meterId))).data,
 
   preview: async (meterId: string, input: TariffInput) =>
-    (await http.post<TariffPreview>(routes.tariffPreview(meterId), input)).data,
+    (await http.ask<TariffPreview>(routes.tariffPreview(meterId), input)).data,
 
   save: (meterId: string, input: TariffInput) => http.put(routes.tariff(meterId), input),
 

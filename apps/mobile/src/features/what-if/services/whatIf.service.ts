@@ -7,5 +7,5 @@ export type Change = Omit<WhatIfInput, 'tariff'> & { tariff?: TariffInput };
 
 export const whatIfService = {
   try: async (meterId: string, change: Change) =>
-    (await http.post<WhatIf>(routes.whatIf(meterId), change)).data,
+    (await http.ask<WhatIf>(routes.whatIf(meterId), change)).data,
 };

@@ -1,4 +1,5 @@
 import type { Tariff, TariffInput } from '@smart-meter/core/api/tariffs';
+import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { spanOfCycle, type Cycle } from '@/features/bills';
@@ -52,6 +53,8 @@ export function SaveTariffSheet(props: Props) {
     if (preview.error) report(preview.error);
   }, [preview.error]);
 
+  // The preview would push the failure out of sight, and after a lost reply warn of this very save.
+  const hasFailed = save.isError && hashKey([save.variables]) === hashKey([input]);
   const isChange = kind === 'change';
   const asksDate = kind === 'correction' ? correcting !== history[0] : isChange && when === 'date';
   return (
@@ -89,7 +92,9 @@ export function SaveTariffSheet(props: Props) {
       {isChange && when === 'period' && (
         <DateSpanFields value={period} today={today} onChange={setPickedPeriod} />
       )}
-      <ChangePreview preview={preview} showsHistory={isChange || kind === 'correction'} />
+      {!hasFailed && (
+        <ChangePreview preview={preview} showsHistory={isChange || kind === 'correction'} />
+      )}
       <FailureBanner error={save.failure} />
       <Button
         variant={kind === 'new_currency' ? 'danger' : 'primary'}
