@@ -1,5 +1,4 @@
 import { KeysCard } from '@/features/keys/components/KeysCard';
-import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { AccessCard } from '@/features/account/components/AccessCard';
 import { CloseAccountCard } from '@/features/account/components/CloseAccountCard';
@@ -10,6 +9,8 @@ import { AppText } from '@/shared/components/AppText';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { Page } from '@/shared/components/Page';
+// Not from expo-constants, whose copy stays in Metro's cache when the version changes.
+import { version } from '../../package.json';
 
 export function AccountPage() {
   const { t } = useTranslation('account');
@@ -28,7 +29,7 @@ export function AccountPage() {
       <KeysCard />
       <CloseAccountCard />
       <AppText variant="caption" color="muted" center>
-        {t('version', { version: Constants.expoConfig?.version ?? '' })}
+        {t('version', { version })}
       </AppText>
     </Page>
   );
