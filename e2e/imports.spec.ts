@@ -39,7 +39,7 @@ test('a portal’s report is understood, added once despite a lost reply, and un
 
   await press(page, 'Undo this import');
   await press(page, 'Take it out');
-  await expect(page.getByText('Bring your past energy')).toBeVisible();
+  await expect(page.getByText('Add your earlier history')).toBeVisible();
   expect(await solarIn2025()).toBe(0);
 });
 

@@ -30,7 +30,7 @@ test('savings and shares follow the worked example', async ({ page, site, openAp
   await openApp(`meters/${meter.id}/insights`);
 
   await expect(page.getByTestId('lifetime-savings')).toHaveText('€1.68');
-  await expect(page.getByTestId('lifetime')).toContainText(/Solar used €1.20.*Earnings €0.48/);
+  await expect(page.getByTestId('lifetime')).toContainText(/Cost avoided €1.20.*Earnings €0.48/);
   await expect(page.getByTestId('period-savings')).toContainText(
     /without solar€3.00.*with solar€1.32/,
   );
@@ -41,7 +41,7 @@ test('savings and shares follow the worked example', async ({ page, site, openAp
   await expect(page.getByTestId('self-consumption')).toHaveText('40%');
   await expect(page.getByTestId('solar-share')).toHaveText('40%');
   await choose(page, 'Consumption');
-  await expect(await touchChart(page, 'Mean power', 12, 24)).toContainText(
+  await expect(await touchChart(page, 'Average power', 12, 24)).toContainText(
     /Solar5.00\skW.*Load2.00\skW/,
   );
 

@@ -9,7 +9,7 @@ test('imports', async ({ page, site, openApp, shot, account }) => {
   const meter = await addSolarHome(site, 3);
   await account.patch(`/meters/${meter.id}`, { systemCost: '9000', savedBefore: '800' });
   await openApp(`meters/${meter.id}/import`);
-  await page.getByText('Bring your past energy').waitFor();
+  await page.getByText('Add your earlier history').waitFor();
   await shot('import-choose');
   await chooseImport(page, 'notes.csv', 'Some notes');
   await page.getByText('This file cannot be read').waitFor();

@@ -52,6 +52,10 @@ export const unitPriceText = (price: string, currency: string) =>
 export const shareText = (fraction: number | null) =>
   fraction === null ? UNKNOWN : formatShare(fraction, phoneLocale());
 
+/** Green is for a gain: savings of nothing are not good news. */
+export const savingsColor = (amount: string | number | null) =>
+  Number(amount) > 0 ? 'exportText' : 'ink';
+
 export const isCredit = (balance: string) => balance.startsWith('-');
 export const sizeOf = (balance: string) => balance.replace('-', '');
 

@@ -59,7 +59,7 @@ export const commonTexts = {
       volts: '{{value}}\u00a0V',
       amps: '{{value}}\u00a0A',
       degrees: '{{value}}°',
-      percent: '{{value}}\u00a0%',
+      percent: '{{value}}%',
       factor: 'Times {{value}}',
       co2Factor: '{{value}} g of CO₂ per kWh',
     },

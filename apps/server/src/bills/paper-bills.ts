@@ -4,6 +4,7 @@ import {
   type PaperBillInput,
   type PaperComparison,
 } from '@smart-meter/core/api/bills';
+import { isSameBill, middleDateOf } from '@smart-meter/core/money/same-bill';
 import { dayOf, type DayRange, isoDateOf } from '../calendar/dates';
 import type { Db } from '../db/database';
 import { BilledCycle } from '../energy/billing';
@@ -35,11 +36,8 @@ const daysOf = (row: PaperBillRow): DayRange => ({
   from: dayOf(row.fromDate),
   to: dayOf(row.toDate),
 });
-/** A paper bill is held against the cycle that its middle lies in, since its dates may differ. */
-const middleOf = ({ fromDate, toDate }: PaperBillRow) =>
-  Math.floor((dayOf(fromDate) + dayOf(toDate) - 1) / 2);
-const holdsMiddleOf = (one: PaperBillRow, other: PaperBillRow) =>
-  daysOf(one).from <= middleOf(other) && middleOf(other) < daysOf(one).to;
+const datesOf = ({ fromDate, toDate }: PaperBillRow) => ({ from: fromDate, to: toDate });
+const middleOf = (row: PaperBillRow) => dayOf(middleDateOf(datesOf(row)));
 
 export const papersIn = (db: Db, meterId: string, { from, to }: DayRange) =>
   papersOf(db, meterId)
@@ -60,7 +58,7 @@ export async function savePaper(tx: Db, meterId: string, input: PaperBillInput) 
     credit: input.credit ?? null,
   };
   const stored = await papersOf(tx, meterId).execute();
-  const same = stored.filter((other) => holdsMiddleOf(row, other) || holdsMiddleOf(other, row));
+  const same = stored.filter((other) => isSameBill(input, datesOf(other)));
   if (stored.length - same.length >= MAX_PAPER_BILLS) {
     throw new ApiError('conflict', `A meter has at most ${MAX_PAPER_BILLS} paper bills`);
   }

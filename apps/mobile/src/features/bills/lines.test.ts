@@ -38,9 +38,9 @@ test.each([
 });
 
 test.each([
-  ['70', '90', 'Between €70.00 and €90.00'],
-  ['-5', '10', 'Between €5.00 credit and €10.00'],
-  ['-40', '-25', 'Between €25.00 and €40.00 credit'],
+  ['70', '90', 'Probably between €70.00 and €90.00'],
+  ['-5', '10', 'Probably between €5.00 credit and €10.00'],
+  ['-40', '-25', 'Probably between €25.00 and €40.00 credit'],
   ['12', '12', 'unlikely to change'],
 ])('a forecast from %s to %s says "%s"', (low, high, text) => {
   expect(rangeText({ low, likely: low, high }, 'EUR').replaceAll('\u00a0', ' ')).toContain(text);

@@ -160,6 +160,7 @@ export const commissioningTexts = {
     rewired: 'The clamp settings have changed since this record was made.',
     none: {
       title: 'Not checked yet',
+      row: 'No clamp test on record',
       message: 'A kettle and two minutes a phase prove that the clamps are right.',
       notYours: 'The owner or the installer can check the installation.',
     },

@@ -11,7 +11,7 @@ export const importsTexts = {
     removed: 'The file was taken out',
   },
   choose: {
-    title: 'Bring your past energy',
+    title: 'Add your earlier history',
     message:
       'Download it from your inverter’s portal, your home monitor or your utility. Bills, savings and payback then reach back as far as the file does.',
     formats:
@@ -60,8 +60,8 @@ export const importsTexts = {
     export: 'Sent to the grid',
     solar: 'Made by the panels',
     consumption: 'All that was used, from the grid and from solar',
-    kW: 'Mean power',
-    W: 'Mean power',
+    kW: 'Average power',
+    W: 'Average power',
   },
   review: {
     chart: 'Energy in the file',

@@ -1,6 +1,7 @@
 export const insightsTexts = {
   title: 'Insights',
   solarUsed: 'Solar used',
+  costAvoided: 'Cost avoided',
   earnings: 'Earnings',
   import: 'Import',
   export: 'Export',
@@ -40,11 +41,11 @@ export const insightsTexts = {
       same: 'You imported as much as {{against}}.',
     },
     sameDays: 'in the same days of {{month}}',
-    payback: 'At this pace, the system pays for itself by {{date}}.',
+    payback: 'The system should pay for itself by {{date}}.',
   },
   links: {
     whatIf: 'What if',
-    whatIfHint: 'Another plan, a battery or more panels',
+    whatIfHint: 'A battery, more panels or another plan',
     solar: 'Solar performance',
     solarHint: 'Today against a clear day, and any lasting loss',
   },
@@ -62,13 +63,14 @@ export const insightsTexts = {
     prompt: 'Enter what your system cost, and see when it pays for itself.',
     edit: 'Edit system cost',
     paidBack: 'Paid back so far',
+    under: 'Under {{share}}',
     projected: 'Pays for itself by',
     recovered: '{{recovered}} saved of the {{cost}} that it cost.',
     recoveredWithEarlier:
       '{{recovered}} saved of the {{cost}} that it cost, with {{earlier}} from before this meter.',
     outlook: {
       paid_back: 'Everything from here on is gain.',
-      projected: 'The date repeats your last year, {{yearly}}, season by season.',
+      projected: 'The date assumes {{yearly}} a year, as in your last twelve months.',
       needs_history_one: 'A date needs every season, so it takes one more month of history.',
       needs_history_other:
         'A date needs every season, so it takes {{count}} more months of history.',
@@ -86,7 +88,7 @@ export const insightsTexts = {
     names: { day: 'Day', month: 'Month', year: 'Year', all: 'All', dates: 'Dates' },
     title: 'What solar changed',
     savingsHow:
-      'Savings are your bill without solar, less your bill with it: {{used}} from solar used, plus {{earned}} of earnings.',
+      'Savings are your bill without solar, less your bill with it: {{used}} of cost avoided, plus {{earned}} of earnings.',
     withoutSolar: 'Cost without solar',
     withSolar: 'Cost with solar',
     costHow:
@@ -103,13 +105,13 @@ export const insightsTexts = {
   },
   typicalDay: {
     title: 'A typical day',
-    chart: 'Mean power in each hour, in kW',
+    chart: 'Average power in each hour, in kW',
     solar: 'Solar',
     load: 'Load',
     withBattery: 'Load and battery',
     gridLoad: 'Load from the grid',
-    how_one: 'Mean kW in each hour, from one day so far.',
-    how_other: 'Mean kW in each hour, over {{count}} recent days.',
+    how_one: 'Average kW in each hour, from one day so far.',
+    how_other: 'Average kW in each hour, over {{count}} recent days.',
     empty: 'This appears tomorrow, once there is a day of readings.',
   },
   comparison: {

@@ -9,7 +9,7 @@ export const meterSettingsTexts = {
   tariff: { title: 'Tariff', subtitle: 'What you pay and earn per kWh' },
   installation: 'Installation',
   health: 'Health',
-  installer: { title: 'Installer settings', subtitle: 'The site, the clamps and netting' },
+  installer: { title: 'Installer settings', subtitle: 'The site and its clamps' },
   wifi: { title: 'Re-run Wi-Fi setup', subtitle: 'After a new router or password' },
   about: {
     title: 'About',
@@ -18,7 +18,7 @@ export const meterSettingsTexts = {
     firmware: 'Firmware',
     timeZone: 'Time zone',
   },
-  history: { title: 'History', subtitle: 'Imports, erased periods and doubted energy' },
+  history: { title: 'History', subtitle: 'Import a file, or erase a period' },
   remove: {
     title: 'Delete meter',
     question: 'Delete “{{name}}”?',

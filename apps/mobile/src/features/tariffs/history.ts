@@ -21,6 +21,24 @@ export function periodText(
     : i18n.t('tariffs:history.from', { first });
 }
 
+const OUTSIDE_COST = [
+  ['fixed', ({ fixedCharge }: Tariff) => Number(fixedCharge) > 0],
+  ['demand', ({ demand }: Tariff) => demand.length > 0],
+  ['taxes', ({ taxes }: Tariff) => taxes.length > 0],
+] as const;
+
+/** What the bills of these days hold that neither cost nor the standing charge shows. */
+export function chargesOutsideCost(
+  history: readonly Tariff[],
+  period: { from: string; to: string },
+) {
+  const inForce = history.filter(
+    ({ effectiveFrom, effectiveTo }, index) =>
+      (index === 0 || effectiveFrom < period.to) && (!effectiveTo || effectiveTo > period.from),
+  );
+  return OUTSIDE_COST.filter(([, isCharged]) => inForce.some(isCharged)).map(([charge]) => charge);
+}
+
 export const pricePairText = (
   prices: Pick<Tariff, 'importPrice' | 'exportPrice'>,
   currency: string,

@@ -1,4 +1,4 @@
-import { batteriesFor, NO_QUOTE } from './batteries';
+import { batteriesFor, NO_QUOTE, smallestThatSavesMost } from './batteries';
 
 const site = (dailyKWh: number) => ({
   importKWh: `${dailyKWh * 365}`,
@@ -25,4 +25,13 @@ test('a quote adds its own size, and prices every size', () => {
     cost: '6400.00',
   });
   expect(batteriesFor(site(6), NO_QUOTE)[0]).not.toHaveProperty('cost');
+});
+
+test('the size to name is the smallest that saves nearly as much as the best', () => {
+  const batteries = [
+    { capacityKWh: 20, saves: '890' },
+    { capacityKWh: 5, saves: '709' },
+    { capacityKWh: 7.5, saves: '800' },
+  ];
+  expect(smallestThatSavesMost(batteries)?.capacityKWh).toBe(7.5);
 });

@@ -48,3 +48,15 @@ export function batteriesFor(site: Parameters<typeof sizesFor>[0], quote: Batter
       }),
     }));
 }
+
+const MOST = 0.85;
+
+/** The size past which more capacity adds little. */
+export function smallestThatSavesMost<Battery extends { capacityKWh: number; saves: string }>(
+  batteries: readonly Battery[],
+) {
+  const best = Math.max(...batteries.map(({ saves }) => Number(saves)));
+  return batteries
+    .filter(({ saves }) => Number(saves) >= MOST * best)
+    .sort((one, other) => one.capacityKWh - other.capacityKWh)[0];
+}

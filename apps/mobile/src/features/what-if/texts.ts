@@ -35,13 +35,14 @@ export const whatIfTexts = {
     costs: 'Loses {{money}} {{period}}',
     payback: 'Pays back in {{years}}\u00a0years',
     savesUpTo: 'It would save up to {{money}} {{period}}.',
+    enough: '{{size}}\u00a0kWh would save {{money}} {{period}}. A larger one adds little.',
     savesNothing:
       'It would save nothing: your export is already worth as much as the import that a battery replaces.',
     quickest: '{{size}}\u00a0kWh pays back soonest, in {{years}}\u00a0years.',
     tooSlow:
       'Even the best size takes {{years}}\u00a0years to pay back, longer than most batteries last.',
     method:
-      'It charges from your export, covers your import, and gives back {{percent}}\u00a0% of what it takes in.',
+      'It charges from your export, covers your import, and gives back {{percent}}% of what it takes in.',
     needsYear: 'Payback needs a whole year of readings.',
     needsExport: 'A battery charges from export, and this meter has measured none.',
     enterPrice: 'Enter a price for the payback',

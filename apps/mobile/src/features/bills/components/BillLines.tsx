@@ -2,7 +2,7 @@ import type { BillLine } from '@smart-meter/core/api/bills';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { isCredit, moneyText, sizeOf, UNKNOWN } from '@/lib/figures';
+import { isCredit, moneyText, sizeOf } from '@/lib/figures';
 import { space, themedStyles } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { useRoom } from '@/shared/hooks/useRoom';
@@ -56,7 +56,7 @@ export function BillLines({ currency, withoutSolar, totalTestID, ...bill }: Prop
                 <Amount
                   key={column}
                   color={colorOf(column)}
-                  amount={cell ? moneyText(cell.amount, currency) : UNKNOWN}
+                  amount={moneyText(cell?.amount ?? '0', currency)}
                   detail={cell && quantityOf(cell)}
                   spokenAfter={column > 0 ? titleOf(column) : undefined}
                 />

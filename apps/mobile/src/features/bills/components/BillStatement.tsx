@@ -2,7 +2,7 @@ import type { Bill } from '@smart-meter/core/api/bills';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
-import { moneyText } from '@/lib/figures';
+import { moneyText, savingsColor } from '@/lib/figures';
 import { radius, space, themedStyles } from '@/lib/theme';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
@@ -79,7 +79,7 @@ export function BillStatement({ bill }: { bill: Bill }) {
             <FigureLine
               strong
               testID="statement-savings"
-              color="exportText"
+              color={savingsColor(savings)}
               label={t('savings')}
               value={moneyText(savings, currency)}
             />

@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { PaperBill } from '@smart-meter/core/api/bills';
+import { isSameBill } from '@smart-meter/core/money/same-bill';
 import { useState } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { DateSpan } from '@/lib/dates';
+import { toApiRange, type DateSpan } from '@/lib/dates';
+import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Columns } from '@/shared/components/Columns';
 import { DateSpanFields } from '@/shared/components/DateSpanFields';
@@ -12,6 +14,7 @@ import { FailureBanner } from '@/shared/components/FailureBanner';
 import { NumberField } from '@/shared/components/NumberField';
 import { Segments } from '@/shared/components/Segments';
 import { Sheet } from '@/shared/components/Sheet';
+import { cycleText } from '../cycles';
 import { useSavePaperBill } from '../hooks/usePaperBills';
 import { paperBillFormSchema, paperDraftOf } from '../schemas/paperBill.schema';
 
@@ -21,6 +24,7 @@ interface Props {
   today: string;
   /** Missing for a new entry. */
   paper?: PaperBill;
+  entered: readonly PaperBill[];
   likelySpan: DateSpan;
   onSaved: (paper: PaperBill) => void;
   onClose: () => void;
@@ -31,6 +35,7 @@ export function PaperBillSheet({
   currency,
   today,
   paper,
+  entered,
   likelySpan,
   onSaved,
   onClose,
@@ -45,12 +50,20 @@ export function PaperBillSheet({
   const balance = useController({ control, name: 'balance' }).field;
   const [carries, setCarries] = useState(!!(paper?.bankedKWh ?? paper?.credit));
   const save = useSavePaperBill(meterId, paper?.from);
+  // Not the entry that is being edited, nor this one after its reply was lost.
+  const own = [paper?.from, save.variables?.from];
+  const replaced = entered.find(
+    (other) => !own.includes(other.from) && isSameBill(other, toApiRange(span.value)),
+  );
   const energy = { control, kind: 'kWh' } as const;
   const money = { control, currency, kind: 'amount' } as const;
 
   return (
     <Sheet visible title={t('paper.one')} dirty={isDirty} onClose={onClose}>
       <DateSpanFields value={span.value} today={today} onChange={span.onChange} />
+      {replaced && (
+        <Banner tone="warning" message={t('paper.replaces', { cycle: cycleText(replaced) })} />
+      )}
       <NumberField {...money} name="total" label={t('total')} hint={t('paper.totalHint')} />
       <Segments
         label={t('paper.balance')}

@@ -60,7 +60,11 @@ export function PaperBillsCard({ meter, currency, today, range, billFrom, likely
           variant="secondary"
           icon="add"
           label={t('paper.enter')}
-          onPress={() => setOpen({ step: 'form' })}
+          onPress={() => {
+            // Another phone may have entered the same bill.
+            void refetch();
+            setOpen({ step: 'form' });
+          }}
         />
       )}
       {open?.step === 'form' && (
@@ -69,6 +73,7 @@ export function PaperBillsCard({ meter, currency, today, range, billFrom, likely
           currency={currency}
           today={today}
           paper={open.paper}
+          entered={data ?? []}
           likelySpan={likelySpan}
           onSaved={(paper) => setOpen({ step: 'verdict', paper })}
           onClose={close}

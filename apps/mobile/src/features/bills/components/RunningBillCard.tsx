@@ -1,7 +1,7 @@
 import type { Bill } from '@smart-meter/core/api/bills';
 import { useTranslation } from 'react-i18next';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
-import { balanceText, isCredit, moneyText } from '@/lib/figures';
+import { balanceText, isCredit, moneyText, savingsColor } from '@/lib/figures';
 import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -51,7 +51,7 @@ export function RunningBillCard({ bill, daysLeft, onOpen }: Props) {
           <Figure
             testID="bill-savings"
             label={t('savingsSoFar')}
-            color="exportText"
+            color={savingsColor(savings)}
             value={moneyText(savings, currency)}
           />
         )}

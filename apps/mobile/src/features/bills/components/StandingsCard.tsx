@@ -12,6 +12,8 @@ export function StandingsCard({ bill }: { bill: Bill }) {
   const { running, opening, bankedKWh, credit, currency } = bill;
   const { tier, peak } = running ?? {};
   const price = (amount: string) => unitPriceText(amount, currency);
+  const afterBank = (prices: string) =>
+    Number(bankedKWh) > 0 ? t('standings.afterBank', { prices }) : prices;
   const hasBank = Number(bankedKWh) + Number(opening.bankedKWh) > 0;
   const hasCredit = Number(credit) + Number(opening.credit) > 0;
   if (!tier && !peak && !hasBank && !hasCredit) return null;
@@ -26,11 +28,13 @@ export function StandingsCard({ bill }: { bill: Bill }) {
               ? t('standings.nextTier', { energy: billedKWhText(tier.next.inKWh) })
               : t('standings.lastTier')
           }
-          subtitle={t(tier.next ? 'standings.tierThen' : 'standings.tier', {
-            tier: tier.number,
-            price: price(tier.price),
-            next: price(tier.next?.price ?? tier.price),
-          })}
+          subtitle={afterBank(
+            t(tier.next ? 'standings.tierThen' : 'standings.tier', {
+              tier: tier.number,
+              price: price(tier.price),
+              next: price(tier.next?.price ?? tier.price),
+            }),
+          )}
         />
       )}
       {peak && (

@@ -16,7 +16,7 @@ export function CommissioningRow({ meter }: { meter: Meter }) {
     <ListRow
       icon="clipboard-outline"
       title={t(isDue ? 'start' : 'record.title')}
-      subtitle={records && t(latest ? `results.${latest.result}` : 'record.none.title')}
+      subtitle={records && t(latest ? `results.${latest.result}` : 'record.none.row')}
       onPress={() =>
         navigation.navigate(isDue ? 'Commissioning' : 'CommissioningRecord', { meterId: meter.id })
       }

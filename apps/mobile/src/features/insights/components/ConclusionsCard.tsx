@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { may } from '@smart-meter/core/roles';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
+import { useBuckets } from '@/features/energy/hooks/useBuckets';
 import { knownMoney, knownWh, trendOf } from '@/features/energy/known';
-import { dateText } from '@/lib/dates';
-import { kWhText, moneyText, shareText } from '@/lib/figures';
+import { MoneyReasons } from '@/features/prices';
+import { dateText, shiftDate } from '@/lib/dates';
+import { kWhText, moneyText, savingsColor, shareText } from '@/lib/figures';
 import { type ColorName, space } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
@@ -38,7 +40,7 @@ export function ConclusionsCard({ meter, insights, summary, when, importChange }
         <Figure
           testID="savings"
           size="display"
-          color={Number(savings) < 0 ? 'ink' : 'exportText'}
+          color={savingsColor(savings)}
           label={t('headline.savings', { when })}
           value={moneyText(savings, currency)}
         />
@@ -89,6 +91,9 @@ export function ConclusionsCard({ meter, insights, summary, when, importChange }
           text={t('conclusions.payback', { date: dateText(payback.projectedDate, 'month') })}
         />
       )}
+      {!!currency && summary.to === shiftDate(summary.from, 'day', 1) && (
+        <DayReasons meterId={meter.id} day={summary} />
+      )}
       <CoverageNote {...summary} firstDate={firstDate} />
       {!currency && may(meter.role, 'manage') && (
         <>
@@ -98,6 +103,11 @@ export function ConclusionsCard({ meter, insights, summary, when, importChange }
       )}
     </Card>
   );
+}
+
+function DayReasons({ meterId, day: { from, to } }: { meterId: string; day: Props['summary'] }) {
+  const { data } = useBuckets(meterId, { granularity: 'day', from, to });
+  return <MoneyReasons buckets={data?.buckets ?? []} />;
 }
 
 function Conclusion({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {

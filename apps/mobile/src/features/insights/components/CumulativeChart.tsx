@@ -64,7 +64,11 @@ export function CumulativeChart({ cumulative, lifetime, measure, currency }: Pro
 
   const moneyRows = (point: Pick<PeriodSummary, 'solarUsedSavings' | 'earnings'>) =>
     [
-      { label: t('solarUsed'), value: moneyText(point.solarUsedSavings, currency), color: 'solar' },
+      {
+        label: t('costAvoided'),
+        value: moneyText(point.solarUsedSavings, currency),
+        color: 'solar',
+      },
       { label: t('earnings'), value: moneyText(point.earnings, currency), color: 'export' },
     ] as const;
   const describe = (slot: number): TooltipContent | null => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
 import { knownMoney, knownWh } from '@/features/energy/known';
+import { OutsideCostNote } from '@/features/tariffs/components/OutsideCostNote';
 import { kWhText, moneyText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import { FigureLine } from '@/shared/components/FigureLine';
@@ -21,6 +22,7 @@ export function GridCostCard({ meter, insights: { currency }, summary }: PeriodP
         />
       )}
       <StandingChargeLine amount={summary.standingCharge} currency={currency} />
+      {!!currency && <OutsideCostNote meterId={meter.id} period={summary} />}
     </Card>
   );
 }

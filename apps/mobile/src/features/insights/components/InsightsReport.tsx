@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
+import { HealthLine } from '@/features/health';
 import { radius } from '@/lib/theme';
 import { Banner } from '@/shared/components/Banner';
 import { BelowTheFold } from '@/shared/components/BelowTheFold';
@@ -34,6 +35,7 @@ export function InsightsReport({ period, onPeriod, ...props }: Props) {
   const withData = summary?.coverage === 'none' ? undefined : summary;
   return (
     <>
+      {meter.attention.length > 0 && <HealthLine meter={meter} />}
       <PeriodChoice insights={insights} period={period} onChange={onPeriod} />
       {withData && (
         <ConclusionsCard

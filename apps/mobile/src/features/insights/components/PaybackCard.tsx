@@ -17,14 +17,18 @@ export function PaybackCard({ meter, insights: { payback, currency } }: InsightP
   const [editing, setEditing] = useState(false);
   const isOwner = may(meter.role, 'manage');
   if (!currency || (!payback && !isOwner)) return null;
+  // Rounded down, so that 100 % is only said of a system that has paid for itself.
+  const progressText = ({ progress }: Payback) =>
+    progress > 0 && progress < 0.01
+      ? t('payback.under', { share: shareText(0.01) })
+      : shareText(Math.floor(progress * 100 + 1e-9) / 100);
   return (
     <Card testID="payback">
       <Fact
         icon="trending-up"
         tone="export"
         label={t(payback ? 'payback.paidBack' : 'payback.title')}
-        // Rounded down, so that 100 % is only said of a system that has paid for itself.
-        value={payback && shareText(Math.floor(payback.progress * 100 + 1e-9) / 100)}
+        value={payback && progressText(payback)}
         prompt={t('payback.prompt')}
         edit={isOwner ? { label: t('payback.edit'), onPress: () => setEditing(true) } : undefined}
       />

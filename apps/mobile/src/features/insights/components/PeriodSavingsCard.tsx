@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
 import { knownMoney } from '@/features/energy/known';
+import { OutsideCostNote } from '@/features/tariffs/components/OutsideCostNote';
 import { balanceText, isCredit, moneyText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import type { PeriodProps } from '../types';
 import { BarLines } from './BarLines';
 import { HowButton } from './HowButton';
 
-export function PeriodSavingsCard({ summary, insights: { currency } }: PeriodProps) {
+export function PeriodSavingsCard({ meter, summary, insights: { currency } }: PeriodProps) {
   const { t } = useTranslation('insights');
   const { netCost, costWithoutSolar } = summary;
   if (!currency || netCost === null || knownMoney(summary, 'savings') === null) return null;
@@ -45,6 +46,7 @@ export function PeriodSavingsCard({ summary, insights: { currency } }: PeriodPro
         ]}
       />
       <StandingChargeLine amount={summary.standingCharge} currency={currency} />
+      <OutsideCostNote meterId={meter.id} period={summary} />
     </Card>
   );
 }

@@ -31,6 +31,7 @@ export function ComparisonCard({ data, before, view, unit, isInChart, onInChart 
   if (!compared) return null;
   const { change, count } = compared;
   const trend = change === null ? 'none' : trendOf(change);
+  const period = dateText(before.from, unit);
   const figures = { energy: kWhText(compared.energyWh), before: kWhText(compared.beforeWh) };
   return (
     <Card testID="comparison">
@@ -38,7 +39,7 @@ export function ComparisonCard({ data, before, view, unit, isInChart, onInChart 
         icon={ICONS[trend]}
         title={t(`comparison.${trend}`, {
           share: shareText(Math.abs(change ?? 0)),
-          period: dateText(before.from, unit),
+          period: count ? t(`comparison.part.${unit}`, { period, count }) : period,
         })}
         subtitle={
           count ? t(`comparison.${unit}`, { ...figures, count }) : t('comparison.whole', figures)

@@ -4,6 +4,7 @@ import { CoverageNote } from '@/features/energy/components/CoverageNote';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
 import { MoneyReasons } from '@/features/prices';
+import { OutsideCostNote } from '@/features/tariffs/components/OutsideCostNote';
 import { Card } from '@/shared/components/Card';
 import { Explanation } from '@/shared/components/Explanation';
 import { VIEWS } from '../views';
@@ -30,6 +31,9 @@ export function StatisticsCard(props: PeriodChartProps) {
       {unit === 'day' && <MoneyReasons buckets={buckets} />}
       {VIEWS[view].money === 'cost' && (
         <StandingChargeLine amount={standingCharge} currency={currency} />
+      )}
+      {VIEWS[view].money === 'cost' && !!currency && (
+        <OutsideCostNote meterId={meter.id} period={data} />
       )}
       {gridPartOnly && <Explanation>{t('energy:gridPartOnly')}</Explanation>}
       {view === 'consumption' && meter.battery && (

@@ -63,6 +63,13 @@ export const tariffsTexts = {
     save: 'Save prices',
     saved: 'Tariff saved',
   },
+  outsideCost: {
+    note_one: 'Your bill adds {{last}}.',
+    note_other: 'Your bill adds {{others}} and {{last}}.',
+    fixed: 'a fixed charge',
+    demand: 'a demand charge',
+    taxes: 'taxes',
+  },
   preview: {
     history: 'Your price history will be',
     new: 'New',
@@ -72,7 +79,7 @@ export const tariffsTexts = {
     nothingRepriced: 'No day so far is repriced.',
     savings: 'Savings: {{change}}',
     lastBill: 'Your last whole bill at these prices: {{cycle}}',
-    compare: 'If the prices are right, this is close to your paper bill.',
+    compare: 'A paper bill at these prices should be close to the total.',
     present: 'As saved now: {{total}}.',
     month: 'This month so far',
     total: 'Would come to',

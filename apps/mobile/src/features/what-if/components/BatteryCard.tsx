@@ -6,7 +6,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Explanation } from '@/shared/components/Explanation';
-import { batteriesFor, NO_QUOTE } from '../batteries';
+import { batteriesFor, NO_QUOTE, smallestThatSavesMost } from '../batteries';
 import { useWhatIf } from '../hooks/useWhatIf';
 import { outcomeOf } from '../outcome';
 import { BatteryRow } from './BatteryRow';
@@ -21,7 +21,8 @@ export function BatteryCard({ meterId, actual }: { meterId: string; actual: What
   const [quote, setQuote] = useState(NO_QUOTE);
   const [editing, setEditing] = useState(false);
   const trial = useWhatIf(meterId, { batteries: batteriesFor(actual, quote) });
-  const isPriced = quote.costPerKWh !== null;
+  const savesNothing = trial.data?.batteries.every(({ saves }) => Number(saves) <= 0);
+  const asksPrice = quote.costPerKWh === null && actual.isWholeYear && !savesNothing;
 
   function conclusionOf(result: WhatIf) {
     const [best] = [...result.batteries].sort(
@@ -29,7 +30,13 @@ export function BatteryCard({ meterId, actual }: { meterId: string; actual: What
     );
     const quickest = quickestOf(result);
     if (!best || Number(best.saves) <= 0) return t('battery.savesNothing');
-    if (!quickest?.paybackYears) return t('battery.savesUpTo', outcomeOf(best, result));
+    if (!quickest?.paybackYears) {
+      const enough = smallestThatSavesMost(result.batteries) ?? best;
+      return t(enough === best ? 'battery.savesUpTo' : 'battery.enough', {
+        ...outcomeOf(enough, result),
+        size: numberText(enough.capacityKWh),
+      });
+    }
     return t(quickest.paybackYears > LIFE_YEARS ? 'battery.tooSlow' : 'battery.quickest', {
       size: numberText(quickest.capacityKWh),
       years: numberText(quickest.paybackYears, 1),
@@ -65,7 +72,7 @@ export function BatteryCard({ meterId, actual }: { meterId: string; actual: What
         compact
         variant="secondary"
         icon="create-outline"
-        label={t(isPriced || !actual.isWholeYear ? 'battery.change' : 'battery.enterPrice')}
+        label={t(asksPrice ? 'battery.enterPrice' : 'battery.change')}
         onPress={() => setEditing(true)}
       />
       {editing && (

@@ -1,7 +1,7 @@
 import type { WhatIf } from '@smart-meter/core/api/what-if';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { balanceText, isCredit } from '@/lib/figures';
+import { balanceText, isCredit, savingsColor } from '@/lib/figures';
 import { space } from '@/lib/theme';
 import { AmountBar } from '@/shared/components/AmountBar';
 import { Figure } from '@/shared/components/Figure';
@@ -11,7 +11,7 @@ import { outcomeOf } from '../outcome';
 /** What a change would save, and the bills with and without it. */
 export function Comparison({ result, changed }: { result: WhatIf; changed: string }) {
   const { t } = useTranslation('whatIf');
-  const { costsMore, money, within } = outcomeOf(result, result);
+  const { costsMore, money, size, within } = outcomeOf(result, result);
   const totals = [
     [t('actual'), result.actual],
     [changed, result.total],
@@ -23,7 +23,7 @@ export function Comparison({ result, changed }: { result: WhatIf; changed: strin
         size="display"
         testID="what-if-saves"
         label={t(costsMore ? 'wouldCost' : 'wouldSave', { within })}
-        color={costsMore ? 'warningText' : 'exportText'}
+        color={costsMore ? 'warningText' : savingsColor(size)}
         value={money}
       />
       {totals.map(([label, total]) => (
