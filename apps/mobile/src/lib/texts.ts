@@ -14,6 +14,7 @@ export const commonTexts = {
   showSecret: 'Show password',
   hideSecret: 'Hide password',
   timeZone: 'Time zone',
+  timesAre: 'Times are {{zone}}.',
   zoneTime: '{{city}} time',
   currency: 'Currency',
   kWh: '{{value}}\u00a0kWh',

@@ -88,7 +88,6 @@ export const dashboardTexts = {
     import: 'Import',
     export: 'Export',
     gap: 'No readings',
-    zone: 'Times are {{zone}}.',
     noRecent: 'No readings in the last 15 minutes',
     noToday: 'The first quarter-hour of today is not in yet',
   },

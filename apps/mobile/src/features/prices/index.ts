@@ -1,3 +1,4 @@
+export { DayReasons } from './components/DayReasons';
 export { MoneyReasons } from './components/MoneyReasons';
 export { PriceNow } from './components/PriceNow';
 export { useDayPrices } from './hooks/useDayPrices';

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { may } from '@smart-meter/core/roles';
 import { CoverageNote } from '@/features/energy/components/CoverageNote';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
-import { useBuckets } from '@/features/energy/hooks/useBuckets';
 import { knownMoney, knownWh, trendOf } from '@/features/energy/known';
-import { MoneyReasons } from '@/features/prices';
+import { DayReasons } from '@/features/prices';
 import { dateText, shiftDate } from '@/lib/dates';
 import { kWhText, moneyText, savingsColor, shareText } from '@/lib/figures';
 import { type ColorName, space } from '@/lib/theme';
@@ -92,7 +91,10 @@ export function ConclusionsCard({ meter, insights, summary, when, importChange }
         />
       )}
       {!!currency && summary.to === shiftDate(summary.from, 'day', 1) && (
-        <DayReasons meterId={meter.id} day={summary} />
+        <DayReasons
+          meterId={meter.id}
+          date={summary.from === insights.today ? undefined : summary.from}
+        />
       )}
       <CoverageNote {...summary} firstDate={firstDate} />
       {!currency && may(meter.role, 'manage') && (
@@ -103,11 +105,6 @@ export function ConclusionsCard({ meter, insights, summary, when, importChange }
       )}
     </Card>
   );
-}
-
-function DayReasons({ meterId, day: { from, to } }: { meterId: string; day: Props['summary'] }) {
-  const { data } = useBuckets(meterId, { granularity: 'day', from, to });
-  return <MoneyReasons buckets={data?.buckets ?? []} />;
 }
 
 function Conclusion({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
 import { knownMoney } from '@/features/energy/known';
-import { OutsideCostNote } from '@/features/tariffs/components/OutsideCostNote';
+import { OutsideCostNote } from '@/features/tariffs';
 import { balanceText, isCredit, moneyText } from '@/lib/figures';
 import { Card } from '@/shared/components/Card';
 import type { PeriodProps } from '../types';

@@ -4,9 +4,10 @@ import { CoverageNote } from '@/features/energy/components/CoverageNote';
 import { SetTariffButton } from '@/features/energy/components/SetTariffButton';
 import { StandingChargeLine } from '@/features/energy/components/StandingChargeLine';
 import { MoneyReasons } from '@/features/prices';
-import { OutsideCostNote } from '@/features/tariffs/components/OutsideCostNote';
+import { OutsideCostNote } from '@/features/tariffs';
 import { Card } from '@/shared/components/Card';
 import { Explanation } from '@/shared/components/Explanation';
+import { ZoneNote } from '@/shared/components/ZoneNote';
 import { VIEWS } from '../views';
 import { PeriodChart, type PeriodChartProps } from './PeriodChart';
 import { PeriodTotals } from './PeriodTotals';
@@ -27,6 +28,7 @@ export function StatisticsCard(props: PeriodChartProps) {
       />
       <PeriodChart {...props} energyLabel={energyLabel} />
       {unit !== 'day' && coverage !== 'none' && <Explanation>{t(`tap.${unit}`)}</Explanation>}
+      {unit === 'day' && <ZoneNote timezone={meter.timezone} />}
       <CoverageNote {...data} />
       {unit === 'day' && <MoneyReasons buckets={buckets} />}
       {VIEWS[view].money === 'cost' && (

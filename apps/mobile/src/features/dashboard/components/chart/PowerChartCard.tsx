@@ -4,11 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Quantity } from '@/features/live/powerColors';
-import { zoneTimeText } from '@/lib/dates';
-import { otherZone } from '@/lib/locale';
 import { space } from '@/lib/theme';
 import { Card } from '@/shared/components/Card';
-import { Explanation } from '@/shared/components/Explanation';
+import { ZoneNote } from '@/shared/components/ZoneNote';
 import { Segments } from '@/shared/components/Segments';
 import { quantitiesOf, quantityName } from '../../quantities';
 import { RecentChart } from './RecentChart';
@@ -23,7 +21,6 @@ export function PowerChartCard({ meter }: { meter: Meter }) {
   const [split, setSplit] = useState<(typeof SPLITS)[number]>('totals');
   const [quantity, setQuantity] = useState<Quantity>('gridW');
   const byPhase = split === 'phases' ? quantity : undefined;
-  const zone = otherZone(meter.timezone);
   return (
     <Card
       testID="power-chart"
@@ -66,7 +63,7 @@ export function PowerChartCard({ meter }: { meter: Meter }) {
       ) : (
         <RecentChart meter={meter} byPhase={byPhase} />
       )}
-      {zone && <Explanation>{t('chart.zone', { zone: zoneTimeText(zone) })}</Explanation>}
+      <ZoneNote timezone={meter.timezone} />
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { hasSolar } from '@smart-meter/core/meter';
 import { useTranslation } from 'react-i18next';
 import { BillRow } from '@/features/bills';
 import { useSummary } from '@/features/energy/hooks/useSummary';
-import { PriceNow } from '@/features/prices';
+import { DayReasons, PriceNow } from '@/features/prices';
 import { Card } from '@/shared/components/Card';
 import { Divider } from '@/shared/components/Divider';
 import { TodayFigures, type TodayFigure } from './TodayFigures';
@@ -29,6 +29,7 @@ export function GridTodayCard({ meter }: { meter: Meter }) {
       {rows.map((names) => (
         <TodayFigures key={names[0]} halves meter={meter} today={today} names={names} />
       ))}
+      {hasPrices && <DayReasons meterId={meter.id} />}
       {rows.length > 0 && hasPrices && <Divider />}
       {hasPrices && <PriceNow meter={meter} />}
       {hasPrices && <BillRow meter={meter} today={today.today} />}

@@ -3,7 +3,7 @@ import type { Meter } from '@smart-meter/core/api/meters';
 import { isAboutExport } from '@smart-meter/core/health/kinds';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { kWhText, moneyText } from '@/lib/figures';
+import { kWhText, moneyText, savingsColor } from '@/lib/figures';
 import { space } from '@/lib/theme';
 import { Figure } from '@/shared/components/Figure';
 import { useRoom } from '@/shared/hooks/useRoom';
@@ -41,10 +41,9 @@ export function TodayFigures({ meter, today, names, halves }: Props) {
     if (name === 'savings' || name === 'cost' || name === 'earnings') {
       if (today.currency === null) return null;
       const amount = isKnown ? today[name] : null;
-      const isGain = name === 'savings' && Number(amount) > 0;
       return {
         value: moneyText(amount, today.currency),
-        color: isGain ? 'exportText' : 'ink',
+        color: name === 'savings' ? savingsColor(amount) : 'ink',
       } as const;
     }
     const isMissing =
