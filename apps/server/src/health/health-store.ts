@@ -6,6 +6,7 @@ import { makesEnergySuspect, severityOf } from '@smart-meter/core/health/kinds';
 import type { VoltsClass } from '@smart-meter/core/health/nominal-volts';
 import { newHealthState, SiteHealth, type HealthState } from '@smart-meter/core/health/site-health';
 import { sql } from 'kysely';
+import { isTurnOver, nextTurn } from '../background/pace';
 import type { Db } from '../db/database';
 import { markSuspect, unmarkSuspect } from '../history/edits';
 import { healthOf, storedSiteOf, type StoredHealth } from '../meters/site';
@@ -127,6 +128,7 @@ export async function saveHealths(tx: Db, healths: readonly OpenHealth[]): Promi
   const states = [];
   const summaries = new Map<string, { attentionRank: number; ids: string[] }>();
   for (const health of healths) {
+    if (isTurnOver()) await nextTurn();
     const { meter } = health;
     const state = JSON.stringify(health.state);
     if (state !== health.storedState) states.push({ meterId: meter.id, state });

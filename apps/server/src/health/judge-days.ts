@@ -11,7 +11,7 @@ import { PHASE_LOOK_BACK } from '@smart-meter/core/health/solar-phases';
 import { isTurnOver, nextTurn } from '../background/pace';
 import { calendarOf } from '../calendar/zone-calendar';
 import type { ServerContext } from '../context';
-import { lockRows } from '../db/database';
+import { batchesOf, isPostgres, lockRows } from '../db/database';
 import { StoredHistory } from '../history/stored-history';
 import type { QuarterSeries } from '../ledger/quarter-series';
 import { presentMeters } from '../meters/meter-store';
@@ -26,6 +26,9 @@ const CATCH_UP_DAYS = 60;
 
 /** So much work at a time, and then other meters' frames have their turn. */
 const DAYS_AT_ONCE = 11;
+
+/** Each of its answers waits for a turn of the event loop, so several meters wait together. */
+const POSTGRES_READERS = 8;
 
 /** Applies days that were read earlier, and returns whether more are waiting. */
 type Judgement = (health: OpenHealth, now: number) => boolean;
@@ -49,10 +52,15 @@ async function judgeNextDays(context: ServerContext, meters: MeterRow[]) {
   const { db, clock } = context;
   // Read before the transaction, which holds up every other write on SQLite.
   const prepared = new Map<string, { meter: MeterRow; judge: Judgement }>();
-  for (const health of await openHealths(db, meters, clock.now())) {
+  const waiting = await openHealths(db, meters, clock.now());
+  for (const healths of batchesOf(waiting, isPostgres(db) ? POSTGRES_READERS : 1)) {
     if (isTurnOver()) await nextTurn();
-    const judge = await readNextDays(context, health);
-    if (judge) prepared.set(health.meter.id, { meter: health.meter, judge });
+    await Promise.all(
+      healths.map(async (health) => {
+        const judge = await readNextDays(context, health);
+        if (judge) prepared.set(health.meter.id, { meter: health.meter, judge });
+      }),
+    );
   }
   if (prepared.size === 0) return [];
 
@@ -94,6 +102,7 @@ async function readNextDays(
 
   const read = (from: number, to: number) => readDays(stored, { meter, site }, { from, to });
   let days = await read(first, until);
+  const isKnownToProduce = (days.at(-1)?.solarWh ?? 0) > NO_GENERATION_WH;
   if (days.length > 0) {
     days.unshift(...(await read(first - LOOK_BACK.usual, first)));
     const sound = soundSolarDays(days, state.normFromDay);
@@ -104,10 +113,9 @@ async function readNextDays(
     days = [...days.slice(0, -compared.length), ...(await withPhases(context, meter, compared))];
   }
   const dayStart = calendar.startOf(today);
-  const resumedAt = firstGeneration(
-    await stored.quarters(dayStart, calendar.startOf(today + 1)),
-    dayStart,
-  );
+  const resumedAt = isKnownToProduce
+    ? undefined
+    : firstGeneration(await stored.quarters(dayStart, calendar.startOf(today + 1)), dayStart);
 
   return (health, now) => {
     const hasMore = judgeDays(health, days, { from: first, to: until }, now) < today;
@@ -122,6 +130,7 @@ async function readNextDays(
 }
 
 async function withPhases({ db }: ServerContext, meter: MeterRow, days: WholeDay[]) {
+  if (!days.some(({ solar }) => solar)) return days;
   const spans = days.map(({ startMs, endMs }) => ({
     start: startMs / QUARTER_HOUR_MS,
     end: endMs / QUARTER_HOUR_MS,

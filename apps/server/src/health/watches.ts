@@ -1,6 +1,7 @@
 import type { ChannelValues } from '@smart-meter/core/frame';
 import { ReadingWatch } from '@smart-meter/core/health/reading-watch';
 import { BatchQueue } from '../background/batch-queue';
+import { isTurnOver, nextTurn } from '../background/pace';
 import type { ServerContext } from '../context';
 import { lockRows } from '../db/database';
 import { presentMeters } from '../meters/meter-store';
@@ -79,12 +80,13 @@ export class Watches {
       );
       const now = clock.now();
       const healths = await openHealths(tx, meters, now);
-      healths.forEach((health, index) => {
+      for (const [index, health] of healths.entries()) {
+        if (isTurnOver()) await nextTurn();
         for (const { watch, observations } of current[index] ?? []) {
           health.confirmWiring(watch.startedAt);
           health.observe(observations, now);
         }
-      });
+      }
       return saveHealths(tx, healths);
     });
     await tellOf(this.context, news);

@@ -48,14 +48,13 @@ export const worstFirst = <Item extends { kind: FindingKind }>(findings: readonl
 
 function resultOf(check: Check, health: SiteHealth): CheckResult {
   const { site, book } = health;
-  const blank = { check, reason: null, phases: [], passedAt: null };
   const failures = book.open.filter(
     (finding) =>
       finding.status === 'open' && !finding.figures.asksPanels && FAILED_BY[check](finding),
   );
   if (failures.length > 0) {
     const phases = PHASES.filter((phase) => failures.some((each) => each.phases.includes(phase)));
-    return { ...blank, status: 'failed', phases };
+    return { check, status: 'failed', reason: null, phases, passedAt: null };
   }
 
   const topic = TOPIC_OF[check];
@@ -75,14 +74,21 @@ function resultOf(check: Check, health: SiteHealth): CheckResult {
   const reason = doubtOf(check, health) ?? (waiting.length > 0 && reasonOf(check, waiting, health));
   if (reason) {
     return {
-      ...blank,
+      check,
       status: 'not_yet_possible',
       reason,
-      phases: waiting.flatMap((each) => each ?? []),
+      phases: waiting.filter((each) => each !== undefined),
+      passedAt: null,
     };
   }
   const passedAt = Math.min(...phases.map((phase) => passedAtOn(phase) ?? 0));
-  return { ...blank, status: 'passed', passedAt: new Date(passedAt).toISOString() };
+  return {
+    check,
+    status: 'passed',
+    reason: null,
+    phases: [],
+    passedAt: new Date(passedAt).toISOString(),
+  };
 }
 
 /** An open finding can put a pass of another check in doubt. */
