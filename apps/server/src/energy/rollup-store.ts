@@ -12,6 +12,8 @@ import { MonthRollup } from './month-rollup';
 /** Names the layout of a roll-up's rows, so that a new one makes them all again. */
 const FORMAT = 3;
 const MONTHS_PER_SAVE = 6;
+/** Keeping so few would only crowd out the long histories, and burden the garbage collector. */
+const QUICKLY_READ_MONTHS = 12;
 
 /** Those read lately, by meter and basis. Like a stored one, none of them can be stale. */
 const recent = new LRUCache<string, MonthRollup>({
@@ -44,9 +46,12 @@ export async function settledRollups(
   const { meterId, calendar, isTrial } = source;
   const rollups = new Map<number, MonthRollup>();
   const missing = new Map<number, string>();
+  const isWorthKeeping = isTrial || months.length > QUICKLY_READ_MONTHS;
   for (const month of months) {
     const basis = basisOf(source, month);
-    const known = recent.get(meterId + basis) ?? (isTrial && recent.get(`?${meterId}${basis}`));
+    const known =
+      isWorthKeeping &&
+      (recent.get(meterId + basis) ?? (isTrial && recent.get(`?${meterId}${basis}`)));
     if (known) rollups.set(month, known);
     else missing.set(month, basis);
     if (isTurnOver()) await nextTurn();
@@ -63,7 +68,7 @@ export async function settledRollups(
   for (const { month, basis, days } of stored) {
     if (basis !== missing.get(month)) continue;
     const rollup = new MonthRollup(calendar.month(month), unpackNumbers(days));
-    recent.set(meterId + basis, rollup);
+    if (isWorthKeeping) recent.set(meterId + basis, rollup);
     rollups.set(month, rollup);
     missing.delete(month);
   }

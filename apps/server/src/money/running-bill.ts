@@ -36,7 +36,9 @@ export class RunningBill {
   constructor(
     readonly cycle: Cycle,
     readonly opening: Both<Carry>,
-    private readonly steps = CHARGES.flatMap((charge) => charge(cycle) ?? []),
+    private readonly steps = CHARGES.map((charge) => charge(cycle)).filter(
+      (step) => step !== undefined,
+    ),
     readonly usage: Both<CycleUsage> = {
       withSolar: new CycleUsage(cycle, 'withSolar'),
       withoutSolar: new CycleUsage(cycle, 'withoutSolar'),
