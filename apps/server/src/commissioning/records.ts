@@ -11,7 +11,7 @@ import { siteSchema } from '@smart-meter/core/api/site';
 import { hasSolar } from '@smart-meter/core/meter';
 import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
-import { tellOf } from '../health/announce';
+import { announceHealth } from '../health/announce';
 import { recordClampTest } from '../health/hooks';
 import { ApiError } from '../http/api-error';
 import { requireMeter } from '../meters/guard';
@@ -97,7 +97,7 @@ export async function saveRecord(
     }
     return { record: await findRecord(tx, meterId, id), news };
   });
-  await tellOf(context, news);
+  await announceHealth(context, news);
   return record;
 }
 

@@ -11,7 +11,10 @@ import type { HealthNews } from './health-store';
 const NOT_YET = sql.lit(0 as const);
 
 /** Call after the commit. Never rejects: `announceLeftOver` makes up for a failure. */
-export async function tellOf(context: ServerContext, { changed, withNewFindings }: HealthNews) {
+export async function announceHealth(
+  context: ServerContext,
+  { changed, withNewFindings }: HealthNews,
+) {
   for (const meterId of changed) context.bus.publish('changed', { meterId, what: 'findings' });
   await announce(context, withNewFindings).catch((err: unknown) =>
     context.log.warn({ err }, 'could not announce findings'),

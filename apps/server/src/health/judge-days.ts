@@ -17,7 +17,7 @@ import type { QuarterSeries } from '../ledger/quarter-series';
 import { presentMeters } from '../meters/meter-store';
 import type { MeterRow } from '../meters/tables';
 import { solarWhByPhase } from '../phases/phase-solar';
-import { tellOf } from './announce';
+import { announceHealth } from './announce';
 import { type OpenHealth, openHealths, saveHealths } from './health-store';
 import { readDays } from './read-days';
 
@@ -81,7 +81,7 @@ async function judgeNextDays(context: ServerContext, meters: MeterRow[]) {
     }
     return saveHealths(tx, healths);
   });
-  await tellOf(context, news);
+  await announceHealth(context, news);
   return unfinished;
 }
 

@@ -11,7 +11,7 @@ import type { Db } from '../db/database';
 import type { LogChange, LogListener } from '../history/log-writer';
 import { healthOf } from '../meters/site';
 import { datedEntries } from '../phases/phase-log';
-import { tellOf } from './announce';
+import { announceHealth } from './announce';
 import { chooseVoltsClasses, openHealth, saveHealths, type HealthNews } from './health-store';
 import { judgeLoggedDays } from './judge-days';
 import { judgedSiteOf } from './judged-site';
@@ -44,7 +44,7 @@ export function checkLogs(context: ServerContext): LogListener {
     afterCommit(change) {
       const news = untold.get(change);
       const jobs = [
-        ...(news ? [tellOf(context, news)] : []),
+        ...(news ? [announceHealth(context, news)] : []),
         ...(hasDaysToJudge(change)
           ? [new Promise<void>((done) => queue.add({ change, done }))]
           : []),

@@ -16,7 +16,7 @@ import { ApiError } from '../http/api-error';
 import { requireMeter } from '../meters/guard';
 import { columnsOfPatch } from '../meters/meter-patch';
 import { announceChange, changeMeter } from '../meters/meter-store';
-import { tellOf } from './announce';
+import { announceHealth } from './announce';
 import { describeFindings, describeHealth } from './finding-views';
 import { findingsOf, openHealth, toRecord } from './health-store';
 import { reviseHealth } from './hooks';
@@ -118,7 +118,7 @@ export function registerHealthRoutes(api: Api, context: ServerContext, live: Liv
         return { meter, ...(await reviseHealth(tx, meter, now)) };
       });
       announceChange(context, meter);
-      await tellOf(context, news);
+      await announceHealth(context, news);
       return describeHealth(context, live, meter, health);
     },
   );

@@ -5,7 +5,7 @@ import { isTurnOver, nextTurn } from '../background/pace';
 import type { ServerContext } from '../context';
 import { lockRows } from '../db/database';
 import { presentMeters } from '../meters/meter-store';
-import { tellOf } from './announce';
+import { announceHealth } from './announce';
 import { chooseVoltsClasses, openHealths, saveHealths } from './health-store';
 import { judgedSiteOf, type KeyedSite } from './judged-site';
 
@@ -89,6 +89,6 @@ export class Watches {
       }
       return saveHealths(tx, healths);
     });
-    await tellOf(this.context, news);
+    await announceHealth(this.context, news);
   }
 }
