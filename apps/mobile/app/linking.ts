@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { WEB_APP_PATH } from '@smart-meter/core/api/account';
+import { WEB_APP_PATH } from '@smart-meter/core/api/app-identity';
 import type { StackParams } from '@/lib/navigation';
 
 /** Gives each screen of the web build an address. Phones take no links from other apps. */

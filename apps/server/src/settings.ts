@@ -1,6 +1,6 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
-import { DEFAULT_APP_ID } from '@smart-meter/core/api/account';
+import { DEFAULT_APP_ID } from '@smart-meter/core/api/app-identity';
 import { describeIssues } from '@smart-meter/core/api/errors';
 import * as z from 'zod';
 

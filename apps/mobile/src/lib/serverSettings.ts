@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { DEFAULT_APP_ID, phoneRedirectUri } from '@smart-meter/core/api/account';
+import { DEFAULT_APP_ID, phoneRedirectUri } from '@smart-meter/core/api/app-identity';
 
 /** Written by app.config.ts when the app is built. */
 const built = Constants.expoConfig?.extra as { serverUrl: string; trustedRoots: string[] };

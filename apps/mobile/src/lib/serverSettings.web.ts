@@ -1,4 +1,4 @@
-import { WEB_APP_PATH } from '@smart-meter/core/api/account';
+import { WEB_APP_PATH } from '@smart-meter/core/api/app-identity';
 
 /** The web build talks to the server that serves it. */
 export const serverSettings = {

@@ -120,12 +120,14 @@ export const SchemeContext = createContext<Scheme>('light');
 
 export const useColors = (): Palette => palettes[use(SchemeContext)];
 
-/** Builds a style sheet once per scheme and returns the hook that picks the present one. */
+/** Returns the hook for the present scheme's style sheet, which is built on first use. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Palette) => Styles,
 ) {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetOf = (scheme: Scheme) =>
+    (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles() {
-    return sheets[use(SchemeContext)];
+    return sheetOf(use(SchemeContext));
   };
 }

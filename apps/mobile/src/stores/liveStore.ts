@@ -1,7 +1,7 @@
 import type { RecentPower } from '@smart-meter/core/api/recent';
 import { SECOND_MS } from '@smart-meter/core/clock';
 import type { LiveFrame } from '@smart-meter/core/frame';
-import { LIVE_WINDOW_MS } from '@smart-meter/core/link/phone-link';
+import { LIVE_WINDOW_MS } from '@smart-meter/core/link/live-window';
 import { barScaleOf, SMALLEST_BAR_SCALE_W } from '@smart-meter/core/power/bars';
 import {
   backfillTrail,

@@ -1,6 +1,6 @@
 import cookie from '@fastify/cookie';
 import formbody from '@fastify/formbody';
-import { phoneRedirectUri, WEB_APP_PATH } from '@smart-meter/core/api/account';
+import { phoneRedirectUri, WEB_APP_PATH } from '@smart-meter/core/api/app-identity';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import type { Limits } from '../http/limits';

@@ -1,6 +1,6 @@
 import { extname, resolve } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { WEB_APP_PATH } from '@smart-meter/core/api/account';
+import { WEB_APP_PATH } from '@smart-meter/core/api/app-identity';
 import type { Api } from './api';
 import { ApiError } from './api-error';
 import { protectPages } from './security-headers';

@@ -8,7 +8,7 @@ import {
   READING_SCHEMAS,
   type ToMeter,
 } from '@smart-meter/core/link/meter-link';
-import { LIVE_WINDOW_MS } from '@smart-meter/core/link/phone-link';
+import { LIVE_WINDOW_MS } from '@smart-meter/core/link/live-window';
 import type { Channels } from '@smart-meter/core/meter';
 import type { WebSocket } from 'ws';
 import * as z from 'zod';

@@ -1,7 +1,7 @@
 import { idParamsSchema as params } from '@smart-meter/core/api/fields';
 import { nowSchema } from '@smart-meter/core/api/keys';
 import { toFrame } from '@smart-meter/core/frame';
-import { LIVE_WINDOW_MS } from '@smart-meter/core/link/phone-link';
+import { LIVE_WINDOW_MS } from '@smart-meter/core/link/live-window';
 import type { ServerContext } from '../context';
 import { measuredTotalsOf } from '../energy/measured-totals';
 import { MeterHistory } from '../energy/meter-history';

@@ -1,10 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import {
-  DEFAULT_APP_ID,
-  OAUTH_CLIENT_ID,
-  phoneRedirectUri,
-  type Tokens,
-} from '@smart-meter/core/api/account';
+import { OAUTH_CLIENT_ID, type Tokens } from '@smart-meter/core/api/account';
+import { DEFAULT_APP_ID, phoneRedirectUri } from '@smart-meter/core/api/app-identity';
 import { readAnswer } from './api-client';
 
 type Fields = Record<string, string>;

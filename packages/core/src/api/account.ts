@@ -3,13 +3,6 @@ import { currencySchema } from '../money/currencies';
 import { instantSchema, lineSchema } from './fields';
 
 export const OAUTH_CLIENT_ID = 'smart-meter-app';
-/** The bundle identifier of a phone build that was given none. */
-export const DEFAULT_APP_ID = 'com.example.smartmeter';
-/** RFC 8252, section 7.1. A scheme may not hold the underscore that an Android package may. */
-export const phoneRedirectUri = (appId: string) =>
-  `${appId.toLowerCase().replaceAll('_', '-')}:/auth`;
-/** Where a server that serves the web build has it; also that build's redirect URI. */
-export const WEB_APP_PATH = '/app/';
 
 export const PASSWORD_MIN_LENGTH = 8;
 export const PASSWORD_MAX_LENGTH = 256;

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, QUARTER_HOUR_MS, SECOND_MS } from '../clock';
 import type { ChannelValues } from '../frame';
-import { LIVE_WINDOW_MS } from '../link/phone-link';
+import { LIVE_WINDOW_MS } from '../link/live-window';
 import { hasSolar, PHASES } from '../meter';
 import { NOISE_W } from '../power/figures';
 import { Instant } from './clamp-rules';

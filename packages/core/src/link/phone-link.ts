@@ -1,12 +1,8 @@
 import * as z from 'zod';
 import { alertEventSchema } from '../api/alerts';
-import { SECOND_MS } from '../clock';
 import { liveFrameSchema } from '../frame';
 
 export const PHONE_LINK_PATH = '/live';
-
-/** A meter is Live on a phone while its last frame is no older than this. */
-export const LIVE_WINDOW_MS = 15 * SECOND_MS;
 
 export const PHONE_CLOSE = {
   invalidMessage: 4400,

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { MAX_FONT_SCALE, typography, useColors, type ColorName } from '@/lib/theme';
 
 export interface AppTextProps extends TextProps {
@@ -7,6 +7,14 @@ export interface AppTextProps extends TextProps {
   /** Makes the text a heading of this level for screen readers. */
   heading?: 1 | 2 | 3;
   center?: boolean;
+}
+
+const inks = new Map<string, TextStyle>();
+
+/** One style per colour: a new object would be converted afresh for every text. */
+function inkOf(color: string) {
+  if (!inks.has(color)) inks.set(color, StyleSheet.create({ ink: { color } }).ink);
+  return inks.get(color);
 }
 
 export function AppText({
@@ -23,7 +31,7 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...text}
-      style={[styles[variant], { color: colors[color] }, center && styles.center, style]}
+      style={[styles[variant], inkOf(colors[color]), center && styles.center, style]}
     />
   );
 }

@@ -23,7 +23,14 @@ interface Props {
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, dirty, busy, scroll = true, children }: Props) {
+/** Costs nothing until it is first opened. From then on it stays, so that it can fade out. */
+export function Sheet(props: Props) {
+  const [wasOpened, setWasOpened] = useState(props.visible);
+  if (props.visible && !wasOpened) setWasOpened(true);
+  return wasOpened ? <OpenedSheet {...props} /> : null;
+}
+
+function OpenedSheet({ visible, title, onClose, dirty, busy, scroll = true, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
