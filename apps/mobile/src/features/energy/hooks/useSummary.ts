@@ -3,6 +3,7 @@ import { HOUR_MS, SECOND_MS } from '@smart-meter/core/clock';
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/queryKeys';
 import { energyService } from '../services/energy.service';
+import { useQuietWhileCovered } from '@/shared/hooks/useQuietWhileCovered';
 import { useRefreshInterval } from '@/shared/hooks/useRefreshInterval';
 
 /** Without dates: today in the meter's zone, which also tells what that date is. */
@@ -16,6 +17,7 @@ export function useSummary(
     queryFn: () => energyService.summary(meterId, range),
     enabled,
     refetchInterval: useRefreshInterval(refreshMs),
+    notifyOnChangeProps: useQuietWhileCovered(),
   });
 }
 

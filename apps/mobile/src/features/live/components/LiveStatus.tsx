@@ -10,6 +10,8 @@ import { clockText } from '../powerText';
 import { LiveBadge } from './LiveBadge';
 import { LiveText } from './LiveText';
 
+const TIME = '<time>';
+
 /** The badge and the last update time. Screen readers hear of a change of status only. */
 export function LiveStatus({ meter }: { meter: Meter }) {
   const awaitsFrame = useAwaitsFrame(meter.id);
@@ -28,6 +30,15 @@ function LastUpdate({ meter }: { meter: Meter }) {
   // The phone's last frame may be from before the meter's last connection.
   const seenAtMs = meter.lastSeenAt && !isLive ? Date.parse(meter.lastSeenAt) : 0;
   const zone = otherZone(meter.timezone);
+  // Worded once, so that a frame has only its time to put in.
+  const wording = i18n.t('live:lastUpdate', {
+    time: zone ? `${TIME} ${zoneTimeText(zone)}` : TIME,
+  });
+  function textOf(ts: string | undefined) {
+    const atMs = Math.max(ts ? Date.parse(ts) : 0, seenAtMs);
+    if (atMs === 0) return i18n.t('live:noUpdate');
+    return wording.replace(TIME, isLive ? clockText(atMs, zone) : formatMoment(atMs, zone));
+  }
   return (
     <AppText
       testID="last-update"
@@ -36,19 +47,9 @@ function LastUpdate({ meter }: { meter: Meter }) {
       color="muted"
       style={styles.time}
     >
-      <LiveText
-        meterId={meter.id}
-        read={({ frame }) => frame?.ts}
-        format={(ts) => updateText(Math.max(ts ? Date.parse(ts) : 0, seenAtMs), isLive, zone)}
-      />
+      <LiveText meterId={meter.id} read={({ frame }) => frame?.ts} format={textOf} />
     </AppText>
   );
-}
-
-function updateText(atMs: number, withSeconds: boolean, zone?: string) {
-  if (atMs === 0) return i18n.t('live:noUpdate');
-  const time = withSeconds ? clockText(atMs, zone) : formatMoment(atMs, zone);
-  return i18n.t('live:lastUpdate', { time: zone ? `${time} ${zoneTimeText(zone)}` : time });
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,18 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { type ListView, meterPagesQuery } from '@/features/meters/services/meterCache';
+import { useQuietWhileCovered } from '@/shared/hooks/useQuietWhileCovered';
 
 /** Fewer meters than these are taken in at a glance. */
 const FLEET_FROM = 3;
 
 /** The meters of a view, read from the server as far as the list has been scrolled. */
 export function useMeterPages(view?: ListView) {
-  const query = useInfiniteQuery({ ...meterPagesQuery(view), placeholderData: keepPreviousData });
+  const query = useInfiniteQuery({
+    ...meterPagesQuery(view),
+    placeholderData: keepPreviousData,
+    notifyOnChangeProps: useQuietWhileCovered(),
+  });
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
   const pages = data?.pages ?? [];
 

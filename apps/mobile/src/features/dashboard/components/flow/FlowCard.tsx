@@ -1,5 +1,6 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import { hasSolar } from '@smart-meter/core/meter';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LiveStatus } from '@/features/live/components/LiveStatus';
 import type { Quantity } from '@/features/live/powerColors';
@@ -35,8 +36,12 @@ export function FlowCard({ meter }: { meter: Meter }) {
 }
 
 function FlowDiagram({ meter, room }: { meter: Meter; room: number }) {
+  const { textScale } = useRoom();
   const withSolar = hasSolar(meter.kind);
-  const { width, height, tiles, channels } = flowLayout(room, withSolar, useRoom().textScale);
+  const { width, height, tiles, channels } = useMemo(
+    () => flowLayout(room, withSolar, textScale),
+    [room, withSolar, textScale],
+  );
   const channel = (name: keyof typeof channels) => (
     <FlowChannel meterId={meter.id} channel={name} route={channels[name]} />
   );
