@@ -11,7 +11,7 @@ import { AsOf } from '@/shared/components/AsOf';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 
 export function HistoryPage({ route }: PageProps<'History'>) {
   const { t } = useTranslation('corrections');
@@ -19,7 +19,7 @@ export function HistoryPage({ route }: PageProps<'History'>) {
   const meterQuery = useMeter(meterId);
   const query = useCorrections(meterId);
   const [meter, corrections] = [meterQuery.data, query.data];
-  if (!meter) return <PendingPage title={t('title')} queries={[meterQuery]} />;
+  if (!meter) return pendingPage({ title: t('title') }, [meterQuery]);
   return (
     <Page title={t('title')} subtitle={meter.name} onRefresh={query.refetch}>
       <AsOf query={query} />

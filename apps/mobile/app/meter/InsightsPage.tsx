@@ -10,7 +10,7 @@ import type { PageProps } from '@/lib/navigation';
 import { queryKeys } from '@/lib/queryKeys';
 import { AsOf } from '@/shared/components/AsOf';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 
 export function InsightsPage({ route }: PageProps<'Insights'>) {
   const { t } = useTranslation('insights');
@@ -20,7 +20,7 @@ export function InsightsPage({ route }: PageProps<'Insights'>) {
   const insights = useInsights(meterId);
   const [period, setPeriod] = useState<Period>({ kind: 'month' });
   const header = { title: t('title'), subtitle: meter.data?.name };
-  if (!meter.data || !insights.data) return <PendingPage {...header} queries={[meter, insights]} />;
+  if (!meter.data || !insights.data) return pendingPage(header, [meter, insights]);
 
   const { firstDate, today } = insights.data;
   return (

@@ -1,7 +1,7 @@
 import type { Meter } from '@smart-meter/core/api/meters';
 import type { ReactNode } from 'react';
 import { useMeter } from '@/features/meters/hooks/useMeter';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 
 interface Props {
   meterId: string;
@@ -11,6 +11,6 @@ interface Props {
 
 export function LoadedMeter({ meterId, title, children }: Props) {
   const meter = useMeter(meterId);
-  if (!meter.data) return <PendingPage title={title} queries={[meter]} />;
+  if (!meter.data) return pendingPage({ title: title }, [meter]);
   return children(meter.data);
 }

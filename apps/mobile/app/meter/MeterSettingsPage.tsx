@@ -9,13 +9,13 @@ import { useMeter } from '@/features/meters/hooks/useMeter';
 import { LeftSetupNotice } from '@/features/setup';
 import type { PageProps } from '@/lib/navigation';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 
 export function MeterSettingsPage({ route, navigation }: PageProps<'MeterSettings'>) {
   const { t } = useTranslation('meterSettings');
   const query = useMeter(route.params.meterId);
   const meter = query.data;
-  if (!meter) return <PendingPage title={t('title')} queries={[query]} />;
+  if (!meter) return pendingPage({ title: t('title') }, [query]);
   const leave = () => navigation.popTo('Tabs', { screen: 'Meters' });
   return (
     <Page title={t('title')} subtitle={meter.name}>

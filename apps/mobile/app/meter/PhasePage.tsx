@@ -9,7 +9,7 @@ import { PhaseHistoryBrowser } from '@/features/phase-history/components/PhaseHi
 import type { PageProps } from '@/lib/navigation';
 import { space } from '@/lib/theme';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 import { Segments } from '@/shared/components/Segments';
 import { useRoom } from '@/shared/hooks/useRoom';
 
@@ -21,7 +21,7 @@ export function PhasePage({ route: { params }, navigation }: PageProps<'Phase'>)
   const [range, setRange] = useState<(typeof RANGES)[number]>('now');
   const { isStacked } = useRoom();
   const meter = query.data;
-  if (!meter) return <PendingPage title={t('title')} queries={[query]} />;
+  if (!meter) return pendingPage({ title: t('title') }, [query]);
 
   const phases = meter.phasesInUse;
   // A link can name a phase that this site does not have.

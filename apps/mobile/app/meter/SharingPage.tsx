@@ -7,14 +7,14 @@ import { MembersCard } from '@/features/sharing/components/MembersCard';
 import { useMembers } from '@/features/sharing/hooks/useMembers';
 import type { PageProps } from '@/lib/navigation';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 
 export function SharingPage({ route }: PageProps<'Sharing'>) {
   const { t } = useTranslation('sharing');
   const meter = useMeter(route.params.meterId);
   const members = useMembers(route.params.meterId);
   if (!meter.data || !members.data) {
-    return <PendingPage title={t('title')} queries={[meter, members]} />;
+    return pendingPage({ title: t('title') }, [meter, members]);
   }
   return (
     <Page title={t('title')} subtitle={meter.data.name} onRefresh={members.refetch}>

@@ -5,7 +5,7 @@ import { useMeter } from '@/features/meters/hooks/useMeter';
 import type { PageProps } from '@/lib/navigation';
 import { AsOf } from '@/shared/components/AsOf';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 import { useRoom } from '@/shared/hooks/useRoom';
 
 export function SolarPage({ route: { params } }: PageProps<'Solar'>) {
@@ -17,7 +17,7 @@ export function SolarPage({ route: { params } }: PageProps<'Solar'>) {
     title: t(isStacked ? 'solar.shortTitle' : 'solar.title'),
     subtitle: meter.data?.name,
   };
-  if (!meter.data || !solar.data) return <PendingPage {...header} queries={[meter, solar]} />;
+  if (!meter.data || !solar.data) return pendingPage(header, [meter, solar]);
   return (
     <Page {...header} onRefresh={solar.refetch}>
       <AsOf query={solar} />

@@ -27,6 +27,7 @@ export function RuleList({
   const meters = useMeters().data;
   const allMeters = useAlertSettings()?.allMeters;
   const toggle = useToggleRule();
+  const { mutate: setEnabled } = toggle;
   const { permission } = useNotificationPermission();
   const names = new Map(meters?.map(({ id, name }) => [id, name]));
   const pending = toggle.isPending ? toggle.variables : undefined;
@@ -57,7 +58,7 @@ export function RuleList({
             rule={pending?.id === rule.id ? { ...rule, ...pending } : rule}
             meterName={names.get(rule.meterId) ?? ''}
             onEdit={() => onEdit(rule)}
-            onToggle={(enabled) => toggle.mutate({ id: rule.id, enabled })}
+            onToggle={(enabled) => setEnabled({ id: rule.id, enabled })}
           />
         )}
         empty={

@@ -13,7 +13,7 @@ import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ListRow } from '@/shared/components/ListRow';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 import { spanOfCycle } from '../cycles';
 import { useBills } from '../hooks/useBills';
 import { PaperBillsCard } from './PaperBillsCard';
@@ -31,7 +31,7 @@ export function BillOverview({ meter }: { meter: Meter }) {
   const bills = useBills(meter, range);
   const summary = useSummary(meter.id);
   const header = { title: t('title'), subtitle: meter.name };
-  if (!bills.data || !summary.data) return <PendingPage {...header} queries={[bills, summary]} />;
+  if (!bills.data || !summary.data) return pendingPage(header, [bills, summary]);
 
   const meterId = meter.id;
   const { today, firstDate, currency } = summary.data;

@@ -5,7 +5,7 @@ import { toApiRange } from '@/lib/dates';
 import { AsOf } from '@/shared/components/AsOf';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 import { spanOfCycle } from '../cycles';
 import { useBills } from '../hooks/useBills';
 import { BillStatement } from './BillStatement';
@@ -17,7 +17,7 @@ export function OneBill({ meter, from }: { meter: Meter; from: string }) {
   const bills = useBills(meter, toApiRange({ first: from, last: from }));
   const today = useSummary(meter.id).data?.today;
   const header = { title: t('title'), subtitle: meter.name };
-  if (!bills.data) return <PendingPage {...header} queries={[bills]} />;
+  if (!bills.data) return pendingPage(header, [bills]);
 
   const [bill] = bills.data;
   return (

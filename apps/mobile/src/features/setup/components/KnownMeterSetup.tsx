@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMeter } from '@/features/meters/hooks/useMeter';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 import type { SetupWizard } from '../machine/SetupWizard';
 import type { Finished } from '../machine/state';
 import { SetupFlow } from './SetupFlow';
@@ -23,7 +23,7 @@ export function KnownMeterSetup({ meterId, resume, onClosed }: Props) {
     const isUnfinished = resume || meter.state === 'provisioning';
     setOnly({ serial: meter.serial, purpose: isUnfinished ? 'resume' : 'newWifi' });
   }
-  if (!only) return <PendingPage title={t(resume ? 'title' : 'rerunTitle')} queries={[query]} />;
+  if (!only) return pendingPage({ title: t(resume ? 'title' : 'rerunTitle') }, [query]);
 
   const resumes = only.purpose === 'resume';
   return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ExportButton } from '@/features/energy/components/ExportButton';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 import { spanOf } from '@/lib/dates';
 import { radius, space } from '@/lib/theme';
 import { AsOf } from '@/shared/components/AsOf';
@@ -28,7 +28,7 @@ export function StatisticsBrowser({ meter }: { meter: Meter }) {
   );
   const [isComparing, setIsComparing] = useState(false);
   const header = { title: t('title'), subtitle: meter.name };
-  if (!opening.data || !date) return <PendingPage {...header} queries={[opening]} />;
+  if (!opening.data || !date) return pendingPage(header, [opening]);
 
   const { today, firstDate, hasSolar } = opening.data;
   return (

@@ -2,7 +2,7 @@ import { may } from '@smart-meter/core/roles';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 import { usePriceHistory } from '../hooks/usePriceHistory';
 import { PriceHistoryCard } from './PriceHistoryCard';
 import { TariffEditor, type EditorProps } from './TariffEditor';
@@ -19,7 +19,7 @@ export function MeterTariff({ correct, ...editor }: Props) {
   const query = usePriceHistory(meter.id);
   const history = query.data;
   const header = { title: t('title'), subtitle: meter.name };
-  if (!history) return <PendingPage {...header} queries={[query]} />;
+  if (!history) return pendingPage(header, [query]);
 
   if (!may(meter.role, 'manage')) {
     return (

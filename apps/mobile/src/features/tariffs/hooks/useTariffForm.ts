@@ -24,8 +24,9 @@ export function useTariffForm(meter: Meter, known: Partial<StoredTerms> | undefi
   const { control, handleSubmit, getValues, reset, setError, subscribe, trigger } = form;
   const { isDirty, isSubmitted, defaultValues } = useFormState({ control });
 
-  const follow = useEffectEvent(() => isDirty || reset(draft));
   const stored = JSON.stringify(draft);
+  const isBehind = JSON.stringify(defaultValues) !== stored;
+  const follow = useEffectEvent(() => isBehind && !isDirty && reset(draft));
   useEffect(() => void follow(), [stored]);
 
   // Many refusals are about two fields, so a change anywhere may end one.
@@ -50,7 +51,7 @@ export function useTariffForm(meter: Meter, known: Partial<StoredTerms> | undefi
     handleSubmit,
     isDirty,
     /** The tariff was changed elsewhere after the user began to edit it. */
-    isOutdated: isDirty && JSON.stringify(defaultValues) !== stored,
+    isOutdated: isDirty && isBehind,
     change,
     setCurrency: (currency: string) => change((present) => withCurrency(present, currency)),
     /** Puts the server's refusals at their fields. False if the error is not of that kind. */

@@ -20,7 +20,7 @@ import { Divider } from '@/shared/components/Divider';
 import { Explanation } from '@/shared/components/Explanation';
 import { FigureLine } from '@/shared/components/FigureLine';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 import { Sheet } from '@/shared/components/Sheet';
 import { useWhatIfOnDemand } from '../hooks/useWhatIf';
 import { Basis } from './Basis';
@@ -39,7 +39,7 @@ export function OtherPlan({ meter }: { meter: Meter }) {
       { onError: (error) => form.showRefusals(error) && trial.reset() },
     );
   });
-  if (!history.data) return <PendingPage title={t('plan.title')} queries={[history]} />;
+  if (!history.data) return pendingPage({ title: t('plan.title') }, [history]);
 
   const footer = (
     <>

@@ -7,7 +7,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { Explanation } from '@/shared/components/Explanation';
 import { ListRow } from '@/shared/components/ListRow';
 import { Page } from '@/shared/components/Page';
-import { PendingPage } from '@/shared/components/PendingPage';
+import { pendingPage } from '@/shared/components/pendingPage';
 import { useWhatIf } from '../hooks/useWhatIf';
 import { Basis } from './Basis';
 import { BatteryCard } from './BatteryCard';
@@ -27,7 +27,7 @@ export function WhatIfOverview({ meter }: { meter: Meter }) {
     );
   }
   const actual = unchanged.data;
-  if (!actual) return <PendingPage {...header} queries={[unchanged]} />;
+  if (!actual) return pendingPage(header, [unchanged]);
 
   const exports = Number(actual.exportKWh) > 0;
   const hasSolar = actual.bills.some(({ savings }) => savings !== null);

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, useColors, type ColorName } from '@/lib/theme';
 import { axisOf, positionOf, type Tick } from './axis';
@@ -46,7 +46,10 @@ export function ChartFrame(props: ChartFrameProps) {
   const { label, slots, positions, describe, onOpen, fromZero, spans = [], limits = [] } = props;
   const colors = useColors();
   const line = useLabelHeight();
+  const plot = useRef<View>(null);
   const [width, setWidth] = useState(0);
+  // `onLayout` comes only after an empty chart has been painted.
+  useLayoutEffect(() => setWidth(plot.current?.offsetWidth ?? 0), []);
 
   const marked = limits.map(({ value }) => value);
   const { floor, ceiling, step } = axisOf(
@@ -64,9 +67,10 @@ export function ChartFrame(props: ChartFrameProps) {
     >
       <ValueLabels floor={floor} ceiling={ceiling} step={step} format={formatValue} />
       <View
+        ref={plot}
         testID="chart-plot"
         style={[styles.plot, { height }]}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width))}
       >
         {width > 0 && (
           <>

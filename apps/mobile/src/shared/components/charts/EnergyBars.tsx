@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { numberText } from '@/lib/figures';
 import { useColors, type ColorName } from '@/lib/theme';
-import { ChartFrame, type ChartFrameProps } from './ChartFrame';
+import { ChartFrame, type ChartFrameProps, type Plot } from './ChartFrame';
 import { fillOf, lookOf, type Qualified } from './looks';
 
 const MAX_BAR_WIDTH = 28;
@@ -35,8 +35,7 @@ interface Props extends Pick<
 
 /** Bars in kWh, each in the look of its data. */
 export function EnergyBars({ groups, ...frame }: Props) {
-  const bars = groups.flat();
-  const highestWh = Math.max(0, ...bars.map(({ energyWh }) => energyWh));
+  const highestWh = Math.max(0, ...groups.flat().map(({ energyWh }) => energyWh));
 
   return (
     <ChartFrame
@@ -45,52 +44,66 @@ export function EnergyBars({ groups, ...frame }: Props) {
       max={highestWh / 1000}
       formatValue={(kWh) => numberText(kWh)}
     >
-      {({ width, height, ceiling }) => {
-        const slotWidth = width / groups.length;
-        const perGroup = groups[0]?.length ?? 1;
-        const barWidth = Math.min((slotWidth * 0.72) / perGroup, MAX_BAR_WIDTH);
-        const gap = slotWidth - barWidth * perGroup;
-        const corner = Math.min(barWidth / 2, 5);
-        const data = groups.flatMap((group) =>
-          group.map(({ energyWh, coverage }, index) => ({
-            value:
-              coverage === 'none'
-                ? 0
-                : Math.max(energyWh / 1000, (ceiling * MIN_BAR_HEIGHT) / height),
-            spacing: index === perGroup - 1 ? gap : 0,
-            labelComponent: noLabel,
-          })),
-        );
-        const corners = { borderTopLeftRadius: corner, borderTopRightRadius: corner };
-        const drawBar = (_: unknown, index = 0) => {
-          const bar = bars[index];
-          return bar && <Bar bar={bar} corners={corners} />;
-        };
-        return (
-          <View style={[styles.chart, { left: gap / 2 }]} {...unfocusable}>
-            <BarChart
-              data={data}
-              width={width}
-              height={height}
-              maxValue={ceiling}
-              barWidth={barWidth}
-              initialSpacing={0}
-              endSpacing={0}
-              frontColor="transparent"
-              barInnerComponent={drawBar}
-              focusedBarIndex={NO_FOCUS}
-              hideAxesAndRules
-              xAxisThickness={0}
-              yAxisThickness={0}
-              yAxisLabelWidth={0}
-              yAxisExtraHeight={0}
-              disablePress
-              disableScroll
-            />
-          </View>
-        );
-      }}
+      {({ width, height, ceiling }) => (
+        <Bars groups={groups} width={width} height={height} ceiling={ceiling} />
+      )}
     </ChartFrame>
+  );
+}
+
+type BarsProps = Pick<Props, 'groups'> & Pick<Plot, 'width' | 'height' | 'ceiling'>;
+
+/** Apart from the frame, whose shading and tooltip can change while the bars stay. */
+function Bars({ groups, width, height, ceiling }: BarsProps) {
+  const slotWidth = width / groups.length;
+  const perGroup = groups[0]?.length ?? 1;
+  const barWidth = Math.min((slotWidth * 0.72) / perGroup, MAX_BAR_WIDTH);
+  const gap = slotWidth - barWidth * perGroup;
+  const corner = Math.min(barWidth / 2, 5);
+  // The library nests several views for each bar, so a slot without data is only spacing.
+  // The first stays, since `initialSpacing` is counted twice.
+  const bars = groups.flatMap((group, slot) =>
+    group.flatMap((bar, index) =>
+      bar.coverage === 'none' && slot + index > 0
+        ? []
+        : { bar, left: slot * slotWidth + index * barWidth },
+    ),
+  );
+  const data = bars.map(({ bar, left }, index) => ({
+    value:
+      bar.coverage === 'none'
+        ? 0
+        : Math.max(bar.energyWh / 1000, (ceiling * MIN_BAR_HEIGHT) / height),
+    spacing: (bars[index + 1]?.left ?? width) - left - barWidth,
+    labelComponent: noLabel,
+  }));
+  const corners = { borderTopLeftRadius: corner, borderTopRightRadius: corner };
+  const drawBar = (_: unknown, index = 0) => {
+    const bar = bars[index]?.bar;
+    return bar && <Bar bar={bar} corners={corners} />;
+  };
+  return (
+    <View style={[styles.chart, { left: gap / 2 }]} {...unfocusable}>
+      <BarChart
+        data={data}
+        width={width}
+        height={height}
+        maxValue={ceiling}
+        barWidth={barWidth}
+        initialSpacing={0}
+        endSpacing={0}
+        frontColor="transparent"
+        barInnerComponent={drawBar}
+        focusedBarIndex={NO_FOCUS}
+        hideAxesAndRules
+        xAxisThickness={0}
+        yAxisThickness={0}
+        yAxisLabelWidth={0}
+        yAxisExtraHeight={0}
+        disablePress
+        disableScroll
+      />
+    </View>
   );
 }
 

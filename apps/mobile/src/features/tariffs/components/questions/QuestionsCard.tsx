@@ -2,6 +2,7 @@ import { Fragment, useState, type ComponentType } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Meter } from '@smart-meter/core/api/meters';
+import { BelowTheFold } from '@/shared/components/BelowTheFold';
 import { Card } from '@/shared/components/Card';
 import { Divider } from '@/shared/components/Divider';
 import type { IconName } from '@/shared/components/Icon';
@@ -74,24 +75,26 @@ export function QuestionsCard({ meter, form: { control, change }, currencyLocked
           setPlans(plans + 1);
         }}
       />
-      {asked.map((question) => {
-        const [icon, Answer] = ANSWERS[question];
-        return (
-          <Fragment key={`${question} ${plans}`}>
-            <Divider />
-            <QuestionRow
-              question={question}
-              icon={icon}
-              answer={answerText(draft, question)}
-              refusal={errors.refused?.[question]?.message}
-              open={open.includes(question)}
-              onToggle={() => toggle(question)}
-            >
-              <Answer control={control} meter={meter} currency={draft.currency} today={today} />
-            </QuestionRow>
-          </Fragment>
-        );
-      })}
+      <BelowTheFold>
+        {asked.map((question) => {
+          const [icon, Answer] = ANSWERS[question];
+          return (
+            <Fragment key={`${question} ${plans}`}>
+              <Divider />
+              <QuestionRow
+                question={question}
+                icon={icon}
+                answer={answerText(draft, question)}
+                refusal={errors.refused?.[question]?.message}
+                open={open.includes(question)}
+                onToggle={() => toggle(question)}
+              >
+                <Answer control={control} meter={meter} currency={draft.currency} today={today} />
+              </QuestionRow>
+            </Fragment>
+          );
+        })}
+      </BelowTheFold>
     </Card>
   );
 }

@@ -2,15 +2,13 @@ import { ErrorState } from './ErrorState';
 import { LoadingCards } from './LoadingCards';
 import { Page } from './Page';
 
-interface Props {
-  title: string;
-  subtitle?: string;
-  /** The calls that the real page waits for. */
-  queries: readonly { data: unknown; error: unknown; refetch: () => unknown }[];
-}
+type Queries = readonly { data: unknown; error: unknown; refetch: () => unknown }[];
 
-/** Stands in for a page whose data is loading or could not be loaded. */
-export function PendingPage({ queries, ...header }: Props) {
+/**
+ * Stands in for a page whose queries are loading or have failed. It is no component, so that React
+ * keeps the `Page` when the data comes, and does not mount a second one.
+ */
+export function pendingPage(header: { title: string; subtitle?: string }, queries: Queries) {
   const error = queries.find((query) => !query.data && query.error)?.error;
   return (
     <Page {...header}>
