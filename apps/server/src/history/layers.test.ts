@@ -245,10 +245,11 @@ describe('with any files, gaps and erasures', () => {
   test('the answer depends neither on the window, nor on when the log came, nor on what was undone', async () => {
     await fc.assert(
       fc.asyncProperty(scenario, async ({ log, files, extra, erasedDay, window, sentFirst }) => {
-        const [site, late] = [
-          await addSite({ log }),
-          await addSite({ log: log.slice(0, sentFirst) }),
-        ];
+        const [site, late] = [await addSite(), await addSite()];
+        // Without a battery, this log's export is a finding, but only on days with nothing imported yet.
+        for (const each of [site, late]) await each.patch({ battery: true });
+        await site.send(log);
+        await late.send(log.slice(0, sentFirst));
         const measured = await read(site, 0, LENGTH);
         for (const each of [site, late])
           for (const [n, energy] of files.entries()) await store(each, `${n}`, energy);
