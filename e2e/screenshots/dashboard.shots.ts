@@ -167,7 +167,7 @@ test.describe(() => {
     (
       await site.addMeter({ name: 'Mill Lane bakery', channels: 3, power: { gridW: 12_480 } })
     ).pause();
-    await clock.skip(MINUTE_MS);
+    await clock.skip(3 * MINUTE_MS);
     await page.reload();
     await expect(page.getByRole('radio', { name: 'Offline (1)' })).toBeVisible();
     await shot('meters');
