@@ -26,8 +26,9 @@ test('a first price in cents is asked about, and a later one can be back-dated, 
   const form = tariffFormOn(page);
   const entries = page.getByTestId('resulting-entry');
   const open = () => openApp(`meters/${meter.id}/tariff`);
-  async function priceFrom(date: string, price: string) {
+  async function priceFrom(date: string, price: string, before: string) {
     await open();
+    await form.shows(before);
     await form.prices(price);
     await form.review();
     await form.answer('From a date');
@@ -43,7 +44,7 @@ test('a first price in cents is asked about, and a later one can be back-dated, 
   await expect(page.getByTestId('preview-total')).toHaveText('€170.00');
   await form.save();
 
-  await priceFrom('2026-06-10', '1.20');
+  await priceFrom('2026-06-10', '1.20', '0.85');
   await expect(entries).toHaveText([/^Until 9 Jun 2026.*€0\.85/, /^From 10 Jun 2026.*€1\.20/]);
   await expect(page.getByTestId('repriced-periods')).toContainText('€85.00 → €120.00');
   await expectAccessible(page);
@@ -51,7 +52,7 @@ test('a first price in cents is asked about, and a later one can be back-dated, 
   expect(await juneOf(account, meter.id)).toEqual({ 2: 85, 12: 120 });
 
   // Moved onto another entry's date, it takes that entry's place.
-  await priceFrom('2026-06-15', '1.50');
+  await priceFrom('2026-06-15', '1.50', '1.20');
   await form.save();
   await open();
   await press(page, /^From 15 Jun 2026/);
@@ -94,6 +95,7 @@ test('a daytime window follows a new export price', async ({ page, site, openApp
   expect(await juneOf(account, meter.id, 'earnings')).toEqual({ 2: 8 });
 
   await openApp(`meters/${meter.id}/tariff`);
+  await form.shows('0.30');
   await form.field('Export price').fill('0.12');
   await form.review();
   await form.answer('All history');
@@ -132,6 +134,7 @@ test('a weekday night reaches into Saturday, and a new currency asks for its amo
   expect(await juneOf(account, meter.id)).toEqual({ 6: 12, 8: 30 });
 
   await openApp(`meters/${meter.id}/tariff`);
+  await form.shows('0.30');
   await pickCurrency(page, 'india', 'INR');
   await form.prices('9');
   await form.review();

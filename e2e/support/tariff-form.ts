@@ -59,6 +59,11 @@ export function tariffFormOn(page: Page) {
       await part(`Tier ${number}`, within).getByRole('textbox').first().fill(above);
       await field('Price', part(`Tier ${number}`, within)).fill(price);
     },
+    /** After a launch, the form may first show the phone's copy from before the last save. */
+    shows: (importPrice: string) =>
+      expect
+        .poll(async () => Number(await field('Import price').inputValue()))
+        .toBe(Number(importPrice)),
     review: () => press(page, 'Review and save'),
     /** From the review sheet. */
     async save(button = 'Save prices') {

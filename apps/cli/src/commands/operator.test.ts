@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { apiClient } from '@smart-meter/server/testing/api-client';
 import { signInAs } from '@smart-meter/server/testing/browser-sign-in';
-import { createTestStorage } from '@smart-meter/server/testing/test-storage';
+import { createTestStorage, TEST_DATABASE_URL } from '@smart-meter/server/testing/test-storage';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 const BUILT_COMMAND =
@@ -132,9 +132,13 @@ test('accounts can be managed while NATS is down', async () => {
   expect(await run(['user', 'add', EMAIL], 'a few words', settings)).toMatchObject({ status: 0 });
 });
 
+const NO_DATA = TEST_DATABASE_URL
+  ? 'it is empty; check that the settings'
+  : 'there is no database; check DATA_DIR';
+
 test.each([
   [['meter', 'enroll', '.'], '', {}, '. is a folder'],
-  [['user', 'token', EMAIL], '', {}, 'cannot open .* there is no database; check DATA_DIR'],
+  [['user', 'token', EMAIL], '', {}, `cannot open .* ${NO_DATA}`],
   [['user', 'add', EMAIL], 'short', {}, 'password: at least 8 characters'],
   [['serve'], '', { HOST: '0.0.0.0' }, 'HOST: 0.0.0.0 is a public address without TLS'],
 ])('%j fails with one line that names the cause', async (args, input, settings, cause) => {
