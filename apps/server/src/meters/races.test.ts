@@ -39,7 +39,11 @@ test('changes that cross each other neither fail, deadlock nor leave two owners'
       logSteadily(server, meter, now - HOUR_MS, now),
     ]);
 
-    expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
+    const causes = server.logs.filter((line) => line.includes('"err":')).join('');
+    expect(
+      answers.filter(({ status }) => status >= 500),
+      causes,
+    ).toEqual([]);
     const lists = await Promise.all([seller, buyer, rival].map((user) => user.get('/meters')));
     const owners = lists.filter(({ body }) => JSON.stringify(body).includes(meter.serial));
     expect(owners.length).toBeLessThanOrEqual(1);

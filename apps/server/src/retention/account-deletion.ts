@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import * as z from 'zod';
+import { lockUser } from '../accounts/password-change';
 import { newUserRow } from '../accounts/users';
 import type { ServerContext } from '../context';
 import { isPostgres, lockRows, type Db } from '../db/database';
@@ -35,9 +36,11 @@ export async function deleteUser(context: ServerContext, userId: string) {
   const placeholder = { ...newUserRow(randomUUID(), '', now), deletedAt: now };
 
   const meters = await db.transaction().execute(async (tx) => {
-    await lockRows(tx, tx.selectFrom('users').select('id').where('id', '=', userId)).execute();
     const owned = tx.selectFrom('meters').select(['id', 'serial']).where('ownerId', '=', userId);
-    // In id order, as every transaction locks meters, so that none of them deadlock.
+    // Meters in id order and then their owner, as every write to a meter does, or they deadlock.
+    await lockRows(tx, owned.orderBy('id')).execute();
+    await lockUser(tx, userId);
+    // Again, since a meter may have joined the account before that.
     const meters = await lockRows(tx, owned.orderBy('id')).execute();
     await tx.insertInto('users').values(placeholder).execute();
     await tx
