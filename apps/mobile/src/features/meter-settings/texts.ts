@@ -18,7 +18,7 @@ export const meterSettingsTexts = {
     firmware: 'Firmware',
     timeZone: 'Time zone',
   },
-  history: { title: 'History', subtitle: 'Import a file, or erase a period' },
+  history: { title: 'History', subtitle: 'Imported files and erased periods' },
   remove: {
     title: 'Delete meter',
     question: 'Delete “{{name}}”?',
