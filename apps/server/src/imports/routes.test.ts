@@ -1,7 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { MAX_IMPORT_BYTES } from '@smart-meter/core/api/imports';
 import { DAY_MS } from '@smart-meter/core/clock';
-import { measuredFile } from '@smart-meter/simulator/testing/measured-data';
+import { hasMeasuredData, measuredFile } from '@smart-meter/simulator/testing/measured-data';
 import { describe, expect, test } from 'vitest';
 import { type Site, sitesAt } from '../energy/testing/site';
 import { logSteadily } from '../testing/used-account';
@@ -185,7 +185,7 @@ test('a waiting file is dropped after a day, by a fourth one, and by a restart o
   expect(await server.db.selectFrom('importDrafts').selectAll().execute()).toEqual([]);
 });
 
-describe.skipIf(!existsSync(measuredFile('exports')))('the sample exports', () => {
+describe.skipIf(!hasMeasuredData)('the sample exports', () => {
   test.each([
     ['hourly-wh.csv', 9052, 25_155, 31_618, {}],
     ['registers-two-rates.csv', 9052, 25_155, null, {}],

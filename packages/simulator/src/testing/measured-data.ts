@@ -1,17 +1,15 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { Metrology } from '../meter/metrology';
 import { channelsFor, readRecording } from '../sources/read-recording';
 import { recordedPower, type Recording } from '../sources/recording';
 
 /** Measurements of real sites. They are other people's data, so they live outside the repository. */
-const directory = resolve(
-  process.env.MEASURED_DATA_DIR ?? resolve(import.meta.dirname, '../../../../../shared/data'),
-);
+const directory = process.env.MEASURED_DATA_DIR ?? '';
 
 export const measuredFile = (name: string) => resolve(directory, name);
 
-export const hasMeasuredData = existsSync(measuredFile('README.md'));
+export const hasMeasuredData = directory !== '';
 
 export const measuredRecording = (name: string) => readRecording(measuredFile(name));
 
