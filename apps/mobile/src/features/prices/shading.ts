@@ -4,6 +4,7 @@ import { i18n } from '@/lib/i18n';
 import type { Span } from '@/shared/components/charts/ChartFrame';
 
 const TINTS = { high: 'warningTint', low: 'exportTint' } as const;
+const OUTLINES = { high: 'warningText', low: 'exportText' } as const;
 
 /** The dear and cheap hours of a day, for a chart with one slot for each of its `buckets`. */
 export function priceShading(
@@ -27,6 +28,10 @@ export function priceShading(
   }
   const legend = (['high', 'low'] as const)
     .filter((level) => spans.some(({ color }) => color === TINTS[level]))
-    .map((level) => ({ label: i18n.t(`prices:shading.${level}`), color: TINTS[level] }));
+    .map((level) => ({
+      label: i18n.t(`prices:shading.${level}`),
+      color: TINTS[level],
+      outline: OUTLINES[level],
+    }));
   return { spans, legend };
 }
