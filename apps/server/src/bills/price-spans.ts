@@ -1,6 +1,5 @@
 import type { DayPrices, PriceSpan } from '@smart-meter/core/api/prices';
-import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
-import { isoDateOf, isoTimeOf, quarterAt } from '../calendar/dates';
+import { isoInstantOf, isoDateOf, isoTimeOf, quarterAt } from '../calendar/dates';
 import { loadDayPrices } from '../energy/day-prices';
 import type { MeterHistory } from '../energy/meter-history';
 import { formatRate } from '../money/amounts';
@@ -10,7 +9,6 @@ const DAYS_AHEAD = 7;
 
 type PricedDay = ReturnType<Awaited<ReturnType<typeof loadDayPrices>>>;
 
-const instantOf = (quarter: number) => new Date(quarter * QUARTER_HOUR_MS).toISOString();
 const costTheSame = (one: PriceSpan, other: PriceSpan) =>
   one.importPrice === other.importPrice && one.exportPrice === other.exportPrice;
 
@@ -54,8 +52,8 @@ function spansOf({ calendar }: MeterHistory, day: number, priced: PricedDay) {
     if (next?.importRate === importRate && next.exportRate === exportRate && next.source === source)
       return;
     spans.push({
-      start: instantOf(start + first),
-      end: instantOf(start + index + 1),
+      start: isoInstantOf(start + first),
+      end: isoInstantOf(start + index + 1),
       date: isoDateOf(day),
       from: isoTimeOf(slots[first] ?? 0),
       to: next ? isoTimeOf(slots[index + 1] ?? 0) : '24:00',

@@ -7,6 +7,7 @@ export const QUARTERS_PER_HOUR = 4;
 export const QUARTERS_PER_DAY = 96;
 
 export const quarterAt = (ms: number) => Math.floor(ms / QUARTER_HOUR_MS);
+export const isoInstantOf = (quarter: number) => new Date(quarter * QUARTER_HOUR_MS).toISOString();
 export const utcDayOf = (quarter: number) => Math.floor(quarter / QUARTERS_PER_DAY);
 
 const MEAN_MONTH_DAYS = 365.2425 / 12;

@@ -1,9 +1,14 @@
 import type { Granularity } from '@smart-meter/core/api/energy';
 import type { PhaseHistory } from '@smart-meter/core/api/phases';
-import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import { voltageLimits } from '@smart-meter/core/health/limits';
 import { PHASES } from '@smart-meter/core/meter';
-import { isoDateOf, QUARTERS_PER_DAY, QUARTERS_PER_HOUR, type DayRange } from '../calendar/dates';
+import {
+  isoInstantOf,
+  isoDateOf,
+  QUARTERS_PER_DAY,
+  QUARTERS_PER_HOUR,
+  type DayRange,
+} from '../calendar/dates';
 import { calendarOf } from '../calendar/zone-calendar';
 import type { Db } from '../db/database';
 import { listPeriods } from '../energy/ranges';
@@ -58,13 +63,12 @@ export async function phaseHistoryOf(
   });
 
   const allLoadWh = sum(loadByHour.flat());
-  const instantOf = (quarter: number) => new Date(quarter * QUARTER_HOUR_MS).toISOString();
   return {
     ...describeSupply(meter, range),
     fuseAmps,
     buckets: buckets.map(({ period: { start, end, days, label }, suspect, tallies }) => ({
-      start: instantOf(start),
-      end: instantOf(end),
+      start: isoInstantOf(start),
+      end: isoInstantOf(end),
       date: isoDateOf(days.from),
       label,
       suspect,

@@ -1,7 +1,6 @@
 import type { PhaseFigures } from '@smart-meter/core/api/phases';
-import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
 import type { Phase } from '@smart-meter/core/meter';
-import { QUARTERS_PER_DAY, utcDayOf } from '../calendar/dates';
+import { isoInstantOf, QUARTERS_PER_DAY, utcDayOf } from '../calendar/dates';
 import type { Db } from '../db/database';
 import type { StoredHistory } from '../history/stored-history';
 import { HAS_DATA, IS_SUSPECT, type Span } from '../ledger/quarter-series';
@@ -88,9 +87,7 @@ class Extreme {
   }
 
   get at() {
-    return this.quarter === undefined
-      ? null
-      : new Date(this.quarter * QUARTER_HOUR_MS).toISOString();
+    return this.quarter === undefined ? null : isoInstantOf(this.quarter);
   }
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_OWN_SERIES, type PriceSeries } from '@smart-meter/core/api/prices';
-import { QUARTER_HOUR_MS } from '@smart-meter/core/clock';
+import { isoInstantOf } from '../calendar/dates';
 import { type Db, lockRows } from '../db/database';
 import { packNumbers, unpackNumbers } from '../db/packed-numbers';
 import { ApiError } from '../http/api-error';
@@ -45,8 +45,8 @@ export const describeSeries = (row: PriceSeriesRow): PriceSeries => ({
   name: row.name,
   currency: row.currency,
   isOwn: row.ownerId !== null,
-  start: new Date(row.startQuarter * QUARTER_HOUR_MS).toISOString(),
-  end: new Date(row.endQuarter * QUARTER_HOUR_MS).toISOString(),
+  start: isoInstantOf(row.startQuarter),
+  end: isoInstantOf(row.endQuarter),
   updatedAt: new Date(row.updatedAt).toISOString(),
 });
 
